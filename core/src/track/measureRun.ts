@@ -1,0 +1,47 @@
+import type { RunContent, RunSummary } from '../api/runs';
+import { paceSecPerKm } from '../units';
+import { effortsAlong, effortsOfTotals } from './bestEfforts';
+import { movingSecAt, tidyPauses } from './clock';
+import { TrackMeter, type TrackPoint } from './trackMeter';
+
+export type MeasurableRun = Pick<
+  RunContent,
+  'startedAt' | 'endedAt' | 'route' | 'pauses' | 'distanceM' | 'movingSec'
+>;
+export type RunMeasures = Pick<RunSummary, 'distanceM' | 'movingSec' | 'avgPaceSecPerKm' | 'bestEfforts'>;
+
+/** A stated distance this close to the route's is a better reading of the same ground, such as a watch's own. */
+const SAME_GROUND = 0.1;
+
+/** The measured line of a finished run. */
+export function trackOf(run: MeasurableRun): TrackPoint[] {
+  const [startMs, endMs] = [Date.parse(run.startedAt), Date.parse(run.endedAt)];
+  const pauses = tidyPauses(run.pauses ?? [], startMs, endMs);
+  const meter = new TrackMeter(startMs);
+  for (const fix of run.route ?? []) if (fix.t <= endMs) meter.add(fix, pauses);
+  return meter.settled.concat(meter.tail());
+}
+
+/** The track stretched to the run's stated distance, or null where it is too far off to give splits or efforts. */
+export function fitTrack(track: TrackPoint[], statedM: number): TrackPoint[] | null {
+  const measuredM = track.at(-1)?.distanceM ?? 0;
+  if (measuredM === 0 || Math.abs(statedM - measuredM) > statedM * SAME_GROUND) return null;
+  if (statedM === measuredM) return track;
+  return track.map((point) => ({ ...point, distanceM: (point.distanceM / measuredM) * statedM }));
+}
+
+/** A run's totals and best efforts. Totals that the run states are kept, and the others are measured. */
+export function measureRun(run: MeasurableRun): RunMeasures {
+  const track = trackOf(run);
+  const distanceM = run.distanceM ?? track.at(-1)?.distanceM ?? 0;
+  const movingSec =
+    run.movingSec ??
+    Math.round(movingSecAt(Date.parse(run.endedAt), Date.parse(run.startedAt), run.pauses ?? []));
+  const fitted = fitTrack(track, distanceM);
+  return {
+    distanceM,
+    movingSec,
+    avgPaceSecPerKm: paceSecPerKm(distanceM, movingSec),
+    bestEfforts: fitted ? effortsAlong(fitted) : effortsOfTotals({ distanceM, movingSec }),
+  };
+}
