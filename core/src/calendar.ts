@@ -15,7 +15,7 @@ export function localDateOf(instant: Date | number): LocalDate {
 }
 
 export function shiftDate(date: LocalDate, days: number): LocalDate {
-  return new Date((dayNumber(date) + days) * DAY_MS).toISOString().slice(0, 10);
+  return new Date((dayNumber(date) + days) * DAY_MS).toISOString().slice(0, -'T00:00:00.000Z'.length);
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {
@@ -32,11 +32,17 @@ export function mondayOf(date: LocalDate): LocalDate {
   return shiftDate(date, -weekdayOf(date));
 }
 
+/** Counts ISO weeks from one fixed Monday, so that neighbouring weeks differ by one across any new year. */
+export function weekIndexOf(date: LocalDate): number {
+  return Math.floor((dayNumber(date) + 3) / 7);
+}
+
 const DATE_STYLES = {
   dayMonth: 'd MMM',
   weekday: 'EEE d MMM',
   full: 'EEE d MMM yyyy',
   month: 'MMMM yyyy',
+  monthYear: 'MMM yyyy',
 } as const;
 
 export function describeDate(date: LocalDate, style: keyof typeof DATE_STYLES): string {

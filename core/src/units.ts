@@ -29,7 +29,8 @@ export function formatMinutes(minutes: number): string {
 
 /** "5.00", for where the unit is shown apart. */
 export function distanceFigure(distanceM: number, unit: DistanceUnit): string {
-  return (distanceM / METRES_PER[unit]).toFixed(2);
+  // toFixed alone would round 1,005 m down, since 1.005 is a hair less in binary.
+  return (Math.round((distanceM * 100) / METRES_PER[unit]) / 100).toFixed(2);
 }
 
 /** "5.00 km". */
