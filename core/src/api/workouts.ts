@@ -5,6 +5,8 @@ import { TEXT_LIMITS } from './limits';
 export const WORKOUT_TYPES = ['strength', 'cardio', 'mobility', 'sport', 'other'] as const;
 export type WorkoutType = (typeof WORKOUT_TYPES)[number];
 
+export const MAX_EXERCISES = 100;
+export const MAX_SETS = 200;
 const WEEK_MIN = 7 * 24 * 60;
 
 export const workoutSetSchema = z.object({
@@ -22,7 +24,7 @@ export type WorkoutSet = z.infer<typeof workoutSetSchema>;
 
 export const workoutExerciseSchema = z.object({
   name: requiredTextField(TEXT_LIMITS.exerciseName, 'Name the exercise.'),
-  sets: z.array(workoutSetSchema).max(200),
+  sets: z.array(workoutSetSchema).max(MAX_SETS),
 });
 export type WorkoutExercise = z.infer<typeof workoutExerciseSchema>;
 
@@ -34,7 +36,7 @@ export const workoutContentSchema = z.object({
   type: z.enum(WORKOUT_TYPES),
   durationMin: z.int('Enter whole minutes.').min(0).max(WEEK_MIN, 'A workout lasts a week at most.'),
   notes: textField(TEXT_LIMITS.notes).optional(),
-  exercises: z.array(workoutExerciseSchema).max(100),
+  exercises: z.array(workoutExerciseSchema).max(MAX_EXERCISES),
 });
 export type WorkoutContent = z.infer<typeof workoutContentSchema>;
 

@@ -28,6 +28,15 @@ export const MUSCLES = [
 ] as const;
 export type Muscle = (typeof MUSCLES)[number];
 
+export const MUSCLE_GROUPS: Record<string, Muscle[]> = {
+  Chest: ['chest'],
+  Back: ['back'],
+  Shoulders: ['shoulders'],
+  Arms: ['biceps', 'triceps', 'forearms'],
+  Legs: ['quads', 'hamstrings', 'glutes', 'calves', 'hips'],
+  Core: ['core'],
+};
+
 /** What a movement loads enough that someone who is sparing that part should leave it out. */
 export type Joint = 'neck' | 'shoulder' | 'elbow' | 'wrist' | 'lower_back' | 'hip' | 'knee' | 'ankle';
 

@@ -1,0 +1,70 @@
+import type { WorkoutEntry } from '../api/training';
+import type { WorkoutExercise, WorkoutSet } from '../api/workouts';
+import type { LocalDate } from '../calendar';
+import { exerciseKey } from '../exercises/names';
+
+/** An exercise that the athlete has done, under its latest spelling. */
+export interface PastExercise {
+  name: string;
+  lastDate: LocalDate;
+  lastSets: WorkoutSet[];
+  workoutCount: number;
+  heaviestKg: number;
+}
+
+/** By exercise key, the most recently done first. */
+export type PastExercises = ReadonlyMap<string, PastExercise>;
+
+/** `workouts` come newest first. */
+export function pastExercises(workouts: readonly WorkoutEntry[]): PastExercises {
+  const past = new Map<string, PastExercise>();
+  for (const { date, exercises } of workouts) {
+    const counted = new Set<string>();
+    for (const { name, sets } of exercises) {
+      const key = exerciseKey(name);
+      const exercise = past.get(key) ?? {
+        name,
+        lastDate: date,
+        lastSets: [],
+        workoutCount: 0,
+        heaviestKg: 0,
+      };
+      past.set(key, exercise);
+      if (!counted.has(key)) exercise.workoutCount += 1;
+      counted.add(key);
+      if (exercise.lastSets.length === 0) exercise.lastSets = sets;
+      for (const { weightKg = 0 } of sets) exercise.heaviestKg = Math.max(exercise.heaviestKg, weightKg);
+    }
+  }
+  return past;
+}
+
+/** The workouts that change when `from` takes the name `to`. If `to` has a history, the two become one. */
+export function renameExercise(workouts: readonly WorkoutEntry[], from: string, to: string): WorkoutEntry[] {
+  const keys = [exerciseKey(from), exerciseKey(to)];
+  const changes = ({ name }: WorkoutExercise): boolean => name !== to && keys.includes(exerciseKey(name));
+  return workouts
+    .filter(({ exercises }) => exercises.some(changes))
+    .map((workout) => ({
+      ...workout,
+      exercises: workout.exercises.map((exercise) =>
+        changes(exercise) ? { ...exercise, name: to } : exercise,
+      ),
+    }));
+}
+
+/** How a list of sets is numbered: W for a warm-up, and the working sets from 1. */
+export function setMarks(sets: readonly Pick<WorkoutSet, 'warmup'>[]): string[] {
+  let working = 0;
+  return sets.map(({ warmup }) => (warmup ? 'W' : String(++working)));
+}
+
+/** Pairs each set with last time's: warm-ups with warm-ups and working sets with working sets, in order. */
+export function alignWithLastTime(
+  sets: readonly Pick<WorkoutSet, 'warmup'>[],
+  lastSets: readonly WorkoutSet[],
+): (WorkoutSet | undefined)[] {
+  const warmups = lastSets.filter(({ warmup }) => warmup);
+  const working = lastSets.filter(({ warmup }) => !warmup);
+  return sets.map(({ warmup }) => (warmup ? warmups : working).shift());
+}
