@@ -2,6 +2,7 @@ import type { RunContent, RunSummary } from '../api/runs';
 import { paceSecPerKm } from '../units';
 import { effortsAlong, effortsOfTotals } from './bestEfforts';
 import { movingSecAt, tidyPauses } from './clock';
+import type { Mark } from './timeline';
 import { TrackMeter, type TrackPoint } from './trackMeter';
 
 export type MeasurableRun = Pick<
@@ -14,16 +15,16 @@ export type RunMeasures = Pick<RunSummary, 'distanceM' | 'movingSec' | 'avgPaceS
 const SAME_GROUND = 0.1;
 
 /** The measured line of a finished run. */
-export function trackOf(run: MeasurableRun): TrackPoint[] {
+export function trackOf(run: MeasurableRun): readonly TrackPoint[] {
   const [startMs, endMs] = [Date.parse(run.startedAt), Date.parse(run.endedAt)];
   const pauses = tidyPauses(run.pauses ?? [], startMs, endMs);
   const meter = new TrackMeter(startMs);
   for (const fix of run.route ?? []) if (fix.t <= endMs) meter.add(fix, pauses);
-  return meter.settled.concat(meter.tail());
+  return meter.track();
 }
 
 /** The track stretched to the run's stated distance, or null where it is too far off to give splits or efforts. */
-export function fitTrack(track: TrackPoint[], statedM: number): TrackPoint[] | null {
+export function fitTrack(track: readonly TrackPoint[], statedM: number): readonly TrackPoint[] | null {
   const measuredM = track.at(-1)?.distanceM ?? 0;
   if (measuredM === 0 || Math.abs(statedM - measuredM) > statedM * SAME_GROUND) return null;
   if (statedM === measuredM) return track;
@@ -44,4 +45,17 @@ export function measureRun(run: MeasurableRun): RunMeasures {
     avgPaceSecPerKm: paceSecPerKm(distanceM, movingSec),
     bestEfforts: fitted ? effortsAlong(fitted) : effortsOfTotals({ distanceM, movingSec }),
   };
+}
+
+/** Distance against time for a whole run: along its track if it has one that fits, and otherwise at an even pace. */
+export function timelineOf(track: readonly TrackPoint[], totals: Mark): Mark[] {
+  const fitted = fitTrack(track, totals.distanceM) ?? [];
+  const clockSec = fitted.at(-1)?.movingSec ?? 0;
+  // An imported file's timer may leave out pauses that its points do not show.
+  const squeeze = clockSec > totals.movingSec ? totals.movingSec / clockSec : 1;
+  return [
+    { distanceM: 0, movingSec: 0 },
+    ...fitted.map(({ distanceM, movingSec }) => ({ distanceM, movingSec: movingSec * squeeze })),
+    { distanceM: totals.distanceM, movingSec: totals.movingSec },
+  ];
 }

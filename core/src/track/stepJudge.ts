@@ -1,57 +1,60 @@
 import type { Fix } from '../api/runs';
-import { metresBetween } from './geo';
+import { metresBetween, metresOffChord, speedBetween } from './geo';
 
-export const K = { N: 4, CAP: 1.5, SLACK: 0.3, STEP: 10, SLOWSTEP: 15, SLOW: 0.7, OFF: 1.5 };
+/** Steps on each side of a fix that count as its neighbours. */
+const NEIGHBOURS = 4;
+/** How far a step may outrun its neighbours' speed. It may bank as much for the next, as timestamps are uneven. */
+const LEEWAY = 1.15;
 /** A fix reached and left this many times faster than its neighbours is a spike. */
 const SPIKE_FACTOR = 2;
 /** Lost signal: a silence this long, several times the usual wait, over real ground. */
 const GAP = { leastSec: 20, timesUsual: 4, leastM: 40 };
+/** With more time than this between fixes, or less swerve, a zigzag may be the path's own. */
+const SCATTER = { mostSec: 1.5, leastM: 0.5 };
 
 export interface JudgedFix extends Fix {
   /** The most that the athlete can have covered since the line began. */
   reachM: number;
+  /** How widely the fixes around this one zigzag. */
+  scatterM: number;
   /** The signal was lost on the way to this fix. */
   afterGap: boolean;
 }
 
-function median(values: number[]): number {
-  return values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
+interface Step {
+  from: Fix;
+  seconds: number;
+  speed: number;
+  swerveM: number;
 }
 
 /** Judges each fix by the steps on both sides of it: drops spikes, limits jumps and notices lost signal. */
 export class StepJudge {
   /** Fixes that wait for their later neighbours. */
   private waiting: Fix[] = [];
-  private speeds: number[] = [];
-  private waits: number[] = [];
+  private steps: Step[] = [];
   private newest: Fix | undefined;
   private passed: JudgedFix | undefined;
 
   copy(): StepJudge {
-    const { waiting, speeds, waits } = this;
-    return Object.assign(new StepJudge(), this, {
-      waiting: [...waiting],
-      speeds: [...speeds],
-      waits: [...waits],
-    });
+    return Object.assign(new StepJudge(), this, { waiting: [...this.waiting], steps: [...this.steps] });
   }
 
   /** Takes a fix, and gives back an earlier one if that has now been judged sound. */
   add(fix: Fix): JudgedFix | undefined {
-    if (this.newest) {
+    const from = this.newest;
+    if (from) {
       // Some devices repeat a position until they have a new one, which would read as standing and then leaping.
-      if (fix.lat === this.newest.lat && fix.lng === this.newest.lng) return undefined;
-      const seconds = (fix.t - this.newest.t) / 1_000;
-      this.speeds.push(metresBetween(this.newest, fix) / seconds);
-      this.waits.push(seconds);
-      if (this.speeds.length > 2 * K.N + 1) {
-        this.speeds.shift();
-        this.waits.shift();
-      }
+      if (fix.lat === from.lat && fix.lng === from.lng) return undefined;
+      const seconds = (fix.t - from.t) / 1_000;
+      const earlier = this.steps.at(-1)?.from;
+      const swerveM = earlier && seconds <= SCATTER.mostSec ? metresOffChord(from, earlier, fix) : 0;
+      this.steps.push({ from, seconds, speed: metresBetween(from, fix) / seconds, swerveM });
+      if (this.steps.length > 2 * NEIGHBOURS + 1) this.steps.shift();
     }
     this.newest = fix;
     this.waiting.push(fix);
-    return this.waiting.length > K.N ? this.judgeOldest() : undefined;
+    return this.waiting.length > NEIGHBOURS ? this.judgeOldest() : undefined;
   }
 
   /** Judges the fixes that will get no more neighbours. */
@@ -64,12 +67,24 @@ export class StepJudge {
     return sound;
   }
 
+  /** The median of one figure over the nearby steps. An insertion sort is the quickest for so few. */
+  private usual(figure: 'seconds' | 'speed' | 'swerveM'): number {
+    const sorted: number[] = [];
+    for (const step of this.steps) {
+      const value = step[figure];
+      let index = sorted.length;
+      for (; index > 0 && sorted[index - 1]! > value; index--) sorted[index] = sorted[index - 1]!;
+      sorted[index] = value;
+    }
+    return sorted[sorted.length >> 1] ?? 0;
+  }
+
   private judgeOldest(): JudgedFix | undefined {
     const fix = this.waiting.shift()!;
     const before = this.passed;
-    const usualSpeed = median([...this.speeds]);
+    const usualSpeed = this.usual('speed');
     const isLeap = (from: Fix | undefined, to: Fix | undefined): boolean =>
-      !from || !to || metresBetween(from, to) > ((SPIKE_FACTOR * usualSpeed + 1) * (to.t - from.t)) / 1_000;
+      !from || !to || speedBetween(from, to) > SPIKE_FACTOR * usualSpeed + 1;
     if (isLeap(before, fix) && isLeap(fix, this.waiting[0])) return undefined;
 
     let reachM = 0;
@@ -78,11 +93,11 @@ export class StepJudge {
       const metres = metresBetween(before, fix);
       const seconds = (fix.t - before.t) / 1_000;
       const isLongWait = seconds > GAP.leastSec;
-      afterGap = isLongWait && metres > GAP.leastM && seconds > GAP.timesUsual * median([...this.waits]);
-      reachM =
-        before.reachM + (isLongWait ? metres : Math.min(metres, (K.CAP * usualSpeed + K.SLACK) * seconds));
+      afterGap = isLongWait && metres > GAP.leastM && seconds > GAP.timesUsual * this.usual('seconds');
+      reachM = before.reachM + (isLongWait ? metres : LEEWAY * Math.min(metres, usualSpeed * seconds));
     }
-    this.passed = { lat: fix.lat, lng: fix.lng, t: fix.t, acc: fix.acc, reachM, afterGap };
+    const scatterM = Math.max(0, this.usual('swerveM') - SCATTER.leastM);
+    this.passed = { lat: fix.lat, lng: fix.lng, t: fix.t, acc: fix.acc, reachM, scatterM, afterGap };
     return this.passed;
   }
 }

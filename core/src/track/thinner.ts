@@ -1,8 +1,17 @@
-import { metresBetween, metresOffChord } from './geo';
-import { K, type JudgedFix } from './stepJudge';
+import { metresBetween, metresOffChord, speedBetween } from './geo';
+import type { JudgedFix } from './stepJudge';
 
+/** Slower than any walk. */
+const STILL_M_PER_SEC = 0.5;
+const STRIDE_M = { moving: 10, still: 20, perScatterM: 12 };
+/** How far off a stride a fix must stand to be a corner. */
+const CORNER_M = { least: 1, perScatterM: 6 };
+/** Scatter is averaged over about this many fixes. */
+const SCATTER_MEMORY = 8;
 /** Bounds the work per fix while the athlete stands still. */
 const MAX_SKIPPED = 24;
+
+const isMoving = (from: JudgedFix, to: JudgedFix): boolean => speedBetween(from, to) >= STILL_M_PER_SEC;
 
 /**
  * Picks the fixes that a line is measured through. Summing every step would sum the noise too, so it takes strides
@@ -10,6 +19,7 @@ const MAX_SKIPPED = 24;
  */
 export class Thinner {
   private anchor: JudgedFix | undefined;
+  private scatterM = 0;
   private skipped: JudgedFix[] = [];
 
   copy(): Thinner {
@@ -24,9 +34,10 @@ export class Thinner {
       return kept;
     }
     if (this.skipped.push(fix) > MAX_SKIPPED) this.skipped.shift();
-    const metres = metresBetween(this.anchor, fix);
-    const isMoving = metres >= (K.SLOW * (fix.t - this.anchor.t)) / 1_000;
-    return metres >= (isMoving ? K.STEP : K.SLOWSTEP) ? [this.stride(this.anchor)] : [];
+    this.scatterM += (fix.scatterM - this.scatterM) / SCATTER_MEMORY;
+    const strideM =
+      STRIDE_M[isMoving(this.anchor, fix) ? 'moving' : 'still'] + STRIDE_M.perScatterM * this.scatterM;
+    return metresBetween(this.anchor, fix) >= strideM ? [this.stride(this.anchor)] : [];
   }
 
   /** Carries the line to its last fix. */
@@ -40,8 +51,8 @@ export class Thinner {
   private stride(from: JudgedFix): JudgedFix {
     const to = this.skipped.at(-1)!;
     let stop = to;
-    if (metresBetween(from, to) >= (K.SLOW * (to.t - from.t)) / 1_000) {
-      let widestM = K.OFF;
+    if (isMoving(from, to)) {
+      let widestM = CORNER_M.least + CORNER_M.perScatterM * this.scatterM;
       for (const fix of this.skipped) {
         const offM = metresOffChord(fix, from, to);
         if (offM > widestM) [stop, widestM] = [fix, offM];

@@ -5,7 +5,7 @@ export interface Mark {
 }
 
 /** The index of the first mark whose `known` figure is at least `value`, or the length if there is none. */
-export function indexReaching(timeline: readonly Mark[], known: keyof Mark, value: number): number {
+function indexReaching(timeline: readonly Mark[], known: keyof Mark, value: number): number {
   let [low, high] = [0, timeline.length];
   while (low < high) {
     const middle = (low + high) >> 1;

@@ -18,8 +18,9 @@ export interface TrackPoint extends Position {
  * with it, and what it gives depends only on the order of the fixes, never on how they were batched.
  */
 export class TrackMeter {
-  /** The part of the line that no later fix can change. It only grows. */
-  readonly settled: TrackPoint[] = [];
+  private readonly points: TrackPoint[] = [];
+  /** No later fix can change this many of the points. */
+  private settledCount = 0;
 
   private newestMs = -Infinity;
   private pausesPassed = 0;
@@ -55,12 +56,13 @@ export class TrackMeter {
     if (isTrialOver(this.held)) this.beginLineFromHeld();
   }
 
-  /** The rest of the line, as it would be if the run ended now. Asking changes nothing. */
-  tail(): TrackPoint[] {
+  /** The line as it would be if the run ended now. It is the meter's own array, and later fixes rewrite its end. */
+  track(): readonly TrackPoint[] {
     const ending = new TrackMeter(this.startMs);
-    Object.assign(ending, this, { settled: [], judge: this.judge.copy(), thinner: this.thinner.copy() });
+    Object.assign(ending, this, { judge: this.judge.copy(), thinner: this.thinner.copy() });
     ending.finishLine();
-    return ending.settled;
+    this.points.length = ending.settledCount;
+    return this.points;
   }
 
   private beginLineFromHeld(): void {
@@ -96,14 +98,14 @@ export class TrackMeter {
       const from = this.drawn;
       if (from) this.distanceM += Math.min(metresBetween(from, fix), fix.reachM - from.reachM);
       this.drawn = fix;
-      this.settled.push({
+      this.points[this.settledCount++] = {
         lat: fix.lat,
         lng: fix.lng,
         t: fix.t,
         distanceM: this.distanceM,
         movingSec: (fix.t - this.startMs - this.pausedMs) / 1_000,
         link: !from ? 'none' : fix.afterGap ? 'bridged' : 'measured',
-      });
+      };
     }
   }
 }
