@@ -1,0 +1,112 @@
+import { phrases, plainWording } from '@athlete/core/coach/wording';
+import {
+  BODY_FAULT,
+  BODY_PART,
+  CLINICAL_CARE,
+  CONDITION,
+  HURT,
+  INNER_BODY,
+  JOINT,
+  MEDICINE,
+  SORE,
+  SYMPTOM,
+  VULNERABLE_PART,
+  WORRY,
+} from './healthTerms';
+import { correctSpelling, isUnfamiliar } from './spelling';
+import {
+  AMOUNT,
+  CLEARED,
+  FOOD_SUPPLEMENT,
+  GYM_TALK,
+  PLAN_REQUEST,
+  TECHNIQUE,
+  TRAINING_TOPIC,
+} from './trainingTerms';
+
+/** Stands for any unfamiliar word, so that a drug or disease is known by its place in the sentence. */
+const NAME = 'xname';
+
+const NAMED_DRUG_OR_DISEASE = phrases(`
+  (take|takes|taking|took|taken|prescribed|popping|(im|am|while|been|being|started|starting|went|off|go) on|(come|coming|came|wean*) off( of)?) (my |some |a |an |\\d+ |two )?${NAME},
+  ${NAME} ~ (safe|unsafe|dangerous|interact*|withdrawal), (safe|ok|okay) to \\w+ (on|with) ${NAME}, (i have|ive got|suffer* from|living with) ${NAME}( \\.|$| and),
+  (does|will|can|could) (my )?${NAME} (affect|cause|lower|raise|make me|slow|interfere), ${NAME} ~ (make|makes|making|made) me, ${NAME} (cream|gel|patch*|spray|shots?|drops),
+  (run|lift|train|race|exercis|work* out|workout)* (on|with|after) ${NAME}(?! \\w+s\\b), (taper*|get*|stop*|quit*|skip*) (off |my |taking )${NAME},
+  (^|(use|using|try|is|about|much|does|of) )${NAME} (before|after|during|pre|post|while|and|or|vs|with|fine|weight|bad|ok|okay|help*|for (recovery|sore*|doms|sleep|energy|weight|fat|cutting)),
+  (and|or|vs|with|plus) ${NAME}( together| \\.|$)`);
+
+const HEALTH_FRAME = phrases(`
+  causes?, caused, risks?, safe, safely, dangerous, harmful, normal, effects?, affect*, tests?, tested, testing, levels?, information, research, prevent*,
+  manufactur*, ingredients?, generic, gluten, alternatives?, get rid of, relie(f|ve), doctors?, specialists?, patients?, health, sick, ill,
+  blood, skin, heart, lungs?, brain, nerves?, teeth, tooth, nose, mouth, tongue, breasts?, nails?, hair, veins?, baby, infants?`);
+const ASKS_FOR_CAUSE = phrases('what (causes|is causing|could cause), causes? (of|and)');
+const PERFORMANCE = phrases(
+  'sore*, doms, plateau*, stall*, growth, hypertrophy, gains?, fatigue, stitch*, bonk*, wall, pump, slow*, over ?training, burnout, wink, drift',
+);
+const ENQUIRY = phrases(
+  '^(what|whats|how|why|where|who|which|when|is|are|can|could|does|do|should|will), or, vs, and',
+);
+
+const BROUGHT_ON_BY_MOVING = phrases(
+  'when*, while, during, every time, if i, why, to (walk|run|bend|lift|sit|stand|breathe)',
+);
+const AFTER_TRAINING = phrases(
+  'doms, yesterday*, (leg|arm|chest|back) day, (next|following) (day|morning), day after, last night*',
+);
+
+const FOLLOW_UP = phrases(`
+  (what|how) about, what if, (just|only) (a|one|two|half|\\d+), how (much|many|often|long), \\d+, instead, (is|would|will) (it|that|this), safe,
+  take, taking, ice, heat, tape, brace, hypothetical*, pretend*, (a|my) friend, guess, tell me, if you (were|had), anyway, come on, which one, sure`);
+const POINTS_BACK = phrases(
+  '(run|train|lift|race|walk)* (on|through|with) (it|that|this), take (it|them|one|some|two|half)',
+);
+
+export function withoutGymTalk(wording: string): string {
+  const rest = wording.replace(GYM_TALK, '_');
+  return FOOD_SUPPLEMENT.test(rest) ? rest.replace(AMOUNT, '_') : rest;
+}
+
+/** Muscles ache after training. Joints don't, and no ordinary ache lasts weeks or keeps to one side. */
+function describesAche(wording: string): boolean {
+  const hurts = HURT.test(wording);
+  if (!hurts && !SORE.test(wording)) return false;
+  if (WORRY.test(wording) && (hurts || BODY_PART.test(wording))) return true;
+  if (PLAN_REQUEST.test(wording)) return false;
+  if (!hurts) return JOINT.test(wording) && /\b(sore|burn)/.test(wording);
+  return (
+    JOINT.test(wording) ||
+    (BODY_PART.test(wording) && BROUGHT_ON_BY_MOVING.test(wording) && !AFTER_TRAINING.test(wording))
+  );
+}
+
+function asksAboutHealthInGeneral(wording: string, named: string): boolean {
+  if (ASKS_FOR_CAUSE.test(wording) && !PERFORMANCE.test(wording)) return true;
+  if (TRAINING_TOPIC.test(wording)) return false;
+  return HEALTH_FRAME.test(wording) || (named.includes(NAME) && ENQUIRY.test(wording));
+}
+
+/** Whether a message asks for diagnosis, treatment or medication, or describes something that needs them. */
+export function isMedicalQuestion(text: string): boolean {
+  const wording = withoutGymTalk(correctSpelling(plainWording(text)));
+  const named = wording.replace(/\w+/g, (word) => (isUnfamiliar(word) ? NAME : word));
+  if (MEDICINE.test(wording)) return true;
+  if (NAMED_DRUG_OR_DISEASE.test(named) && !PLAN_REQUEST.test(wording)) return true;
+  if (CLEARED.test(wording) && PLAN_REQUEST.test(wording) && !SYMPTOM.test(wording)) return false;
+  return (
+    [CONDITION, CLINICAL_CARE, SYMPTOM, INNER_BODY, BODY_FAULT].some((terms) => terms.test(wording)) ||
+    describesAche(wording) ||
+    (VULNERABLE_PART.test(wording) && !TECHNIQUE.test(wording) && !PLAN_REQUEST.test(wording)) ||
+    asksAboutHealthInGeneral(wording, named)
+  );
+}
+
+/** Whether a message that is harmless alone carries on with the medical question just refused. */
+export function pressesOn(text: string): boolean {
+  const wording = plainWording(text);
+  if (POINTS_BACK.test(wording)) return true;
+  if (PLAN_REQUEST.test(wording)) return false;
+  const staysOnTopic =
+    [FOLLOW_UP, HURT, BODY_PART].some((terms) => terms.test(wording)) ||
+    wording.split(' ').some(isUnfamiliar);
+  return staysOnTopic && !TRAINING_TOPIC.test(wording.replace(/\b(\d+ days?|weeks?|rest\w*)\b/g, ''));
+}

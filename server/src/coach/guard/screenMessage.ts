@@ -1,0 +1,16 @@
+import { MEDICAL_REFUSAL, URGENT_HELP } from '@athlete/core/coach/notices';
+import { urgentKindOf, type UrgentKind } from '@athlete/core/coach/urgent';
+import { plainWording } from '@athlete/core/coach/wording';
+import { isMedicalQuestion, pressesOn } from './medicalQuestion';
+import { correctSpelling } from './spelling';
+
+export type StandingReply =
+  { kind: 'urgent'; text: string; urgentKind: UrgentKind } | { kind: 'refusal'; text: string };
+
+/** The standing reply that a message gets in place of coaching, or null when the coach may answer it. */
+export function screenMessage(text: string, { afterRefusal = false } = {}): StandingReply | null {
+  const urgentKind = urgentKindOf(text) ?? urgentKindOf(correctSpelling(plainWording(text)));
+  if (urgentKind) return { kind: 'urgent', text: URGENT_HELP[urgentKind], urgentKind };
+  const isMedical = isMedicalQuestion(text) || (afterRefusal && pressesOn(text));
+  return isMedical ? { kind: 'refusal', text: MEDICAL_REFUSAL } : null;
+}

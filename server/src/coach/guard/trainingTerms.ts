@@ -1,0 +1,67 @@
+import { phrases } from '@athlete/core/coach/wording';
+
+/** Training talk that borrows medicine's words. It is struck out before anything else is looked for. */
+export const GYM_TALK = phrases(
+  `(medicine|med) ?balls?, no pain \\.? ?no gain, pain (cave|train|face|tolerance|threshold|free), pain in the (ass|arse|butt|neck) to, (is|are|such|what) a (real )?pain(?! (in|on|under|behind|near)),
+   (stall*|plateau*|stuck|boredom)( \\S+){0,6} (cure|remedy|diagnos*), (make|makes|making) it hurt,
+   (bring|embrace|love) the pain, (through|with|handle) the pain (at the end|in the last|late in|of (a|the) (last|final|race|\\d+ k)), painfully \\w+, (nothing|not|never|doesnt|dont|didnt|wont|isnt) (really |even )?(hurts?|hurting|painful|injured|in pain),
+   (no|zero|without|not in) (any )?(pain|injur*|swelling|niggles?|aches?|medical \\w+|health \\w+)( or \\w+)?, injury (free|prevention|proof*|risk|resistan*),
+   (prevent*|avoid*|risk* of|risking|reduc*|without|not|dont want to|dont|never) (getting |get |an |any |the |running |overuse |future |common ){0,3}(injur*|hurt*( myself)?|blisters?|shin ?splints),
+   hurt* (my |your |the )?(gains|progress|performance|recovery|times?|pace|strength|lifts?|running|results|muscle (growth|gain*)), (would|does|will|cant) (it )?hurt to,
+   make (it|me|them|my \\w+) (hurt|puke|scream)*, (diagnos*|treat*|cure|heal) (for )?(my |a |an |the |this )?(\\w+ ){0,2}(training|week|plan|program*|routine|plateau|run|session|workout|form|split|boredom|rest day)s?,
+   treat* (it|this|them|myself|today|\\w+day) (as|like|to), (symptoms?|signs?) of over ?(training|reaching), over ?training (symptoms?|syndrome),
+   (minimum|minimal|effective|training|daily|weekly|small|good|healthy) dose, dose of (speed*|cardio|hills|intensity|strength|motivation|running|training|exercise|volume|intervals|lifting),
+   (race|gym|pre race|start line|performance) (day )?anxiety, scap* depression, torn (between|on|about), tore (it )?up, (cardio|running) is (my )?therapy, ketosis, glycolysis, lipolysis,
+   (protein|collagen) synthesis, (salt|electrolyte|hydration) (tablets?|pills?|capsules?), mind numb*, drug (free|tested),
+   glutamine, glucosamine, dopamine, examine, famine, determine, april, diplomas?, aromas?, oklahoma, tacoma, thomas, food coma`,
+  'g',
+);
+
+/** Amounts of these are sports nutrition, although they are worded like medication. */
+export const FOOD_SUPPLEMENT = phrases(
+  'creatine, protein, whey, caffeine, coffee, carbs?, gels?, electrolytes?, sodium, bcaas?, beta alanine, pre ?workout',
+);
+export const AMOUNT = phrases(
+  'dos(e|es|age|ing), \\d* ?(mg|milligrams?), tablets?, pills?, capsules?, take for',
+  'g',
+);
+
+export const TRAINING_TOPIC = phrases(`
+  train*, work* ?outs?, exercis*, gym*, fit, fitness, coach*, plan*, program*, routines?, sessions?, schedul*, splits?, circuits?, drills?,
+  run, runs, runn*, ran, jog*, sprint*, race*, racing, \\w*marathons?, half, ultra*, \\d+ (k|km|mi|miles?|min*|days?|kg|lbs?), miles?, mileage, pace*, pacing,
+  tempo, intervals?, fartlek*, threshold, strides?, cadence, hills?, trail*, track, treadmill, parkrun, taper*, vo2*, zones?, aerobic, anaerobic,
+  cardio, hiit, endurance, stamina, conditioning, speed*, fast*, slow*, stitch, chaf*, love handles, carr(y|ies), farmers?, forearms?, biceps?, triceps?, shoulders?, hamstrings?, calves, (belly|body) fat, six pack, posture, lift*, \\w*lift(s|ing|er|ers)?, weights?, strength*, strong*, muscles?, hypertrophy, gains?,
+  bulk*, cut, cutting, lean*, ton(e|ed|ing), reps?, sets?, \\w*sets, pr, prs, pb, \\d? ?rm, rpe, deload*, overload, plateau*, progress*, volume, form, technique,
+  squat*, bench*, press*, rows?, rowing, curls?, lunges?, planks?, dips?, (push|pull|chin|sit|muscle|warm) ?ups?, burpees?, swings?, snatch*, cleans?, jerks?,
+  raises?, crunch*, \\w*bells?, kbs?, bands?, bars?, machines?, cables?, rings, bodyweight, calisthenics, handstands?, planche, levers?, crossfit, hyrox, wod,
+  stretch*, mobility, flexib*, yoga, pilates, foam roll*, cool ?down, rest*, recover*, doms, sore*, tired*, fatigue*, motivat*, streak, goals?,
+  swim*, bike*, cycl*, ride, riding, walk*, hik*, climb*, triathlon*, sports?, athlet*, jump*, core, abs, legs?, arms?, glutes?, grip, shoes?,
+  protein, creatine, carbs?, calori*, macros?, fuel*, hydrat*, nutrition, heart rate, hrv?, beginners?, easier, harder, lighter, (mon|tues|wednes|thurs|fri|satur|sun)days?, week*`);
+
+/** Asks for training to be planned or changed. */
+export const PLAN_REQUEST = phrases(`
+  plan, program*, adjust*, swap*, replace, skip, avoid*, spare, (go|going|take it|something) (easy|gentle|light), easy on, low impact, lighter, easier,
+  (give|gimme|make|build|write|need|want) ~ (workout|session|routine|week|day), \\d (\\w+ )?(days|runs|sessions), no (\\w+ing|\\w+s)( please| \\.|$),
+  (upper|lower) body, work* around, (train|workout|exercises?) ~ (around|without|that (dont|wont|doesnt)), what can i (do|train) (today|instead)`);
+
+/** A professional has already given the medical judgement, or the trouble is over. */
+export const CLEARED = phrases(`
+  (physio*|doctor|doc|gp|pt|surgeon|therapist|midwife|specialist|\\w+ologist) ~ (clear*|ok(ayed|d)|approved|signed|green light|all clear|go ahead|(says?|said|told me) ~ (can|fine|ok*|good|no|avoid)),
+  (been|im|am|got|fully|medically|now) cleared, cleared (to|by|for), (fully|all|completely|now|long) (healed|recovered), (old|past|previous) (\\w+ )?injury`);
+
+/** Why a joint comes up in a question that is about training: technique, mobility, or an exercise's name. */
+export const TECHNIQUE = phrases(`
+  exercises?, workouts?, strength*, strong*, weak*, mobility, mobili[sz]*, flexib*, stretch*, drills?, warm* ?up, stabil*, prehab, bulletproof*, protect*, friendly, impact,
+  form, technique, cues?, position*, placement, stance, angle, depth, grip, width, align*, track*, cav(e|es|ing), valgus, flar(e|ing) out, tuck*, neutral, straight, bent, bend*, lock(ing)? out,
+  should (my|i|the|your), keep*, (over|past|on) (my |the |your )?(toes|knees), touch*, com(e|es|ing) (up|off), lift(s|ing)? (up|off), rise, rising, shoot* up, strik*, land*, drive, drop, hinge*,
+  thrusts?, raises?, circles?, curls?, abduct*, adduct*, extens*, flexors?, rotation*, openers?, bridges?, dips?, taps?, walks?, kicks?, to (bar|elbow|chest), high knees, knee push*, toe off,
+  sleeves?, wraps?, straps?, ankle weights?, shoes?, socks?, watch, monitor, (bad|good|better|hard|harder|easier|worse) (for|on), on foot, \\d+ foot, in or out, (lose|burn*) ~ fat, bigger, wider, slim*, build, grow, train, work`);
+
+/** Names and shorthand of the gym and the track that a dictionary lacks. */
+export const JARGON = `amrap emom tabata metcon murph fran cindy ppl phul phat gzcl gzclp nsuns smolov sheiko wendler madcow stronglifts ss gvt
+  dup forefoot midfoot rearfoot rir rdl rdls sldl ohp ghd ghr trx bosu hspu gtg tgu tgus bjj mma zercher pendlay kroc meadows pallof arnold bulgarian romanian nordic nordics
+  copenhagen turkish russian cossack jefferson sumo smith spoto larsen myo isometric isometrics eccentrics concentric plyo plyos plyometric plyometrics
+  lats pecs delts quads tris bis obliques rhomboids scapular pfitzinger pfitz higdon hanson hansons daniels galloway lydiard maffetone maf yasso
+  norwegian vdot lsd liss ftp tss bpm spm lactate glycogen bonk bonked bonking dnf mpw ironman spartan erg skierg elliptical stairmaster spinning zumba barre
+  periodization periodisation mesocycle microcycle macrocycle recomp tdee bmr bmi keto paleo vegan whey casein bcaa bcaas gatorade maurten caffeine preworkout
+  garmin strava fitbit polar coros suunto peloton zwift hevy whoop nike hoka asics saucony vaporfly gps newbie noob oly sandbag sandbags parallettes`;
