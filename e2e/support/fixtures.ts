@@ -1,0 +1,41 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { startTrialServer } from '../../scripts/trialServer';
+
+export { expect };
+
+interface Fixtures {
+  /** Set it with `test.use({ samples: true })` to start with the sample athletes and posts. */
+  samples: boolean;
+  /** Opens another phone: a browser with its own storage. */
+  newPhone: () => Promise<Page>;
+}
+
+function failOnCrash(page: Page, crashes: Error[]): Page {
+  return page.on('pageerror', (error) => crashes.push(error));
+}
+
+/** Every test gets its own server and an empty database, and fails if the app throws. */
+export const test = base.extend<Fixtures>({
+  samples: [false, { option: true }],
+  baseURL: async ({ samples }, use) => {
+    const server = await startTrialServer({ samples });
+    await use(server.url);
+    await server.stop();
+  },
+  page: async ({ page }, use) => {
+    const crashes: Error[] = [];
+    await use(failOnCrash(page, crashes));
+    expect(crashes).toEqual([]);
+  },
+  newPhone: async ({ browser, baseURL }, use) => {
+    const crashes: Error[] = [];
+    const pages: Page[] = [];
+    await use(async () => {
+      const page = await browser.newPage({ baseURL });
+      pages.push(page);
+      return failOnCrash(page, crashes);
+    });
+    await Promise.all(pages.map((page) => page.close()));
+    expect(crashes).toEqual([]);
+  },
+});

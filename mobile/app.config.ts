@@ -1,0 +1,84 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+const APP_ID = 'com.athletesocial.fitness';
+const PAGE_COLOR = '#0f172a';
+const LOCATION_REASON = 'Your location measures the distance, pace and route of your runs.';
+
+const serverUrl = process.env.ATHLETE_SERVER_URL;
+// Both platforms verify shared links over HTTPS only.
+const linkHost = serverUrl?.startsWith('https://') ? new URL(serverUrl).host : undefined;
+
+/** AsyncStorage stops at 6 MB on Android, which is about twenty hours of routes. */
+const withRoomForTraining: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradle) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '1024',
+    );
+    return gradle;
+  });
+
+export default withRoomForTraining({
+  name: 'Athlete',
+  slug: 'athlete',
+  scheme: 'athlete',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: PAGE_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE_COLOR },
+    // The task manager schedules persisted jobs without declaring the first; the rest timer needs the second.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: ['/p/', '/u/'].map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+          },
+        ]
+      : [],
+  },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: PAGE_COLOR },
+  experiments: { baseUrl: '/app' },
+  extra: { serverUrl },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysPermission: LOCATION_REASON,
+        locationAlwaysAndWhenInUsePermission: `${LOCATION_REASON} It keeps recording while the screen is off.`,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a photo or video for a post or your profile.',
+        cameraPermission: 'Take a photo or video for a post or your profile.',
+        microphonePermission: 'Record sound with the videos that you post.',
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],
+    '@react-native-community/datetimepicker',
+    '@rnmapbox/maps',
+    'expo-localization',
+    'expo-notifications',
+    'expo-video',
+    'react-native-compressor',
+  ],
+} satisfies ExpoConfig);

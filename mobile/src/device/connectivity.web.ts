@@ -1,0 +1,9 @@
+// NetInfo's web build listens only to `navigator.connection`, which misses these events.
+export function watchConnection(onChange: (online: boolean) => void): () => void {
+  const watching = new AbortController();
+  const report = (): void => onChange(navigator.onLine);
+  window.addEventListener('online', report, { signal: watching.signal });
+  window.addEventListener('offline', report, { signal: watching.signal });
+  report();
+  return () => watching.abort();
+}

@@ -1,0 +1,2 @@
+export const serverUrl: string = window.location.origin;
+export const linkBasePath: string | undefined = 'app';

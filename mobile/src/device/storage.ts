@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DeviceStorage } from './storageShape';
+
+export { accountKey } from './storageShape';
+
+const parse = <Value>(json: string | null): Value | undefined =>
+  json === null ? undefined : (JSON.parse(json) as Value);
+
+export const storage: DeviceStorage = {
+  get: async <Value>(key: string) => parse<Value>(await AsyncStorage.getItem(key)),
+  getMany: async <Value>(keys: readonly string[]) =>
+    keys.length === 0 ? [] : (await AsyncStorage.multiGet(keys)).map(([, json]) => parse<Value>(json)),
+  set: (key, value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+  // AsyncStorage refuses empty batches.
+  setMany: async (entries) => {
+    if (entries.length > 0)
+      await AsyncStorage.multiSet(entries.map(([key, value]) => [key, JSON.stringify(value)]));
+  },
+  remove: async (keys) => {
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  },
+  keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+};

@@ -1,0 +1,15 @@
+/** JSON values by key, kept on the device. Every write rejects when it fails. */
+export interface DeviceStorage {
+  get<Value>(key: string): Promise<Value | undefined>;
+  getMany<Value>(keys: readonly string[]): Promise<(Value | undefined)[]>;
+  set(key: string, value: unknown): Promise<void>;
+  /** One transaction on Android and the web. iOS writes the entries in order. */
+  setMany(entries: readonly (readonly [key: string, value: unknown])[]): Promise<void>;
+  remove(keys: readonly string[]): Promise<void>;
+  keys(prefix: string): Promise<string[]>;
+}
+
+/** All that the device keeps for one account lies under one prefix, so it can be forgotten at once. */
+export function accountKey(accountId: string, rest: string): string {
+  return `account/${accountId}/${rest}`;
+}

@@ -1,0 +1,16 @@
+import { QueryClient } from '@tanstack/react-query';
+import { ApiError } from '@/api/client';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      // A timeout has already kept the athlete waiting, so only a quick 5xx is tried again unasked.
+      retry: (failures, error) => failures < 1 && error instanceof ApiError && error.status >= 500,
+      // Offline, a request fails and says so; it does not wait unseen for the network.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});

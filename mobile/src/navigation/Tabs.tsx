@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useIsAthlete } from '@/hooks/account';
+import type { TabRoutes } from '@/routes';
+import { FeedTab } from '@/screens/feed/FeedTab';
+import { guardScreen, lazyScreen } from './lazyScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TrainTab = lazyScreen(async () => (await import('@/screens/train/TrainTab')).TrainTab);
+const CoachTab = lazyScreen(async () => (await import('@/screens/coach/CoachTab')).CoachTab);
+const MessagesTab = lazyScreen(async () => (await import('@/screens/chat/MessagesTab')).MessagesTab);
+
+export function Tabs(): ReactElement {
+  const isAthlete = useIsAthlete();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={guardScreen}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Feed" component={FeedTab} />
+      {isAthlete && (
+        <>
+          <Tab.Screen name="Train" component={TrainTab} />
+          <Tab.Screen name="Coach" component={CoachTab} />
+          <Tab.Screen name="Messages" component={MessagesTab} />
+        </>
+      )}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,4 @@
+import type { CoachRoutes } from '@/routes/coach';
+import type { ScreenTable } from '../screenTable';
+
+export const coachScreens: ScreenTable<CoachRoutes> = {};

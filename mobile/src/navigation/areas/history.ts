@@ -1,0 +1,4 @@
+import type { HistoryRoutes } from '@/routes/history';
+import type { ScreenTable } from '../screenTable';
+
+export const historyScreens: ScreenTable<HistoryRoutes> = {};

@@ -1,0 +1,1 @@
+export type CoachRoutes = Record<never, never>;

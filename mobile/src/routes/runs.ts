@@ -1,0 +1,1 @@
+export type RunRoutes = Record<never, never>;

@@ -1,0 +1,4 @@
+export type SocialRoutes = {
+  Settings: undefined;
+  EditProfile: undefined;
+};

@@ -1,0 +1,1 @@
+export type WorkoutRoutes = Record<never, never>;

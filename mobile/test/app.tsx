@@ -1,0 +1,59 @@
+import type { Account, AccountChanges } from '@athlete/core/api/accounts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { accountsApi } from '@/api/accounts';
+import { http } from '@/api/client';
+import { App } from '@/boot/App';
+import { queryClient } from '@/hooks/queryClient';
+import { beginSession, endSession } from '@/stores/account';
+import { browseAsGuest, useGateStore } from '@/stores/gate';
+
+// Cache timers would keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  await act(endSession);
+  useGateStore.setState(useGateStore.getInitialState());
+  queryClient.clear();
+  await AsyncStorage.clear();
+});
+
+export function uniqueHandle(): string {
+  return `t${randomUUID().slice(0, 8)}`;
+}
+
+/** Makes an account on the real server and leaves the phone signed in to it. */
+export async function signInNewAthlete(changes: AccountChanges = {}): Promise<Account> {
+  const handle = uniqueHandle();
+  const { token } = await accountsApi.verifyCode(`${handle}@example.com`, '000000');
+  const headers = { Authorization: `Bearer ${token}` };
+  const { data: account } = await http.patch(
+    '/me',
+    { handle, displayName: 'Test athlete', ...changes },
+    { headers },
+  );
+  await beginSession(token, account);
+  browseAsGuest();
+  return account;
+}
+
+/** Launches the whole app, as the phone does. */
+export function launchApp(): void {
+  render(<App />);
+}
+
+export async function press(
+  name: string | RegExp,
+  role: 'button' | 'tab' | 'radio' | 'checkbox' | 'switch' = 'button',
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function typeInto(label: string | RegExp, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
