@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { EQUIPMENT } from '../exercises/traits';
 import { localDateField, requiredTextField } from './fields';
 import { TEXT_LIMITS } from './limits';
 import { bestEffortSchema } from './runs';
@@ -7,21 +8,6 @@ import { workoutContentSchema } from './workouts';
 /** In the order of `weekdayOf`. */
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
-
-/** A full gym is all of them, and body weight is none. */
-export const PLAN_EQUIPMENT = [
-  'barbell',
-  'rack',
-  'bench',
-  'dumbbell',
-  'kettlebell',
-  'machine',
-  'cable',
-  'band',
-  'pullup_bar',
-  'medicine_ball',
-] as const;
-export type PlanEquipment = (typeof PLAN_EQUIPMENT)[number];
 
 export const BODY_PARTS = [
   'legs',
@@ -41,8 +27,27 @@ export const COACH_GOALS = ['fitness', 'running', 'strength', 'muscle', 'weight_
 export const COACH_ACTIVITIES = ['run', 'lift', 'both', 'cardio', 'mobility'] as const;
 export const COACH_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export const COACH_SPLITS = ['full_body', 'upper_lower', 'push_pull_legs', 'body_part'] as const;
-export const RUN_KINDS = ['easy', 'run_walk', 'long', 'tempo', 'intervals', 'hills', 'race'] as const;
+export const RUN_KINDS = ['easy', 'run_walk', 'long', 'tempo', 'intervals', 'hills'] as const;
 export type RunKind = (typeof RUN_KINDS)[number];
+
+export const SESSION_FOCUSES = [
+  'full',
+  'upper',
+  'legs',
+  'push',
+  'pull',
+  'chest',
+  'back',
+  'shoulders',
+  'arms',
+  'biceps',
+  'triceps',
+  'glutes',
+  'core',
+] as const;
+export type Focus = (typeof SESSION_FOCUSES)[number];
+
+const focusList = z.array(z.enum(SESSION_FOCUSES)).max(SESSION_FOCUSES.length);
 
 const plannedSetSchema = z.object({
   reps: z.int().optional(),
@@ -53,7 +58,7 @@ export type PlannedSet = z.infer<typeof plannedSetSchema>;
 
 const plannedExerciseSchema = z.object({
   name: z.string(),
-  equipment: z.array(z.enum(PLAN_EQUIPMENT)),
+  equipment: z.array(z.enum(EQUIPMENT)),
   sets: z.array(plannedSetSchema),
   /** After each set. */
   restSec: z.int().optional(),
@@ -68,7 +73,8 @@ export const planSessionSchema = z.object({
   durationMin: z.int(),
   distanceM: z.number().optional(),
   runKind: z.enum(RUN_KINDS).optional(),
-  /** For the whole of an easy run or a race, and for the fast part of any other. */
+  focus: focusList.optional(),
+  /** For the whole of an easy run, and for the fast part of any other. */
   targetPaceSecPerKm: z.number().optional(),
   /** How to do it, in the athlete's units. */
   note: z.string().optional(),
@@ -88,7 +94,7 @@ export const planSchema = z.object({
   /** Weeks count from this day, which may itself be a rest day. */
   startDate: localDateField,
   race: raceSchema.optional(),
-  /** By date. The race itself is the last one. */
+  /** Training only, by date: the race is not among them. */
   sessions: z.array(planSessionSchema),
 });
 export type Plan = z.infer<typeof planSchema>;
@@ -118,12 +124,13 @@ export const sharedLogsSchema = z.object({
 });
 export type SharedLogs = z.infer<typeof sharedLogsSchema>;
 
-const equipmentList = z.array(z.enum(PLAN_EQUIPMENT)).max(PLAN_EQUIPMENT.length);
+const equipmentList = z.array(z.enum(EQUIPMENT)).max(EQUIPMENT.length);
 const bodyPartList = z.array(z.enum(BODY_PARTS)).max(BODY_PARTS.length);
 const exerciseNames = z.array(requiredTextField(TEXT_LIMITS.exerciseName, 'Name the exercise.')).max(40);
 const daysInWeek = z.int().min(1).max(7);
 
 export const SESSION_MINUTES = { min: 5, max: 300 } as const;
+const sessionMinutes = z.int().min(SESSION_MINUTES.min).max(SESSION_MINUTES.max);
 
 /** What the coach remembers between requests. A missing field is one that the athlete has not stated. */
 export const coachMemorySchema = z
@@ -132,7 +139,9 @@ export const coachMemorySchema = z
     activity: z.enum(COACH_ACTIVITIES),
     race: raceSchema,
     daysPerWeek: daysInWeek,
-    minutesPerSession: z.int().min(SESSION_MINUTES.min).max(SESSION_MINUTES.max),
+    minutesPerSession: sessionMinutes,
+    /** Replaces `minutesPerSession` on Saturdays and Sundays. */
+    weekendMinutes: sessionMinutes,
     equipment: equipmentList,
     /** The heaviest weight at hand. */
     maxLoadKg: z.number().min(0.5).max(500),
@@ -144,15 +153,40 @@ export const coachMemorySchema = z
     /** Exercises asked for by name. */
     include: exerciseNames,
     split: z.enum(COACH_SPLITS),
+    /** Parts to give extra work. */
+    emphasis: focusList,
     runsPerWeek: daysInWeek,
+    runDays: z.array(z.enum(WEEKDAYS)).max(7),
     longRunDay: z.enum(WEEKDAYS),
     /** The longest run that the athlete wants planned. */
     maxRunM: z.number().min(500).max(100_000),
-    // Running as the athlete described it.
+    // Training as the athlete described it.
     weeklyDistanceM: z.number().min(0).max(300_000),
     longestRunM: z.number().min(0).max(100_000),
     easyPaceSecPerKm: z.number().min(150).max(900),
     recentResult: z.object({ distanceM: z.number().min(1_000).max(42_195), seconds: z.number().min(120) }),
+    lifts: z
+      .array(
+        z.object({
+          name: requiredTextField(TEXT_LIMITS.exerciseName, 'Name the exercise.'),
+          weightKg: z.number().min(0.5).max(500),
+          reps: z.int().min(1).max(100),
+        }),
+      )
+      .max(20),
+    /** The last single workout as it was asked for, so that "make it shorter" keeps the rest of it. */
+    workout: z
+      .object({
+        kind: z.enum(['strength', 'run', 'cardio', 'circuit', 'mobility']),
+        focus: focusList,
+        runKind: z.enum(RUN_KINDS),
+        distanceM: z.number().min(500).max(100_000),
+        minutes: sessionMinutes,
+        equipment: equipmentList,
+        include: exerciseNames,
+        effort: z.int().min(-2).max(2),
+      })
+      .partial(),
     /** Passing circumstances, such as soreness or a trip, which override the rest between two days. */
     temporary: z
       .array(
@@ -161,7 +195,7 @@ export const coachMemorySchema = z
           until: localDateField,
           equipment: equipmentList.optional(),
           spare: bodyPartList.optional(),
-          minutesPerSession: z.int().min(SESSION_MINUTES.min).max(SESSION_MINUTES.max).optional(),
+          minutesPerSession: sessionMinutes.optional(),
           lighter: z.boolean().optional(),
           rest: z.boolean().optional(),
         }),
