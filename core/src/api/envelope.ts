@@ -22,3 +22,6 @@ export function pageOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+
+/** The `response` of a route that answers 204. */
+export const noContent = { 204: z.undefined().describe('Done') };

@@ -1,0 +1,1 @@
+export type PostsTables = Record<never, never>;

@@ -1,0 +1,4 @@
+import type { Area } from '../area';
+import { historyRoutes } from './routes';
+
+export const historyArea: Area = { routes: [historyRoutes] };

@@ -1,0 +1,35 @@
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyRequest } from 'fastify';
+import type { Settings } from '../settings';
+import { overLimit } from './errors';
+import type { App } from './routes';
+
+/** The caller's address. An IPv6 subscriber owns a whole /64, so that counts as one. */
+export function addressOf({ ip }: FastifyRequest): string {
+  if (!ip.includes(':') || ip.includes('.')) return ip.replace('::ffff:', '');
+  const [head = [], tail = []] = ip.split('::').map((half) => (half ? half.split(':') : []));
+  const zeros = Array<string>(Math.max(0, 8 - head.length - tail.length)).fill('0');
+  return [...head, ...zeros, ...tail].slice(0, 4).join(':');
+}
+
+/**
+ * Limits each athlete, and guests by address, in this process. A route with `config.rateLimit` has a
+ * budget of its own and the others share one.
+ */
+export async function limitRates(app: App, settings: Settings): Promise<void> {
+  if (settings.local) return;
+  await app.register(rateLimit, {
+    // An athlete's phone may replay weeks of offline training at once.
+    max: (request) => (request.viewer ? 3_000 : 600),
+    timeWindow: '1 minute',
+    cache: 100_000,
+    keyGenerator: (request) => request.viewer?.id ?? addressOf(request),
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: (_request, { after, ttl }) =>
+      overLimit(`That was too many requests. Try again in ${after}.`, ttl),
+  });
+}

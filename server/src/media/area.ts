@@ -1,0 +1,4 @@
+import type { Area } from '../area';
+import { mediaRoutes } from './routes';
+
+export const mediaArea: Area = { routes: [mediaRoutes] };

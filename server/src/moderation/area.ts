@@ -1,0 +1,4 @@
+import type { Area } from '../area';
+import { moderationRoutes } from './routes';
+
+export const moderationArea: Area = { routes: [moderationRoutes] };

@@ -1,0 +1,4 @@
+import type { Area } from '../area';
+import { peopleRoutes } from './routes';
+
+export const peopleArea: Area = { routes: [peopleRoutes] };

@@ -1,0 +1,4 @@
+import type { Area } from '../area';
+import { postsRoutes } from './routes';
+
+export const postsArea: Area = { routes: [postsRoutes] };
