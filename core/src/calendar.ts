@@ -39,6 +39,7 @@ export function weekIndexOf(date: LocalDate): number {
 
 const DATE_STYLES = {
   dayMonth: 'd MMM',
+  dayMonthYear: 'd MMM yyyy',
   weekday: 'EEE d MMM',
   full: 'EEE d MMM yyyy',
   month: 'MMMM yyyy',

@@ -1,28 +1,34 @@
 import fc from 'fast-check';
+import type { RunEntry, WorkoutEntry } from '../src/api/training';
 import type { WorkoutExercise } from '../src/api/workouts';
 import { shiftDate } from '../src/calendar';
-import type { CountedWorkout } from '../src/progress/entries';
-import type { RankedRun } from '../src/progress/records';
+import { paceSecPerKm } from '../src/units';
 
 let made = 0;
 const nextId = () => `00000000-0000-4000-8000-${String(++made).padStart(12, '0')}`;
 
-export function workoutOn(
-  date: string,
-  exercises: WorkoutExercise[] = [],
-  startedAt?: string,
-): CountedWorkout {
-  return { id: nextId(), date, startedAt, durationMin: 45, exercises };
+export function workoutOn(date: string, exercises: WorkoutExercise[] = [], startedAt?: string): WorkoutEntry {
+  return { id: nextId(), date, startedAt, title: 'Workout', type: 'strength', durationMin: 45, exercises };
 }
 
-export function runOn(date: string, distanceM = 5_000, movingSec = 1_500, more: Partial<RankedRun> = {}) {
+export function runOn(
+  date: string,
+  distanceM = 5_000,
+  movingSec = 1_500,
+  more: Partial<RunEntry> = {},
+): RunEntry {
+  const startedAt = more.startedAt ?? `${date}T07:00:00Z`;
   return {
     id: nextId(),
     date,
-    startedAt: `${date}T07:00:00Z`,
+    startedAt,
+    endedAt: new Date(Date.parse(startedAt) + movingSec * 1_000).toISOString(),
+    source: 'manual',
     distanceM,
     movingSec,
+    avgPaceSecPerKm: paceSecPerKm(distanceM, movingSec),
     bestEfforts: [],
+    hasRoute: false,
     ...more,
   };
 }

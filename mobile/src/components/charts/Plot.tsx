@@ -1,0 +1,123 @@
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Drawing } from '@/device/Drawing';
+import { colors, radius, tones, typeScale } from '@/theme';
+import { axisTicks, tickLabel, type AxisKind } from './axis';
+import { layOutChart, nearestSpot, placeTicks, type ChartLook, type ChartPoint } from './layout';
+
+const HEIGHT = 150;
+const AXIS_WIDTH = 40;
+const TICK_WIDTH = 64;
+const MARKER_SIZE = 14;
+/** A finger that moves less than this is tapping, not sliding. */
+const TAP_SLOP = 8;
+const LABEL = { variant: 'caption', ink: 'muted', numberOfLines: 1, maxFontSizeMultiplier: 1.1 } as const;
+
+interface PlotProps extends ChartLook {
+  /** What a screen reader says for the picture. */
+  description: string;
+  points: readonly ChartPoint[];
+  axis: AxisKind;
+  chosen: number;
+  onSlide: (index: number) => void;
+  onTap: (index: number) => void;
+}
+
+/** Skia draws the grid and the data. Labels and the marker are ordinary views, so choosing a point repaints nothing. */
+export function Plot({
+  description,
+  points,
+  axis,
+  form,
+  tone,
+  partTone,
+  chosen,
+  onSlide,
+  onTap,
+}: PlotProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const touch = useRef({ startX: 0, slid: false });
+  const { ticks, spots, tickYs, marks } = useMemo(() => {
+    const values = points.map(({ y }) => y);
+    const ticks = axisTicks(form === 'bars' ? 0 : Math.min(...values), Math.max(...values), axis);
+    return { ticks, ...layOutChart(points, ticks, { form, tone, partTone }, width, HEIGHT) };
+  }, [points, axis, form, tone, partTone, width]);
+  const marker = spots[chosen];
+  const indexAt = ({ nativeEvent }: GestureResponderEvent): number =>
+    nearestSpot(spots, nativeEvent.locationX);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={styles.plot}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.floor(layout.width))}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={({ nativeEvent }) => {
+        touch.current = { startX: nativeEvent.pageX, slid: false };
+      }}
+      onResponderMove={(event) => {
+        touch.current.slid ||= Math.abs(event.nativeEvent.pageX - touch.current.startX) > TAP_SLOP;
+        if (touch.current.slid) onSlide(indexAt(event));
+      }}
+      onResponderRelease={(event) => !touch.current.slid && onTap(indexAt(event))}
+    >
+      {width > 0 && (
+        <View aria-hidden style={styles.content}>
+          {marker && <View style={[styles.rule, { left: marker.x - 0.5 }]} />}
+          <Drawing
+            width={width}
+            height={HEIGHT}
+            marks={marks}
+            whenUnavailable={
+              <Text variant="small" ink="secondary" centered style={styles.unavailable}>
+                The picture needs a connection. Its figures are in the list.
+              </Text>
+            }
+          />
+          {marker && form === 'line' && (
+            <View style={[styles.marker, { left: marker.x, top: marker.y, borderColor: tones[tone].ink }]} />
+          )}
+          {ticks.map((tick, index) => (
+            <Text key={tick} {...LABEL} style={[styles.yLabel, { top: tickYs[index] }]}>
+              {tickLabel(tick, axis)}
+            </Text>
+          ))}
+          {placeTicks(spots, width, TICK_WIDTH).map(({ index, left }) => (
+            <Text key={index} {...LABEL} centered style={[styles.xLabel, { left }]}>
+              {points[index]?.tick}
+            </Text>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const LINE = typeScale.caption.lineHeight;
+
+const styles = StyleSheet.create({
+  plot: { height: HEIGHT + LINE, marginLeft: AXIS_WIDTH, userSelect: 'none' },
+  content: { flex: 1, pointerEvents: 'none' },
+  rule: { position: 'absolute', top: 0, height: HEIGHT, width: 1, backgroundColor: colors.muted },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    margin: -MARKER_SIZE / 2,
+    borderWidth: 3,
+    borderRadius: radius.round,
+    backgroundColor: colors.text,
+  },
+  yLabel: {
+    position: 'absolute',
+    left: -AXIS_WIDTH - 12,
+    width: AXIS_WIDTH + 6,
+    marginTop: -LINE / 2,
+    textAlign: 'right',
+  },
+  xLabel: { position: 'absolute', top: HEIGHT, width: TICK_WIDTH },
+  unavailable: { position: 'absolute', top: HEIGHT / 3, width: '100%' },
+});

@@ -1,0 +1,128 @@
+import type { Mark } from '@/device/drawingShape';
+import { colors, tones, type Tone } from '@/theme';
+
+export interface ChartPoint {
+  /** Any rising measure, such as a day or a distance. Bars are evenly spaced whatever it says. */
+  x: number;
+  y: number;
+  /** How much of a bar, from its foot, takes the second tone. */
+  part?: number;
+  /** Beneath the axis: "4 Jan". */
+  tick: string;
+  /** What the point stands for: "Week of 4 Jan". */
+  label: string;
+  /** Its value in words: "21.40 km". */
+  reading: string;
+}
+
+export interface ChartLook {
+  form: 'bars' | 'line';
+  tone: Tone;
+  partTone?: Tone;
+}
+
+export interface Spot {
+  x: number;
+  y: number;
+}
+
+export interface ChartLayout {
+  /** Where each point lies. */
+  spots: Spot[];
+  tickYs: number[];
+  marks: Mark[];
+}
+
+/** Keeps dots at the edges whole. */
+const INSET = 8;
+const MAX_BAR_WIDTH = 28;
+const DOT_DIAMETER = 8;
+
+const at = ({ x, y }: Spot): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
+
+export function layOutChart(
+  points: readonly ChartPoint[],
+  ticks: readonly number[],
+  { form, tone, partTone = tone }: ChartLook,
+  width: number,
+  height: number,
+): ChartLayout {
+  const [footValue = 0, topValue = 1] = [ticks[0], ticks.at(-1)];
+  const foot = height - INSET;
+  const yOf = (value: number): number =>
+    foot - ((value - footValue) / (topValue - footValue)) * (foot - INSET);
+  const [firstX = 0, lastX = 0] = [points[0]?.x, points.at(-1)?.x];
+  const slot = width / points.length;
+  const spots = points.map(({ x, y }, index) => ({
+    x:
+      form === 'bars' || firstX === lastX
+        ? slot * (index + 0.5)
+        : INSET + ((x - firstX) / (lastX - firstX)) * (width - 2 * INSET),
+    y: yOf(y),
+  }));
+
+  const tickYs = ticks.map(yOf);
+  const grid = tickYs.map((y) => `M0 ${Math.round(y)}h${width}v1H0Z`).join('');
+  const barWidth = Math.min(slot * 0.7, MAX_BAR_WIDTH);
+  const barsUpTo = (valueOf: (point: ChartPoint) => number): string =>
+    points.map((point, index) => bar(slot * (index + 0.5), yOf(valueOf(point)), foot, barWidth)).join('');
+  const marks: Mark[] =
+    form === 'line'
+      ? lineMarks(spots, foot, tone, slot >= DOT_DIAMETER * 1.25)
+      : [
+          // An empty week shows as a sliver, so that zero does not look like a gap in the data.
+          { path: spots.map(({ x }) => bar(x, foot - 2, foot, barWidth)).join(''), color: colors.border },
+          { path: barsUpTo(({ y }) => y), color: tones[tone].ink },
+          { path: barsUpTo(({ part = 0 }) => part), color: tones[partTone].ink },
+        ];
+  return {
+    spots,
+    tickYs,
+    marks: [{ path: grid, color: colors.divider }, ...marks].filter(({ path }) => path),
+  };
+}
+
+function bar(centre: number, top: number, foot: number, width: number): string {
+  if (top >= foot) return '';
+  return `M${at({ x: centre - width / 2, y: top })}h${width.toFixed(2)}V${foot}h${(-width).toFixed(2)}Z`;
+}
+
+function lineMarks(spots: readonly Spot[], foot: number, tone: Tone, dotted: boolean): Mark[] {
+  const [first, last] = [spots[0], spots.at(-1)];
+  if (!first || !last) return [];
+  const line = `M${spots.map(at).join('L')}`;
+  const { ink, tint } = tones[tone];
+  return [
+    { path: `${line}V${foot}H${first.x.toFixed(1)}Z`, color: tint },
+    { path: line, color: ink, strokeWidth: 2 },
+    // A stroke with round ends and next to no length is a dot.
+    {
+      path: dotted ? spots.map((spot) => `M${at(spot)}h0.01`).join('') : '',
+      color: ink,
+      strokeWidth: DOT_DIAMETER,
+    },
+  ];
+}
+
+export function nearestSpot(spots: readonly Spot[], x: number): number {
+  const gaps = spots.map((spot) => Math.abs(spot.x - x));
+  return gaps.lastIndexOf(Math.min(...gaps));
+}
+
+/** The points whose ticks fit side by side, latest first, each with the left edge of its label. */
+export function placeTicks(
+  spots: readonly Spot[],
+  width: number,
+  labelWidth: number,
+): { index: number; left: number }[] {
+  const placed: { index: number; left: number }[] = [];
+  let freeUpTo = Infinity;
+  for (const [index, { x }] of [...spots.entries()].reverse()) {
+    // The last label may hang a little into the card's padding.
+    const left = Math.min(x - labelWidth / 2, width + INSET * 2 - labelWidth);
+    if (left + labelWidth > freeUpTo) continue;
+    placed.push({ index, left });
+    freeUpTo = left;
+  }
+  return placed;
+}
