@@ -89,15 +89,19 @@ function isPrivateHost(host: string): boolean {
   return isLoopback(host) || isPrivateAddress || host.endsWith('.local');
 }
 
+/** One letter off, or two swapped. DATA_URL and HTTP_URL are other programs' settings, not typos. */
+function isTypoOf(known: string, name: string): boolean {
+  const letters = (text: string): string => [...text].sort().join('');
+  return distance(known, name) <= (letters(known) === letters(name) ? 2 : 1);
+}
+
 function findMisspellings(names: string[]): string[] {
   // Names as short as PORT are one letter away from too many unrelated variables.
   const candidates = SETTING_NAMES.filter((known) => known.length > 4);
   return names
     .filter((name) => !SETTING_NAMES.includes(name))
     .flatMap((name) => {
-      const meant = candidates.find(
-        (known) => distance(known, name.toUpperCase()) <= (known.length > 9 ? 2 : 1),
-      );
+      const meant = candidates.find((known) => isTypoOf(known, name.toUpperCase()));
       if (meant) return `${name} is not a setting. Did you mean ${meant}?`;
       const family = /^(S3|COACH_MODEL)_/.exec(name)?.[0];
       const known = candidates.filter((candidate) => family && candidate.startsWith(family));

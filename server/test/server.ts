@@ -1,7 +1,4 @@
 import { deepStrictEqual } from 'node:assert';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import type { RouteOptions } from 'fastify';
 import { afterAll, beforeAll } from 'vitest';
 import { startSession } from '../src/accounts/sessions';
@@ -13,7 +10,7 @@ import { createLog } from '../src/log';
 import { closeServices, openServices } from '../src/openServices';
 import { readSettings, type Environment } from '../src/settings';
 import { createClient, setUpAthlete } from './client';
-import { createDatabase } from './database';
+import { createStorage } from './storage';
 
 export interface TestServerOptions {
   /** False turns on real codes and rate limits. */
@@ -42,21 +39,6 @@ function createClock() {
     now: () => time,
     set: (instant: string) => void (time = Date.parse(instant)),
     advance: (ms: number) => void (time += ms),
-  };
-}
-
-/** An empty data folder, with an empty PostgreSQL database if TEST_DATABASE_URL is set. */
-export async function createStorage() {
-  const folder = await mkdtemp(path.join(tmpdir(), 'athlete-test-'));
-  const database = process.env.TEST_DATABASE_URL
-    ? await createDatabase(process.env.TEST_DATABASE_URL)
-    : undefined;
-  return {
-    env: { DATA_DIR: folder, DATABASE_URL: database?.url },
-    async remove() {
-      await database?.drop();
-      await rm(folder, { recursive: true, force: true });
-    },
   };
 }
 

@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback that keeps what it is sent. */
+export async function startMailbox(port = 0) {
+  const mails: { to: string; raw: string }[] = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData(stream, { envelope }, done) {
+      void text(stream).then((raw) => {
+        mails.push({ to: envelope.rcptTo.map(({ address }) => address).join(), raw });
+        done();
+      });
+    },
+  });
+  await once(smtp.listen(port, '127.0.0.1'), 'listening');
+  const boundPort = (smtp.server.address() as AddressInfo).port;
+  return {
+    port: boundPort,
+    url: `smtp://127.0.0.1:${boundPort}`,
+    mails,
+    lastCodeFor: (email: string) =>
+      /code is (\d{6})/.exec(mails.findLast(({ to }) => to === email)!.raw)![1]!,
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  };
+}
