@@ -28,8 +28,7 @@ interface RouteChunk {
   fixes: [lat: number, lng: number, t: number, acc: number | null][];
 }
 
-/** Part of every key. A new layout takes the next number and moves the old keys when it opens. */
-const LAYOUT = 1;
+
 /** About 400 kB at most, where Android allows 2 MB a value. */
 const FIXES_PER_CHUNK = 5_000;
 
@@ -44,7 +43,7 @@ export class TrainingDisk {
     private readonly storage: KeyValueStorage,
     accountPrefix: string,
   ) {
-    this.root = `${accountPrefix}training/${LAYOUT}/`;
+    this.root = `${accountPrefix}training/`;
   }
 
   async read(): Promise<{ synced: TrainingChange[]; queued: Queued[]; mark: PullMark }> {
