@@ -44,6 +44,9 @@ export function applyRunEdit(edit: RunContent, before?: RunFacts | null, storedR
     movingSec: edit.movingSec ?? kept?.movingSec,
   });
   if (kept?.hasRoute && !storedRoute) measures.bestEfforts = kept.bestEfforts;
-  const hasRoute = route ? route.length > 0 : (kept?.hasRoute ?? false);
-  return { summary: { date, startedAt, endedAt, source, title, notes, pauses, ...measures, hasRoute }, route };
+  const hasRoute = route ? route.length > 0 : (kept?.hasRoute ?? Boolean(storedRoute?.length));
+  return {
+    summary: { date, startedAt, endedAt, source, title, notes, pauses, ...measures, hasRoute },
+    route,
+  };
 }

@@ -1,1 +1,1 @@
-export type HistoryRoutes = Record<never, never>;
+export type HistoryRoutes = { Import: undefined };

@@ -10,8 +10,16 @@ import { colors, radius, space } from '@/theme';
 
 type Units = ReturnType<typeof useUnits>;
 
-function describeSet({ reps, weightKg, seconds, distanceM, warmup }: WorkoutSet, { units, weightUnit }: Units): string {
-  const parts = [reps, weightKg && formatWeight(weightKg, weightUnit), distanceM && formatDistance(distanceM, units), seconds && formatClock(seconds)];
+function describeSet(
+  { reps, weightKg, seconds, distanceM, warmup }: WorkoutSet,
+  { units, weightUnit }: Units,
+): string {
+  const parts = [
+    reps,
+    weightKg && formatWeight(weightKg, weightUnit),
+    distanceM && formatDistance(distanceM, units),
+    seconds && formatClock(seconds),
+  ];
   return parts.filter(Boolean).join(' × ') + (warmup ? ' (warm-up)' : '');
 }
 
@@ -22,14 +30,26 @@ function linesOf(version: Version | undefined, units: Units): (string | undefine
   const day = describeDate(date, 'full');
   if (version.kind === 'run') {
     const { distanceM, movingSec } = version.record;
-    return [title || 'Run', `${day} · ${formatDistance(distanceM, units.units)} · ${formatClock(movingSec)}`, notes];
+    return [
+      title || 'Run',
+      `${day} · ${formatDistance(distanceM, units.units)} · ${formatClock(movingSec)}`,
+      notes,
+    ];
   }
   const { type, durationMin, exercises } = version.record;
-  const lifts = exercises.map(({ name, sets }) => `${name}: ${sets.map((set) => describeSet(set, units)).join(', ')}`);
+  const lifts = exercises.map(
+    ({ name, sets }) => `${name}: ${sets.map((set) => describeSet(set, units)).join(', ')}`,
+  );
   return [title, `${day} · ${type} · ${formatMinutes(durationMin)}`, ...lifts, notes];
 }
 
-export function VersionSummary({ label, version }: { label: string; version: Version | undefined }): ReactElement {
+export function VersionSummary({
+  label,
+  version,
+}: {
+  label: string;
+  version: Version | undefined;
+}): ReactElement {
   const [heading, ...details] = linesOf(version, useUnits());
   return (
     <View style={styles.version}>

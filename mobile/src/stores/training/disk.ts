@@ -28,7 +28,6 @@ interface RouteChunk {
   fixes: [lat: number, lng: number, t: number, acc: number | null][];
 }
 
-
 /** About 400 kB at most, where Android allows 2 MB a value. */
 const FIXES_PER_CHUNK = 5_000;
 
@@ -100,7 +99,10 @@ export class TrainingDisk {
     const of = Math.max(1, Math.ceil(fixes.length / FIXES_PER_CHUNK));
     return Array.from({ length: of }, (_, index) => {
       const part = fixes.slice(index * FIXES_PER_CHUNK, (index + 1) * FIXES_PER_CHUNK);
-      return [this.chunkKey(runId, index), { of, fixes: part.map(({ lat, lng, t, acc }) => [lat, lng, t, acc]) }];
+      return [
+        this.chunkKey(runId, index),
+        { of, fixes: part.map(({ lat, lng, t, acc }) => [lat, lng, t, acc]) },
+      ];
     });
   }
 }

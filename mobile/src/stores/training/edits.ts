@@ -66,7 +66,8 @@ export function keepMine(ledger: Ledger, id: string): Promise<void> {
   return ledger.inTurn(async () => {
     const queued = ledger.queue.get(id);
     if (!queued?.obstacle) return;
-    const baseRev = queued.obstacle.type === 'conflict' ? (ledger.synced.get(id)?.rev ?? null) : queued.baseRev;
+    const baseRev =
+      queued.obstacle.type === 'conflict' ? (ledger.synced.get(id)?.rev ?? null) : queued.baseRev;
     await ledger.commit({ queued: [{ ...queued, baseRev, obstacle: undefined }] });
   });
 }
@@ -80,7 +81,12 @@ export function discardMine(ledger: Ledger, id: string): Promise<void> {
 }
 
 /** Leaves the server's version in place and saves this phone's as a second entry. */
-export async function keepBoth(ledger: Ledger, server: TrainingServer, id: string, copyId: string): Promise<void> {
+export async function keepBoth(
+  ledger: Ledger,
+  server: TrainingServer,
+  id: string,
+  copyId: string,
+): Promise<void> {
   const fixes = await loadRoute(ledger, server, id);
   await ledger.inTurn(async () => {
     const queued = ledger.queue.get(id);
@@ -96,7 +102,10 @@ export async function keepBoth(ledger: Ledger, server: TrainingServer, id: strin
 export async function loadRoute(ledger: Ledger, server: TrainingServer, id: string): Promise<Fix[]> {
   const { asked, stored } = await ledger.inTurn(async () => {
     const asked = ledger.current(id);
-    return { asked, stored: asked?.kind === 'run' && asked.record?.hasRoute ? await ledger.disk.readRoute(id) : [] };
+    return {
+      asked,
+      stored: asked?.kind === 'run' && asked.record?.hasRoute ? await ledger.disk.readRoute(id) : [],
+    };
   });
   if (stored) return stored;
   const { route: fixes } = await server.fetchRun(id);

@@ -114,7 +114,7 @@ export class Replay {
   }
 
   private async pull(): Promise<void> {
-    for (let more = true; more; ) {
+    for (let more = true; more;) {
       this.assertOpen();
       const page = await this.server.fetchChanges(this.ledger.mark.cursor);
       more = page.nextCursor !== null;
@@ -132,7 +132,9 @@ export class Replay {
   private async dropStaleRoutes(changes: TrainingChange[]): Promise<void> {
     const { synced, queue, disk } = this.ledger;
     const stale = new Set(
-      changes.filter(({ kind, id }) => kind === 'run' && synced.has(id) && !queue.has(id)).map(({ id }) => id),
+      changes
+        .filter(({ kind, id }) => kind === 'run' && synced.has(id) && !queue.has(id))
+        .map(({ id }) => id),
     );
     if (stale.size > 0) await disk.removeRoutes((id) => stale.has(id));
   }

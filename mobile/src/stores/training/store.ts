@@ -46,7 +46,9 @@ function openAccount(accountId: string | undefined): void {
   const publish = (state: Partial<TrainingState>): void => {
     if (!ledger.isClosed) useTrainingStore.setState(state);
   };
-  const ledger = new Ledger(diskOf(accountId), (view) => publish({ ...view, loaded: true, loadFailed: false }));
+  const ledger = new Ledger(diskOf(accountId), (view) =>
+    publish({ ...view, loaded: true, loadFailed: false }),
+  );
   const replay = new Replay(ledger, server);
   const round = (): Promise<void> =>
     replay.round().finally(() => publish({ loadFailed: !useTrainingStore.getState().loaded }));
@@ -67,7 +69,8 @@ async function change<Result>(work: (ledger: Ledger) => Promise<Result>): Promis
 }
 
 export const training = {
-  saveWorkout: (id: string, workout: WorkoutContent): Promise<void> => training.saveWorkouts([{ ...workout, id }]),
+  saveWorkout: (id: string, workout: WorkoutContent): Promise<void> =>
+    training.saveWorkouts([{ ...workout, id }]),
 
   /** Saves all of them or none. */
   saveWorkouts: (workouts: readonly WorkoutEntry[]): Promise<void> =>

@@ -55,7 +55,10 @@ function replaceEntries<Entry extends Dated>(
   return same ? entries : next;
 }
 
-export function withEntries(view: TrainingView, changed: ReadonlyMap<string, Version | undefined>): TrainingView {
+export function withEntries(
+  view: TrainingView,
+  changed: ReadonlyMap<string, Version | undefined>,
+): TrainingView {
   const workouts: WorkoutEntry[] = [];
   const runs: RunEntry[] = [];
   for (const version of changed.values()) {
@@ -69,7 +72,11 @@ export function withEntries(view: TrainingView, changed: ReadonlyMap<string, Ver
   };
 }
 
-export function withQueue(view: TrainingView, queue: Queued[], synced: ReadonlyMap<string, Version>): TrainingView {
+export function withQueue(
+  view: TrainingView,
+  queue: Queued[],
+  synced: ReadonlyMap<string, Version>,
+): TrainingView {
   const problems = queue.flatMap(({ obstacle, ...item }) =>
     obstacle ? [{ id: item.id, obstacle, mine: latestEdit(item), theirs: synced.get(item.id) }] : [],
   );
