@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { idField, instantField, localDateField, textField } from './fields';
 import { TEXT_LIMITS } from './limits';
+import { EFFORT_DISTANCES_M, MAX_ROUTE_FIXES, MAX_RUN, type EffortName } from './runConstants';
 
-/** Over 80 hours at one fix a second. */
-export const MAX_ROUTE_FIXES = 300_000;
+export { EFFORT_DISTANCES_M, MAX_ROUTE_FIXES, type EffortName };
 
 export const fixSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -17,16 +17,6 @@ export type Fix = z.infer<typeof fixSchema>;
 
 export const pauseSchema = z.object({ from: z.number(), to: z.number() });
 export type Pause = z.infer<typeof pauseSchema>;
-
-export const EFFORT_DISTANCES_M = {
-  '1k': 1_000,
-  mile: 1_609.34,
-  '5k': 5_000,
-  '10k': 10_000,
-  half: 21_097.5,
-  marathon: 42_195,
-} as const;
-export type EffortName = keyof typeof EFFORT_DISTANCES_M;
 
 /** The fastest stretch of a standard distance inside one run. */
 export const bestEffortSchema = z.object({
@@ -45,12 +35,8 @@ export const runContentSchema = z.object({
   notes: textField(TEXT_LIMITS.notes).optional(),
   route: z.array(fixSchema).max(MAX_ROUTE_FIXES).optional(),
   pauses: z.array(pauseSchema).max(10_000).optional(),
-  distanceM: z.number().min(0).max(5_000_000).optional(),
-  movingSec: z
-    .int()
-    .min(0)
-    .max(30 * 86_400)
-    .optional(),
+  distanceM: z.number().min(0).max(MAX_RUN.distanceM).optional(),
+  movingSec: z.int().min(0).max(MAX_RUN.movingSec).optional(),
 });
 export type RunContent = z.infer<typeof runContentSchema>;
 

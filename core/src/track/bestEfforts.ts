@@ -1,4 +1,5 @@
-import { EFFORT_DISTANCES_M, type BestEffort, type EffortName } from '../api/runs';
+import { EFFORT_DISTANCES_M, type EffortName } from '../api/runConstants';
+import type { BestEffort } from '../api/runs';
 import { secondsAt, type Mark } from './timeline';
 import type { TrackPoint } from './trackMeter';
 

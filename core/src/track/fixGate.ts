@@ -2,7 +2,7 @@ import type { Fix } from '../api/runs';
 import { speedBetween } from './geo';
 
 export const MAX_ACCURACY_M = 30;
-const MAX_SPEED_M_PER_SEC = 12;
+export const MAX_SPEED_M_PER_SEC = 12;
 
 /** How long fixes are held before they are trusted to begin a line. */
 const TRIAL_MS = 12_000;

@@ -59,3 +59,18 @@ export function timelineOf(track: readonly TrackPoint[], totals: Mark): Mark[] {
     { distanceM: totals.distanceM, movingSec: totals.movingSec },
   ];
 }
+
+/** A run this short is more likely a slip of the thumb than training, so the athlete is asked before it is saved. */
+export function isShortRun({ distanceM, movingSec }: Mark): boolean {
+  return distanceM < 100 || movingSec < 60;
+}
+
+/** The share of a run's time, from 0 to 1, that its line accounts for. Poor signal leaves the rest unmeasured. */
+export function measuredShare(track: readonly TrackPoint[], movingSec: number): number {
+  const linkedSec = track.reduce(
+    (total, point, index) =>
+      total + (point.link === 'none' ? 0 : point.movingSec - track[index - 1]!.movingSec),
+    0,
+  );
+  return movingSec > 0 ? Math.min(1, linkedSec / movingSec) : 0;
+}

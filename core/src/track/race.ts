@@ -1,4 +1,5 @@
-import { EFFORT_DISTANCES_M, type BestEffort } from '../api/runs';
+import { EFFORT_DISTANCES_M } from '../api/runConstants';
+import type { BestEffort } from '../api/runs';
 import { fastestStretch, withoutBridges } from './bestEfforts';
 import { fitTrack } from './measureRun';
 import { secondsAt, type Mark } from './timeline';
@@ -39,4 +40,10 @@ export function standingNow(rival: readonly Mark[], mine: readonly Mark[], movin
   if (standing.isOver) return standing;
   const mySec = Math.max(last.movingSec, movingSec - FRESH_SEC);
   return { secondsAhead: secondsAt(rival, last.distanceM) - mySec, isOver: false };
+}
+
+/** A timeline in at most `most` even steps, which is small enough to store with a run in progress. */
+export function coarsened(timeline: readonly Mark[], most: number): Mark[] {
+  const every = Math.ceil(timeline.length / most);
+  return timeline.filter((_, index) => index % every === 0 || index === timeline.length - 1);
 }

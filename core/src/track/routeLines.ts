@@ -29,7 +29,7 @@ export function routeLines(track: readonly TrackPoint[], mostPoints: number): Ro
     if (isInside && index % every !== 0) return;
     const position = { lat: point.lat, lng: longitudeNear(point.lng, previous?.lng ?? point.lng) };
     if (previous && point.link === 'bridged') lines.push({ dashed: true, positions: [previous, position] });
-    if (point.link === 'measured') lines.at(-1)?.positions.push(position);
+    if (previous && point.link === 'measured') lines.at(-1)?.positions.push(position);
     else lines.push({ dashed: false, positions: [position] });
     previous = position;
   });
