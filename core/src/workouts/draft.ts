@@ -43,6 +43,10 @@ export interface Draft {
   rest?: Rest;
   /** The saved workout that is being edited, as it was when the editing began. */
   original?: WorkoutEntry;
+  /** Something was changed since it was opened. */
+  edited?: boolean;
+  /** A save was refused, so every problem is now shown at its field. */
+  refused?: boolean;
 }
 
 /** A past workout to repeat, or a session of a plan. */

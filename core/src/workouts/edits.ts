@@ -32,6 +32,10 @@ export function restoreItem<Item extends Identified>(items: Item[], item: Item, 
   return [...items.slice(0, index), { ...item, id: nextId(items) }, ...items.slice(index)];
 }
 
+export function removeItem<Item extends Identified>(items: Item[], id: number): Item[] {
+  return items.filter((item) => item.id !== id);
+}
+
 export function changeExercise(
   draft: Draft,
   id: number,
@@ -88,14 +92,15 @@ export function typeInSets(
 }
 
 /**
- * The sets that follow along when a cell is retyped: those straight after it that are still to do and show the
- * same. Adding a plate to the first of three sets is then one edit, and a pyramid is left alone.
+ * The sets that follow along when a weight or an empty cell is typed in: those straight after it that are still
+ * to do and show the same. Adding a plate to three sets is then one edit, and a pyramid is left alone.
  */
 export function followersOf({ sets }: DraftExercise, id: number, field: SetField): number[] {
   const index = sets.findIndex((set) => set.id === id);
   const leader = sets[index];
   if (!leader || leader.doneAt !== undefined) return [];
   const { value } = readCell(field, leader.cells[field]);
+  if (field !== 'weightKg' && value !== undefined) return [];
   const followers: number[] = [];
   for (const set of sets.slice(index + 1)) {
     const isAlike = !set.warmup === !leader.warmup && readCell(field, set.cells[field]).value === value;

@@ -61,6 +61,12 @@ function savedSet({ cells, warmup }: DraftSet, fields: readonly SetField[]): Wor
   return set;
 }
 
+export function tickedSets({ exercises }: Draft): WorkoutSet[] {
+  return exercises.flatMap(({ sets, fields }) =>
+    sets.filter(({ doneAt }) => doneAt !== undefined).map((set) => savedSet(set, fields)),
+  );
+}
+
 function clockMinutes(draft: Draft, liveSince: number, now: number): number {
   const lastTick = Math.max(0, ...setsOf(draft).map(({ doneAt = 0 }) => doneAt));
   const end = lastTick > 0 && now - lastTick > FORGOTTEN_AFTER_MS ? lastTick : now;

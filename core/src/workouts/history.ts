@@ -1,6 +1,7 @@
 import type { WorkoutEntry } from '../api/training';
-import type { WorkoutExercise, WorkoutSet } from '../api/workouts';
+import type { WorkoutSet } from '../api/workouts';
 import type { LocalDate } from '../calendar';
+import { EXERCISES } from '../exercises/catalogue';
 import { exerciseKey } from '../exercises/names';
 
 /** An exercise that the athlete has done, under its latest spelling. */
@@ -39,10 +40,16 @@ export function pastExercises(workouts: readonly WorkoutEntry[]): PastExercises 
   return past;
 }
 
+/** Every exercise on offer, once: the athlete's own, most recent first, then the rest of the catalogue from A to Z. */
+export function knownNames(past: PastExercises): string[] {
+  const untried = EXERCISES.map(({ name }) => name).filter((name) => !past.has(exerciseKey(name)));
+  return [...[...past.values()].map(({ name }) => name), ...untried.sort()];
+}
+
 /** The workouts that change when `from` takes the name `to`. If `to` has a history, the two become one. */
-export function renameExercise(workouts: readonly WorkoutEntry[], from: string, to: string): WorkoutEntry[] {
+export function renameExercise<Workout extends { exercises: { name: string }[] }>(workouts: readonly Workout[], from: string, to: string): Workout[] {
   const keys = [exerciseKey(from), exerciseKey(to)];
-  const changes = ({ name }: WorkoutExercise): boolean => name !== to && keys.includes(exerciseKey(name));
+  const changes = ({ name }: { name: string }): boolean => name !== to && keys.includes(exerciseKey(name));
   return workouts
     .filter(({ exercises }) => exercises.some(changes))
     .map((workout) => ({
@@ -67,4 +74,16 @@ export function alignWithLastTime(
   const warmups = lastSets.filter(({ warmup }) => warmup);
   const working = lastSets.filter(({ warmup }) => !warmup);
   return sets.map(({ warmup }) => (warmup ? warmups : working).shift());
+}
+
+/** What followed the last of `names` in the newest workout that had it, leaving out what is there already. */
+export function likelyNext(workouts: readonly WorkoutEntry[], names: readonly string[]): string[] {
+  const present = names.map(exerciseKey);
+  for (const { exercises } of workouts) {
+    const index = exercises.findIndex(({ name }) => exerciseKey(name) === present.at(-1));
+    if (index < 0) continue;
+    const following = new Map(exercises.slice(index).map(({ name }) => [exerciseKey(name), name]));
+    return [...following].filter(([key]) => !present.includes(key)).map(([, name]) => name);
+  }
+  return [];
 }

@@ -1,0 +1,59 @@
+import { MAX_EXERCISES } from '@athlete/core/api/workouts';
+import { addExercise } from '@athlete/core/workouts/edits';
+import { likelyNext } from '@athlete/core/workouts/history';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDraft, usePastExercises } from '@/hooks/workoutDrafts';
+import { useTrainingStore } from '@/stores/training/store';
+import { changeDraft } from '@/stores/workoutDrafts';
+import { Button } from '../ui/Button';
+import { ChoiceChip } from '../ui/Chip';
+import { EmptyState } from '../ui/EmptyState';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { ExerciseCard } from './ExerciseCard';
+
+const SUGGESTIONS = { toBegin: 10, toGoOn: 3 };
+
+/** A draft's exercises, and the ways to add another. */
+export function ExerciseList({ slot }: { slot: string }): ReactElement {
+  const navigation = useNavigation();
+  const past = usePastExercises(slot);
+  const workouts = useTrainingStore((state) => state.workouts);
+  const ids = useDraft(slot, ({ exercises }) => exercises.map(({ id }) => id)) ?? [];
+  const names = useDraft(slot, ({ exercises }) => exercises.map(({ name }) => name));
+  const isEmpty = ids.length === 0;
+  const suggestions = useMemo(
+    () =>
+      names?.length
+        ? likelyNext(workouts, names).slice(0, SUGGESTIONS.toGoOn)
+        : [...past.values()].slice(0, SUGGESTIONS.toBegin).map(({ name }) => name),
+    [workouts, past, names],
+  );
+
+  return (
+    <>
+      {ids.map((id) => (
+        <ExerciseCard key={id} slot={slot} exerciseId={id} past={past} />
+      ))}
+      {isEmpty && suggestions.length === 0 && (
+        <EmptyState icon="barbell" tone="workout" title="Add your first exercise" message="Next time, its sets will be filled in for you." />
+      )}
+      {suggestions.length > 0 && (
+        <Row wrap style={styles.suggestions}>
+          <Text variant="label" ink="secondary" style={styles.lead}>
+            {isEmpty ? 'Start with a recent exercise' : 'Last time you went on to'}
+          </Text>
+          {suggestions.map((name) => (
+            <ChoiceChip key={name} icon="add" label={name} onPress={() => changeDraft(slot, (draft) => addExercise(draft, name, past))} />
+          ))}
+        </Row>
+      )}
+      <Button label="Add exercise" icon="search" look={isEmpty ? 'solid' : 'tinted'} disabled={ids.length >= MAX_EXERCISES}
+        onPress={() => navigation.navigate('ExercisePicker', { slot })} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ suggestions: { rowGap: 0 }, lead: { width: '100%' } });

@@ -1,0 +1,50 @@
+import { volumeKg } from '@athlete/core/progress/strength';
+import { formatRoundedWeight } from '@athlete/core/progress/wording';
+import { setsOf } from '@athlete/core/workouts/draft';
+import { tickedSets } from '@athlete/core/workouts/finish';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUnits } from '@/hooks/account';
+import { useDraft } from '@/hooks/workoutDrafts';
+import { LIVE_SLOT } from '@/stores/workoutDrafts';
+import { space, type Ink } from '@/theme';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Elapsed } from './Clocks';
+
+function Figure({ label, ink, children }: { label: string; ink?: Ink; children: ReactNode }): ReactElement {
+  return (
+    <View accessible style={styles.figure}>
+      <Text variant="caption" ink="muted" maxFontSizeMultiplier={1.3}>{label}</Text>
+      <Text variant="section" ink={ink} maxFontSizeMultiplier={1.3} style={styles.digits}>{children}</Text>
+    </View>
+  );
+}
+
+/** The clock, the volume so far and the sets-done bar, under the header. */
+export function LiveFigures(): ReactElement | null {
+  const { weightUnit } = useUnits();
+  const figures = useDraft(LIVE_SLOT, (draft) => {
+    const sets = tickedSets(draft);
+    return { since: draft.liveSince, done: sets.length, total: setsOf(draft).length, volume: volumeKg([{ sets }]) };
+  });
+  if (figures?.since === undefined) return null;
+  const { since, done, total, volume } = figures;
+  return (
+    <View style={styles.figures}>
+      <Row>
+        <Figure label="Time" ink="accent"><Elapsed since={since} /></Figure>
+        <Figure label="Volume">{formatRoundedWeight(volume, weightUnit)}</Figure>
+        <Figure label="Sets">{`${done} of ${total}`}</Figure>
+      </Row>
+      <ProgressBar label="Sets done" tone="success" share={total === 0 ? 0 : done / total} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  figure: { flex: 1 },
+  digits: { fontVariant: ['tabular-nums'] },
+});

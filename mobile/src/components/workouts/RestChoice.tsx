@@ -1,0 +1,35 @@
+import { formatClock } from '@athlete/core/units';
+import { REST_CHOICES } from '@athlete/core/workouts/rest';
+import { useState, type ReactElement } from 'react';
+import { restSecFor } from '@/hooks/workoutDrafts';
+import { chooseRest, useDraftStore } from '@/stores/workoutDrafts';
+import { Button } from '../ui/Button';
+import { ChoiceChip } from '../ui/Chip';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+const describeRest = (seconds: number): string => (seconds === 0 ? 'Off' : formatClock(seconds));
+
+/** Shows and changes how long the rest after this exercise's sets lasts. */
+export function RestChoice({ name }: { name: string }): ReactElement {
+  const chosen = useDraftStore(({ restChoices }) => restSecFor(name, restChoices));
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button label={describeRest(chosen)} aria-label={`${name} rest: ${describeRest(chosen)}`} icon="timer-outline"
+        tone="neutral" look="plain" size="compact" onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title="Rest timer" onClose={() => setOpen(false)}>
+          <Text ink="secondary">Starts when you tick a set of {name}, in this workout and the next.</Text>
+          <Row wrap>
+            {REST_CHOICES.map((seconds) => (
+              <ChoiceChip key={seconds} label={describeRest(seconds)} selected={seconds === chosen}
+                onPress={() => { chooseRest(name, seconds); setOpen(false); }} />
+            ))}
+          </Row>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { cellText, scaleOf, type Cell, type SetField } from '@athlete/core/workouts/cells';
+import { followersOf, tidyTimes, typeInSets } from '@athlete/core/workouts/edits';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useUnits } from '@/hooks/account';
+import { editExercise, type ExercisePlace } from '@/hooks/workoutDrafts';
+import { draftIn } from '@/stores/workoutDrafts';
+import { colors, space } from '@/theme';
+import { Input } from '../ui/Input';
+import { columnName, setTable } from './setTable';
+
+// Number pads have no colon, which a time needs.
+const KEYPADS = {
+  weightKg: { inputMode: 'decimal' },
+  distanceM: { inputMode: 'decimal' },
+  reps: { inputMode: 'numeric' },
+  seconds: { keyboardType: 'numbers-and-punctuation' },
+} as const;
+
+interface SetCellProps extends ExercisePlace {
+  setId: number;
+  setName: string;
+  field: SetField;
+  fields: readonly SetField[];
+  cell: Cell | undefined;
+  done: boolean;
+  invalid: boolean;
+  onTyping: (isTyping: boolean) => void;
+}
+
+export function SetCell({ setId, setName, field, fields, cell, done, invalid, onTyping, ...place }: SetCellProps): ReactElement {
+  const units = useUnits();
+  const scale = scaleOf(field, fields, units);
+  // Chosen at the first keystroke, since half a number may match other sets by chance.
+  const followers = useRef<number[]>(undefined);
+
+  const type = (text: string): void =>
+    editExercise(place, (exercise) => {
+      followers.current ??= draftIn(place.slot)?.original ? [] : followersOf(exercise, setId, field);
+      const stillToDo = exercise.sets.filter(({ id, doneAt }) => followers.current?.includes(id) && doneAt === undefined);
+      return typeInSets(exercise, [setId, ...stillToDo.map(({ id }) => id)], field, { text, scale });
+    });
+  const leave = (): void => {
+    if (field === 'seconds' && followers.current) editExercise(place, tidyTimes);
+    followers.current = undefined;
+    onTyping(false);
+  };
+
+  return (
+    <Input
+      label={`${setName} ${columnName(field, units)}`}
+      {...KEYPADS[field]}
+      value={cellText(field, cell, scale)}
+      placeholder={field === 'seconds' ? (scale === 1 ? 'sec' : 'min') : '–'}
+      invalid={invalid}
+      selectTextOnFocus
+      autoCorrect={false}
+      enterKeyHint="done"
+      maxFontSizeMultiplier={1.3}
+      onChangeText={type}
+      onFocus={() => onTyping(true)}
+      onBlur={leave}
+      style={[setTable.cell, styles.input, done && styles.done]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: 0, paddingVertical: space.xs, textAlign: 'center', fontWeight: '700', fontVariant: ['tabular-nums'] },
+  done: { backgroundColor: colors.clear, borderColor: colors.clear },
+});

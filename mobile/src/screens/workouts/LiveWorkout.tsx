@@ -1,0 +1,56 @@
+import { hasContent } from '@athlete/core/workouts/draft';
+import { suggestTitle } from '@athlete/core/workouts/titles';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { EditorScroll } from '@/components/workouts/EditorScroll';
+import { ExerciseList } from '@/components/workouts/ExerciseList';
+import { LiveFigures } from '@/components/workouts/LiveFigures';
+import { RestBar } from '@/components/workouts/RestBar';
+import { WhenLoaded } from '@/components/workouts/WhenLoaded';
+import { WorkoutDetails } from '@/components/workouts/WorkoutDetails';
+import { useSaveDraft } from '@/hooks/useSaveDraft';
+import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useDraft } from '@/hooks/workoutDrafts';
+import type { ScreenProps } from '@/routes';
+import { confirmDanger } from '@/stores/dialog';
+import { draftIn, LIVE_SLOT, putDraft } from '@/stores/workoutDrafts';
+
+export function LiveWorkout({ navigation }: ScreenProps<'LiveWorkout'>): ReactElement {
+  const startWorkout = useStartWorkout();
+  const title = useDraft(LIVE_SLOT, (draft) => draft.title.trim() || suggestTitle(draft.type, draft.exercises));
+  const { save, saving } = useSaveDraft(LIVE_SLOT, (workoutId) =>
+    navigation.replace('Workout', { workoutId, justFinished: true }),
+  );
+
+  const discard = async (): Promise<void> => {
+    const draft = draftIn(LIVE_SLOT);
+    const losesSomething = draft && hasContent(draft);
+    if (losesSomething && !(await confirmDanger('Discard this workout?', 'Nothing in it will be saved.', 'Discard'))) return;
+    putDraft(LIVE_SLOT, undefined);
+    navigation.goBack();
+  };
+
+  return (
+    <WhenLoaded title="Workout">
+      {title === undefined ? (
+        <Screen title="Workout">
+          <EmptyState icon="barbell-outline" title="No workout in progress">
+            <Button label="New workout" onPress={() => startWorkout()} />
+          </EmptyState>
+        </Screen>
+      ) : (
+        <Screen scroll={false} title={title} underHeader={<LiveFigures />}
+          actions={<Button label="Finish" icon="checkmark-done" tone="success" size="compact" busy={saving} onPress={save} />}>
+          <EditorScroll>
+            <ExerciseList slot={LIVE_SLOT} />
+            <WorkoutDetails slot={LIVE_SLOT} />
+            <Button label="Discard workout" tone="danger" look="plain" onPress={() => void discard()} />
+          </EditorScroll>
+          <RestBar />
+        </Screen>
+      )}
+    </WhenLoaded>
+  );
+}
