@@ -60,12 +60,14 @@ export const TRACKINGS: { label: string; fields: SetField[] }[] = [
   { label: 'Distance and time', fields: ['distanceM', 'seconds'] },
 ];
 
+const OUTDOOR_CARDIO = ['Brisk Walk', 'Cycling', 'Swimming'];
+
 function usualFields(name: string): SetField[] {
   const known = findExercise(name);
   if (!known || known.measure === 'weight') return ['weightKg', 'reps'];
   if (known.measure === 'bodyweight') return ['reps'];
   if (known.pattern === 'carry') return ['weightKg', 'seconds'];
-  const coversGround = known.equipment.includes('machine') || known.name === 'Brisk Walk';
+  const coversGround = known.equipment.includes('machine') || OUTDOOR_CARDIO.includes(known.name);
   return coversGround ? ['distanceM', 'seconds'] : ['seconds'];
 }
 

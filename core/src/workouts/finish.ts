@@ -61,10 +61,11 @@ function savedSet({ cells, warmup }: DraftSet, fields: readonly SetField[]): Wor
   return set;
 }
 
-export function tickedSets({ exercises }: Draft): WorkoutSet[] {
-  return exercises.flatMap(({ sets, fields }) =>
-    sets.filter(({ doneAt }) => doneAt !== undefined).map((set) => savedSet(set, fields)),
-  );
+export function tickedSoFar({ exercises }: Draft): WorkoutContent['exercises'] {
+  return exercises.map(({ name, sets, fields }) => ({
+    name,
+    sets: sets.filter(({ doneAt }) => doneAt !== undefined).map((set) => savedSet(set, fields)),
+  }));
 }
 
 function clockMinutes(draft: Draft, liveSince: number, now: number): number {

@@ -47,7 +47,11 @@ export function knownNames(past: PastExercises): string[] {
 }
 
 /** The workouts that change when `from` takes the name `to`. If `to` has a history, the two become one. */
-export function renameExercise<Workout extends { exercises: { name: string }[] }>(workouts: readonly Workout[], from: string, to: string): Workout[] {
+export function renameExercise<Workout extends { exercises: { name: string }[] }>(
+  workouts: readonly Workout[],
+  from: string,
+  to: string,
+): Workout[] {
   const keys = [exerciseKey(from), exerciseKey(to)];
   const changes = ({ name }: { name: string }): boolean => name !== to && keys.includes(exerciseKey(name));
   return workouts

@@ -40,8 +40,10 @@ const contentOf = (workout: WorkoutEntry): string => JSON.stringify(workoutConte
 /** Puts each question that the workout raises. False when the athlete goes back. */
 async function isMeant(workout: WorkoutContent, { id, original }: Draft, units: Units): Promise<boolean> {
   const { workouts } = useTrainingStore.getState();
-  const isEmpty = workout.type === 'strength' && workout.exercises.length === 0 && !workout.notes && !original;
-  if (isEmpty && !(await saveAnyway('No sets to save', 'This workout would be saved without any exercises.'))) return false;
+  const isEmpty =
+    workout.type === 'strength' && workout.exercises.length === 0 && !workout.notes && !original;
+  if (isEmpty && !(await saveAnyway('No sets to save', 'This workout would be saved without any exercises.')))
+    return false;
 
   const past = pastExercises(workouts.filter((other) => other.id !== id));
   const doubts = doubtsAbout(workout, { today: localDateOf(Date.now()), units, past, original });
@@ -53,7 +55,10 @@ async function isMeant(workout: WorkoutContent, { id, original }: Draft, units: 
 }
 
 /** Checks the draft, saves it and empties its slot. After any refusal or failure the draft is still there. */
-export function useSaveDraft(slot: string, onSaved: (workoutId: string) => void): { save: () => void; saving: boolean } {
+export function useSaveDraft(
+  slot: string,
+  onSaved: (workoutId: string) => void,
+): { save: () => void; saving: boolean } {
   const units = useUnits();
   const [saving, setSaving] = useState(false);
 
@@ -75,7 +80,9 @@ export function useSaveDraft(slot: string, onSaved: (workoutId: string) => void)
 
   const save = (): void => {
     Keyboard.dismiss();
-    void checkAndSave().catch(showFailure).finally(() => setSaving(false));
+    void checkAndSave()
+      .catch(showFailure)
+      .finally(() => setSaving(false));
   };
   return { save, saving };
 }

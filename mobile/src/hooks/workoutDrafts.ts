@@ -30,12 +30,19 @@ export function useDraftExercise<Part>(
   });
 }
 
-export function editExercise({ slot, exerciseId }: ExercisePlace, change: (exercise: DraftExercise) => DraftExercise): void {
+export function editExercise(
+  { slot, exerciseId }: ExercisePlace,
+  change: (exercise: DraftExercise) => DraftExercise,
+): void {
   changeDraft(slot, (draft) => changeExercise(draft, exerciseId, change));
 }
 
 /** The workouts that count as "last time" for a draft: the others, up to its date. */
-function workoutsBefore(workouts: readonly WorkoutEntry[], id?: string, date?: string): readonly WorkoutEntry[] {
+function workoutsBefore(
+  workouts: readonly WorkoutEntry[],
+  id?: string,
+  date?: string,
+): readonly WorkoutEntry[] {
   if (!date) return workouts;
   const own = workouts.findIndex((workout) => workout.id === id && workout.date === date);
   return workouts.slice(own + 1).filter((workout) => workout.id !== id && workout.date <= date);

@@ -64,7 +64,8 @@ export function putDraft(slot: string, draft: Draft | undefined): void {
 
 export function changeDraft(slot: string, change: Partial<Draft> | ((draft: Draft) => Partial<Draft>)): void {
   const draft = draftIn(slot);
-  if (draft) putDraft(slot, { ...draft, ...(typeof change === 'function' ? change(draft) : change), edited: true });
+  if (draft)
+    putDraft(slot, { ...draft, ...(typeof change === 'function' ? change(draft) : change), edited: true });
 }
 
 export function chooseRest(exerciseName: string, seconds: number): void {

@@ -20,7 +20,9 @@ export function DoneExercise({ name, sets }: WorkoutExercise): ReactElement {
         <View style={styles.sets}>
           {sets.map((set, index) => (
             <Row key={index} accessible>
-              <Text variant="label" ink={set.warmup ? 'warning' : 'muted'} style={styles.mark}>{marks[index]}</Text>
+              <Text variant="label" ink={set.warmup ? 'warning' : 'muted'} style={styles.mark}>
+                {marks[index]}
+              </Text>
               <Text ink={set.warmup ? 'secondary' : 'text'}>{describeSet(set, units)}</Text>
             </Row>
           ))}

@@ -18,7 +18,15 @@ import { RestChoice } from './RestChoice';
 import { SetRow } from './SetRow';
 import { columnName, MAX_FIELDS_BESIDE_LAST_TIME, setTable } from './setTable';
 
-function Heading({ label, style, centered = true }: { label: string; style: ViewStyle; centered?: boolean }): ReactElement {
+function Heading({
+  label,
+  style,
+  centered = true,
+}: {
+  label: string;
+  style: ViewStyle;
+  centered?: boolean;
+}): ReactElement {
   return (
     <View style={style}>
       <Text variant="caption" ink="muted" centered={centered} numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -29,7 +37,10 @@ function Heading({ label, style, centered = true }: { label: string; style: View
 }
 
 /** It reads only the shape of its table, so ticking or typing in a set redraws that row alone. */
-export const ExerciseCard = memo(function ExerciseCard({ past, ...place }: ExercisePlace & { past: PastExercises }): ReactElement | null {
+export const ExerciseCard = memo(function ExerciseCard({
+  past,
+  ...place
+}: ExercisePlace & { past: PastExercises }): ReactElement | null {
   const units = useUnits();
   const [menuOpen, setMenuOpen] = useState(false);
   const exercise = useDraftExercise(place, ({ name, fields }) => ({ name, fields }));
@@ -54,7 +65,12 @@ export const ExerciseCard = memo(function ExerciseCard({ past, ...place }: Exerc
           </Text>
         </Fill>
         {isLive && <RestChoice name={name} />}
-        <IconButton icon="ellipsis-horizontal" label={`${name} options`} ink="secondary" onPress={() => setMenuOpen(true)} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`${name} options`}
+          ink="secondary"
+          onPress={() => setMenuOpen(true)}
+        />
       </Row>
       <Row aria-hidden style={[setTable.row, styles.headings]}>
         <Heading label="Set" style={setTable.edge} />
@@ -65,10 +81,24 @@ export const ExerciseCard = memo(function ExerciseCard({ past, ...place }: Exerc
         {isLive && <Heading label="Done" style={setTable.edge} />}
       </Row>
       {setIds.map((setId, index) => (
-        <SetRow key={setId} {...place} setId={setId} mark={marks[index] ?? ''} lastTime={showsLastTime ? lastTimes[index] : null} />
+        <SetRow
+          key={setId}
+          {...place}
+          setId={setId}
+          mark={marks[index] ?? ''}
+          lastTime={showsLastTime ? lastTimes[index] : null}
+        />
       ))}
-      <Button label="Add set" aria-label={`Add set to ${name}`} icon="add" tone="neutral" look="plain" size="compact"
-        disabled={setIds.length >= MAX_SETS} onPress={() => editExercise(place, addSet)} />
+      <Button
+        label="Add set"
+        aria-label={`Add set to ${name}`}
+        icon="add"
+        tone="neutral"
+        look="plain"
+        size="compact"
+        disabled={setIds.length >= MAX_SETS}
+        onPress={() => editExercise(place, addSet)}
+      />
       {menuOpen && <ExerciseMenu {...place} onClose={() => setMenuOpen(false)} />}
     </Card>
   );

@@ -38,7 +38,12 @@ export function ExerciseList({ slot }: { slot: string }): ReactElement {
         <ExerciseCard key={id} slot={slot} exerciseId={id} past={past} />
       ))}
       {isEmpty && suggestions.length === 0 && (
-        <EmptyState icon="barbell" tone="workout" title="Add your first exercise" message="Next time, its sets will be filled in for you." />
+        <EmptyState
+          icon="barbell"
+          tone="workout"
+          title="Add your first exercise"
+          message="Next time, its sets will be filled in for you."
+        />
       )}
       {suggestions.length > 0 && (
         <Row wrap style={styles.suggestions}>
@@ -46,12 +51,22 @@ export function ExerciseList({ slot }: { slot: string }): ReactElement {
             {isEmpty ? 'Start with a recent exercise' : 'Last time you went on to'}
           </Text>
           {suggestions.map((name) => (
-            <ChoiceChip key={name} icon="add" label={name} onPress={() => changeDraft(slot, (draft) => addExercise(draft, name, past))} />
+            <ChoiceChip
+              key={name}
+              icon="add"
+              label={name}
+              onPress={() => changeDraft(slot, (draft) => addExercise(draft, name, past))}
+            />
           ))}
         </Row>
       )}
-      <Button label="Add exercise" icon="search" look={isEmpty ? 'solid' : 'tinted'} disabled={ids.length >= MAX_EXERCISES}
-        onPress={() => navigation.navigate('ExercisePicker', { slot })} />
+      <Button
+        label="Add exercise"
+        icon="search"
+        look={isEmpty ? 'solid' : 'tinted'}
+        disabled={ids.length >= MAX_EXERCISES}
+        onPress={() => navigation.navigate('ExercisePicker', { slot })}
+      />
     </>
   );
 }

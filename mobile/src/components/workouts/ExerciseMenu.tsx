@@ -10,7 +10,10 @@ import { MenuSheet } from './MenuSheet';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
 
-export function ExerciseMenu({ onClose, ...place }: ExercisePlace & { onClose: () => void }): ReactElement | null {
+export function ExerciseMenu({
+  onClose,
+  ...place
+}: ExercisePlace & { onClose: () => void }): ReactElement | null {
   const navigation = useNavigation();
   const { slot, exerciseId } = place;
   const exercises = useDraft(slot, (draft) => draft.exercises);
@@ -49,4 +52,6 @@ export function ExerciseMenu({ onClose, ...place }: ExercisePlace & { onClose: (
   );
 }
 
-const styles = StyleSheet.create({ trackings: { rowGap: 0, paddingHorizontal: space.lg, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  trackings: { rowGap: 0, paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

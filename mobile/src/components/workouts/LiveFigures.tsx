@@ -1,7 +1,7 @@
 import { volumeKg } from '@athlete/core/progress/strength';
 import { formatRoundedWeight } from '@athlete/core/progress/wording';
 import { setsOf } from '@athlete/core/workouts/draft';
-import { tickedSets } from '@athlete/core/workouts/finish';
+import { tickedSoFar } from '@athlete/core/workouts/finish';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '@/hooks/account';
@@ -16,8 +16,12 @@ import { Elapsed } from './Clocks';
 function Figure({ label, ink, children }: { label: string; ink?: Ink; children: ReactNode }): ReactElement {
   return (
     <View accessible style={styles.figure}>
-      <Text variant="caption" ink="muted" maxFontSizeMultiplier={1.3}>{label}</Text>
-      <Text variant="section" ink={ink} maxFontSizeMultiplier={1.3} style={styles.digits}>{children}</Text>
+      <Text variant="caption" ink="muted" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+      <Text variant="section" ink={ink} maxFontSizeMultiplier={1.3} style={styles.digits}>
+        {children}
+      </Text>
     </View>
   );
 }
@@ -26,15 +30,22 @@ function Figure({ label, ink, children }: { label: string; ink?: Ink; children: 
 export function LiveFigures(): ReactElement | null {
   const { weightUnit } = useUnits();
   const figures = useDraft(LIVE_SLOT, (draft) => {
-    const sets = tickedSets(draft);
-    return { since: draft.liveSince, done: sets.length, total: setsOf(draft).length, volume: volumeKg([{ sets }]) };
+    const ticked = tickedSoFar(draft);
+    return {
+      since: draft.liveSince,
+      done: ticked.flatMap(({ sets }) => sets).length,
+      total: setsOf(draft).length,
+      volume: volumeKg(ticked),
+    };
   });
   if (figures?.since === undefined) return null;
   const { since, done, total, volume } = figures;
   return (
     <View style={styles.figures}>
       <Row>
-        <Figure label="Time" ink="accent"><Elapsed since={since} /></Figure>
+        <Figure label="Time" ink="accent">
+          <Elapsed since={since} />
+        </Figure>
         <Figure label="Volume">{formatRoundedWeight(volume, weightUnit)}</Figure>
         <Figure label="Sets">{`${done} of ${total}`}</Figure>
       </Row>

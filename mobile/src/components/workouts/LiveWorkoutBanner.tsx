@@ -22,7 +22,12 @@ export function LiveWorkoutBanner(): ReactElement | null {
       detail={
         <>
           <Elapsed since={liveSince} />
-          {rest && <> · Rest <RestLeft rest={rest} /></>}
+          {rest && (
+            <>
+              {' '}
+              · Rest <RestLeft rest={rest} />
+            </>
+          )}
         </>
       }
       actionLabel="Continue"

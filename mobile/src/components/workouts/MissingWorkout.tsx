@@ -14,7 +14,11 @@ export function MissingWorkout(): ReactElement {
       {mayStillArrive ? (
         <Skeleton />
       ) : (
-        <EmptyState icon="barbell-outline" title="This workout isn’t here" message="It was deleted, or has not reached this device yet.">
+        <EmptyState
+          icon="barbell-outline"
+          title="This workout isn’t here"
+          message="It was deleted, or has not reached this device yet."
+        >
           <Button label="Go back" onPress={() => navigation.goBack()} />
         </EmptyState>
       )}

@@ -15,7 +15,9 @@ import { Touchable } from '../ui/Touchable';
 function describeTraits(name: string): string {
   const known = findExercise(name);
   if (!known) return 'Custom exercise';
-  const traits = `${known.muscles.join(', ')} · ${known.equipment[0] ?? 'body weight'}`.replace('pullup', 'pull-up').replace('_', ' ');
+  const traits = `${known.muscles.join(', ')} · ${known.equipment[0] ?? 'body weight'}`
+    .replace('pullup', 'pull-up')
+    .replace('_', ' ');
   return traits.charAt(0).toUpperCase() + traits.slice(1);
 }
 
@@ -36,19 +38,33 @@ export function PickerRow({ name, past, isInWorkout, onPick, onAdd }: PickerRowP
       <Touchable aria-label={name} onPress={onPick} style={styles.words}>
         <Text variant="strong">{name}</Text>
         <Text variant="small" ink={lastSet ? 'workout' : 'muted'}>
-          {past && lastSet ? `${pluralize(past.lastSets.length, 'set')} · ${describeSet(lastSet, units)}` : describeTraits(name)}
+          {past && lastSet
+            ? `${pluralize(past.lastSets.length, 'set')} · ${describeSet(lastSet, units)}`
+            : describeTraits(name)}
         </Text>
       </Touchable>
       {isInWorkout ? (
         <Chip label="Added" tone="success" icon="checkmark" />
       ) : (
-        onAdd && <IconButton icon="add-circle-outline" ink="accent" label={`Add ${name} and pick more`} onPress={onAdd} />
+        onAdd && (
+          <IconButton
+            icon="add-circle-outline"
+            ink="accent"
+            label={`Add ${name} and pick more`}
+            onPress={onAdd}
+          />
+        )
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginLeft: space.lg, paddingRight: space.sm, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  row: {
+    marginLeft: space.lg,
+    paddingRight: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   words: { flex: 1, paddingVertical: space.sm },
 });

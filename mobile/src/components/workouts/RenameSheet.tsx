@@ -2,7 +2,12 @@ import { workoutExerciseSchema } from '@athlete/core/api/workouts';
 import { exerciseKey } from '@athlete/core/exercises/names';
 import { searchExercises } from '@athlete/core/exercises/search';
 import { pluralize } from '@athlete/core/text';
-import { knownNames, renameExercise, type PastExercise, type PastExercises } from '@athlete/core/workouts/history';
+import {
+  knownNames,
+  renameExercise,
+  type PastExercise,
+  type PastExercises,
+} from '@athlete/core/workouts/history';
 import { useState, type ReactElement } from 'react';
 import { showFailure, showToast } from '@/stores/toast';
 import { training, useTrainingStore } from '@/stores/training/store';
@@ -23,7 +28,10 @@ async function renameEverywhere(from: string, to: string, message: string): Prom
   const before = workouts.filter(({ id }) => changedIds.has(id));
   await training.saveWorkouts(changed);
   changeDraft(LIVE_SLOT, (draft) => renameExercise([draft], from, to)[0] ?? draft);
-  showToast({ message, action: { label: 'Undo', onPress: () => void training.saveWorkouts(before).catch(showFailure) } });
+  showToast({
+    message,
+    action: { label: 'Undo', onPress: () => void training.saveWorkouts(before).catch(showFailure) },
+  });
 }
 
 interface RenameSheetProps {
@@ -53,8 +61,13 @@ export function RenameSheet({ exercise, past, onClose }: RenameSheetProps): Reac
 
   return (
     <Sheet title="Rename or merge" onClose={onClose}>
-      <Field label="Name" value={typed} onChangeText={setTyped} error={error?.issues[0]?.message}
-        hint="Give it another exercise’s name to merge the two." />
+      <Field
+        label="Name"
+        value={typed}
+        onChangeText={setTyped}
+        error={error?.issues[0]?.message}
+        hint="Give it another exercise’s name to merge the two."
+      />
       {suggestions.length > 0 && (
         <Row wrap>
           {suggestions.map((suggestion) => (
@@ -63,10 +76,17 @@ export function RenameSheet({ exercise, past, onClose }: RenameSheetProps): Reac
         </Row>
       )}
       {mergesWith && (
-        <Notice icon="git-merge-outline"
-          message={`${exercise.name} (${pluralize(exercise.workoutCount, 'workout')}) and ${mergesWith.name} (${pluralize(mergesWith.workoutCount, 'workout')}) will share one history and one set of records.`} />
+        <Notice
+          icon="git-merge-outline"
+          message={`${exercise.name} (${pluralize(exercise.workoutCount, 'workout')}) and ${mergesWith.name} (${pluralize(mergesWith.workoutCount, 'workout')}) will share one history and one set of records.`}
+        />
       )}
-      <Button label={mergesWith ? 'Merge' : 'Rename'} busy={saving} disabled={name === undefined || name === exercise.name} onPress={save} />
+      <Button
+        label={mergesWith ? 'Merge' : 'Rename'}
+        busy={saving}
+        disabled={name === undefined || name === exercise.name}
+        onPress={save}
+      />
     </Sheet>
   );
 }

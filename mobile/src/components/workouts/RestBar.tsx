@@ -20,19 +20,39 @@ function DrainingBar({ rest }: { rest: Rest }): ReactElement {
 export function RestBar(): ReactElement | null {
   const rest = useDraft(LIVE_SLOT, (draft) => draft.rest);
   if (!rest) return null;
-  const shift = (seconds: number): void => changeDraft(LIVE_SLOT, { rest: shiftRest(rest, seconds, Date.now()) });
+  const shift = (seconds: number): void =>
+    changeDraft(LIVE_SLOT, { rest: shiftRest(rest, seconds, Date.now()) });
   return (
     <View style={styles.bar}>
       <Row>
         <Fill>
-          <Text variant="caption" ink="accent">Rest</Text>
+          <Text variant="caption" ink="accent">
+            Rest
+          </Text>
           <Text role="timer" variant="figure" maxFontSizeMultiplier={1.3}>
             <RestLeft rest={rest} />
           </Text>
         </Fill>
-        <Button label={`−${STEP_SEC}`} aria-label={`Rest ${STEP_SEC} seconds less`} tone="neutral" size="compact" onPress={() => shift(-STEP_SEC)} />
-        <Button label={`+${STEP_SEC}`} aria-label={`Rest ${STEP_SEC} seconds more`} tone="neutral" size="compact" onPress={() => shift(STEP_SEC)} />
-        <Button label="Skip" aria-label="Skip rest" size="compact" onPress={() => changeDraft(LIVE_SLOT, { rest: undefined })} />
+        <Button
+          label={`−${STEP_SEC}`}
+          aria-label={`Rest ${STEP_SEC} seconds less`}
+          tone="neutral"
+          size="compact"
+          onPress={() => shift(-STEP_SEC)}
+        />
+        <Button
+          label={`+${STEP_SEC}`}
+          aria-label={`Rest ${STEP_SEC} seconds more`}
+          tone="neutral"
+          size="compact"
+          onPress={() => shift(STEP_SEC)}
+        />
+        <Button
+          label="Skip"
+          aria-label="Skip rest"
+          size="compact"
+          onPress={() => changeDraft(LIVE_SLOT, { rest: undefined })}
+        />
       </Row>
       <DrainingBar rest={rest} />
     </View>
@@ -40,5 +60,13 @@ export function RestBar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  bar: { margin: space.sm, padding: space.md, gap: space.sm, borderRadius: radius.card, borderWidth: 1, borderColor: tones.accent.fill, backgroundColor: colors.surface },
+  bar: {
+    margin: space.sm,
+    padding: space.md,
+    gap: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: tones.accent.fill,
+    backgroundColor: colors.surface,
+  },
 });

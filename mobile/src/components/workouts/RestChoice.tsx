@@ -17,15 +17,29 @@ export function RestChoice({ name }: { name: string }): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button label={describeRest(chosen)} aria-label={`${name} rest: ${describeRest(chosen)}`} icon="timer-outline"
-        tone="neutral" look="plain" size="compact" onPress={() => setOpen(true)} />
+      <Button
+        label={describeRest(chosen)}
+        aria-label={`${name} rest: ${describeRest(chosen)}`}
+        icon="timer-outline"
+        tone="neutral"
+        look="plain"
+        size="compact"
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Sheet title="Rest timer" onClose={() => setOpen(false)}>
           <Text ink="secondary">Starts when you tick a set of {name}, in this workout and the next.</Text>
           <Row wrap>
             {REST_CHOICES.map((seconds) => (
-              <ChoiceChip key={seconds} label={describeRest(seconds)} selected={seconds === chosen}
-                onPress={() => { chooseRest(name, seconds); setOpen(false); }} />
+              <ChoiceChip
+                key={seconds}
+                label={describeRest(seconds)}
+                selected={seconds === chosen}
+                onPress={() => {
+                  chooseRest(name, seconds);
+                  setOpen(false);
+                }}
+              />
             ))}
           </Row>
         </Sheet>

@@ -28,7 +28,17 @@ interface SetCellProps extends ExercisePlace {
   onTyping: (isTyping: boolean) => void;
 }
 
-export function SetCell({ setId, setName, field, fields, cell, done, invalid, onTyping, ...place }: SetCellProps): ReactElement {
+export function SetCell({
+  setId,
+  setName,
+  field,
+  fields,
+  cell,
+  done,
+  invalid,
+  onTyping,
+  ...place
+}: SetCellProps): ReactElement {
   const units = useUnits();
   const scale = scaleOf(field, fields, units);
   // Chosen at the first keystroke, since half a number may match other sets by chance.
@@ -37,7 +47,9 @@ export function SetCell({ setId, setName, field, fields, cell, done, invalid, on
   const type = (text: string): void =>
     editExercise(place, (exercise) => {
       followers.current ??= draftIn(place.slot)?.original ? [] : followersOf(exercise, setId, field);
-      const stillToDo = exercise.sets.filter(({ id, doneAt }) => followers.current?.includes(id) && doneAt === undefined);
+      const stillToDo = exercise.sets.filter(
+        ({ id, doneAt }) => followers.current?.includes(id) && doneAt === undefined,
+      );
       return typeInSets(exercise, [setId, ...stillToDo.map(({ id }) => id)], field, { text, scale });
     });
   const leave = (): void => {
@@ -66,6 +78,12 @@ export function SetCell({ setId, setName, field, fields, cell, done, invalid, on
 }
 
 const styles = StyleSheet.create({
-  input: { paddingHorizontal: 0, paddingVertical: space.xs, textAlign: 'center', fontWeight: '700', fontVariant: ['tabular-nums'] },
+  input: {
+    paddingHorizontal: 0,
+    paddingVertical: space.xs,
+    textAlign: 'center',
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+  },
   done: { backgroundColor: colors.clear, borderColor: colors.clear },
 });

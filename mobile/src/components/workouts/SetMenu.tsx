@@ -22,7 +22,10 @@ export function SetMenu({ setId, title, onClose, ...place }: SetMenuProps): Reac
         {
           label: set.warmup ? 'Make it a working set' : 'Make it a warm-up',
           icon: set.warmup ? 'barbell-outline' : 'flame-outline',
-          onPress: () => editExercise(place, (exercise) => changeSet(exercise, setId, { warmup: set.warmup ? undefined : true })),
+          onPress: () =>
+            editExercise(place, (exercise) =>
+              changeSet(exercise, setId, { warmup: set.warmup ? undefined : true }),
+            ),
         },
         ...listActions('set', set, sets, (change) =>
           editExercise(place, (exercise) => ({ ...exercise, sets: change(exercise.sets) })),

@@ -26,13 +26,21 @@ interface SetRowProps extends ExercisePlace {
   lastTime: WorkoutSet | undefined | null;
 }
 
-export const SetRow = memo(function SetRow({ setId, mark, lastTime, ...place }: SetRowProps): ReactElement | null {
+export const SetRow = memo(function SetRow({
+  setId,
+  mark,
+  lastTime,
+  ...place
+}: SetRowProps): ReactElement | null {
   const units = useUnits();
   const [isTyping, setIsTyping] = useState(false);
   const [tickRefused, setTickRefused] = useState(false);
   const [menuOpen, setMenuOpen] = useState(false);
   const row = useDraftExercise(place, ({ name, fields, sets }, { refused }) => ({
-    name, fields, refused, set: sets.find(({ id }) => id === setId),
+    name,
+    fields,
+    refused,
+    set: sets.find(({ id }) => id === setId),
   }));
   if (!row?.set) return null;
 
@@ -49,7 +57,9 @@ export const SetRow = memo(function SetRow({ setId, mark, lastTime, ...place }: 
     if (isRefused) return;
     const doneAt = done ? undefined : Date.now();
     changeDraft(place.slot, (draft) => {
-      const ticked = changeExercise(draft, place.exerciseId, (exercise) => changeSet(exercise, setId, { doneAt }));
+      const ticked = changeExercise(draft, place.exerciseId, (exercise) =>
+        changeSet(exercise, setId, { doneAt }),
+      );
       if (doneAt !== undefined) return { ...ticked, rest: restFrom(doneAt, restSecFor(name)) };
       return draft.rest?.startedAt === set.doneAt ? { ...ticked, rest: undefined } : ticked;
     });
@@ -68,7 +78,9 @@ export const SetRow = memo(function SetRow({ setId, mark, lastTime, ...place }: 
         </Touchable>
         {lastTime === undefined && (
           <View style={setTable.lastTime}>
-            <Text aria-hidden variant="small" ink="muted">–</Text>
+            <Text aria-hidden variant="small" ink="muted">
+              –
+            </Text>
           </View>
         )}
         {lastTime && (
@@ -77,18 +89,38 @@ export const SetRow = memo(function SetRow({ setId, mark, lastTime, ...place }: 
             onPress={() => editExercise(place, (exercise) => copyIntoSet(exercise, setId, lastTime))}
             style={setTable.lastTime}
           >
-            <Text variant="small" ink={done ? 'secondary' : 'muted'} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="small"
+              ink={done ? 'secondary' : 'muted'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {describeSet(lastTime, units, 'short')}
             </Text>
           </Touchable>
         )}
         {fields.map((field) => (
-          <SetCell key={field} {...place} setId={setId} setName={setName} field={field} fields={fields}
-            cell={set.cells[field]} done={done} invalid={problem?.field === field} onTyping={setIsTyping} />
+          <SetCell
+            key={field}
+            {...place}
+            setId={setId}
+            setName={setName}
+            field={field}
+            fields={fields}
+            cell={set.cells[field]}
+            done={done}
+            invalid={problem?.field === field}
+            onTyping={setIsTyping}
+          />
         ))}
         {place.slot === LIVE_SLOT && (
-          <Touchable role="checkbox" aria-checked={done} aria-label={`${setName} done`} onPress={toggle}
-            style={[setTable.edge, styles.tick, done && styles.ticked]}>
+          <Touchable
+            role="checkbox"
+            aria-checked={done}
+            aria-label={`${setName} done`}
+            onPress={toggle}
+            style={[setTable.edge, styles.tick, done && styles.ticked]}
+          >
             <Icon name="checkmark" size={24} ink={done ? 'text' : 'muted'} />
           </Touchable>
         )}
@@ -106,7 +138,14 @@ export const SetRow = memo(function SetRow({ setId, mark, lastTime, ...place }: 
 const styles = StyleSheet.create({
   set: { paddingVertical: space.xs - 1 },
   done: { backgroundColor: tones.success.tint },
-  mark: { minWidth: 28, minHeight: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.shade },
+  mark: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.shade,
+  },
   tick: { borderRadius: radius.button, borderWidth: 1, borderColor: colors.border },
   ticked: { borderColor: tones.success.fill, backgroundColor: tones.success.fill },
   problem: { paddingHorizontal: space.md, paddingTop: space.xs, textAlign: 'right' },

@@ -16,34 +16,73 @@ import { Fill, Row } from '../ui/Row';
 export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null {
   const problems = useDraft(slot, detailProblems);
   const details = useDraft(slot, ({ title, type, date, duration, notes, exercises }) => ({
-    title, type, date, duration, notes, suggestedTitle: suggestTitle(type, exercises),
+    title,
+    type,
+    date,
+    duration,
+    notes,
+    suggestedTitle: suggestTitle(type, exercises),
   }));
   if (!details || !problems) return null;
 
   return (
     <Card>
-      <Field label="Title" value={details.title} placeholder={details.suggestedTitle} limit={TEXT_LIMITS.title} error={problems.title}
-        onChangeText={(title) => changeDraft(slot, { title })} />
+      <Field
+        label="Title"
+        value={details.title}
+        placeholder={details.suggestedTitle}
+        limit={TEXT_LIMITS.title}
+        error={problems.title}
+        onChangeText={(title) => changeDraft(slot, { title })}
+      />
       <Row gap="md" style={styles.pair}>
         <Fill style={styles.date}>
-          <DateField label="Date" value={details.date} error={problems.date} onChange={(date) => changeDraft(slot, { date })} />
+          <DateField
+            label="Date"
+            value={details.date}
+            error={problems.date}
+            onChange={(date) => changeDraft(slot, { date })}
+          />
         </Fill>
         <Fill>
-          <Field label="Minutes" inputMode="numeric" value={details.duration} placeholder={slot === LIVE_SLOT ? 'Clock' : '–'} error={problems.durationMin}
-            onChangeText={(duration) => changeDraft(slot, { duration })} />
+          <Field
+            label="Minutes"
+            inputMode="numeric"
+            value={details.duration}
+            placeholder={slot === LIVE_SLOT ? 'Clock' : '–'}
+            error={problems.durationMin}
+            onChangeText={(duration) => changeDraft(slot, { duration })}
+          />
         </Fill>
       </Row>
       <Labelled label="Type">
         <Row wrap role="group" aria-label="Type" style={styles.types}>
           {WORKOUT_TYPES.map((type) => (
-            <ChoiceChip key={type} label={TYPE_LABELS[type]} tone="workout" selected={type === details.type} onPress={() => changeDraft(slot, { type })} />
+            <ChoiceChip
+              key={type}
+              label={TYPE_LABELS[type]}
+              tone="workout"
+              selected={type === details.type}
+              onPress={() => changeDraft(slot, { type })}
+            />
           ))}
         </Row>
       </Labelled>
-      <Field label="Notes" multiline value={details.notes} placeholder="How did it feel?" limit={TEXT_LIMITS.notes} error={problems.notes}
-        onChangeText={(notes) => changeDraft(slot, { notes })} />
+      <Field
+        label="Notes"
+        multiline
+        value={details.notes}
+        placeholder="How did it feel?"
+        limit={TEXT_LIMITS.notes}
+        error={problems.notes}
+        onChangeText={(notes) => changeDraft(slot, { notes })}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' }, date: { flex: 2 }, types: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  date: { flex: 2 },
+  types: { rowGap: 0 },
+});

@@ -21,7 +21,9 @@ export function WorkoutSummary({ workout }: { workout: WorkoutEntry }): ReactEle
   const reps = sets.reduce((total, set) => total + (set.reps ?? 0), 0);
   const figures = {
     Duration: durationMin > 0 ? formatMinutes(durationMin) : '–',
-    ...(volume === 0 && reps > 0 ? { Reps: String(reps) } : { Volume: volume > 0 ? formatRoundedWeight(volume, weightUnit) : '–' }),
+    ...(volume === 0 && reps > 0
+      ? { Reps: String(reps) }
+      : { Volume: volume > 0 ? formatRoundedWeight(volume, weightUnit) : '–' }),
     Exercises: String(exercises.length),
     Sets: String(sets.length),
   };
@@ -29,13 +31,19 @@ export function WorkoutSummary({ workout }: { workout: WorkoutEntry }): ReactEle
   return (
     <Card fill="workout">
       <View>
-        <Text role="heading" aria-level={2} variant="title">{title}</Text>
-        <Text variant="small" ink="onFill">{describeDate(date, 'full')} · {TYPE_LABELS[type]}</Text>
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
+        <Text variant="small" ink="onFill">
+          {describeDate(date, 'full')} · {TYPE_LABELS[type]}
+        </Text>
       </View>
       <Row wrap>
         {Object.entries(figures).map(([label, value]) => (
           <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
-            <Text variant="caption" ink="onFill">{label}</Text>
+            <Text variant="caption" ink="onFill">
+              {label}
+            </Text>
             <Text variant="figure">{value}</Text>
           </View>
         ))}
@@ -45,5 +53,12 @@ export function WorkoutSummary({ workout }: { workout: WorkoutEntry }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.tile, backgroundColor: colors.shade },
+  figure: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.shade,
+  },
 });

@@ -11,7 +11,9 @@ export function listActions<Item extends { id: number }>(
 ): MenuItem[] {
   const index = items.indexOf(item);
   const move = (label: string, icon: MenuItem['icon'], by: -1 | 1): MenuItem[] =>
-    items[index + by] ? [{ label, icon, onPress: () => changeItems((all) => moveItem(all, item.id, by)) }] : [];
+    items[index + by]
+      ? [{ label, icon, onPress: () => changeItems((all) => moveItem(all, item.id, by)) }]
+      : [];
   const remove = (): void => {
     changeItems((all) => removeItem(all, item.id));
     const undo = (): void => changeItems((all) => restoreItem(all, item, index));

@@ -40,8 +40,13 @@ export function ExercisePicker({ route, navigation }: ScreenProps<'ExercisePicke
 
   const typed = query.trim();
   // A search looks everywhere, so that a chip cannot hide the very exercise that was typed.
-  const names = typed ? searchExercises(typed, allNames) : allNames.filter((name) => !group || isInGroup(name, group));
-  const custom = typed && exerciseKey(names[0] ?? '') !== exerciseKey(typed) ? workoutExerciseSchema.shape.name.safeParse(typed) : undefined;
+  const names = typed
+    ? searchExercises(typed, allNames)
+    : allNames.filter((name) => !group || isInGroup(name, group));
+  const custom =
+    typed && exerciseKey(names[0] ?? '') !== exerciseKey(typed)
+      ? workoutExerciseSchema.shape.name.safeParse(typed)
+      : undefined;
   const isRecent = (name: string | undefined): boolean => name !== undefined && past.has(exerciseKey(name));
   const headingAt = (index: number): string | undefined => {
     if (typed || (index > 0 && isRecent(names[index]) === isRecent(names[index - 1]))) return undefined;
@@ -50,7 +55,9 @@ export function ExercisePicker({ route, navigation }: ScreenProps<'ExercisePicke
 
   const add = (name: string): void => {
     changeDraft(slot, (draft) =>
-      replacing === undefined ? addExercise(draft, name, pastBeforeDraft) : replaceExercise(draft, Number(replacing), name, pastBeforeDraft),
+      replacing === undefined
+        ? addExercise(draft, name, pastBeforeDraft)
+        : replaceExercise(draft, Number(replacing), name, pastBeforeDraft),
     );
     setHasAdded(true);
   };
@@ -67,18 +74,42 @@ export function ExercisePicker({ route, navigation }: ScreenProps<'ExercisePicke
         hasAdded ? (
           <Button label="Done" size="compact" onPress={() => navigation.goBack()} />
         ) : (
-          past.size > 0 && <IconButton icon="create-outline" label="Rename or merge exercises" onPress={() => navigation.navigate('Exercises')} />
+          past.size > 0 && (
+            <IconButton
+              icon="create-outline"
+              label="Rename or merge exercises"
+              onPress={() => navigation.navigate('Exercises')}
+            />
+          )
         )
       }
       underHeader={
         <>
           <View style={styles.search}>
-            <SearchField label="Search exercises" placeholder="Search, or name your own" autoCapitalize="words" value={query} onChangeText={setQuery} />
+            <SearchField
+              label="Search exercises"
+              placeholder="Search, or name your own"
+              autoCapitalize="words"
+              value={query}
+              onChangeText={setQuery}
+            />
           </View>
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.groups}
+          >
             {[undefined, ...GROUPS].map((choice) => (
-              <ChoiceChip key={choice ?? 'All'} label={choice ?? 'All'} selected={choice === (typed ? undefined : group)}
-                onPress={() => { setGroup(choice); setQuery(''); }} />
+              <ChoiceChip
+                key={choice ?? 'All'}
+                label={choice ?? 'All'}
+                selected={choice === (typed ? undefined : group)}
+                onPress={() => {
+                  setGroup(choice);
+                  setQuery('');
+                }}
+              />
             ))}
           </ScrollView>
         </>
@@ -95,16 +126,30 @@ export function ExercisePicker({ route, navigation }: ScreenProps<'ExercisePicke
         renderItem={({ item: name, index }) => (
           <>
             {headingAt(index) && (
-              <Text role="heading" aria-level={2} variant="label" ink="secondary" style={styles.heading}>{headingAt(index)}</Text>
+              <Text role="heading" aria-level={2} variant="label" ink="secondary" style={styles.heading}>
+                {headingAt(index)}
+              </Text>
             )}
-            <PickerRow name={name} past={past.get(exerciseKey(name))} isInWorkout={inWorkout?.includes(exerciseKey(name)) === true}
-              onPick={() => pick(name)} onAdd={replacing === undefined ? () => add(name) : undefined} />
+            <PickerRow
+              name={name}
+              past={past.get(exerciseKey(name))}
+              isInWorkout={inWorkout?.includes(exerciseKey(name)) === true}
+              onPick={() => pick(name)}
+              onAdd={replacing === undefined ? () => add(name) : undefined}
+            />
           </>
         )}
         ListFooterComponent={
           custom && (
-            <ListRow icon="add-circle" ink="accent" trailing={null} disabled={!custom.success}
-              title={`Add “${typed}”`} detail={custom.error?.issues[0]?.message ?? 'As an exercise of your own'} onPress={() => pick(typed)} />
+            <ListRow
+              icon="add-circle"
+              ink="accent"
+              trailing={null}
+              disabled={!custom.success}
+              title={`Add “${typed}”`}
+              detail={custom.error?.issues[0]?.message ?? 'As an exercise of your own'}
+              onPress={() => pick(typed)}
+            />
           )
         }
       />

@@ -29,20 +29,36 @@ export function Exercises(): ReactElement {
 
   return (
     <WhenLoaded title={TITLE}>
-      <Screen scroll={false} title={TITLE}
-        underHeader={<View style={styles.search}><SearchField label="Search your exercises" value={query} onChangeText={setQuery} /></View>}>
+      <Screen
+        scroll={false}
+        title={TITLE}
+        underHeader={
+          <View style={styles.search}>
+            <SearchField label="Search your exercises" value={query} onChangeText={setQuery} />
+          </View>
+        }
+      >
         <FlashList
           key={query}
           data={searchExercises(query, names).flatMap((name) => past.get(exerciseKey(name)) ?? [])}
           keyExtractor={({ name }) => name}
           keyboardShouldPersistTaps="handled"
           renderItem={({ item }) => (
-            <ListRow title={item.name} detail={`${pluralize(item.workoutCount, 'workout')} · ${describeDay(item.lastDate, today)}`}
-              trailing={<Icon name="create-outline" size={20} ink="muted" />} onPress={() => setRenaming(item)} />
+            <ListRow
+              title={item.name}
+              detail={`${pluralize(item.workoutCount, 'workout')} · ${describeDay(item.lastDate, today)}`}
+              trailing={<Icon name="create-outline" size={20} ink="muted" />}
+              onPress={() => setRenaming(item)}
+            />
           )}
           ListEmptyComponent={
-            <EmptyState icon="barbell-outline" title={past.size === 0 ? 'No exercises yet' : 'No match'}
-              message={past.size === 0 ? 'Those that you log appear here, to rename or merge.' : 'Try fewer letters.'} />
+            <EmptyState
+              icon="barbell-outline"
+              title={past.size === 0 ? 'No exercises yet' : 'No match'}
+              message={
+                past.size === 0 ? 'Those that you log appear here, to rename or merge.' : 'Try fewer letters.'
+              }
+            />
           }
         />
         {renaming && <RenameSheet exercise={renaming} past={past} onClose={() => setRenaming(undefined)} />}

@@ -19,7 +19,10 @@ import { draftIn, LIVE_SLOT, putDraft } from '@/stores/workoutDrafts';
 
 export function LiveWorkout({ navigation }: ScreenProps<'LiveWorkout'>): ReactElement {
   const startWorkout = useStartWorkout();
-  const title = useDraft(LIVE_SLOT, (draft) => draft.title.trim() || suggestTitle(draft.type, draft.exercises));
+  const title = useDraft(
+    LIVE_SLOT,
+    (draft) => draft.title.trim() || suggestTitle(draft.type, draft.exercises),
+  );
   const { save, saving } = useSaveDraft(LIVE_SLOT, (workoutId) =>
     navigation.replace('Workout', { workoutId, justFinished: true }),
   );
@@ -27,7 +30,11 @@ export function LiveWorkout({ navigation }: ScreenProps<'LiveWorkout'>): ReactEl
   const discard = async (): Promise<void> => {
     const draft = draftIn(LIVE_SLOT);
     const losesSomething = draft && hasContent(draft);
-    if (losesSomething && !(await confirmDanger('Discard this workout?', 'Nothing in it will be saved.', 'Discard'))) return;
+    if (
+      losesSomething &&
+      !(await confirmDanger('Discard this workout?', 'Nothing in it will be saved.', 'Discard'))
+    )
+      return;
     putDraft(LIVE_SLOT, undefined);
     navigation.goBack();
   };
@@ -41,8 +48,21 @@ export function LiveWorkout({ navigation }: ScreenProps<'LiveWorkout'>): ReactEl
           </EmptyState>
         </Screen>
       ) : (
-        <Screen scroll={false} title={title} underHeader={<LiveFigures />}
-          actions={<Button label="Finish" icon="checkmark-done" tone="success" size="compact" busy={saving} onPress={save} />}>
+        <Screen
+          scroll={false}
+          title={title}
+          underHeader={<LiveFigures />}
+          actions={
+            <Button
+              label="Finish"
+              icon="checkmark-done"
+              tone="success"
+              size="compact"
+              busy={saving}
+              onPress={save}
+            />
+          }
+        >
           <EditorScroll>
             <ExerciseList slot={LIVE_SLOT} />
             <WorkoutDetails slot={LIVE_SLOT} />

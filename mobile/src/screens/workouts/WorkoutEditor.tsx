@@ -22,11 +22,17 @@ function openDraft(slot: string): void {
   putDraft(slot, saved ? draftOfSaved(saved) : blankDraft(newId(), Date.now()));
 }
 
-function Editor({ slot, title, navigation }: { slot: string; title: string } & Pick<ScreenProps<'WorkoutEditor'>, 'navigation'>): ReactElement {
+function Editor({
+  slot,
+  title,
+  navigation,
+}: { slot: string; title: string } & Pick<ScreenProps<'WorkoutEditor'>, 'navigation'>): ReactElement {
   const [isRestored, setIsRestored] = useState(() => draftIn(slot)?.edited === true);
   const isEdited = useDraft(slot, ({ edited }) => edited) === true;
   const { save, saving } = useSaveDraft(slot, (workoutId) =>
-    slot === PAST_SLOT ? navigation.replace('Workout', { workoutId, justFinished: true }) : navigation.goBack(),
+    slot === PAST_SLOT
+      ? navigation.replace('Workout', { workoutId, justFinished: true })
+      : navigation.goBack(),
   );
 
   useLayoutEffect(() => {
@@ -53,9 +59,20 @@ function Editor({ slot, title, navigation }: { slot: string; title: string } & P
   };
 
   return (
-    <Screen scroll={false} title={title}
+    <Screen
+      scroll={false}
+      title={title}
       actions={<Button label="Save" tone="success" size="compact" busy={saving} onPress={save} />}
-      banner={isRestored && <Notice banner message="These are the changes that you had not saved." action={{ label: 'Discard', onPress: startOver }} />}>
+      banner={
+        isRestored && (
+          <Notice
+            banner
+            message="These are the changes that you had not saved."
+            action={{ label: 'Discard', onPress: startOver }}
+          />
+        )
+      }
+    >
       <EditorScroll>
         <WorkoutDetails slot={slot} />
         <ExerciseList slot={slot} />
@@ -73,7 +90,11 @@ export function WorkoutEditor({ route, navigation }: ScreenProps<'WorkoutEditor'
   const isEdited = useDraft(slot, ({ edited }) => edited);
   return (
     <WhenLoaded title={title}>
-      {slot === PAST_SLOT || saved || isEdited ? <Editor slot={slot} title={title} navigation={navigation} /> : <MissingWorkout />}
+      {slot === PAST_SLOT || saved || isEdited ? (
+        <Editor slot={slot} title={title} navigation={navigation} />
+      ) : (
+        <MissingWorkout />
+      )}
     </WhenLoaded>
   );
 }

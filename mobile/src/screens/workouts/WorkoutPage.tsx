@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { BrokenRecords } from '@/components/progress/BrokenRecords';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -20,14 +19,21 @@ export function WorkoutPage({ route, navigation }: ScreenProps<'Workout'>): Reac
   const workout = useWorkout(workoutId);
   const startWorkout = useStartWorkout();
   if (!workout) {
-    return <WhenLoaded title="Workout"><MissingWorkout /></WhenLoaded>;
+    return (
+      <WhenLoaded title="Workout">
+        <MissingWorkout />
+      </WhenLoaded>
+    );
   }
 
   const edit = (): void => navigation.navigate('WorkoutEditor', { workoutId });
   const remove = async (): Promise<void> => {
     navigation.goBack();
     const undo = await training.deleteEntry(workoutId);
-    showToast({ message: 'Workout deleted', action: { label: 'Undo', onPress: () => void undo().catch(showFailure) } });
+    showToast({
+      message: 'Workout deleted',
+      action: { label: 'Undo', onPress: () => void undo().catch(showFailure) },
+    });
   };
 
   return (
@@ -36,22 +42,30 @@ export function WorkoutPage({ route, navigation }: ScreenProps<'Workout'>): Reac
       actions={
         <>
           <IconButton icon="create-outline" label="Edit workout" onPress={edit} />
-          <IconButton icon="trash-outline" label="Delete workout" onPress={() => void remove().catch(showFailure)} />
+          <IconButton
+            icon="trash-outline"
+            label="Delete workout"
+            onPress={() => void remove().catch(showFailure)}
+          />
         </>
       }
       footer={
         justFinished ? (
-          <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Train', params: { segment: 'log' } })} />
+          <Button
+            label="Done"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Train', params: { segment: 'log' } })}
+          />
         ) : (
           <Button label="Repeat workout" icon="repeat" onPress={() => startWorkout(workout)} />
         )
       }
     >
       <WorkoutSummary workout={workout} />
-      <BrokenRecords workout={workout} />
       {workout.notes ? (
         <Card>
-          <Text selectable ink="secondary">{workout.notes}</Text>
+          <Text selectable ink="secondary">
+            {workout.notes}
+          </Text>
         </Card>
       ) : (
         justFinished && <Button label="Add a note" icon="create-outline" look="tinted" onPress={edit} />
