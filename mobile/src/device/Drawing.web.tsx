@@ -47,14 +47,13 @@ export function Drawing({ width, height, marks, whenUnavailable }: DrawingProps)
   useEffect(() => {
     const canvas = canvasRef.current;
     if (!canvas) return;
-    let painted = false;
     let stale = false;
     const draw = (): void => {
       loadEngine()
         .then((skia) => {
-          if (stale || painted) return;
+          if (stale || canvas.dataset.painted) return;
           paintMarks(skia, canvas, scale, marks);
-          painted = true;
+          canvas.dataset.painted = 'true';
           setFailed(false);
         })
         .catch(() => setFailed(true));
@@ -66,6 +65,7 @@ export function Drawing({ width, height, marks, whenUnavailable }: DrawingProps)
     window.addEventListener('online', draw);
     return () => {
       stale = true;
+      delete canvas.dataset.painted;
       watcher.disconnect();
       window.removeEventListener('online', draw);
     };

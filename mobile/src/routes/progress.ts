@@ -1,1 +1,6 @@
-export type ProgressRoutes = Record<never, never>;
+export type ProgressRoutes = {
+  Records: undefined;
+  TrainingCalendar: undefined;
+  /** `start` is the week's Monday. */
+  TrainingWeek: { start: string };
+};

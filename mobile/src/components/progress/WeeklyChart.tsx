@@ -1,0 +1,107 @@
+import type { WeekTotals } from '@athlete/core/api/progress';
+import type { EntryKind } from '@athlete/core/api/training';
+import { describeDate, shiftDate } from '@athlete/core/calendar';
+import { entriesBetween, kindOf } from '@athlete/core/progress/log';
+import { formatRoundedWeight, type UnitChoice } from '@athlete/core/progress/wording';
+import { pluralize } from '@athlete/core/text';
+import { formatDistance, METRES_PER, weightIn } from '@athlete/core/units';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { Chart } from '@/components/charts/Chart';
+import type { ChartPoint } from '@/components/charts/layout';
+import { useUnits } from '@/hooks/account';
+import { useOpenEntry } from '@/hooks/useOpenEntry';
+import { useTrainingStore } from '@/stores/training/store';
+import type { Tone } from '@/theme';
+import { KindLegend } from './KindLegend';
+
+interface WeeklyMeasure {
+  title: (choice: UnitChoice) => string;
+  tone: Tone;
+  /** The entries that count towards it, when not all do. */
+  kind?: EntryKind;
+  read: (week: WeekTotals, choice: UnitChoice) => Pick<ChartPoint, 'y' | 'part' | 'reading'>;
+}
+
+const MEASURES: Record<'sessions' | 'distance' | 'volume', WeeklyMeasure> = {
+  sessions: {
+    title: () => 'Weekly sessions',
+    tone: 'run',
+    read: ({ workouts, runs }) => ({
+      y: workouts + runs,
+      part: workouts,
+      reading: `${pluralize(workouts, 'workout')}, ${pluralize(runs, 'run')}`,
+    }),
+  },
+  distance: {
+    title: ({ units }) => `Weekly distance (${units})`,
+    tone: 'run',
+    kind: 'run',
+    read: ({ distanceM }, { units }) => ({
+      y: distanceM / METRES_PER[units],
+      reading: formatDistance(distanceM, units),
+    }),
+  },
+  volume: {
+    title: ({ weightUnit }) => `Weekly volume (${weightUnit})`,
+    tone: 'workout',
+    kind: 'workout',
+    read: ({ volumeKg }, { weightUnit }) => ({
+      y: weightIn(volumeKg, weightUnit),
+      reading: formatRoundedWeight(volumeKg, weightUnit),
+    }),
+  },
+};
+
+const YEAR_WEEKS = 52;
+
+function weekLabel(start: string, weeksAgo: number): string {
+  return ['This week', 'Last week'][weeksAgo] ?? `Week of ${describeDate(start, 'dayMonthYear')}`;
+}
+
+interface WeeklyChartProps {
+  measure: keyof typeof MEASURES;
+  weeks: readonly WeekTotals[];
+}
+
+export function WeeklyChart({ measure, weeks }: WeeklyChartProps): ReactElement {
+  const { title, tone, kind, read } = MEASURES[measure];
+  const choice = useUnits();
+  const navigation = useNavigation();
+  const openEntry = useOpenEntry();
+  const points = useMemo(
+    () =>
+      weeks.map((week, index) => ({
+        x: index,
+        tick: describeDate(week.start, weeks.length > YEAR_WEEKS ? 'monthYear' : 'dayMonth'),
+        label: weekLabel(week.start, weeks.length - 1 - index),
+        ...read(week, choice),
+      })),
+    [weeks, read, choice],
+  );
+
+  /** A week with a single entry opens that entry. */
+  const openWeek = (index: number): void => {
+    const start = weeks[index]?.start;
+    if (start === undefined) return;
+    const [first, second] = entriesBetween(useTrainingStore.getState(), start, shiftDate(start, 6)).filter(
+      (entry) => !kind || kindOf(entry) === kind,
+    );
+    if (first && !second) openEntry(kindOf(first), first.id);
+    else navigation.navigate('TrainingWeek', { start });
+  };
+
+  return (
+    <Chart
+      title={title(choice)}
+      form="bars"
+      axis="whole"
+      tone={tone}
+      partTone="workout"
+      points={points}
+      onOpen={openWeek}
+    >
+      {!kind && <KindLegend />}
+    </Chart>
+  );
+}
