@@ -13,3 +13,6 @@ export const TEXT_LIMITS = {
 
 export const PAGE_SIZE = 20;
 export const MAX_VIDEO_SEC = 60;
+
+/** The socket closes with this code when its token has ended. After any other, reconnect and catch up. */
+export const SOCKET_SIGNED_OUT = 4401;
