@@ -2,6 +2,7 @@ import { accountsArea } from './accounts/area';
 import type { Area } from './area';
 import { chatArea } from './chat/area';
 import { coachArea } from './coach/area';
+import { deletionArea } from './deletion/area';
 import { historyArea } from './history/area';
 import { mediaArea } from './media/area';
 import { moderationArea } from './moderation/area';
@@ -25,6 +26,7 @@ export const areas: Area[] = [
   moderationArea,
   coachArea,
   chatArea,
+  deletionArea,
   pagesArea,
   samplesArea,
   webArea,

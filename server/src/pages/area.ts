@@ -1,4 +1,5 @@
 import type { Area } from '../area';
-import { pagesRoutes } from './routes';
+import { linkFileRoutes } from './linkFiles';
+import { pageRoutes } from './routes';
 
-export const pagesArea: Area = { routes: [pagesRoutes] };
+export const pagesArea: Area = { routes: [pageRoutes, linkFileRoutes] };

@@ -1,3 +1,84 @@
+import { cursorQuery, noContent, pageOf } from '@athlete/core/api/envelope';
+import { idParams } from '@athlete/core/api/fields';
+import { profileParams } from '@athlete/core/api/people';
+import { feedQuery, likeStateSchema, newPost, postChanges, postSchema } from '@athlete/core/api/posts';
+import { athleteOf } from '../http/access';
 import type { Routes } from '../http/routes';
+import { readProfile } from '../people/profiles';
+import { viewerIdOf } from '../people/visibility';
+import { exploreFeed, followingFeed, postsByAuthor } from './feeds';
+import { setLike } from './likes';
+import { readPost } from './postRows';
+import { deletePost, editCaption, publishPost } from './publishing';
 
-export const postsRoutes: Routes = () => {};
+export const postRoutes: Routes = (app, services) => {
+  const { db } = services;
+  const page = { 200: pageOf(postSchema) };
+
+  app.get(
+    '/feed',
+    { config: { access: 'guest' }, schema: { querystring: feedQuery, response: page } },
+    (request) => {
+      const { segment, cursor } = request.query;
+      return segment === 'following'
+        ? followingFeed(db, athleteOf(request).id, cursor)
+        : exploreFeed(db, viewerIdOf(request), cursor);
+    },
+  );
+
+  app.get(
+    '/users/:idOrHandle/posts',
+    {
+      config: { access: 'guest' },
+      schema: { params: profileParams, querystring: cursorQuery, response: page },
+    },
+    async (request) => {
+      const viewerId = viewerIdOf(request);
+      const author = await readProfile(db, viewerId, request.params.idOrHandle);
+      return postsByAuthor(db, viewerId, author.id, request.query.cursor);
+    },
+  );
+
+  app.post(
+    '/posts',
+    {
+      config: { access: 'participant', rateLimit: { max: 60, timeWindow: '1 hour' } },
+      schema: { body: newPost, response: { 201: postSchema } },
+    },
+    async (request, reply) =>
+      reply.code(201).send(await publishPost(services, athleteOf(request).id, request.body)),
+  );
+
+  app.get(
+    '/posts/:id',
+    { config: { access: 'guest' }, schema: { params: idParams, response: { 200: postSchema } } },
+    (request) => readPost(db, viewerIdOf(request), request.params.id),
+  );
+
+  app.patch(
+    '/posts/:id',
+    {
+      config: { access: 'participant' },
+      schema: { params: idParams, body: postChanges, response: { 200: postSchema } },
+    },
+    (request) => editCaption(db, athleteOf(request).id, request.params.id, request.body.caption),
+  );
+
+  app.delete(
+    '/posts/:id',
+    { config: { access: 'athlete' }, schema: { params: idParams, response: noContent } },
+    async (request, reply) => {
+      await deletePost(db, athleteOf(request).id, request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  const likeSchema = { params: idParams, response: { 200: likeStateSchema } };
+  app.put('/posts/:id/like', { config: { access: 'participant' }, schema: likeSchema }, (request) =>
+    setLike(services, athleteOf(request).id, request.params.id, true),
+  );
+
+  app.delete('/posts/:id/like', { config: { access: 'athlete' }, schema: likeSchema }, (request) =>
+    setLike(services, athleteOf(request).id, request.params.id, false),
+  );
+};

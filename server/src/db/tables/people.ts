@@ -1,1 +1,4 @@
-export type PeopleTables = Record<never, never>;
+export interface PeopleTables {
+  follows: { followerId: string; followeeId: string; createdAt: number };
+  blocks: { blockerId: string; blockedId: string; createdAt: number };
+}
