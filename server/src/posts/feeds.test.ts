@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { serverForTests, startServer } from '../../test/server';
+import { idsOf, publish, readAll, report, uploadPhoto } from '../../test/social';
+import { uploadIdOf } from '../media/addresses';
+
+const server = serverForTests();
+
+test('Following needs a token, and a cursor must be one of ours', async () => {
+  expect((await server.guest.get('/feed?segment=following')).status).toBe(401);
+  expect((await server.guest.get('/feed?segment=explore&cursor=nonsense')).status).toBe(400);
+});
+
+test.each(['explore', 'following'])('%s neither skips nor repeats while posts arrive', async (segment) => {
+  const author = await server.signIn();
+  const { mediaUrl } = await uploadPhoto(author);
+  const newestFirst = [];
+  for (let count = 0; count < 45; count++) newestFirst.unshift(await publish(author, '', mediaUrl));
+  const seen = await readAll(author, `/feed?segment=${segment}`, () => publish(author, 'Late', mediaUrl));
+  expect(idsOf(seen.filter(({ authorId }) => authorId === author.id))).toEqual(idsOf(newestFirst));
+});
+
+test('a change made through one server shows in the very next page from another', async () => {
+  const other = await startServer({ beside: server });
+  const newest = async () => (await other.guest.get('/feed')).body.items[0];
+  const author = await server.signIn();
+  const [first, second, third] = [await publish(author), await publish(author), await publish(author)];
+  try {
+    expect(await newest()).toEqual(third);
+    await author.put(`/posts/${third.id}/like`);
+    expect(await newest()).toEqual({ ...third, likeCount: 1 });
+    await author.delete(`/posts/${third.id}`);
+    expect(await newest()).toEqual(second);
+    for (let count = 0; count < 3; count++) await report(await server.signIn(), 'post', second.id);
+    expect(await newest()).toEqual(first);
+    await author.delete('/me');
+    expect((await newest())?.authorId).not.toBe(author.id);
+  } finally {
+    await other.close();
+  }
+});
+
+test('Following is the visible posts of those followed and oneself, in order, even when times tie', async () => {
+  const { db } = server;
+  const viewer = await server.signIn();
+  const mediaId = uploadIdOf((await uploadPhoto(viewer)).mediaUrl);
+  const authorIds = [viewer.id];
+  for (let count = 0; count < 34; count++) authorIds.push((await server.signIn()).id);
+  const followed = authorIds.slice(0, 30);
+  for (const id of followed.slice(1)) await viewer.put(`/users/${id}/follow`);
+
+  const timeline = fc
+    .tuple(fc.constantFrom(1, 3, 34), fc.constantFrom(1, 10, 10_000))
+    .chain(([authors, span]) =>
+      fc.array(
+        fc.record({
+          authorId: fc.constantFrom(...authorIds.slice(0, authors + 1)),
+          createdAt: fc.integer({ min: 1, max: span }),
+          status: fc.constantFrom('published', 'published', 'published', 'hidden', 'deleted'),
+        }),
+        { minLength: 1, maxLength: 200, size: 'max' },
+      ),
+    );
+  await fc.assert(
+    fc.asyncProperty(timeline, async (drafts) => {
+      const posts = drafts.map((draft) => ({ ...draft, id: randomUUID(), mediaId, caption: '' }));
+      await db.deleteFrom('posts').execute();
+      await db.insertInto('posts').values(posts).execute();
+      const expected = await db
+        .selectFrom('posts')
+        .select('id')
+        .where('status', '=', 'published')
+        .where('authorId', 'in', followed)
+        .orderBy('createdAt', 'desc')
+        .orderBy('id', 'desc')
+        .execute();
+      expect(idsOf(await readAll(viewer, '/feed?segment=following'))).toEqual(idsOf(expected));
+    }),
+    { seed: 3, numRuns: 30 },
+  );
+});
