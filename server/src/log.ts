@@ -14,9 +14,10 @@ export function createLog(settings: Settings, destination?: DestinationStream): 
       level: settings.LOG_LEVEL,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (level) => ({ level }) },
+      // The socket plugin logs the address of a request that it refuses, which can hold a token.
+      redact: { paths: ['path'], remove: true },
       serializers: {
         err: describeError,
-        // The address of a request can hold a token.
         req: (request: { method: string }) => ({ method: request.method }),
       },
     },

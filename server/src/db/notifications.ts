@@ -5,6 +5,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { connectionOptions } from './postgres';
 import type { Db } from './tables';
+import { transaction } from './transaction';
 
 /** The name of a kind of notification, typed by what it carries. */
 export type Topic<Payload> = string & { readonly payload?: Payload };
@@ -12,12 +13,16 @@ export type Topic<Payload> = string & { readonly payload?: Payload };
 /** This process may have missed notifications, so whatever relies on them must look again. */
 export const notificationsMissed: Topic<null> = 'notificationsMissed';
 
+type Announce = <Payload>(topic: Topic<Payload>, payload: Payload) => void;
+
 export interface Notifications {
   /**
    * Tells the subscribers in every process. Call it after the commit, and send ids rather than content:
    * PostgreSQL carries 8,000 bytes at most.
    */
   publish<Payload>(topic: Topic<Payload>, payload: Payload): Promise<void>;
+  /** A transaction whose announcements are published if and when it commits, even if this process then dies. */
+  transaction<Result>(work: (trx: Db, announce: Announce) => Promise<Result>): Promise<Result>;
   subscribe<Payload>(topic: Topic<Payload>, listener: (payload: Payload) => void | Promise<void>): void;
   close(): Promise<void>;
 }
@@ -74,19 +79,35 @@ export async function openNotifications(
     ? await listen(
         url,
         ({ sender, topic, payload }) => sender !== self && emitter.emit(topic, payload),
-        () => emitter.emit(notificationsMissed, null),
+        () => {
+          log.info('Listening for notifications again');
+          emitter.emit(notificationsMissed, null);
+        },
       )
     : undefined;
+
+  async function notifyOthers(on: Db, topic: string, payload: unknown): Promise<void> {
+    const envelope: Envelope = { sender: self, topic, payload };
+    if (url) await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(envelope)})`.execute(on);
+  }
 
   return {
     async publish(topic, payload) {
       emitter.emit(topic, payload);
-      if (!url) return;
-      const envelope: Envelope = { sender: self, topic, payload };
       // The change is already committed, so its request must not fail here.
-      await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(envelope)})`
-        .execute(db)
-        .catch((err: unknown) => log.error({ err, topic }, 'Other processes could not be notified'));
+      await notifyOthers(db, topic, payload).catch((err: unknown) =>
+        log.error({ err, topic }, 'Other processes could not be notified'),
+      );
+    },
+    async transaction(work) {
+      const { result, announced } = await transaction(db, async (trx) => {
+        const announced: [string, unknown][] = [];
+        const result = await work(trx, (topic, payload) => announced.push([topic, payload]));
+        for (const [topic, payload] of announced) await notifyOthers(trx, topic, payload);
+        return { result, announced };
+      });
+      for (const [topic, payload] of announced) emitter.emit(topic, payload);
+      return result;
     },
     subscribe(topic, listener) {
       const run = async (payload: unknown): Promise<void> => listener(payload as never);

@@ -33,3 +33,17 @@ export async function limitRates(app: App, settings: Settings): Promise<void> {
       overLimit(`That was too many requests. Try again in ${after}.`, ttl),
   });
 }
+
+/** A budget for what is not a request of its own, such as a socket's frames. Past it, the check throws. */
+export function createLimit(
+  app: App,
+  settings: Settings,
+  perMinute: number,
+): (request: FastifyRequest) => Promise<void> {
+  const spend = settings.local ? undefined : app.createRateLimit({ max: perMinute, timeWindow: '1 minute' });
+  return async (request) => {
+    const use = await spend?.(request);
+    if (use && !use.isAllowed && use.isExceeded)
+      throw overLimit('That was too fast. Wait a minute and try again.', use.ttl);
+  };
+}
