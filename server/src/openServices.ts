@@ -5,18 +5,21 @@ import { areas } from './areas';
 import { openNotifications } from './db/notifications';
 import { openDatabase } from './db/open';
 import { createLog } from './log';
-import { openDiskStore } from './media/diskStore';
+import { mediaFolder, openDiskStore } from './media/diskStore';
+import { openS3Store } from './media/s3Store';
 import type { AccountExport, Services } from './services';
 import type { Settings } from './settings';
 import { createWorkers } from './workers/workers';
 
-export type ServiceOverrides = Partial<Pick<Services, 'now' | 'log' | 'mailer'>>;
+export type ServiceOverrides = Partial<Pick<Services, 'now' | 'log'>>;
 
 export async function openServices(settings: Settings, overrides: ServiceOverrides = {}): Promise<Services> {
   const scratchDir = path.join(settings.DATA_DIR, 'scratch');
   await mkdir(scratchDir, { recursive: true, mode: 0o700 });
   const log = overrides.log ?? createLog(settings);
-  const media = await openDiskStore(path.join(settings.DATA_DIR, 'media'));
+  const media = settings.S3_ENDPOINT
+    ? await openS3Store(settings, log)
+    : await openDiskStore(mediaFolder(settings.DATA_DIR));
   const db = await openDatabase(settings, log);
   const services: Services = {
     settings,
@@ -26,7 +29,7 @@ export async function openServices(settings: Settings, overrides: ServiceOverrid
     notifications: await openNotifications(db, settings.DATABASE_URL, log),
     media,
     scratchDir,
-    mailer: overrides.mailer ?? createMailer(settings),
+    mailer: createMailer(settings),
     workers: createWorkers(),
     async purgeAccount(userId) {
       for (const area of areas.toReversed()) await area.purgeAccount?.(services, userId);

@@ -127,6 +127,10 @@ function findConflicts(variables: Variables, local: boolean): string[] {
   return problems;
 }
 
+export function defaultDataDir(local: boolean): string {
+  return path.join('.data', local ? 'local' : 'live');
+}
+
 /** Reads the environment, or throws one error that lists everything wrong with it. */
 export function readSettings(environment: Environment, local: boolean): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
@@ -138,6 +142,5 @@ export function readSettings(environment: Environment, local: boolean): Settings
       : parsed.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}.`)),
   ];
   if (!parsed.success || problems.length > 0) throw new OperatorError(problems.join('\n'));
-  const dataDir = parsed.data.DATA_DIR ?? path.join('.data', local ? 'local' : 'live');
-  return { ...parsed.data, DATA_DIR: path.resolve(dataDir), local };
+  return { ...parsed.data, DATA_DIR: path.resolve(parsed.data.DATA_DIR ?? defaultDataDir(local)), local };
 }

@@ -9,7 +9,7 @@ test('a moderator is made and unmade on a running server, which then stops clean
   const server = await startProcess(env, { program: FROM_SOURCE });
   const athlete = await server.signIn('ada');
   const roleAfter = async (action: string) => {
-    expect(await runCommand(['moderator', action, 'Ada@example.com', '--local'], env)).toMatchObject({
+    expect(await runCommand(['moderator', action, 'Ada@example.com'], env)).toMatchObject({
       code: 0,
     });
     return (await athlete.get('/me')).body.role;
@@ -17,6 +17,8 @@ test('a moderator is made and unmade on a running server, which then stops clean
   expect(await roleAfter('add')).toBe('moderator');
   expect(await roleAfter('remove')).toBe('athlete');
   expect(await server.stop()).toBe(0);
+  const live = await runCommand(['serve'], { ...env, SMTP_URL: 'smtp://127.0.0.1:1' });
+  expect(live).toEqual({ code: 1, output: expect.stringContaining('can only be opened with --local') });
 }, 180_000);
 
 test('with no way to deliver codes, the server says so and does not start', async () => {

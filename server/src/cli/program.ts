@@ -1,10 +1,20 @@
+import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import type { WithServices } from '../area';
 import { areas } from '../areas';
 import { closeServices, openServices } from '../openServices';
-import { readSettings, type Environment, type Settings } from '../settings';
+import { OperatorError } from '../operatorError';
+import { defaultDataDir, readSettings, type Environment, type Settings } from '../settings';
 import { serve } from './serve';
+
+/** After `npm start`, a command without `--local` would quietly work on a new, empty database. */
+function refuseWrongFolder(settings: Settings, { DATA_DIR, DATABASE_URL }: Environment): Settings {
+  if (!DATA_DIR && !DATABASE_URL && !existsSync(settings.DATA_DIR) && existsSync(defaultDataDir(true))) {
+    throw new OperatorError('The only data here was made with --local. Add --local, or set DATA_DIR.');
+  }
+  return settings;
+}
 
 export function createProgram(environment: Environment): Command {
   const program = new Command('athlete')
@@ -15,7 +25,7 @@ export function createProgram(environment: Environment): Command {
 
   const settings = (): Settings => readSettings(environment, program.opts<{ local?: true }>().local ?? false);
   const withServices: WithServices = async (work) => {
-    const services = await openServices(settings());
+    const services = await openServices(refuseWrongFolder(settings(), environment));
     await work(services).finally(() => closeServices(services));
   };
 

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { areas } from '../areas';
+import { checkMode } from '../db/open';
 import { createApp } from '../http/app';
 import { startJobs } from '../jobs/runner';
 import { closeServices, openServices } from '../openServices';
@@ -23,6 +24,7 @@ export async function serve(settings: Settings, withSamples: boolean): Promise<v
   }
   const services = await openServices(settings);
   try {
+    await checkMode(services.db, settings.local);
     if (withSamples) for (const area of areas) await area.addSamples?.(services);
     const app = await createApp(
       services,

@@ -4,6 +4,7 @@ import { serverForTests, startServer } from '../../test/server';
 import { createStorage } from '../../test/storage';
 import { runDueJobs } from '../jobs/runner';
 import { notificationsMissed, type Topic } from './notifications';
+import { checkMode } from './open';
 import { lock, transaction } from './transaction';
 
 const server = serverForTests();
@@ -57,14 +58,19 @@ test('a job runs once across servers, again when due, and soon after it failed',
   }
 });
 
-test('a database opens only in the mode that it was made in', async () => {
-  await expect(startServer({ local: false, beside: server })).rejects.toThrow(
-    'can only be opened with --local',
-  );
-  const live = await startServer({ local: false });
-  await expect(startServer({ beside: live })).rejects.toThrow('holds real accounts');
-  await live.close();
-});
+test.each([
+  [true, 'can only be opened with --local'],
+  [false, 'holds real accounts'],
+])(
+  'a database is served only in the mode that it was first served in (local: %s)',
+  async (local, refusal) => {
+    const { db, close } = await startServer();
+    await checkMode(db, local);
+    await checkMode(db, local);
+    await expect(checkMode(db, !local)).rejects.toThrow(refusal);
+    await close();
+  },
+);
 
 test('a database from a newer version is refused', async () => {
   const newer = await startServer();

@@ -27,7 +27,7 @@ async function migrate(db: Db): Promise<void> {
 }
 
 /** Anyone could sign in as anyone under `--local`, so its accounts and real ones never mix. */
-async function checkMode(db: Db, local: boolean): Promise<void> {
+export async function checkMode(db: Db, local: boolean): Promise<void> {
   const value = local ? 'local' : 'live';
   await db
     .insertInto('facts')
@@ -48,7 +48,10 @@ async function checkMode(db: Db, local: boolean): Promise<void> {
 }
 
 /** Opens PostgreSQL if `DATABASE_URL` is set and SQLite otherwise, with the schema up to date. */
-export async function openDatabase(settings: Settings, log: Logger): Promise<Db> {
+export async function openDatabase(
+  settings: Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>,
+  log: Logger,
+): Promise<Db> {
   const db = new Kysely<Tables>({
     dialect: settings.DATABASE_URL
       ? postgresDialect(settings.DATABASE_URL, log)
@@ -56,7 +59,6 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Db>
   });
   try {
     await migrate(db);
-    await checkMode(db, settings.local);
     return db;
   } catch (error) {
     await db.destroy();

@@ -16,6 +16,10 @@ async function syncFolder(folder: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+export function mediaFolder(dataDir: string): string {
+  return path.join(dataDir, 'media');
+}
+
 export async function openDiskStore(folder: string): Promise<MediaStore> {
   await mkdir(folder, { recursive: true });
   const fileOf = (key: string): string => path.join(folder, checkKey(key));
