@@ -1,0 +1,193 @@
+import { EFFORT_DISTANCES_M } from '@athlete/core/api/runs';
+import { describeDate } from '@athlete/core/calendar';
+import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
+import { wordsOf } from '@athlete/core/exercises/words';
+import { estimateOneRepMax } from '@athlete/core/progress/strength';
+import { pluralize } from '@athlete/core/text';
+import { formatClock, formatPace, formatWeight, METRES_PER, weightIn } from '@athlete/core/units';
+import { listOf, paragraphs, raceName, sentences } from '../conversation/phrases';
+import type { Brief } from '../planning/brief';
+import { longRunCap } from '../planning/fitness';
+import { nextTarget, type LastLift } from '../planning/loads';
+import { roughDistance } from '../planning/runSession';
+import { raceSeconds, trainingPace } from '../planning/vdot';
+import type { Wishes } from '../understanding/understand';
+import { anyOf } from '../understanding/wording';
+
+type Answerer = (wishes: Wishes, brief: Brief) => string | undefined;
+
+const SHARE_LOGS = 'Turn on log sharing, or tell me';
+
+/** The lifts that the message gives or names. */
+function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
+  if (exercises.lifts.length > 0)
+    return exercises.lifts.map(({ name, weightKg, reps }) => ({
+      name,
+      weightKg,
+      reps: [reps],
+      stalledFor: 0,
+    }));
+  const terms = /\bbench\b/.test(text) ? [...new Set([...exercises.named, 'bench press'])] : exercises.named;
+  return terms.flatMap((term) => {
+    const words = wordsOf(term);
+    return (
+      lifts.get(exerciseKey(term)) ??
+      [...lifts.values()].findLast(({ name }) => words.every((word) => wordsOf(name).includes(word))) ??
+      []
+    );
+  });
+}
+
+const oneRepMaxAnswer: Answerer = (wishes, brief) => {
+  if (!anyOf('1 rm|1 rep max|my max|max out|e 1 rm|estimated max|for (?:1|a single)').test(wishes.text))
+    return undefined;
+  const [lift] = liftsIn(wishes, brief).filter(({ weightKg }) => weightKg > 0);
+  if (!lift || (wishes.exercises.lifts.length > 0 && lift.reps[0] === 1)) return undefined;
+  const { weightUnit } = brief;
+  const reps = Math.max(...lift.reps);
+  const maxKg = estimateOneRepMax(lift.weightKg, reps);
+  if (!maxKg)
+    return `A set of ${reps} says more about endurance than about your max. Give me a heavier set of ten or fewer.`;
+  const estimate = weightIn(maxKg, weightUnit).toFixed(weightUnit === 'kg' ? 1 : 0);
+  return sentences(
+    `${formatWeight(lift.weightKg, weightUnit)} × ${reps} puts your one-rep max${findExercise(lift.name) ? ` for ${lift.name}` : ''} at about ${Number(estimate)} ${weightUnit}, by Epley's formula.`,
+    reps > 10
+      ? 'Past ten reps the estimate gets loose, so a heavier set would tell you more.'
+      : 'It is an estimate, so work up in steps if you test it.',
+  );
+};
+
+function liftStep(lift: LastLift, { weightUnit, afterBreak }: Brief): string {
+  const target = nextTarget(lift, weightUnit, afterBreak);
+  const sets = Math.max(3, lift.reps.length);
+  const load = lift.weightKg > 0 ? `${formatWeight(lift.weightKg, weightUnit)} × ` : '';
+  const did = lift.date
+    ? `Your last ${lift.name}, on ${describeDate(lift.date, 'weekday')}, was ${load}${lift.reps.join(', ')}.`
+    : `You lifted ${load}${lift.reps.join(', ')}.`;
+  const next = `${sets} sets of ${target.reps}`;
+  const weight = formatWeight(target.weightKg, weightUnit);
+  if (target.move === 'heavier')
+    return `${did} That is the top of the range, so go up to ${weight} for ${next}, and build the reps again.`;
+  if (target.move === 'more_reps')
+    return `${did} ${lift.weightKg > 0 ? `Stay at ${weight} and aim` : 'Aim'} for ${next}.`;
+  const reason = afterBreak
+    ? 'After the break'
+    : lift.stalledFor > 0
+      ? `That is ${lift.stalledFor + 1} sessions without progress, so`
+      : 'For working sets,';
+  return `${did} ${reason} use ${weight} for ${next}, and climb from there.`;
+}
+
+const NEXT =
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for)|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
+  progress|progressing|progression|how (?:much|heavy)|what weight|stalled|stuck|plateau|plateaued|where (?:do i go|to) from here`);
+
+const liftAnswer: Answerer = (wishes, brief) => {
+  if (!NEXT.test(wishes.text) && !/\bwhat should i (?:bench|squat|deadlift|press)\b/.test(wishes.text))
+    return undefined;
+  const lifts = liftsIn(wishes, brief);
+  return lifts.length > 0 ? paragraphs(...lifts.slice(0, 3).map((lift) => liftStep(lift, brief))) : undefined;
+};
+
+function longRunStep({ running, today, units, afterBreak }: Brief): string {
+  const metres = METRES_PER[units] / 10;
+  const capM =
+    Math.floor(Math.min(longRunCap(today, running.recent), running.longestM * 1.1) / metres + 1e-6) * metres;
+  const longest = roughDistance(running.longestM, units);
+  return afterBreak
+    ? `Your longest recent run was ${longest}, but you've had a break since. Run about ${roughDistance(running.longestM * 0.7, units)} and build back from there.`
+    : `Your longest run in the last 30 days was ${longest}, so go no further than ${roughDistance(capM, units)}, at an easy pace.`;
+}
+
+const longRunAnswer: Answerer = ({ text }, brief) => {
+  if (
+    !/\bhow (?:far|long|many (?:km|mile))\b.*\b(?:run|go)\b|\blong run\b.*\bhow (?:far|long)\b|\bnext long run\b/.test(
+      text,
+    ) ||
+    /\b(?:take|before|after|rest|until|wait)\b/.test(text)
+  )
+    return undefined;
+  if (brief.running.source !== 'assumed') return longRunStep(brief);
+  return `Keep it within 10% of your longest run of the last 30 days, at a pace that lets you talk. ${SHARE_LOGS} that distance, and I'll give you the number.`;
+};
+
+const predictionAnswer: Answerer = ({ text, race }, { running, units, stated }) => {
+  if (
+    !anyOf(
+      'predict\\w*|what (?:time )?(?:could|can|would|will) i (?:run|do|get|expect)|how fast (?:could|can|would)|equivalent|what time|realistic|expect|capable|translate|whats my (?:\\w+ ){1,2}time',
+    ).test(text)
+  )
+    return undefined;
+  if (running.vdot === undefined)
+    return race.distanceM ? `${SHARE_LOGS} a recent race time, and I'll estimate it.` : undefined;
+  const { vdot } = running;
+  const distances = race.distanceM ? [race.distanceM] : [5_000, 10_000, EFFORT_DISTANCES_M.half];
+  const times = distances.map((distanceM) => {
+    const seconds = raceSeconds(vdot, distanceM);
+    // Formulas flatter most marathoners, often by ten minutes or more.
+    const range = distanceM > 30_000 ? ` to ${formatClock(seconds * 1.08)}` : '';
+    return `${formatClock(seconds)}${range} for the ${raceName(distanceM, units)}`;
+  });
+  const basis = stated.recentResult
+    ? `Your ${formatClock(stated.recentResult.seconds)} ${raceName(stated.recentResult.distanceM, units)} points`
+    : 'Your running points';
+  return `${basis} to about ${listOf(times)}, given training for the distance.`;
+};
+
+const paceAnswer: Answerer = ({ text, race }, { running, units, stated }) => {
+  if (!/\b(?:what|which|whats)\b.*\bpaces?\b|\bhow (?:fast|slow)\b|\bmy (?:\w+ )?paces\b|\bvdot\b/.test(text))
+    return undefined;
+  if (race.goalSec && race.distanceM) {
+    return `${formatClock(race.goalSec)} for the ${raceName(race.distanceM, units)} is ${formatPace((race.goalSec * 1_000) / race.distanceM, units)}. Start a few seconds slower than that and finish faster.`;
+  }
+  const { vdot, easyPace } = running;
+  if (vdot === undefined) return undefined;
+  const { recentResult } = stated;
+  const basis = recentResult
+    ? `your ${formatClock(recentResult.seconds)} ${raceName(recentResult.distanceM, units)}`
+    : `your usual pace of ${formatPace(easyPace, units)}`;
+  return `Going by ${basis}: easy and long runs at about ${formatPace(easyPace, units)} or slower, tempo runs at ${formatPace(trainingPace(vdot, 'threshold'), units)} and intervals at ${formatPace(trainingPace(vdot, 'interval'), units)}.`;
+};
+
+const REVIEW =
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next steps?|what now|now what|what should i (?:do next|work on|focus on|improve|change)|how am i doing|
+  hows my (?:training|progress|running|lifting|month)|(?:review|analy[sz]e|diagnose|assess|look at|check|summari[sz]e) my|whats missing|am i (?:improving|progressing|doing enough|on track|making progress)|
+  how (?:did i do|was my)|from here`);
+
+const reviewAnswer: Answerer = ({ text, exercises }, brief) => {
+  if (!REVIEW.test(text)) return undefined;
+  const { logs, running, lifts, units } = brief;
+  if (logs.runs.length + logs.workouts.length === 0 || exercises.named.length > 0) {
+    return `I have no recent numbers for that. ${SHARE_LOGS} your last session, such as "bench 60 kg × 10" or "longest run 8 km", and I'll give you the next step. As a rule, add a rep or the smallest plate to a lift, and at most 10% to your longest run.`;
+  }
+  const main = [...lifts.values()]
+    .filter(({ date }) => date)
+    .sort((one, other) => other.weightKg - one.weightKg)
+    .slice(0, 3);
+  return paragraphs(
+    running.source === 'logs' &&
+      `Your logs show ${pluralize(running.runsPerWeek ?? 1, 'run')} and about ${roughDistance(running.weeklyM, units)} a week. ${longRunStep(brief)}`,
+    logs.workouts.length > 0 &&
+      `You logged ${pluralize(logs.workouts.length, 'workout')} in the last 30 days.`,
+    ...main.map((lift) => liftStep(lift, brief)),
+    logs.workouts.length === 0 &&
+      'There is no strength work in them. Two short sessions a week would round things out.',
+    'Say "Plan my week" and I will put it on the calendar.',
+  );
+};
+
+/** An answer worked out from the athlete's own numbers, where the message asks for one. */
+export function answerWithNumbers(wishes: Wishes, brief: Brief): string | undefined {
+  for (const answer of [
+    oneRepMaxAnswer,
+    liftAnswer,
+    longRunAnswer,
+    predictionAnswer,
+    paceAnswer,
+    reviewAnswer,
+  ]) {
+    const text = answer(wishes, brief);
+    if (text) return text;
+  }
+  return undefined;
+}

@@ -1,0 +1,305 @@
+import { isDeepStrictEqual } from 'node:util';
+import { WEEKDAYS, type CoachMemory, type Plan, type PlanSession } from '@athlete/core/api/coachPlan';
+import { daysBetween, shiftDate, type LocalDate } from '@athlete/core/calendar';
+import { assemble } from '../planning/assemble';
+import { briefFor, type Brief } from '../planning/brief';
+import { changesBetween } from '../planning/changes';
+import { planFaults } from '../planning/checker';
+import { limitsOn } from '../planning/limits';
+import { outlinePlan, type Slot } from '../planning/outline';
+import { aroundDaysOff, datesOfMove, exchangeDays, slotsOf } from '../planning/revise';
+import type { BrainRequest, Draft } from '../request';
+import { comingDate, weekdayOn } from '../understanding/dates';
+import type { Wishes } from '../understanding/understand';
+import { shapesAWeek, type Intent } from './intent';
+import { paragraphs, raceName, sentences } from './phrases';
+import { adjustment, assumptions, evidence, overview, raceOutlook } from './planText';
+import { remember } from './remember';
+
+const MOST_WEEKS = 26;
+/** This many missed sessions in a fortnight count as time off. */
+const MISSED_AS_BREAK = 3;
+const NOTHING_FITS =
+  "I couldn't fit a session into all of those limits, so rest is the plan. Ease one of them and I'll try again.";
+
+/** What is left of the latest plan. */
+export function sessionsAhead({ plan, today, doneDates = [] }: BrainRequest): PlanSession[] {
+  return (plan?.sessions ?? []).filter(({ date }) => date >= today && !doneDates.includes(date));
+}
+
+const ACTIVITY_TITLES = {
+  run: 'Running',
+  lift: 'Strength',
+  both: 'Strength and cardio',
+  cardio: 'Cardio',
+  mobility: 'Mobility',
+};
+
+function planOf(sessions: PlanSession[], { memory, today, units }: Brief): Plan {
+  const race = memory.activity === 'run' || memory.activity === 'both' ? memory.race : undefined;
+  const weeks = Math.ceil((daysBetween(today, sessions.at(-1)?.date ?? today) + 1) / 7);
+  const kind =
+    memory.activity === 'both' && sessions.some(({ type }) => type === 'run')
+      ? 'Running and strength'
+      : ACTIVITY_TITLES[memory.activity];
+  const title = race
+    ? `${raceName(race.distanceM, units)} plan`
+    : weeks > 1
+      ? `${kind}, ${weeks} weeks`
+      : `${kind} week`;
+  return {
+    title: title.charAt(0).toUpperCase() + title.slice(1),
+    startDate: today,
+    ...(race && { race }),
+    sessions,
+  };
+}
+
+/** The memory as it applies to one workout, which may fall on any day. */
+function forOneWorkout({
+  workout = {},
+  race,
+  freeDays,
+  weekendMinutes,
+  temporary = [],
+  ...memory
+}: CoachMemory): CoachMemory {
+  const { minutes, equipment, include, effort, kind } = workout;
+  return {
+    ...memory,
+    ...(minutes && { minutesPerSession: minutes }),
+    ...(equipment && { equipment }),
+    ...(kind === 'mobility' && { activity: 'mobility' }),
+    workout,
+    include,
+    effort,
+    avoid: kind === 'run' ? memory.avoid?.filter((term) => term !== 'running') : memory.avoid,
+    temporary: temporary.map(({ from, until, spare, lighter, ...passing }) => ({
+      from,
+      until,
+      spare,
+      lighter,
+      equipment: equipment ? undefined : passing.equipment,
+    })),
+  };
+}
+
+function workoutSlot(date: LocalDate, { memory, running, logs }: Brief): Slot {
+  const { kind, focus, runKind, distanceM, minutes, equipment, effort = 0 } = memory.workout ?? {};
+  const runs = memory.activity === 'run' && !equipment;
+  const usualM =
+    runKind === 'long'
+      ? running.longestM * 1.05
+      : Math.min(running.longestM, Math.max(running.longestM * 0.7, 5_000));
+  const wantedM = distanceM ?? (minutes ? ((minutes * 60) / running.easyPace) * 1_000 : usualM);
+  return {
+    date,
+    kind: kind ?? (runs ? 'run' : 'strength'),
+    turn: logs.workouts.length,
+    stage: 0,
+    focus,
+    runKind: runKind ?? (effort > 0 ? 'tempo' : 'easy'),
+    distanceM: wantedM * (distanceM ? 1 : 1 + 0.15 * effort),
+  };
+}
+
+function makeWorkout(request: BrainRequest, wishes: Wishes, ahead?: PlanSession): Draft {
+  const { today, units } = request;
+  const now = ahead && briefFor(request, forOneWorkout(request.memory)).memory;
+  const { memory } = remember(wishes, request.memory, {
+    today,
+    isSingle: true,
+    now,
+    nowMinutes: ahead?.durationMin,
+  });
+  const asked = forOneWorkout(memory);
+  // Someone who names a distance to run is taken at their word, unless their logs say otherwise.
+  const brief = briefFor(request, {
+    ...asked,
+    longestRunM: asked.longestRunM ?? (asked.level === 'beginner' ? undefined : memory.workout?.distanceM),
+  });
+  const [weekday] = wishes.weekdays.on;
+  const date = weekday
+    ? comingDate(weekday, today)
+    : wishes.span?.from === shiftDate(today, 1)
+      ? wishes.span.from
+      : (ahead?.date ?? today);
+  const sessions = assemble([workoutSlot(date, brief)], brief, true);
+  const [session] = sessions;
+  const plan: Plan = { title: session?.title ?? '', startDate: today, sessions };
+  if (!session || planFaults(plan, brief).length > 0) return { text: NOTHING_FITS, memory };
+
+  const changes = ahead && changesBetween([ahead], sessions, units);
+  const wasCut =
+    (memory.workout?.distanceM ?? 0) > (session.distanceM ?? Infinity) * 1.05 &&
+    !limitsOn(date, brief.memory).lighter;
+  const text = paragraphs(
+    sentences(
+      overview(plan, brief, true),
+      adjustment(wishes, changes, brief),
+      wasCut &&
+        'That is shorter than you asked for, to fit your time and to stay within 10% of your longest recent run.',
+    ),
+    session.type !== 'mobility' && brief.running.source !== 'stated' && evidence(plan, brief),
+    !ahead && assumptions(plan, brief, true),
+  );
+  return { text, plan, memory, ...(changes && { changes }) };
+}
+
+/** Changes that leave the shape of a plan alone, so that only the sessions they touch are remade. */
+function withoutDetails({ temporary, avoid, maxLoadKg, ...shape }: CoachMemory): CoachMemory {
+  return { ...shape, avoid: avoid?.filter((term) => term === 'running') };
+}
+
+function revisedSessions(
+  ahead: PlanSession[],
+  wishes: Wishes,
+  before: Brief,
+  brief: Brief,
+): PlanSession[] | undefined {
+  const loosens =
+    wishes.condition.backToNormal ||
+    wishes.body.recovered.length > 0 ||
+    (before.memory.temporary?.length ?? 0) > (brief.memory.temporary?.length ?? 0);
+  if (
+    loosens ||
+    !isDeepStrictEqual(
+      { ...withoutDetails(before.memory), avoid: undefined },
+      { ...withoutDetails(brief.memory), avoid: undefined },
+    )
+  )
+    return undefined;
+  const limitsDiffer = (date: LocalDate): boolean => {
+    const [was, is] = [limitsOn(date, before.memory), limitsOn(date, brief.memory)];
+    return (
+      was.lighter !== is.lighter ||
+      was.minutes !== is.minutes ||
+      !isDeepStrictEqual(was.equipment, is.equipment)
+    );
+  };
+  const slots = slotsOf(ahead, brief, limitsDiffer);
+  return assemble(wishes.condition.tired ? slots : aroundDaysOff(slots, brief), brief);
+}
+
+function withMissedSessions(wishes: Wishes, { missedDates = [], today }: BrainRequest): Wishes {
+  const recent = missedDates.filter((date) => daysBetween(date, today) <= 14).length;
+  if (recent === 0) return wishes;
+  const daysOff =
+    wishes.condition.daysOff ?? (recent >= MISSED_AS_BREAK && wishes.condition.effort !== 1 ? 7 : undefined);
+  return { ...wishes, condition: { ...wishes.condition, missed: true, daysOff } };
+}
+
+function makeWeeks(request: BrainRequest, said: Wishes, intent: Intent, ahead: PlanSession[]): Draft {
+  const { today, units, doneDates = [] } = request;
+  const wishes = withMissedSessions(said, request);
+  const isEdit = ahead.length > 0;
+  const before = briefFor(request, request.memory);
+  const nowMinutes = isEdit
+    ? Math.max(...ahead.slice(0, 7).map(({ durationMin }) => durationMin))
+    : undefined;
+  const { memory, remarks, question } = remember(wishes, request.memory, {
+    today,
+    isSingle: false,
+    now: isEdit ? before.memory : undefined,
+    nowMinutes,
+  });
+  if (question) return { text: question, memory: request.memory };
+
+  const { move } = wishes.weekdays;
+  const moved = move && datesOfMove(move, ahead, today);
+  if (moved) memory.freeDays &&= memory.freeDays.filter((day) => day !== weekdayOn(moved[1]));
+  else if (move && isEdit) remarks.push('I found no such session to move.');
+  // Today's session is done, so today takes no other.
+  const done = doneDates.includes(today) ? [{ from: today, until: today, rest: true }] : [];
+  const hasRace =
+    memory.race &&
+    (memory.activity ?? 'run') !== 'lift' &&
+    memory.activity !== 'cardio' &&
+    memory.activity !== 'mobility';
+  const brief = briefFor(request, {
+    ...memory,
+    race: hasRace ? memory.race : undefined,
+    temporary: [...(memory.temporary ?? []), ...done],
+  });
+
+  // With no plan to adjust, soreness or a bad night gets just the next few days.
+  const isBridge =
+    intent === 'adjust' &&
+    !isEdit &&
+    !hasRace &&
+    !shapesAWeek(wishes) &&
+    wishes.body.sore.length + Number(wishes.condition.tired) > 0;
+  const weeksAhead =
+    isEdit && !request.plan?.race ? Math.ceil((daysBetween(today, ahead.at(-1)?.date ?? today) + 1) / 7) : 1;
+  const weeks = Math.min(MOST_WEEKS, wishes.counts.weeks ?? weeksAhead);
+  const bridgeEnd = memory.temporary?.at(-1)?.until;
+  const lastDate = brief.memory.race
+    ? shiftDate(brief.memory.race.date, -1)
+    : isBridge && bridgeEnd
+      ? bridgeEnd
+      : shiftDate(today, weeks * 7 - 1);
+  const usedBefore = WEEKDAYS.filter((day) => ahead.slice(0, 7).some(({ date }) => weekdayOn(date) === day));
+
+  const attempts = [
+    () =>
+      moved &&
+      assemble(
+        slotsOf(exchangeDays(ahead, moved, move.everyWeek, memory.race?.date), brief, () => false),
+        brief,
+      ),
+    () =>
+      isEdit &&
+      !wishes.counts.weeks &&
+      revisedSessions(
+        ahead,
+        wishes,
+        briefFor(request, { ...request.memory, race: brief.memory.race && request.memory.race }),
+        brief,
+      ),
+    () => assemble(aroundDaysOff(outlinePlan(brief, lastDate, usedBefore), brief), brief),
+  ];
+  for (const attempt of attempts) {
+    const sessions = attempt();
+    if (!sessions || sessions.length === 0) continue;
+    const plan = planOf(sessions, brief);
+    if (planFaults(plan, brief).length > 0) continue;
+
+    const changes = isEdit ? changesBetween(ahead, sessions, units) : undefined;
+    const why = adjustment(wishes, changes, brief);
+    const isNewRace =
+      !isDeepStrictEqual(plan.race, request.plan?.race) || wishes.facts.recentResult !== undefined;
+    const summary = !isBridge && (!why || !isEdit || shapesAWeek(wishes)) && overview(plan, brief, false);
+    const text = paragraphs(
+      sentences(
+        isEdit && summary ? summary.replace(/^Here (?:is|are) your/, "I've updated your") : summary,
+        why,
+      ),
+      (!isEdit || isNewRace || wishes.time.minutes !== undefined) && raceOutlook(plan, brief),
+      !isEdit && evidence(plan, brief),
+      sentences(...remarks, !isEdit && assumptions(plan, brief, isBridge)),
+    );
+    return {
+      text,
+      plan: isBridge ? { ...plan, title: 'Recovery days' } : plan,
+      memory,
+      ...(changes && { changes }),
+    };
+  }
+  const { race } = brief.memory;
+  const isRaceNear = race && daysBetween(today, race.date) <= 7;
+  return {
+    text: isRaceNear
+      ? 'None of your training days falls before the race, and rest is the best preparation now. Start gently and enjoy it.'
+      : NOTHING_FITS,
+    memory,
+  };
+}
+
+/** Makes or adjusts a plan. No plan leaves here without passing the checker. */
+export function makePlan(request: BrainRequest, wishes: Wishes, intent: Exclude<Intent, 'other'>): Draft {
+  const ahead = intent === 'adjust' ? sessionsAhead(request) : [];
+  if (intent === 'workout') return makeWorkout(request, wishes);
+  return request.memory.workout && ahead.length === 1
+    ? makeWorkout(request, wishes, ahead[0])
+    : makeWeeks(request, wishes, intent, ahead);
+}

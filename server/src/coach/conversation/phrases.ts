@@ -1,0 +1,57 @@
+import type { Weekday } from '@athlete/core/api/coachPlan';
+import { EFFORT_DISTANCES_M } from '@athlete/core/api/runs';
+import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
+import type { DistanceUnit } from '@athlete/core/units';
+import { roughDistance } from '../planning/runSession';
+
+const lists = new Intl.ListFormat('en-GB');
+
+/** "a, b and c". */
+export const listOf = (items: string[]): string => lists.format(items);
+
+/** Joins the parts that are there. */
+export const sentences = (...parts: (string | false | undefined)[]): string =>
+  parts.filter(Boolean).join(' ');
+export const paragraphs = (...parts: (string | false | undefined)[]): string =>
+  parts.filter(Boolean).join('\n\n');
+
+export const DAY_NAMES: Record<Weekday, string> = {
+  mon: 'Monday',
+  tue: 'Tuesday',
+  wed: 'Wednesday',
+  thu: 'Thursday',
+  fri: 'Friday',
+  sat: 'Saturday',
+  sun: 'Sunday',
+};
+
+export const dayList = (days: Weekday[]): string => listOf(days.map((day) => DAY_NAMES[day]));
+
+const EQUIPMENT_NAMES: Record<Equipment, string> = {
+  barbell: 'a barbell',
+  rack: 'a rack',
+  bench: 'a bench',
+  dumbbell: 'dumbbells',
+  kettlebell: 'a kettlebell',
+  machine: 'machines',
+  cable: 'cables',
+  band: 'bands',
+  pullup_bar: 'a pull-up bar',
+  medicine_ball: 'a medicine ball',
+};
+
+export function equipmentPhrase(equipment: Equipment[]): string {
+  if (equipment.length === 0) return 'no equipment';
+  const missing = EQUIPMENT.filter((item) => !equipment.includes(item));
+  if (missing.length === 0) return 'a full gym';
+  const names = (items: Equipment[]): string => listOf(items.map((item) => EQUIPMENT_NAMES[item]));
+  return missing.length <= 3 ? `a gym without ${names(missing)}` : names(equipment);
+}
+
+/** A race keeps its own name in either unit: nobody enters a 3.1 mi. */
+export function raceName(distanceM: number, units: DistanceUnit): string {
+  if (distanceM === EFFORT_DISTANCES_M.marathon) return 'marathon';
+  if (distanceM === EFFORT_DISTANCES_M.half) return 'half marathon';
+  if (distanceM % 1_000 === 0) return roughDistance(distanceM, 'km');
+  return roughDistance(distanceM, Math.round(distanceM) % 100 === 0 ? units : 'mi');
+}

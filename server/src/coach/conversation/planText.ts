@@ -1,0 +1,248 @@
+import { type Plan, type PlanChange } from '@athlete/core/api/coachPlan';
+import { daysBetween, describeDate, describeDay, type LocalDate } from '@athlete/core/calendar';
+import { exerciseKey } from '@athlete/core/exercises/names';
+import { pluralize } from '@athlete/core/text';
+import { formatClock, formatMinutes, formatPace, formatWeight } from '@athlete/core/units';
+import type { Brief } from '../planning/brief';
+import { describeSession } from '../planning/changes';
+import { affectsRunning } from '../planning/limits';
+import { raceDemands, taperDays } from '../planning/outline';
+import { roughDistance } from '../planning/runSession';
+import { raceSeconds, vdotOf } from '../planning/vdot';
+import { weekdayOn } from '../understanding/dates';
+import type { Wishes } from '../understanding/understand';
+import { dayList, equipmentPhrase, listOf, raceName, sentences } from './phrases';
+
+const hasRuns = ({ sessions }: Plan): boolean => sessions.some(({ type }) => type === 'run');
+const hasLifting = ({ sessions }: Plan): boolean =>
+  sessions.some(({ type, title }) => type === 'strength' || title === 'Circuit');
+const longestRunM = ({ sessions }: Plan): number =>
+  Math.max(0, ...sessions.map(({ distanceM = 0 }) => distanceM));
+
+const PLURALS: Record<string, string> = { jump: 'jumping', overhead: 'overhead work', fly: 'flyes' };
+
+/** "lunges and jumping". */
+const termList = (terms: string[]): string =>
+  listOf(
+    terms.map(
+      (term) =>
+        (Object.hasOwn(PLURALS, term) ? PLURALS[term] : undefined) ??
+        (/(?:[^s]s|ing)$/.test(term) ? term : `${term}${/(?:ss|ch)$/.test(term) ? 'es' : 's'}`),
+    ),
+  );
+
+/** "today", "tomorrow" or "on Fri 8 Jan". */
+export function onDay(date: LocalDate, today: LocalDate): string {
+  return daysBetween(today, date) <= 1
+    ? describeDay(date, today).toLowerCase()
+    : `on ${describeDay(date, today)}`;
+}
+
+/** What the plan is, with the constraints that it keeps. */
+export function overview(plan: Plan, brief: Brief, isSingle: boolean): string {
+  const { stated, units, today, weightUnit } = brief;
+  const { race, sessions } = plan;
+  const kit =
+    hasLifting(plan) &&
+    stated.equipment &&
+    `It uses ${equipmentPhrase(stated.equipment)}${stated.maxLoadKg && stated.equipment.length > 0 ? `, up to ${formatWeight(stated.maxLoadKg, weightUnit)}` : ''}.`;
+  const leftOut = stated.avoid && `It leaves out ${termList(stated.avoid)}.`;
+  const spared =
+    stated.spare &&
+    (hasRuns(plan) && affectsRunning(stated.spare)
+      ? `To go easy on your ${listOf(stated.spare)}, every run is gentle.`
+      : `It goes easy on your ${listOf(stated.spare)}.`);
+  const [first] = sessions;
+  if (isSingle && first)
+    return sentences(
+      `For ${onDay(first.date, today).replace(/^on /, '')}: ${describeSession(first, units)}.`,
+      kit,
+      leftOut,
+      spared,
+    );
+
+  const firstWeek = sessions.filter(({ date }) => daysBetween(today, date) < 7);
+  const days = firstWeek.map(({ date }) => weekdayOn(date));
+  const length = stated.minutesPerSession
+    ? `, within ${formatMinutes(stated.minutesPerSession)} each${stated.weekendMinutes ? ` (${formatMinutes(stated.weekendMinutes)} at weekends)` : ''}`
+    : '';
+  const weeks = Math.ceil((daysBetween(today, sessions.at(-1)?.date ?? today) + 1) / 7);
+  const rhythm = `${pluralize(firstWeek.length, 'session')}${weeks > 1 ? ' a week' : ''}, on ${dayList(days)}${length}.`;
+  const runM = firstWeek.reduce((total, { distanceM = 0 }) => total + distanceM, 0);
+  const opening = race
+    ? `Here is your plan for the ${raceName(race.distanceM, units)} on ${describeDate(race.date, 'full')}:`
+    : weeks > 1
+      ? `Here are your next ${weeks} weeks:`
+      : 'Here is your week:';
+  return sentences(
+    opening,
+    rhythm,
+    runM > 0 &&
+      (weeks > 2
+        ? `It starts at ${roughDistance(runM, units)} a week, and the longest run reaches ${roughDistance(longestRunM(plan), units)}.`
+        : `The running adds up to ${roughDistance(runM, units)}${weeks > 1 ? ' in the first week' : ''}.`),
+    weeks > 5 && 'Every fourth week is easier.',
+    race &&
+      `The last ${taperDays(brief) === 7 ? 'week tapers' : 'two weeks taper'}, so you reach the start fresh.`,
+    kit,
+    leftOut,
+    spared,
+  );
+}
+
+/** The athlete's own numbers that the plan was built on. */
+export function evidence(
+  plan: Plan,
+  { running, units, weightUnit, lifts, logs, daysOff, afterBreak, stated }: Brief,
+): string {
+  const planned = new Set(
+    plan.sessions.flatMap(({ exercises = [] }) => exercises.map(({ name }) => exerciseKey(name))),
+  );
+  const known = [...lifts]
+    .filter(([key, { weightKg }]) => planned.has(key) && weightKg > 0)
+    .map(([, lift]) => lift)
+    .slice(-3);
+  const liftList = listOf(
+    known.map(
+      ({ name, weightKg, reps }) => `${name} ${formatWeight(weightKg, weightUnit)} × ${reps.join(', ')}`,
+    ),
+  );
+  const { recentResult } = stated;
+  return sentences(
+    running.source === 'logs' &&
+      `Your logs show ${pluralize(running.runsPerWeek ?? 1, 'run')} and about ${roughDistance(running.weeklyM, units)} a week, with a longest run of ${roughDistance(running.longestM, units)}.`,
+    running.source === 'logs' &&
+      hasRuns(plan) &&
+      'No run here goes more than 10% past your longest of the month before it.',
+    running.source === 'stated' &&
+      hasRuns(plan) &&
+      `I started from your ${stated.weeklyDistanceM ? `${roughDistance(running.weeklyM, units)} a week` : `longest run of ${roughDistance(running.longestM, units)}`}.`,
+    recentResult &&
+      hasRuns(plan) &&
+      `Paces come from your ${formatClock(recentResult.seconds)} ${raceName(recentResult.distanceM, units)}.`,
+    known.length > 0 &&
+      `Weights follow on from your last ${known[0]?.date ? 'logged ' : ''}sets: ${liftList}.`,
+    known.length === 0 &&
+      logs.workouts.length > 0 &&
+      `Your logs show ${pluralize(logs.workouts.length, 'workout')} in the last 30 days.`,
+    afterBreak &&
+      `Your last session was ${daysOff} days ago, so this starts lighter than where you left off.`,
+  );
+}
+
+/** What was guessed, so that the athlete can put it right. */
+export function assumptions(
+  plan: Plan,
+  { stated, memory, running, units, logs }: Brief,
+  isSingle: boolean,
+): string {
+  const hasLogs = logs.runs.length + logs.workouts.length > 0;
+  const guesses = [
+    !isSingle && !stated.daysPerWeek && !hasLogs && `${pluralize(memory.daysPerWeek, 'day')} a week`,
+    hasLifting(plan) &&
+      !stated.equipment &&
+      !stated.temporary?.some(({ equipment }) => equipment) &&
+      equipmentPhrase(memory.equipment),
+    hasLifting(plan) && !stated.level && !hasLogs && 'that you have trained before',
+    hasRuns(plan) &&
+      running.source === 'assumed' &&
+      (running.walks
+        ? 'that you are starting with little or no running'
+        : `that you can already run ${roughDistance(running.longestM, units)}`),
+  ].filter((guess) => guess !== false);
+  return sentences(
+    guesses.length > 0 && `I assumed ${listOf(guesses)}. Tell me if that's off and I'll redo it.`,
+    hasRuns(plan) &&
+      running.vdot === undefined &&
+      !running.walks &&
+      'Share your logs or a recent race time and I will add paces.',
+  );
+}
+
+/** VDOT that steady training can add: about a point every three weeks, and faster from a low start. */
+const gainIn = (weeks: number, vdot: number): number => Math.min(8, 1 + weeks / 3) * (vdot < 35 ? 1.3 : 1);
+/** Beyond these, a goal is out of reach for almost anyone at that level. */
+const OUT_OF_REACH = { beginner: 44, intermediate: 66, advanced: 80 };
+
+/** Whether the race and its goal are within reach of this plan. */
+export function raceOutlook(plan: Plan, { running, today, units, memory }: Brief): string {
+  const { race } = plan;
+  if (!race) return '';
+  const { distanceM, goalSec } = race;
+  const weeks = daysBetween(today, race.date) / 7;
+  const time =
+    weeks < 2 ? pluralize(daysBetween(today, race.date), 'day') : pluralize(Math.round(weeks), 'week');
+  const name = raceName(distanceM, units);
+  const longest = Math.max(longestRunM(plan), running.longestM);
+  const { leastLongM } = raceDemands(distanceM);
+  const isTimeBound =
+    memory.minutesPerSession !== undefined &&
+    plan.sessions.some(
+      ({ durationMin, type }) =>
+        type === 'run' && durationMin >= (memory.weekendMinutes ?? memory.minutesPerSession ?? 0) - 2,
+    );
+
+  const distanceWarning =
+    longest < leastLongM &&
+    (isTimeBound
+      ? `With the time you have, the longest run stops at ${roughDistance(longest, units)}, which makes running the whole ${name} unrealistic. One longer session a week would fix that.`
+      : `Running a whole ${name} in ${time} is unrealistic from ${running.source === 'assumed' ? 'the start I assumed' : 'where you are'}: building safely only gets the longest run to ${roughDistance(longest, units)}. Plan on walking parts of it, or pick a shorter or later race.`);
+  if (!goalSec) return sentences(distanceWarning);
+
+  const goal = formatClock(goalSec);
+  const needed = vdotOf(distanceM, goalSec);
+  const pace = `${goal} means ${formatPace((goalSec * 1_000) / distanceM, units)}`;
+  if (running.vdot === undefined) {
+    const isFar = needed > OUT_OF_REACH[memory.level] || (running.walks && weeks < 12 && needed > 36);
+    return sentences(
+      distanceWarning,
+      isFar
+        ? `${pace}, which is unrealistic in ${time} for almost anyone who isn't already close to it.`
+        : `${pace}.`,
+    );
+  }
+  const reachable = running.vdot + gainIn(weeks, running.vdot);
+  const [best, now] = [raceSeconds(reachable, distanceM), raceSeconds(running.vdot, distanceM)];
+  return sentences(
+    distanceWarning,
+    needed > reachable
+      ? `${goal} is unrealistic in ${time}. Your running points to about ${formatClock(now)} now, and ${formatClock(best)} would be an excellent result, so the paces are set for where you are.`
+      : `${pace}. Your running points to about ${formatClock(now)} now, so it is within reach${distanceM > 30_000 ? ' if the long runs go well' : ''}.`,
+  );
+}
+
+/** What an adjustment did, and why. */
+export function adjustment(
+  { body, condition, exercises }: Wishes,
+  changes: PlanChange[] | undefined,
+  { memory, today }: Brief,
+): string {
+  const untilFor = (has: (entry: NonNullable<Brief['memory']['temporary']>[number]) => unknown): string => {
+    const entry = memory.temporary?.findLast(has);
+    if (!entry) return 'for now';
+    if (entry.from === entry.until) return onDay(entry.from, today);
+    return `${entry.from > today ? `from ${describeDay(entry.from, today)} ` : ''}until ${describeDate(entry.until, 'weekday')}`;
+  };
+  const hasTrip = condition.travelling && memory.temporary?.findLast(({ equipment }) => equipment)?.equipment;
+  return sentences(
+    body.sore.length > 0 &&
+      `Nothing loads your ${listOf([...new Set(body.sore)])} ${untilFor(({ spare }) => spare)}. Ordinary soreness fades in two or three days, and gentle movement helps.`,
+    condition.tired &&
+      `I've kept things light ${untilFor(({ lighter }) => lighter)}. If you still feel flat after the warm-up, rest instead.`,
+    hasTrip &&
+      `While you're away (${untilFor(({ equipment }) => equipment)}), sessions use ${equipmentPhrase(hasTrip)}.`,
+    condition.missed &&
+      ((condition.daysOff ?? 0) >= 5
+        ? 'After time off, the first week back is lighter. Nothing needs making up.'
+        : "Missed sessions don't need making up, so nothing is crammed in."),
+    !condition.tired && condition.effort === -1 && changes && "I've eased it off.",
+    condition.effort === 1 &&
+      changes &&
+      "I've made it harder, within your time and without a jump in your longest run.",
+    changes &&
+      changes.length > 0 &&
+      exercises.avoid.length > 0 &&
+      `I've put other work in place of ${termList(exercises.avoid)}.`,
+    changes?.length === 0 && 'Your plan already fits that, so it stays as it is.',
+  );
+}

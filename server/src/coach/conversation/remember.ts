@@ -1,0 +1,278 @@
+import { coachMemorySchema, SESSION_MINUTES, type CoachMemory } from '@athlete/core/api/coachPlan';
+import { shiftDate, type LocalDate } from '@athlete/core/calendar';
+import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
+import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
+import type { Brief } from '../planning/brief';
+import type { Span } from '../understanding/dates';
+import type { Wishes } from '../understanding/understand';
+import { rememberDays, rememberRace, type Update } from './rememberSchedule';
+
+export interface Situation {
+  today: LocalDate;
+  /** One workout is being made or edited, so its length and focus are not for keeps. */
+  isSingle: boolean;
+  /** The memory behind the plan being edited, with its assumptions filled in. */
+  now?: Brief['memory'];
+  /** The length of the next session of that plan. */
+  nowMinutes?: number;
+}
+
+const SORE_DAYS = 3;
+const union = <Item>(old: Item[] = [], added: Item[], removed: Item[] = []): Item[] =>
+  [...new Set([...old, ...added])].filter((item) => !removed.includes(item)).slice(-40);
+
+/** The memory without what has run out. */
+export function stillTrue({ race, temporary, ...lasting }: CoachMemory, today: LocalDate): CoachMemory {
+  const current = temporary?.filter(({ until }) => until >= today) ?? [];
+  return {
+    ...lasting,
+    ...(race && race.date > today && { race }),
+    ...(current.length > 0 && { temporary: current }),
+  };
+}
+
+function equipmentAfter(
+  { equipment, exercises, condition }: Wishes,
+  known: Equipment[] | undefined,
+): Equipment[] | undefined {
+  const { have, lack, adds, awayFromGym } = equipment;
+  const hasGym = (known?.length ?? 0) > 5;
+  // "Kettlebell swings" shows that there is a kettlebell.
+  const implied = exercises.include.flatMap((term) =>
+    EQUIPMENT.filter((item) => term.startsWith(`${item.replace('_', ' ')} `) && item !== 'bench'),
+  );
+  let items: Equipment[] | undefined;
+  if (have) items = adds ? union(known, have) : have;
+  else if (condition.travelling || (awayFromGym && (hasGym || !known))) items = [];
+  else if (lack.length > 0)
+    items = known ?? (lack.some((item) => /barbell|rack|machine|cable/.test(item)) ? [...EQUIPMENT] : []);
+  else if (implied.length > 0) items = known ?? [];
+  return (
+    items &&
+    EQUIPMENT.filter((item) => (items.includes(item) || implied.includes(item)) && !lack.includes(item))
+  );
+}
+
+function minutesAfter({ time }: Wishes, days: number, nowMinutes?: number): number | undefined {
+  const { minutes, weeklyMinutes, step, scale } = time;
+  const relative =
+    nowMinutes && (step ? nowMinutes + step : scale && Math.round((nowMinutes * scale) / 5) * 5);
+  const wanted = minutes ?? (weeklyMinutes ? Math.floor(weeklyMinutes / days) : relative);
+  return wanted ? Math.max(SESSION_MINUTES.min, Math.min(SESSION_MINUTES.max, wanted)) : undefined;
+}
+
+function activityAfter(
+  { activities: { wanted, unwanted, runKind }, exercises, facts, text }: Wishes,
+  now?: CoachMemory['activity'],
+): CoachMemory['activity'] {
+  const runs = wanted.includes('run') || runKind !== undefined;
+  const lifts = wanted.includes('lift') || facts.split !== undefined;
+  const cardio =
+    wanted.includes('cardio') ||
+    wanted.includes('circuit') ||
+    exercises.include.some((term) => findExercise(term)?.pattern === 'cardio' && term !== 'burpee');
+  const adds =
+    now !== undefined && /\b(?:add|also|too|as well|some|more|throw in|mix in|include)\b/.test(text);
+  if (lifts && (runs || cardio)) return 'both';
+  if (lifts) return adds && now !== 'lift' ? 'both' : 'lift';
+  if (runs || cardio) {
+    if (facts.goal === 'muscle' || facts.goal === 'strength' || (adds && (now === 'lift' || now === 'both')))
+      return 'both';
+    return runs ? 'run' : 'cardio';
+  }
+  if (wanted.includes('mobility')) return adds ? undefined : 'mobility';
+  if (unwanted.includes('lift')) return 'run';
+  return unwanted.includes('cardio') || (unwanted.includes('run') && now === 'run')
+    ? unwanted.includes('cardio')
+      ? 'lift'
+      : 'cardio'
+    : undefined;
+}
+
+function rememberLasting(wishes: Wishes, { isSingle }: Situation, memory: CoachMemory): void {
+  const { facts, exercises, body, activities, condition, span } = wishes;
+  for (const [field, value] of Object.entries(facts)) {
+    // A figure outside what the memory can hold was misread or mistyped.
+    if (coachMemorySchema.safeParse({ [field]: value }).success && !(isSingle && field === 'goal'))
+      Object.assign(memory, { [field]: value });
+  }
+  const lifts = exercises.lifts.filter(
+    (lift) => findExercise(lift.name) && coachMemorySchema.safeParse({ lifts: [lift] }).success,
+  );
+  if (lifts.length > 0) {
+    const older = (memory.lifts ?? []).filter(
+      ({ name }) => !lifts.some((lift) => exerciseKey(lift.name) === exerciseKey(name)),
+    );
+    memory.lifts = [...older, ...lifts].slice(-20);
+  }
+  if ((condition.daysOff ?? 0) >= 180) memory.level = facts.level ?? 'beginner';
+
+  const noRunning = activities.unwanted.includes('run') && !span ? ['running'] : [];
+  const runsAgain =
+    noRunning.length === 0 &&
+    (wishes.race.distanceM || wishes.counts.runs || activities.wanted.includes('run'))
+      ? ['running']
+      : [];
+  const include = exercises.include.filter((term) => !exercises.avoid.includes(term));
+  const lists = {
+    avoid: union(memory.avoid, [...exercises.avoid, ...noRunning], [...include, ...runsAgain]),
+    include: union(memory.include, isSingle ? [] : include, exercises.avoid),
+    spare: union(
+      memory.spare,
+      span && /\b(?:no|skip|not|without)\b/.test(wishes.text) ? [] : body.spare,
+      body.recovered,
+    ),
+  };
+  for (const field of ['avoid', 'include', 'spare'] as const) {
+    if (lists[field].length > 0) Object.assign(memory, { [field]: lists[field] });
+    else delete memory[field];
+  }
+  if (wishes.equipment.maxLoadKg && !condition.travelling)
+    memory.maxLoadKg = Math.max(0.5, Math.min(500, wishes.equipment.maxLoadKg));
+  else if (wishes.equipment.have && !wishes.equipment.adds && !condition.travelling && !span)
+    delete memory.maxLoadKg;
+}
+
+type Passing = NonNullable<CoachMemory['temporary']>[number];
+
+function rememberPassing(
+  wishes: Wishes,
+  { today, now }: Situation,
+  memory: CoachMemory,
+  extra: Partial<Passing>,
+): void {
+  const { body, condition, span, activities, text } = wishes;
+  const lasting = (days: number): Span => ({ from: today, until: shiftDate(today, days - 1) });
+  // With no plan under way, "next week" is the plan that starts now.
+  const stated = span && !now && span.from > shiftDate(today, 1) ? { ...span, from: today } : span;
+  const isLonger = stated !== undefined && stated.until > shiftDate(today, SORE_DAYS - 1);
+
+  const added: Passing[] = [];
+  if (body.sore.length > 0)
+    added.push({ ...(isLonger ? stated : lasting(SORE_DAYS)), spare: union([], body.sore) });
+  if (stated && body.spare.length > 0) added.push({ ...stated, spare: union([], body.spare) });
+  if (stated && activities.unwanted.includes('run')) added.push({ ...stated, spare: ['knees'] });
+  if (condition.tired || (condition.effort === -1 && stated))
+    added.push({ ...(stated ?? lasting(2)), lighter: true });
+  if ((condition.daysOff ?? 0) >= 5) added.push({ ...lasting(7), lighter: true });
+  if (condition.rests && stated) added.push({ ...stated, rest: true });
+  if (Object.keys(extra).length > 0) added.push({ ...(stated ?? lasting(7)), ...extra });
+
+  const kept = (memory.temporary ?? []).flatMap(({ spare, ...entry }): Passing[] => {
+    const stillSore = spare?.filter((part) => !body.recovered.includes(part)) ?? [];
+    if (condition.backToNormal && body.recovered.length === 0) return [];
+    if ((entry.lighter && condition.effort === 1) || (spare && stillSore.length === 0)) return [];
+    if (entry.equipment && wishes.equipment.have && !/\bhotel\b/.test(text) && !extra.equipment) return [];
+    return [{ ...entry, ...(spare && { spare: stillSore }) }];
+  });
+  if (kept.length + added.length > 0) memory.temporary = [...kept, ...added].slice(-20);
+  else delete memory.temporary;
+}
+
+function workoutKind({
+  activities: { wanted, runKind },
+  runM,
+  body,
+  exercises,
+}: Wishes): NonNullable<CoachMemory['workout']>['kind'] {
+  const asked = exercises.include.map((term) => findExercise(term));
+  if (wanted.includes('mobility')) return 'mobility';
+  if (
+    wanted.includes('circuit') ||
+    asked.some((exercise) => /Sprints|Rope|Burpee|Jacks/.test(exercise?.name ?? ''))
+  )
+    return 'circuit';
+  if (asked.some((exercise) => exercise?.pattern === 'cardio') && body.focus.length === 0) return 'cardio';
+  if (runM || (body.focus.length === 0 && !wanted.includes('lift') && (runKind || wanted.includes('run'))))
+    return 'run';
+  if (wanted.includes('cardio')) return 'circuit';
+  return wanted.includes('lift') || body.focus.length > 0 || asked.length > 0 ? 'strength' : undefined;
+}
+
+const stepEffort = (effort = 0, step: number): number => Math.max(-2, Math.min(2, effort + step));
+
+/** Lays a message over the memory, keeping what is for good apart from what is for a day, a trip or one workout. */
+export function remember(wishes: Wishes, before: CoachMemory, situation: Situation): Update {
+  const { today, isSingle, now, nowMinutes } = situation;
+  const { condition, span, body, exercises, activities, time } = wishes;
+  const update: Update = { memory: structuredClone(before), remarks: [] };
+  const { memory } = update;
+  rememberLasting(wishes, situation, memory);
+
+  if (isSingle) {
+    const earlier = now ? memory.workout : undefined;
+    const equipment = equipmentAfter(wishes, earlier?.equipment ?? memory.equipment);
+    const kind = workoutKind(wishes);
+    const stretchesSore = kind === 'mobility' ? body.sore.splice(0) : [];
+    const afterRun = /\brun\b/.test(wishes.text) || stretchesSore.includes('legs');
+    const focus =
+      body.focus.length > 0 ? body.focus : kind === 'mobility' && afterRun ? ['legs' as const] : undefined;
+    const asked = {
+      kind,
+      focus,
+      equipment,
+      runKind: activities.runKind,
+      distanceM: wishes.runM && Math.max(500, Math.min(100_000, wishes.runM)),
+      minutes: minutesAfter(wishes, 1, nowMinutes),
+      include: union(earlier?.include, exercises.include, exercises.avoid),
+      effort:
+        condition.effort && !condition.tired ? stepEffort(earlier?.effort, condition.effort) : undefined,
+    };
+    memory.workout = {
+      ...earlier,
+      ...Object.fromEntries(Object.entries(asked).filter(([, value]) => value !== undefined)),
+    };
+    if (
+      equipment &&
+      wishes.equipment.have &&
+      !condition.travelling &&
+      !span &&
+      (!memory.equipment || wishes.equipment.adds)
+    )
+      memory.equipment = equipment;
+    rememberPassing({ ...wishes, condition: { ...condition, effort: undefined } }, situation, memory, {});
+    return update;
+  }
+
+  delete memory.workout;
+  const activity = activityAfter(wishes, now?.activity);
+  if (activity) memory.activity = activity;
+  else if (wishes.facts.goal && !now) delete memory.activity;
+  const { distanceM, date } = wishes.race;
+  rememberRace(
+    {
+      ...wishes,
+      race: {
+        ...wishes.race,
+        date:
+          date ?? (distanceM && wishes.counts.weeks ? shiftDate(today, wishes.counts.weeks * 7) : undefined),
+      },
+    },
+    today,
+    update,
+  );
+  if (distanceM && (activity === 'lift' || activity === 'both')) memory.activity = 'both';
+  rememberDays(wishes, now, update);
+  if (body.focus.includes('full')) memory.split = 'full_body';
+  else if (body.focus.length > 0) memory.emphasis = body.focus;
+  if (condition.effort && !span && !condition.tired)
+    memory.effort = stepEffort(now && memory.effort, condition.effort);
+  else if (condition.effort === 1) memory.effort = stepEffort(memory.effort, 1);
+
+  const equipment = equipmentAfter(wishes, memory.equipment ?? now?.equipment);
+  const minutes = minutesAfter(
+    wishes,
+    memory.daysPerWeek ?? now?.daysPerWeek ?? 3,
+    now?.minutesPerSession ?? nowMinutes,
+  );
+  const limits = { ...(equipment && { equipment }), ...(minutes && { minutesPerSession: minutes }) };
+  const isPassing = condition.travelling || (now !== undefined && span !== undefined);
+  if (!isPassing) Object.assign(memory, limits);
+  if (time.weekendMinutes)
+    memory.weekendMinutes = minutesAfter({ ...wishes, time: { minutes: time.weekendMinutes } }, 1);
+  else if (minutes && !isPassing) delete memory.weekendMinutes;
+  // A plan that is only being adjusted stays the kind of plan that it was.
+  if (now && !memory.activity && !distanceM) memory.activity = now.activity;
+  rememberPassing(wishes, situation, memory, isPassing ? limits : {});
+  return update;
+}

@@ -1,0 +1,172 @@
+import { WEEKDAYS, type CoachMemory } from '@athlete/core/api/coachPlan';
+import { daysBetween, describeDate, shiftDate, type LocalDate } from '@athlete/core/calendar';
+import { pluralize } from '@athlete/core/text';
+import type { Brief } from '../planning/brief';
+import { raceDemands } from '../planning/outline';
+import { comingDate } from '../understanding/dates';
+import type { Wishes } from '../understanding/understand';
+import { dayList } from './phrases';
+
+/** A memory being brought up to date with one message. */
+export interface Update {
+  memory: CoachMemory;
+  /** Things to tell the athlete beside the plan. */
+  remarks: string[];
+  /** Set where the message contradicts itself. Nothing is planned until it is answered. */
+  question?: string;
+}
+
+const MOST_RACE_DAYS = 371;
+
+export function rememberRace({ race: wish, text }: Wishes, today: LocalDate, update: Update): void {
+  const { memory, remarks } = update;
+  if (wish.cancelled) {
+    if (memory.race) memory.activity ??= 'run';
+    delete memory.race;
+    if (!wish.distanceM) return;
+  }
+  if (wish.impossible) {
+    update.question = `That date, "${wish.impossible}", isn't on the calendar. Which day is the race?`;
+    return;
+  }
+  const distanceM = wish.distanceM ?? memory.race?.distanceM;
+  if (!distanceM) {
+    if (wish.named && wish.date)
+      update.question = 'How long is the race? Tell me its distance and date, and I will plan up to it.';
+    return;
+  }
+  if (!wish.distanceM && !wish.date && !wish.goalSec && !wish.shiftDays) return;
+  if (distanceM > 42_195 || distanceM < 1_000) {
+    update.question =
+      'I plan for races from a mile to the marathon. Would one of those do, or shall I plan weeks of base running?';
+    return;
+  }
+
+  const known = memory.race;
+  const isSameRace =
+    known !== undefined &&
+    (known.distanceM === distanceM || /\b(?:actually|instead|not|meant|change|switch|make it)\b/.test(text));
+  let date = wish.date ?? (isSameRace ? shiftDate(known.date, wish.shiftDays ?? 0) : undefined);
+  if (!date) {
+    const weeks =
+      raceDemands(distanceM).usualWeeks * (memory.level === 'beginner' && distanceM > 14_000 ? 1.5 : 1);
+    date = comingDate('sun', shiftDate(today, weeks * 7 - 3));
+    remarks.push(
+      `You gave no date, so I assumed ${describeDate(date, 'weekday')}, about ${weeks} weeks away. Tell me the real one and I'll replan.`,
+    );
+  } else if (wish.rough) {
+    remarks.push(
+      `I assumed the race is on ${describeDate(date, 'weekday')}. Tell me the exact day and I'll move the taper.`,
+    );
+  }
+  if (date <= today) {
+    update.question =
+      date === today
+        ? 'The race is today, so there is nothing left to train. Start gently and enjoy it. Shall I plan an easy week afterwards?'
+        : `${describeDate(date, 'full')} has already passed. When is the race?`;
+  } else if (daysBetween(today, date) > MOST_RACE_DAYS) {
+    update.question = `${describeDate(date, 'full')} is over a year away, too far to plan day by day. Is that date right, or shall I plan 12 weeks of base running?`;
+  } else {
+    const goalSec = wish.goalSec ?? (known?.distanceM === distanceM ? known.goalSec : undefined);
+    memory.race = { date, distanceM, ...(goalSec && { goalSec }) };
+    if (memory.activity !== 'run' && memory.activity !== 'both') delete memory.activity;
+  }
+}
+
+function rememberFreeDays({ weekdays }: Wishes, asked: number | undefined, update: Update): void {
+  const { memory } = update;
+  const { on, off, freed, exclusive, longRunDay, runDays } = weekdays;
+  const both = on.filter((day) => off.includes(day));
+  // "Weekdays, but not Friday" narrows a group. "Monday and Friday, never Friday" is a slip.
+  if (both.length > 0 && (both.length === on.length || (weekdays.each && on.length <= 4))) {
+    update.question = `You asked both to train on ${dayList(both)} and to keep it free. Which should it be?`;
+  }
+  if (longRunDay && off.includes(longRunDay)) {
+    update.question = `You asked for the long run on ${dayList([longRunDay])}, and also to keep that day free. Which should it be?`;
+  }
+  const listsAllDays =
+    on.length > 0 && (exclusive || (asked === undefined ? on.length > 1 : on.length >= asked));
+  const wasFree = listsAllDays ? WEEKDAYS.filter((day) => !on.includes(day)) : (memory.freeDays ?? []);
+  const opened = [...freed, ...on, longRunDay];
+  const freeDays = WEEKDAYS.filter(
+    (day) => off.includes(day) || (wasFree.includes(day) && !opened.includes(day)),
+  );
+  if (freeDays.length === WEEKDAYS.length)
+    update.question ??= 'That leaves no day to train on. Which days would work?';
+  else if (freeDays.length > 0 || memory.freeDays) memory.freeDays = freeDays;
+
+  if (listsAllDays && weekdays.each && asked === undefined)
+    memory.daysPerWeek = WEEKDAYS.length - freeDays.length;
+  if (longRunDay) memory.longRunDay = longRunDay;
+  if (memory.longRunDay && freeDays.includes(memory.longRunDay)) delete memory.longRunDay;
+  if (listsAllDays) delete memory.runDays;
+  if (runDays.length > 0 && runDays.length < on.length) {
+    memory.runDays = WEEKDAYS.filter((day) => runDays.includes(day));
+    memory.runsPerWeek = memory.runDays.length;
+  }
+}
+
+/** Days a week, which days, and how they divide between running and lifting. `now` is the plan being edited. */
+export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, update: Update): void {
+  const { memory, remarks } = update;
+  const { counts, activities } = wishes;
+  const runsNow =
+    now?.activity === 'run'
+      ? now.daysPerWeek
+      : now?.activity === 'both'
+        ? (now.runsPerWeek ?? Math.ceil(now.daysPerWeek / 2))
+        : 0;
+  const liftsNow = now && now.activity !== 'run' ? now.daysPerWeek - runsNow : 0;
+  const keepsOthers = now !== undefined && !/\b(?:only|just|instead)\b/.test(wishes.text);
+
+  let { days, runs, lifts } = counts;
+  if (
+    runs !== undefined &&
+    lifts === undefined &&
+    days === undefined &&
+    keepsOthers &&
+    (counts.extra || now.activity === 'both')
+  ) {
+    [runs, lifts] = [counts.extra ? runsNow + runs : runs, liftsNow];
+  } else if (
+    lifts !== undefined &&
+    runs === undefined &&
+    days === undefined &&
+    keepsOthers &&
+    (counts.extra || runsNow > 0)
+  ) {
+    [runs, lifts] = [runsNow, counts.extra ? liftsNow + lifts : lifts];
+  }
+  if (runs && lifts) {
+    if (days !== undefined && runs + lifts > days) {
+      update.question = `${pluralize(runs, 'run')} and ${pluralize(lifts, 'lifting session')} need ${runs + lifts} days, as I plan one session a day, but you asked for ${days}. Which should give?`;
+    }
+    days = runs + lifts;
+  } else if (days !== undefined && lifts && lifts < days) runs = days - lifts;
+  else days ??= runs || lifts;
+  if (counts.step)
+    days = Math.max(1, Math.min(7, (now?.daysPerWeek ?? memory.daysPerWeek ?? 3) + counts.step));
+
+  rememberFreeDays(wishes, days, update);
+  const open = WEEKDAYS.filter((day) => !memory.freeDays?.includes(day));
+  if (days === undefined && counts.everyDay && wishes.weekdays.on.length === 0) days = open.length;
+  if (days !== undefined && (days > 7 || days < 1)) {
+    update.question ??= `I plan one session a day, so between 1 and 7 a week, and you asked for ${days}. How many days can you train?`;
+  } else if (days !== undefined && days > open.length) {
+    update.question ??= `You asked for ${days} days a week, but that conflicts with having only ${dayList(open)} to train on. Shall I plan ${pluralize(open.length, 'day')}, or can you free up another?`;
+  } else if (days !== undefined) memory.daysPerWeek = days;
+  else if ((memory.daysPerWeek ?? 0) > open.length) {
+    memory.daysPerWeek = open.length;
+    remarks.push(`That leaves ${pluralize(open.length, 'day')} a week to train on.`);
+  }
+
+  if (runs && days && runs < days) Object.assign(memory, { activity: 'both', runsPerWeek: runs });
+  else if (runs || lifts) {
+    const alsoOther =
+      activities.wanted.includes(runs ? 'lift' : 'run') ||
+      activities.wanted.includes('cardio') ||
+      (!runs && memory.race !== undefined && wishes.race.distanceM !== undefined);
+    memory.activity = alsoOther ? 'both' : runs ? 'run' : 'lift';
+    delete memory.runsPerWeek;
+  }
+}

@@ -1,0 +1,146 @@
+import { WEEKDAYS, type Weekday } from '@athlete/core/api/coachPlan';
+import {
+  daysBetween,
+  localDateOf,
+  mondayOf,
+  shiftDate,
+  weekdayOf,
+  type LocalDate,
+} from '@athlete/core/calendar';
+import type { DistanceUnit } from '@athlete/core/units';
+import { en } from 'chrono-node';
+import { parseISO } from 'date-fns/parseISO';
+import { subYears } from 'date-fns/subYears';
+import { DAY } from './normalise';
+import { anyOf, endsWith, NUMBER, startsWith, type Wording } from './wording';
+
+export interface Span {
+  from: LocalDate;
+  until: LocalDate;
+}
+
+export const weekdayOn = (date: LocalDate): Weekday => WEEKDAYS[weekdayOf(date)] ?? 'mon';
+
+/** "monday" as the API spells it. */
+export const weekdayNamed = (name: string): Weekday => WEEKDAYS.find((day) => name.startsWith(day)) ?? 'mon';
+
+/** The first such weekday, counting from today itself. */
+export function comingDate(day: Weekday, today: LocalDate): LocalDate {
+  return shiftDate(today, (WEEKDAYS.indexOf(day) - weekdayOf(today) + 7) % 7);
+}
+
+/** The date meant by "today", "tomorrow" or a weekday's name. */
+export function nearDate(word: string, today: LocalDate): LocalDate {
+  if (word === 'today') return today;
+  return word === 'tomorrow' ? shiftDate(today, 1) : comingDate(weekdayNamed(word), today);
+}
+
+export const PERIOD = `(${NUMBER}|an?)(?:(?:-| to | or )\\d+)? (?:more |whole |full )?(day|week|month|year)s?`;
+const DAYS_IN: Record<string, number> = { day: 1, week: 7, month: 30.4, year: 365 };
+
+/** The days in a match of `PERIOD`. */
+export function daysIn([count, unit = 'day']: (string | undefined)[]): number {
+  return Math.min(3_650, Math.round((Number(count) || 1) * (DAYS_IN[unit] ?? 1)));
+}
+
+const MONTH = `(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|
+  oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`;
+const DAY_OF_MONTH = '\\d{1,2}(?:st|nd|rd|th)?(?![.:]\\d| (?:km|mile|min|x|days?|runs?|weeks?|times)\\b)';
+const CALENDAR_DATE = anyOf(`(?:${DAY} (?:, )?)?(?:the )?(
+  \\d{4}[-/]\\d\\d?[-/]\\d\\d?|\\d\\d?[./-]\\d\\d?[./-]\\d{2,4}|\\d\\d?/\\d\\d?(?![/\\d]| (?:days|x|times|runs|min|split))|
+  (?:${MONTH} (?:the )?${DAY_OF_MONTH}|${DAY_OF_MONTH} (?:of )?${MONTH})(?:(?: ,)? 20\\d\\d)?)`);
+const VAGUE_MONTH = anyOf(
+  `(in|by|for|this|next|early|mid|late|end of|start of|beginning of|middle of) (${MONTH})(?: (20\\d\\d))?`,
+);
+const COUNTDOWN = [
+  anyOf(
+    `(?:in|within|(?<=have |got |ive )) ?(?:about |just |only |like |exactly |under |over )?${PERIOD}(?! a week| ago)`,
+  ),
+  anyOf(`${PERIOD} (?:away|out|from now|from today|to go|left|until|till|til|to train|to prepare|time)`),
+];
+const NEAR_DAY = anyOf(`(this|next|on|is|by) (?:coming )?(${DAY}|weekend|month|week)|(tomorrow)`);
+const PAST = anyOf('never|havent|hasnt|not|missed|first time|did|ran|was');
+
+export interface DateReading {
+  date?: LocalDate;
+  /** The date was inferred from something like "in April". */
+  rough?: boolean;
+  /** What was typed, where it names no real day. */
+  impossible?: string;
+}
+
+function calendarDate(text: string, today: LocalDate, units: DistanceUnit): LocalDate | undefined {
+  // 4/5 is the fifth of April where people run in miles.
+  const parser = units === 'mi' || /[a-z]/.test(text) ? en.casual : en.GB;
+  const [found] = parser.parse(text, parseISO(`${today}T12:00`), { forwardDate: true });
+  if (!found?.start.isCertain('day')) return undefined;
+  const date = localDateOf(found.start.date());
+  // With no year, a day of the last few weeks is one that has passed rather than next year's.
+  const hasJustPassed = !found.start.isCertain('year') && daysBetween(today, date) > 335;
+  return hasJustPassed ? localDateOf(subYears(found.start.date(), 1)) : date;
+}
+
+/** The day of a race or goal. Weekday names count only when `nearDays` says that they speak of the race. */
+export function readDate(
+  wording: Wording,
+  today: LocalDate,
+  units: DistanceUnit,
+  nearDays: RegExp,
+): DateReading {
+  const dates = wording
+    .take(CALENDAR_DATE)
+    .filter(({ before }) => !endsWith('not|from|instead of').test(before));
+  const typed = dates.at(-1)?.groups[0];
+  if (typed) {
+    const date = calendarDate(typed, today, units);
+    return date ? { date } : { impossible: typed };
+  }
+
+  for (const pattern of COUNTDOWN) {
+    const [countdown] = wording.take(
+      pattern,
+      ({ before, after, groups, text }) =>
+        !PAST.test(before.split(' ').slice(-3).join(' ')) &&
+        !startsWith('off|of running|of training').test(after) &&
+        (groups[1] !== 'day' || /^in|away|out|until|to go/.test(text)),
+    );
+    if (countdown) return { date: shiftDate(today, daysIn(countdown.groups)) };
+  }
+
+  const [month] = wording.take(VAGUE_MONTH, ({ before }) => !PAST.test(before));
+  if (month) {
+    const [part = '', name, year = ''] = month.groups;
+    const day = /early|start|beginning/.test(part) ? 1 : /late|end/.test(part) ? 22 : 12;
+    const date = calendarDate(`${name} ${day} ${year}`, today, units);
+    if (date) return { date: comingDate('sun', date), rough: true };
+  }
+
+  const [near] = wording.take(NEAR_DAY, ({ before }) => nearDays.test(before));
+  if (!near) return {};
+  const [which, name = 'tomorrow'] = near.groups;
+  if (name === 'month') return { date: comingDate('sun', shiftDate(today, 28)), rough: true };
+  const rough = name.startsWith('week');
+  const date = nearDate(rough ? 'sunday' : name, today);
+  const weekLater = which === 'next' && mondayOf(date) === mondayOf(today);
+  return { date: shiftDate(date, weekLater ? 7 : 0), rough };
+}
+
+const FOR_PERIOD = anyOf(`(?:for|next|away|travell?ing) (?:the )?(?:next )?${PERIOD}(?! a week)`);
+const UNTIL_DAY = anyOf(`(?:until|till|til) (${DAY}|tomorrow)`);
+
+/** The days that a passing circumstance covers: "today", "all week", "for 10 days". */
+export function readSpan(wording: Wording, today: LocalDate, isPassing: boolean): Span | undefined {
+  const lasting = (days: number, from = today): Span => ({ from, until: shiftDate(from, days - 1) });
+  if (isPassing) {
+    const [period] = wording.take(FOR_PERIOD);
+    if (period) return lasting(daysIn(period.groups));
+    const [end] = wording.take(UNTIL_DAY);
+    if (end) return { from: today, until: nearDate(end.groups[0] ?? 'today', today) };
+  }
+  if (wording.has(/\bnext week\b/)) return lasting(7, shiftDate(mondayOf(today), 7));
+  if (wording.has(anyOf('(?:this|all|the|easy|easier|light|lighter|recovery|deload|down) week')))
+    return lasting(7);
+  if (wording.has(/\btomorrow\b/))
+    return wording.has(/\btoday\b/) ? lasting(2) : lasting(1, shiftDate(today, 1));
+  return wording.has(anyOf('today|right now')) ? lasting(1) : undefined;
+}

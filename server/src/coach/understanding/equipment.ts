@@ -1,0 +1,151 @@
+import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
+import { KILOGRAMS_PER, type WeightUnit } from '@athlete/core/units';
+import {
+  allMatches,
+  anyOf,
+  endsWith,
+  listReader,
+  NEGATION,
+  NUMBER,
+  startsWith,
+  type Wording,
+} from './wording';
+
+export interface EquipmentReading {
+  /** Absent when none was spoken of, and empty for body weight. */
+  have?: Equipment[];
+  lack: Equipment[];
+  /** What is named joins what is remembered. */
+  adds: boolean;
+  awayFromGym: boolean;
+  maxLoadKg?: number;
+}
+
+const NAMES: Record<Equipment, string> = {
+  barbell: 'barbell|olympic bar|bar and plates|(?:ez|trap|hex) bar',
+  rack: '(?:squat |power |half )?(?:racks?|cage)|squat stands?',
+  bench: '(?:weight |flat |incline )?bench(?:es)?',
+  dumbbell: 'dumbbell|(?:hand|free) weights|(?<=some |light |few |of |have |got )weights|adjustables',
+  kettlebell: 'kettlebell|bells',
+  machine: '(?<!rowing |cable |row |ski )machine',
+  cable: 'cable(?: machine| stack| station)?|pulley',
+  band: '(?:resistance |mini |loop |exercise )?band|elastics|tubes',
+  pullup_bar: '(?:(?:pull|chin) ?ups?|door(?:way| frame)?|chin) bars?',
+  medicine_ball: '(?:medicine|med|slam) ?balls?',
+};
+const PATTERNS = Object.fromEntries(EQUIPMENT.map((item) => [item, anyOf(NAMES[item])]));
+const GYM =
+  '(?:(?:home|garage|hotel|apartment|basement) )?gym|weight room|fitness cent(?:er|re)|planet fitness|crossfit box';
+const ADJECTIVES = `(?:(?:#+|pair of|set of|adjustable|light|heavy|single|full) )*`;
+
+const NOTHING =
+  anyOf(`bodyweight|calisthenics|(?:no|without|0|dont have|dont own|havent got|not got|wont have)(?: access to)?(?: any| gym| special)? (?:equipment|weights)|
+  equipment free|(?:have|got|own|with) nothing(?! but)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
+  nothing (?:at home|but (?:my body|the floor|a mat))|equipment , none`);
+const AT_HOME = anyOf(
+  'at home|from home|home (?:workouts?|plan|routine|only|sessions?|training|based)|living room|bedroom|hotel room|dorm|in the park|outdoors|apartment|office',
+);
+
+const readLists = listReader<'have' | 'lack'>(`${ADJECTIVES}(?:${GYM}|${Object.values(NAMES).join('|')})`, {
+  before: (words) => {
+    if (
+      endsWith(
+        '(?:only|just|nothing but|except|other than|apart from|besides|with|using|use)(?: an?| my| some| the| have| got)*',
+      ).test(words) &&
+      !/\b(?:cant|dont|not|never|wont) (?:\w+ ){0,2}(?:use|using|have)\b|\b(?:gym|everything|anything) except/.test(
+        words,
+      )
+    )
+      return 'have';
+    const near = words.split(/\b(?:and|with) (?=\w+ )/).at(-1) ?? '';
+    const negated = endsWith(
+      `(?:${NEGATION.source}|swap|replace|broke|cancell?ed|quit|away from)(?: \\w+){0,4}`,
+    ).test(near);
+    if (
+      negated &&
+      !/\bnever (?:been|set foot|used|touched|lifted)|\bno (?:idea|clue|experience)|\blose (?:weight|fat)/.test(
+        near,
+      )
+    )
+      return 'lack';
+    return anyOf('have|got|own|has|bought').test(near) ? 'have' : undefined;
+  },
+  after: (words) => {
+    if (
+      startsWith(
+        '(?:(?:is|are|was|has|been|got|will be|membership|always|all) )*(?:closed|shut|broken|broke|taken|gone|busy|out|unavailable|expired|cancell?ed|off limits|not|isnt|arent)',
+      ).test(words)
+    )
+      return 'lack';
+    return startsWith('only|is all|are all|is fine|are fine|instead').test(words) ? 'have' : undefined;
+  },
+});
+
+const WEIGHT = anyOf(`(?:\\d+(?:-| to | and | , ))?(${NUMBER}) (kg|lb)`);
+const HAND_WEIGHT = anyOf('dumbbell|kettlebell|bells|weights|ball|plates|adjustables?');
+
+/** The heaviest weight at hand. Lifts that the athlete described have been taken by now. */
+function readMaxLoad(wording: Wording, weightUnit: WeightUnit): number | undefined {
+  const stated = wording
+    .take(WEIGHT, ({ before, after }) => {
+      if (endsWith('(?:lose|drop|gain|weigh|shed|lost|im|am|cut)(?: about| like)?').test(before))
+        return false;
+      return (
+        HAND_WEIGHT.test(wording.whole) ||
+        anyOf('over|than|max|maximum|up to|heaviest|limit|under').test(`${before} ${after}`)
+      );
+    })
+    .map(({ groups: [figure, unit] }) => Number(figure) * KILOGRAMS_PER[unit === 'lb' ? 'lb' : 'kg']);
+  const bare = wording
+    .take(
+      anyOf(
+        `(?<=(?:dumbbell|kettlebell) (?:\\w+ ){0,3})up to (\\d+)(?! min| days| x|\\d)|(?<=pair of )(\\d+) s`,
+      ),
+    )
+    .map(({ groups: [upTo, pair] }) => Number(upTo ?? pair) * KILOGRAMS_PER[weightUnit]);
+  const loads = [...stated, ...bare];
+  return loads.length > 0 ? Math.max(...loads) : undefined;
+}
+
+export function readEquipment(wording: Wording, weightUnit: WeightUnit): EquipmentReading {
+  const maxLoadKg = readMaxLoad(wording, weightUnit);
+  const hasNothing = wording.take(NOTHING, ({ before }) => !endsWith('my|x|times').test(before)).length > 0;
+  const have: Equipment[] = [];
+  const lack: Equipment[] = [];
+  let gym: string | undefined;
+  let awayFromGym = wording.has(AT_HOME);
+  let isLimited = false;
+
+  for (const { text, led, followed, before, after } of readLists(wording)) {
+    const place = anyOf(GYM).exec(text)?.[0];
+    const items = allMatches(text, PATTERNS) as Equipment[];
+    if (led === 'lack' || followed === 'lack') {
+      // "No gym, dumbbells": the place is ruled out, and what follows the comma is at hand.
+      const areAtHand = place !== undefined && text.includes(' , ') && !/\bn?or\b/.test(text);
+      (areAtHand ? have : lack).push(...items);
+      awayFromGym ||= place !== undefined;
+      continue;
+    }
+    have.push(...items);
+    gym ??= place;
+    isLimited ||= items.length > 0 && anyOf('only|just|has|nothing but|all').test(`${before} ${after}`);
+  }
+
+  const adds =
+    !isLimited &&
+    (anyOf(
+      'also|too|as well|bought|new|add|now have|now got|picked up|got myself|gave me|arrived|ordered',
+    ).test(wording.whole) ||
+      /\b(?:have|got)\b.*\bnow\b/.test(wording.whole) ||
+      have.every((item) => item === 'bench' || item === 'rack'));
+  const reading = { lack, adds: adds && have.length > 0 && !hasNothing, awayFromGym, maxLoadKg };
+  const isSmallGym = gym !== undefined && /home|garage|basement|hotel|apartment/.test(gym);
+  if (have.length > 0 && (!gym || isSmallGym || isLimited)) return { ...reading, have };
+  if (hasNothing) return { ...reading, have: [] };
+  if (!gym) return reading;
+  if (!isSmallGym) return { ...reading, have: [...EQUIPMENT] };
+  return {
+    ...reading,
+    have: /hotel|apartment/.test(gym) ? ['dumbbell'] : ['barbell', 'rack', 'bench', 'dumbbell'],
+  };
+}

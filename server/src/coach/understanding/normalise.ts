@@ -1,0 +1,128 @@
+import { standardSpelling } from './spelling';
+
+type Rewrite = [RegExp, string | ((match: string, ...groups: string[]) => string)];
+
+const SMALL_NUMBERS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
+  fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const DAY_LETTERS: Record<string, string> = {
+  m: 'monday',
+  mo: 'monday',
+  t: 'tuesday',
+  tu: 'tuesday',
+  w: 'wednesday',
+  we: 'wednesday',
+  th: 'thursday',
+  r: 'thursday',
+  f: 'friday',
+  fr: 'friday',
+  sa: 'saturday',
+  s: 'saturday',
+  su: 'sunday',
+};
+const DAY_LETTER = `(?:${Object.keys(DAY_LETTERS).join('|')}|sat|sun)`;
+export const DAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+
+const minutes = (hours: string, extra = '0'): number => Math.round(Number(hours) * 60 + Number(extra));
+
+const SYMBOLS: Rewrite[] = [
+  [/[’‘`´′]/g, "'"],
+  [/[–—]/g, '-'],
+  [/×/g, 'x'],
+  [/(\d)'(?![\d\w])/g, '$1 min'],
+  [/\b(i|we)'ll\b/g, '$1 will'],
+  [/'/g, ''],
+  [/\bw\/o\b/g, 'without'],
+  [/\bm-f\b/g, 'monday to friday'],
+  [
+    new RegExp(`\\b${DAY_LETTER}(?:[/,-] ?${DAY_LETTER})+\\b`, 'g'),
+    (days) => days.replace(/[a-z]+/g, (letters) => DAY_LETTERS[letters] ?? letters),
+  ],
+  [/\bw\/ ?/g, 'with '],
+  [/\bp\/?w\b/g, ' a week'],
+  [/\bc25k\b/g, 'couch to 5k'],
+  [/\b1[/⁄]2\b(?! ?\/)/g, 'half'],
+  [/\b(the|hot) sun\b/g, '$1 sunshine'],
+  [/\b(i|been|just) sat\b/g, '$1 sitting'],
+  [/(\d),(\d{3})\b/g, '$1$2'],
+  [/(\d),(\d)(?= ?(?:k|h|mi))/g, '$1.$2'],
+  [/(\d)#/g, '$1 lb'],
+  [/(\d)\+/g, '$1 '],
+  [/[&+]/g, ' and '],
+  [/@/g, ' at '],
+  [/<=?|≤/g, ' under '],
+  [/(\d)(?!(?:st|nd|rd|th|day|moro)\b)([a-z])/g, '$1 $2'],
+  [/([a-z])(\d)/g, '$1 $2'],
+  [/\b(mon|tue|tues|wed|thu|thur|thurs|fri|sat|sun|jan|feb|mar|apr|aug|sept?|oct|nov|dec)\.(?= )/g, '$1'],
+  [/(?<=\d) ?- ?(?=\d)/g, '-'],
+  [/[?!;\n]+|\.(?!\d)/g, ' . '],
+  [/[,()|]|:(?!\d)|(?<!\d):| -+ /g, ' , '],
+  [/(?<!\d)\/|\/(?!\d)/g, ' / '],
+  [/[^a-z0-9.,:/-]+/g, ' '],
+];
+
+const PHRASES: Rewrite[] = [
+  [new RegExp(`(?<!day-)\\b(${DAY})-(${DAY})\\b(?!-)`, 'g'), '$1 to $2'],
+  [/(?<!\d)-|-(?!\d)/g, ' '],
+  [/ +/g, ' '],
+  [/\bfourty\b/g, 'forty'],
+  [
+    new RegExp(`\\b(${TENS.join('|')})(?: (${SMALL_NUMBERS.slice(1, 10).join('|')}))?\\b`, 'g'),
+    (_, tens, ones) => String(20 + TENS.indexOf(tens) * 10 + Math.max(0, SMALL_NUMBERS.indexOf(ones))),
+  ],
+  [new RegExp(`\\b(?:${SMALL_NUMBERS.join('|')})\\b`, 'g'), (word) => String(SMALL_NUMBERS.indexOf(word))],
+  [/\b(?:a )?couple(?: of)?\b/g, '2'],
+  [/\ba few (?=days|weeks|months|times|years)/g, '3 '],
+  [/\bonce(?= (?:a|per|\/) week| weekly)/g, '1 x'],
+  [/\b(?:a )?fortnight\b/g, '2 weeks'],
+  [/\bkettlebell (?:kettlebell|bells)\b/g, 'kettlebell'],
+  [/\bdumb (?:kettlebell|bells)\b/g, 'dumbbell'],
+  [/\bbody weight\b/g, 'bodyweight'],
+  [/\bwork out\b/g, 'workout'],
+  [/\bcan not\b/g, 'cant'],
+  [/\b(do|does|have|is|are|did) not\b/g, '$1nt'],
+  [/\bthis (?:morning|afternoon|evening)\b/g, 'today'],
+  [/ \/ (week|day|session)\b/g, ' a $1'],
+  [/\b(?:per|each|every|in a|in the|of the) week\b/g, 'a week'],
+  [/\b(\d) d(?= a week)/g, '$1 days'],
+  [/\b(\d+) mpw\b/g, '$1 mile a week'],
+  [/\b(\d+) kpw\b/g, '$1 km a week'],
+  [/\b(5|10|15)000 (?:m|meters|metres)\b/g, '$1 km'],
+  // From here on, every length of time is in minutes.
+  [/\b(?:3 quarters|3\/4) (?:of )?(?:an )?hour\b/g, '45 min'],
+  [/\b(?:a )?quarter (?:of )?(?:an )?hour\b/g, '15 min'],
+  [/\b(?:(\d) |an )?hour and (?:a )?half\b/g, (_, hours = '1') => `${minutes(hours, '30')} min`],
+  [/\b(\d) (?:and )?(?:a )?half hour\b/g, (_, hours) => `${minutes(hours, '30')} min`],
+  [/\b(?:a )?half (?:an |a )?hour\b/g, '30 min'],
+  [/\b(\d):(\d\d) hour\b/g, (_, hours, extra) => `${minutes(hours, extra)} min`],
+  [
+    /\b(\d|an) hour (?:and )?([0-5]\d)\b(?: min\b| m\b|(?! (?:km|mile|kg|lb|days|weeks?)\b))/g,
+    (_, hours, extra) => `${minutes(hours === 'an' ? '1' : hours, extra)} min`,
+  ],
+  [/\b(\d+(?:\.\d+)?) hour\b/g, (_, hours) => `${minutes(hours)} min`],
+  [/\b(?:an |a )?hour\b/g, '60 min'],
+  [/\b([1-9][05]) m\b(?! (?:sprint|shuttle|rep|dash))/g, '$1 min'],
+];
+
+function rewrite(text: string, rules: Rewrite[]): string {
+  return rules.reduce(
+    (current, [pattern, replacement]) =>
+      typeof replacement === 'string'
+        ? current.replace(pattern, replacement)
+        : current.replace(pattern, replacement),
+    text,
+  );
+}
+
+/**
+ * Everyday typing in one plain form: "Tue/Thu, an hr & a half" becomes "tuesday / thursday , 90 min".
+ * Words stand one space apart, with " , " between clauses and " . " between sentences.
+ */
+export function normalise(typed: string): string {
+  const plain = typed
+    .normalize('NFKD')
+    .replace(/\p{Mark}/gu, '')
+    .toLowerCase();
+  const spelled = rewrite(plain, SYMBOLS).replace(/\b(?:2day|2moro|[a-z]+)\b/g, standardSpelling);
+  return rewrite(spelled, PHRASES).trim();
+}

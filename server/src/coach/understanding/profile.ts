@@ -1,0 +1,120 @@
+import type { CoachMemory, RunKind } from '@athlete/core/api/coachPlan';
+import { anyOf, endsWith, firstMatch, NEGATION, NUMBER, startsWith, type Wording } from './wording';
+
+type Named<Field extends keyof CoachMemory> = Partial<Record<Extract<CoachMemory[Field], string>, RegExp>>;
+
+const LEVELS: Named<'level'> = {
+  intermediate: anyOf(
+    'intermediate|not (?:a |an |exactly a )?(?:total |complete )?(?:beginner|newbie|novice|new to)|some experience|(?:fairly|reasonably|pretty) fit|decent shape',
+  ),
+  beginner:
+    anyOf(`beginners?|newbie|noob|novice|rookie|(?:new|brand new) to|im new|couch|(?:just|only) (?:starting|started|getting started|began)|
+    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|0 experience|not (?:very |that )?fit|
+    never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|done (?:any|this|sport)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
+    (?:havent|not) (?:\\w+ ){1,3}(?:in|for|since) (?:\\w+ )?(?:years|ages|school|college)|first time (?:in|at|lifting|running|working)|
+    (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
+  advanced: anyOf('advanced|experienced|seasoned|competitive|elite|veteran|very fit'),
+};
+
+const GOALS: Named<'goal'> = {
+  muscle: anyOf(
+    'muscles?(?! (?:are|is|up))|hypertrophy|bulk|bulking|mass|size|bigger|jacked|swole|bodybuilding|grow|gains|tone up|toned|toning|get big',
+  ),
+  strength: anyOf(
+    'stronger|get strong|powerlifting|(?:my|build|gain|for|max|pure|raw|increase|maintain|is) strength|5 x 5|strength (?:focus|focused|block|goal)',
+  ),
+  weight_loss: anyOf(
+    `(?:lose|losing|drop|shed|burn|burning) (?:\\w+ ){0,3}(?:weight|fat|kg|lb|belly|calories)|(?:weight|fat) loss|slim|lean out|get lean|a cut`,
+  ),
+  fitness: anyOf(
+    'general (?:fitness|health)|get (?:fit|fitter|in shape|healthy|active)|(?:stay|keep) (?:fit|active|healthy|in shape)|overall fitness|all round|back in(?:to)? shape',
+  ),
+  running: anyOf(
+    'endurance|stamina|run (?:faster|further|farther|longer)|aerobic base|base building|build (?:a |my )?base',
+  ),
+};
+
+const SPLITS: Named<'split'> = {
+  push_pull_legs: anyOf('ppl|push (?:[,/] )?pull (?:[,/] |and )?legs?'),
+  upper_lower: anyOf('upper (?:[,/] |and )?lower'),
+  body_part: anyOf('bro split|body ?part split|1 (?:muscle|body ?part)(?: group)? (?:a|per) day'),
+};
+
+const RUN_KINDS: Partial<Record<RunKind, RegExp>> = {
+  hills: anyOf('hills?|uphill'),
+  intervals: anyOf(
+    'intervals?|speed ?work|speed (?:session|workout)|track|repeats|fartlek|vo ?2|sprints?|[48]00 (?:s|m)',
+  ),
+  tempo: anyOf('tempo|threshold'),
+  long: anyOf('long run'),
+  run_walk: anyOf('run (?:/ )?walk|walk (?:/ )?run'),
+  easy: anyOf('(?:easy|recovery|slow|gentle|zone 2) (?:#+ )?(?:run|jog)|jog|shakeout'),
+};
+
+const ACTIVITIES = {
+  run: anyOf('(?<!long )runs?(?! down)|running(?! on| late| out| low)|runner|jogs?|treadmill|mileage'),
+  lift: anyOf(
+    'lift|lifts|lifting|lifter|strength|weights|weight training|weightlifting|resistance training|powerlifting|bodybuilding',
+  ),
+  cardio: anyOf('cardio|conditioning|cross train(?:ing)?|aerobic(?! base)'),
+  mobility: anyOf(
+    'stretch|stretches|stretching|mobility|yoga|flexibility|flexible|cool ?down|warm ?up|loosen|foam roll\\w*|limber|active recovery',
+  ),
+  circuit: anyOf('hiit|circuits?|tabata|metcon|amrap|emom|bootcamp|crossfit|sweaty?|finisher'),
+};
+export type Activity = keyof typeof ACTIVITIES;
+
+export interface ProfileReading {
+  facts: CoachMemory;
+  wanted: Activity[];
+  unwanted: Activity[];
+  runKind?: RunKind;
+}
+
+const YEARS_TRAINED = anyOf(
+  `(?:lifting|running|training|lifted|trained)(?: \\w+){0,3}? (${NUMBER}|a) years?|(${NUMBER}) years? (?:of )?(?:lifting|running|training|experience)`,
+);
+
+/** Split names hold words that are also body parts, so they are taken early. */
+export function readSplit(wording: Wording): CoachMemory['split'] {
+  const split = firstMatch(wording.unread, SPLITS);
+  const pattern = split && SPLITS[split];
+  if (pattern) wording.take(pattern);
+  return split;
+}
+
+/** Who the athlete is and what they want to do. */
+export function readProfile(wording: Wording): ProfileReading {
+  const [years] = wording.take(YEARS_TRAINED, ({ before }) => !NEGATION.test(before));
+  const yearsTrained = years && (Number(years.groups[0] ?? years.groups[1]) || 1);
+  const level =
+    firstMatch(wording.whole, LEVELS) ??
+    (yearsTrained ? (yearsTrained >= 4 ? 'advanced' : 'intermediate') : undefined);
+  const goal = firstMatch(wording.whole, GOALS);
+  const reading: ProfileReading = {
+    facts: { ...(level && { level }), ...(goal && { goal }) },
+    wanted: [],
+    unwanted: [],
+    runKind: firstMatch(wording.unread, RUN_KINDS),
+  };
+
+  for (const [activity, pattern] of Object.entries(ACTIVITIES) as [Activity, RegExp][]) {
+    for (const { before, after } of wording.take(pattern)) {
+      const isAboutADay = startsWith(
+        '(?:on |at |the )*(?:\\w+day|weekend|tomorrow)|over|longer|more than|further|before|a |an |\\d|in (?:\\w+ )?(?:years|months|weeks|ages)',
+      ).test(after);
+      const isRefused = endsWith(
+        `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of))*`,
+      ).test(before);
+      if (isRefused && !isAboutADay && !endsWith('never|havent|lose').test(before))
+        reading.unwanted.push(activity);
+      else if (
+        !endsWith('(?:after|before|post|pre|from|missed|skipped)(?: \\w+){0,2}').test(before) ||
+        activity !== 'run'
+      )
+        reading.wanted.push(activity);
+    }
+  }
+  if (wording.has(anyOf('hybrid|mix of both|bit of both|do both'))) reading.wanted.push('run', 'lift');
+  return reading;
+}

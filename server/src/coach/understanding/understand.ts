@@ -1,0 +1,77 @@
+import type { CoachMemory } from '@athlete/core/api/coachPlan';
+import type { BrainRequest } from '../request';
+import { readBody, SORE, type BodyReading } from './body';
+import { readCondition, type ConditionReading } from './condition';
+import { readSpan, type Span } from './dates';
+import { readEquipment, type EquipmentReading } from './equipment';
+import { readExercises, type ExerciseReading } from './exercises';
+import { normalise } from './normalise';
+import { readProfile, readSplit, type ProfileReading } from './profile';
+import { readRunning, type RaceWish } from './running';
+import { readCounts, readTime, type CountReading, type TimeReading } from './schedule';
+import { readWeekdays, type WeekdayReading } from './weekdays';
+import { anyOf, Wording } from './wording';
+
+/** Everything that one message says. */
+export interface Wishes {
+  /** The message, normalised. */
+  text: string;
+  /** What no reader made use of. */
+  unread: string;
+  /** Statements that replace what is remembered as they stand. */
+  facts: CoachMemory;
+  race: RaceWish;
+  runM?: number;
+  counts: CountReading;
+  time: TimeReading;
+  weekdays: WeekdayReading;
+  equipment: EquipmentReading;
+  exercises: ExerciseReading;
+  body: BodyReading;
+  condition: ConditionReading;
+  activities: Omit<ProfileReading, 'facts'>;
+  span?: Span;
+}
+
+const SORENESS = anyOf(SORE);
+
+/** The order matters: each reader sees only what those before it left. */
+export function understand({ text: typed, today, units, weightUnit, memory }: BrainRequest): Wishes {
+  const text = normalise(typed);
+  const wording = new Wording(text);
+
+  const split = readSplit(wording);
+  const running = readRunning(wording, today, units, memory.race?.distanceM);
+  const exercises = readExercises(wording, weightUnit);
+  const body = readBody(wording);
+  const soreParts = body.sore.length + body.recovered.length;
+  if (soreParts > 0) wording.take(SORENESS);
+  const beforeCondition = new Wording(wording.unread);
+  const condition = readCondition(wording);
+  const isPassing = condition.travelling || condition.tired || condition.rests || soreParts > 0;
+  const span =
+    readSpan(isPassing ? wording : beforeCondition, today, isPassing) ??
+    readSpan(beforeCondition, today, false);
+  const time = readTime(wording);
+  const equipment = readEquipment(wording, weightUnit);
+  const counts = readCounts(wording);
+  const weekdays = readWeekdays(wording);
+  const { facts, ...activities } = readProfile(wording);
+
+  return {
+    text,
+    unread: wording.unread,
+    facts: { ...running.facts, ...facts, ...(split && { split }) },
+    race: running.race,
+    runM: running.runM,
+    counts,
+    time,
+    weekdays,
+    equipment,
+    exercises,
+    body,
+    condition,
+    activities,
+    span,
+  };
+}
