@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**', 'e2e/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**', '**/__mocks__/**', 'e2e/**'];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '**/.data/', 'mobile/android/', 'mobile/ios/']),

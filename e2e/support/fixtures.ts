@@ -1,11 +1,12 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import { startTrialServer } from '../../scripts/trialServer';
+import { startTrialServer, type TrialServer } from '../../scripts/trialServer';
 
 export { expect };
 
 interface Fixtures {
   /** Set it with `test.use({ samples: true })` to start with the sample athletes and posts. */
   samples: boolean;
+  server: TrialServer;
   /** Opens another phone: a browser with its own storage. */
   newPhone: () => Promise<Page>;
 }
@@ -17,11 +18,12 @@ function failOnCrash(page: Page, crashes: Error[]): Page {
 /** Every test gets its own server and an empty database, and fails if the app throws. */
 export const test = base.extend<Fixtures>({
   samples: [false, { option: true }],
-  baseURL: async ({ samples }, use) => {
+  server: async ({ samples }, use) => {
     const server = await startTrialServer({ samples });
-    await use(server.url);
+    await use(server);
     await server.stop();
   },
+  baseURL: ({ server }, use) => use(server.url),
   page: async ({ page }, use) => {
     const crashes: Error[] = [];
     await use(failOnCrash(page, crashes));

@@ -65,11 +65,13 @@ http.interceptors.response.use(null, (error: unknown) => {
     if (status === 401) session?.onTokenRefused();
     if (status === 403) session?.onForbidden();
   }
-  const refusal = data?.error ?? {
+  const refusal: ErrorReply['error'] = data?.error ?? {
     code: 'server_error',
     message: 'The server had a problem. Try again in a moment.',
   };
-  throw new ApiError(status, refusal.code, refusal.message, refusal.field);
+  const { code, message, field } = refusal;
+  // The message names the field for programs; people read it beside that field.
+  throw new ApiError(status, code, field ? message.replace(`${field}: `, '') : message, field);
 });
 
 /** The body of a reply. */
@@ -85,4 +87,14 @@ export function explainFailure(error: unknown): string {
 /** The server gives media and shared links as paths. */
 export function absoluteUrl(path: string): string {
   return `${serverUrl}${path}`;
+}
+
+/** Likes, follows and blocks are set by PUT and cleared by DELETE, so repeating one changes nothing. */
+export function setMark<Body>(path: string, on: boolean): Promise<Body> {
+  return bodyOf(on ? http.put(path, {}) : http.delete(path));
+}
+
+/** Whether the thing asked for does not exist, or is not this caller's to see. A mistyped link gives the 400. */
+export function isMissing(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 404 || error.status === 400);
 }

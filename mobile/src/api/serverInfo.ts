@@ -1,11 +1,6 @@
+import type { AppConfig } from '@athlete/core/api/appConfig';
 import { bodyOf, http } from './client';
 
-export interface ServerInfo {
-  mapboxToken: string | null;
-  /** A trial server, which accepts the code 000000. */
-  local: boolean;
-}
-
-export function readServerInfo(): Promise<ServerInfo> {
+export function readServerInfo(): Promise<AppConfig> {
   return bodyOf(http.get('/app/config.json'));
 }

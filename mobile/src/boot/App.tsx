@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -40,7 +41,7 @@ export function App(): ReactElement {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
-          {outcome === 'ready' && <Navigation onReady={SplashScreen.hide} />}
+          <CrashBoundary>{outcome === 'ready' && <Navigation onReady={SplashScreen.hide} />}</CrashBoundary>
           {typeof outcome === 'object' && (
             <ErrorState error={outcome.error} onRetry={() => setAttempt(attempt + 1)} />
           )}

@@ -3,15 +3,37 @@ import { AppState } from 'react-native';
 import { connectSession } from '@/api/client';
 import { watchConnection } from '@/device/connectivity';
 import { leaveAccount, refreshAccount } from '@/hooks/account';
+import { queryClient } from '@/hooks/queryClient';
+import { forgetFeed, restoreFeed } from '@/hooks/storedFeed';
 import { restoreSession, useAccountStore } from '@/stores/account';
 import { useGateStore } from '@/stores/gate';
+import { setReportTarget } from '@/stores/report';
 import { showFailure } from '@/stores/toast';
 import { upgradeStoredData } from './storeFormat';
+
+/** The cache holds one athlete's likes, blocks and chats, which the next person must not see. */
+function forgetOnSignOut(): () => void {
+  return useAccountStore.subscribe(({ account }, before) => {
+    if (account || !before.account) return;
+    setReportTarget(null);
+    forgetFeed().catch(showFailure);
+    // Emptied at once, but read again only after the athlete's screens have closed.
+    queryClient
+      .getQueryCache()
+      .getAll()
+      .forEach((query) => query.reset());
+    setTimeout(() => void queryClient.refetchQueries({ type: 'active' }));
+  });
+}
 
 /** Loads what the first screen needs from the device, and wires the app to the network. It never waits for the server. */
 export async function launch(): Promise<() => void> {
   await upgradeStoredData();
-  await Promise.all([restoreSession(), useGateStore.persist.rehydrate()]);
+  const [stopStoringFeed] = await Promise.all([
+    restoreFeed(),
+    restoreSession(),
+    useGateStore.persist.rehydrate(),
+  ]);
 
   connectSession({
     token: () => useAccountStore.getState().token,
@@ -25,5 +47,6 @@ export async function launch(): Promise<() => void> {
   });
   void refreshAccount();
 
-  return () => appState.remove();
+  const stops = [stopStoringFeed, () => appState.remove(), forgetOnSignOut()];
+  return () => stops.forEach((stop) => stop());
 }

@@ -6,6 +6,7 @@ import { accountsApi } from '@/api/accounts';
 import { deviceTimeZone } from '@/device/locale';
 import { beginSession, endSession, keepAccount, useAccountStore } from '@/stores/account';
 import { openSignIn, useGateStore } from '@/stores/gate';
+import { queryClient } from './queryClient';
 
 /** Null for a guest. */
 export function useAccount(): Account | null {
@@ -15,6 +16,10 @@ export function useAccount(): Account | null {
 /** True once signed in and through Profile setup. */
 export function useIsAthlete(): boolean {
   return useAccountStore((state) => state.account?.handle != null);
+}
+
+export function useIsSuspended(): boolean {
+  return useAccountStore((state) => state.account?.status === 'suspended');
 }
 
 export function useUnits(): { units: DistanceUnit; weightUnit: WeightUnit } {
@@ -41,7 +46,15 @@ export function useCodeVerification(email: string): UseMutationResult<void, Erro
 }
 
 export function useAccountChange(): UseMutationResult<Account, Error, AccountChanges> {
-  return useMutation({ mutationFn: accountsApi.change, onSuccess: keepAccount, scope: { id: 'account' } });
+  return useMutation({
+    mutationFn: accountsApi.change,
+    scope: { id: 'account' },
+    onSuccess: (account, changes) => {
+      // The name and picture stand on posts, comments and the profile.
+      if ('displayName' in changes) void queryClient.invalidateQueries();
+      return keepAccount(account);
+    },
+  });
 }
 
 /** Picks up what changed elsewhere, such as a suspension, and tells the server of a new time zone. */

@@ -4,6 +4,7 @@ import { useIsAthlete } from '@/hooks/account';
 import type { TabRoutes } from '@/routes';
 import { FeedTab } from '@/screens/feed/FeedTab';
 import { guardScreen, lazyScreen } from './lazyScreen';
+import { useSignUpJourney } from './signUpJourney';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -14,6 +15,8 @@ const MessagesTab = lazyScreen(async () => (await import('@/screens/chat/Message
 
 export function Tabs(): ReactElement {
   const isAthlete = useIsAthlete();
+  // The tabs lie at the bottom of the stack for as long as the app runs.
+  useSignUpJourney();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,19 +1,16 @@
+import type { Person } from '@athlete/core/api/people';
 import type { InitialState } from '@react-navigation/native';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { keptOnDevice } from './persisted';
-
-interface Person {
-  id: string;
-  handle: string;
-}
+import type { ReportTarget } from './report';
 
 /** Something that needs an account. It is plain data, so it can wait on the device while a guest signs up. */
 export type Intent =
   | { action: 'like'; postId: string }
   | { action: 'comment'; postId: string }
-  | { action: 'follow' | 'message' | 'block'; person: Person }
-  | { action: 'report'; targetType: 'user' | 'post' | 'comment'; targetId: string }
+  | { action: 'follow' | 'message' | 'block'; person: Pick<Person, 'id' | 'handle'> }
+  | { action: 'report'; target: ReportTarget }
   | { action: 'post' }
   | { action: 'open'; tab: 'Train' | 'Coach' | 'Messages' };
 

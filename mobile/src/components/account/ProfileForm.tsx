@@ -1,6 +1,6 @@
 import { displayNameField, handleField, sportField, type AccountChanges } from '@athlete/core/api/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { ApiError } from '@/api/client';
@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount, useAccountChange } from '@/hooks/account';
+import { AvatarField } from './AvatarField';
 
 const profileFields = z.object({ handle: handleField, displayName: displayNameField, sport: sportField });
 
@@ -21,6 +22,8 @@ interface ProfileFormProps {
 export function ProfileForm({ submitLabel, alsoSave, onSaved }: ProfileFormProps): ReactElement {
   const account = useAccount();
   const change = useAccountChange();
+  // Undefined until it is changed here.
+  const [avatarUrl, setAvatarUrl] = useState<string | null>();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(profileFields),
     defaultValues: {
@@ -32,7 +35,7 @@ export function ProfileForm({ submitLabel, alsoSave, onSaved }: ProfileFormProps
 
   const save = handleSubmit((profile) =>
     change.mutate(
-      { ...alsoSave, ...profile, sport: profile.sport || null },
+      { ...alsoSave, ...profile, sport: profile.sport || null, avatarUrl },
       {
         onSuccess: onSaved,
         onError: (error) =>
@@ -45,6 +48,10 @@ export function ProfileForm({ submitLabel, alsoSave, onSaved }: ProfileFormProps
 
   return (
     <>
+      <AvatarField
+        avatarUrl={avatarUrl === undefined ? (account?.avatarUrl ?? null) : avatarUrl}
+        onChange={setAvatarUrl}
+      />
       <FormField
         control={control}
         name="handle"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '@/device/keyboard';
+import { Overlay } from '@/device/Overlay';
 import { colors, COLUMN_WIDTH, radius, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -15,43 +16,47 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** No side padding, for ListRows. */
   flush?: boolean;
+  /** Closing would lose typed text, so it asks first and a swipe does not close it. */
+  holdsTyping?: boolean;
   children: ReactNode;
 }
 
-export function SheetPanel({ title, onClose, flush, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({ title, onClose, flush, holdsTyping, children }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <Scrim onPress={onClose} />
-      <AboveKeyboard style={styles.column}>
-        <View style={styles.room}>
-          <BottomSheet
-            enablePanDownToClose
-            onClose={onClose}
-            topInset={insets.top + space.xl}
-            animationConfigs={{ duration: 180 }}
-            // The library's defaults announce the whole sheet as one slider.
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backgroundComponent={null}
-            handleComponent={Handle}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.ground}>
-              <Row style={styles.heading}>
-                <Text role="heading" aria-level={2} variant="section" style={styles.fill}>
-                  {title}
-                </Text>
-                <IconButton icon="close" label="Close" ink="secondary" onPress={onClose} />
-              </Row>
-              <View style={[!flush && styles.padded, { paddingBottom: insets.bottom + space.lg }]}>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </View>
-      </AboveKeyboard>
-    </GestureHandlerRootView>
+    <Overlay label={title} onDismiss={onClose}>
+      <GestureHandlerRootView style={styles.fill}>
+        <Scrim onPress={onClose} />
+        <AboveKeyboard style={styles.column}>
+          <View style={styles.room}>
+            <BottomSheet
+              enablePanDownToClose={!holdsTyping}
+              onClose={onClose}
+              topInset={insets.top + space.xl}
+              animationConfigs={{ duration: 180 }}
+              // The library's defaults announce the whole sheet as one slider.
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              backgroundComponent={null}
+              handleComponent={Handle}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.ground}>
+                <Row style={styles.heading}>
+                  <Text role="heading" aria-level={2} variant="section" style={styles.fill}>
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label="Close" ink="secondary" onPress={onClose} />
+                </Row>
+                <View style={[!flush && styles.padded, { paddingBottom: insets.bottom + space.lg }]}>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </AboveKeyboard>
+      </GestureHandlerRootView>
+    </Overlay>
   );
 }
 

@@ -1,0 +1,9 @@
+export async function shareLink(url: string): Promise<'offered' | 'copied'> {
+  if (typeof navigator.share === 'function') {
+    // Closing the share sheet rejects.
+    await navigator.share({ url }).catch(() => undefined);
+    return 'offered';
+  }
+  await navigator.clipboard.writeText(url);
+  return 'copied';
+}

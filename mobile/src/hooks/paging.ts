@@ -1,0 +1,83 @@
+import type { Page } from '@athlete/core/api/envelope';
+import { keepPreviousData, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { queryClient } from './queryClient';
+
+export type CachedPages<Item> = InfiniteData<Page<Item>, string | undefined>;
+
+/** A list that the server gives a page at a time. */
+export interface Pages<Item> {
+  /** Undefined until the first page is there. */
+  items: Item[] | undefined;
+  error: Error | null;
+  loadingMore: boolean;
+  loadMore: () => void;
+  /** Repeats the request that failed. */
+  retry: () => void;
+  /** Starts again from the first page. */
+  refresh: () => Promise<unknown>;
+}
+
+// Something added here ahead of the server's reply can come again in a later page.
+function uniqueItems<Item extends { id: string }>({ pages }: CachedPages<Item>): Item[] {
+  return [...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()];
+}
+
+interface PagingOptions {
+  enabled?: boolean;
+  staleTime?: number;
+  /** Goes on showing the last key's items while a new key loads, as a search does. */
+  keepPrevious?: boolean;
+}
+
+export function usePages<Item extends { id: string }>(
+  queryKey: QueryKey,
+  readPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  { keepPrevious, ...options }: PagingOptions = {},
+): Pages<Item> {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => readPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: uniqueItems<Item>,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...options,
+  });
+  const fetchMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
+
+  return {
+    items: query.data,
+    error: query.isFetching ? null : query.error,
+    loadingMore: query.isFetchingNextPage,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetchNextPageError) fetchMore();
+    },
+    retry: query.isFetchNextPageError ? fetchMore : () => void query.refetch(),
+    refresh: () => {
+      queryClient.setQueryData<CachedPages<Item>>(queryKey, (cached) => cached && firstPages(cached, 1));
+      return query.refetch();
+    },
+  };
+}
+
+export function firstPages<Item>({ pages, pageParams }: CachedPages<Item>, count: number): CachedPages<Item> {
+  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
+}
+
+/** Changes every cached list under a key, a page at a time. */
+export function changePages<Item>(
+  queryKey: QueryKey,
+  change: (items: Item[], place: { isFirst: boolean; isLast: boolean }) => Item[],
+): void {
+  queryClient.setQueriesData<CachedPages<Item>>(
+    { queryKey },
+    (cached) =>
+      cached && {
+        ...cached,
+        pages: cached.pages.map((page, index) => ({
+          ...page,
+          items: change(page.items, { isFirst: index === 0, isLast: index === cached.pages.length - 1 }),
+        })),
+      },
+  );
+}
