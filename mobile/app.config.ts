@@ -31,6 +31,8 @@ export default withRoomForTraining({
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    // Splits are spoken while the screen is off.
+    infoPlist: { UIBackgroundModes: ['audio'] },
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
   },
   android: {

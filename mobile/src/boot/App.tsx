@@ -13,6 +13,7 @@ import { queryClient } from '@/hooks/queryClient';
 import { Navigation } from '@/navigation/Navigation';
 import { colors } from '@/theme';
 import { launch } from './launch';
+import './runRecording';
 
 void SplashScreen.preventAutoHideAsync();
 

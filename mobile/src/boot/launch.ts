@@ -7,8 +7,10 @@ import { queryClient } from '@/hooks/queryClient';
 import { forgetFeed, restoreFeed } from '@/hooks/storedFeed';
 import { restoreSession, useAccountStore } from '@/stores/account';
 import { useGateStore } from '@/stores/gate';
+import { superviseLiveRun } from '@/stores/liveRun/store';
 import { setReportTarget } from '@/stores/report';
 import { showFailure } from '@/stores/toast';
+import { startTrainingSync } from '@/stores/training/store';
 import { upgradeStoredData } from './storeFormat';
 
 /** The cache holds one athlete's likes, blocks and chats, which the next person must not see. */
@@ -47,6 +49,12 @@ export async function launch(): Promise<() => void> {
   });
   void refreshAccount();
 
-  const stops = [stopStoringFeed, () => appState.remove(), forgetOnSignOut()];
+  const stops = [
+    stopStoringFeed,
+    () => appState.remove(),
+    forgetOnSignOut(),
+    startTrainingSync(),
+    superviseLiveRun(),
+  ];
   return () => stops.forEach((stop) => stop());
 }

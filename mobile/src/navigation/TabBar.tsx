@@ -1,9 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UnreadBadge } from '@/components/chat/UnreadBadge';
+import { LiveRunBanner } from '@/components/runs/LiveRunBanner';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { LiveWorkoutBanner } from '@/components/workouts/LiveWorkoutBanner';
 import { useIsAthlete } from '@/hooks/account';
 import type { TabRoutes } from '@/routes';
 import { promptSignUp } from '@/stores/gate';
@@ -24,21 +27,32 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   };
 
   return (
-    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {(Object.keys(TAB_ICONS) as (keyof TabRoutes)[]).map((tab) => {
-        const active = tab === current?.name;
-        const ink = active ? 'text' : 'muted';
-        return (
-          <Touchable key={tab} role="tab" aria-selected={active} onPress={() => open(tab)} style={styles.tab}>
-            <Icon name={active ? TAB_ICONS[tab] : `${TAB_ICONS[tab]}-outline`} size={24} ink={ink} />
-            <Text variant="caption" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {tab}
-            </Text>
-            <View style={[styles.dot, active && styles.activeDot]} />
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <LiveRunBanner />
+      <LiveWorkoutBanner />
+      <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {(Object.keys(TAB_ICONS) as (keyof TabRoutes)[]).map((tab) => {
+          const active = tab === current?.name;
+          const ink = active ? 'text' : 'muted';
+          return (
+            <Touchable
+              key={tab}
+              role="tab"
+              aria-selected={active}
+              onPress={() => open(tab)}
+              style={styles.tab}
+            >
+              <Icon name={active ? TAB_ICONS[tab] : `${TAB_ICONS[tab]}-outline`} size={24} ink={ink} />
+              <Text variant="caption" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {tab}
+              </Text>
+              <View style={[styles.dot, active && styles.activeDot]} />
+              {tab === 'Messages' && isAthlete && <UnreadBadge />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
