@@ -24,7 +24,7 @@ export async function createStorage(postgresUrl: string | null = process.env.TES
   const database = postgresUrl ? await createDatabase(postgresUrl) : undefined;
   return {
     env: { DATA_DIR: folder, DATABASE_URL: database?.url },
-    async remove() {
+    remove: async () => {
       await database?.drop();
       await rm(folder, { recursive: true, force: true });
     },

@@ -38,9 +38,10 @@ function logRequests(app: App): void {
 
 export async function createApp(services: Services, routes: Routes[], options: AppOptions): Promise<App> {
   const { settings } = services;
+  const log: FastifyBaseLogger = services.log;
   const app = Fastify({
-    loggerInstance: services.log as FastifyBaseLogger,
-    childLoggerFactory: (log) => log,
+    loggerInstance: log,
+    childLoggerFactory: () => log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
