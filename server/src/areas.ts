@@ -18,8 +18,8 @@ import { webArea } from './web/area';
 export const areas: Area[] = [
   operationsArea,
   accountsArea,
-  historyArea,
   trainingArea,
+  historyArea,
   mediaArea,
   peopleArea,
   postsArea,

@@ -11,6 +11,8 @@ export const importOptions = z.object({
   dryRun: z.stringbool().optional(),
 });
 
+export type ImportOptions = z.infer<typeof importOptions>;
+
 const skippedItemSchema = z.object({ name: z.string(), reason: z.string() });
 export type SkippedItem = z.infer<typeof skippedItemSchema>;
 

@@ -2,7 +2,7 @@ const MB = 1_000_000;
 
 /** Set above a ten-year archive of daily training, with its photos. */
 export const IMPORT_LIMITS = {
-  uploadBytes: 4_000 * MB,
+  uploadBytes: 2_000 * MB,
   /** All that is read out of archives. Photos and video are never unpacked. */
   unpackedBytes: 8_000 * MB,
   archiveEntries: 100_000,
@@ -25,3 +25,15 @@ export class UnusableFile extends Error {}
 
 /** An upload past one of the limits. None of it is imported. */
 export class OverLimit extends Error {}
+
+export function tooManyEntries(): OverLimit {
+  return new OverLimit(
+    `One import can add at most ${IMPORT_LIMITS.entries.toLocaleString('en-US')} workouts and runs.`,
+  );
+}
+
+export function fileTooLarge(name: string): OverLimit {
+  return new OverLimit(
+    `${name} is over ${describeBytes(IMPORT_LIMITS.fileBytes)} unpacked, the limit for one file.`,
+  );
+}

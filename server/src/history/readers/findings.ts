@@ -1,6 +1,6 @@
 import type { SkippedItem } from '@athlete/core/api/history';
 import type { WorkoutContent } from '@athlete/core/api/workouts';
-import type { RunFacts } from '@athlete/core/runEdit';
+import type { EditedRun } from '@athlete/core/runEdit';
 import type { DistanceUnit, WeightUnit } from '@athlete/core/units';
 
 export interface ReadOptions {
@@ -17,9 +17,7 @@ export interface FoundWorkout {
   createdAt?: string;
 }
 
-export interface FoundRun {
-  run: RunFacts;
-  packedRoute?: Uint8Array;
+export interface FoundRun extends EditedRun {
   /** Whether the totals are a device's own, which are preferred when a run comes twice. */
   isStated: boolean;
 }
@@ -31,3 +29,9 @@ export interface FileFindings {
   skipped: SkippedItem[];
   needsWeightUnit?: boolean;
 }
+
+export const skippedFile = (name: string, reason: string): FileFindings => ({
+  workouts: [],
+  runs: [],
+  skipped: [{ name, reason }],
+});

@@ -7,5 +7,5 @@ export function fitText(text: string | undefined, max: number): string | undefin
 
 /** A value from a file, short enough for a message. */
 export function quote(value: string): string {
-  return `"${fitText(value, 40) ?? ''}"`;
+  return `"${fitText(value, 40)?.replace(/\s+/g, ' ') ?? ''}"`;
 }

@@ -7,6 +7,7 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { UnusableFile } from '../limits';
 import type { Activity } from './activity';
+import type { FileFindings } from './findings';
 import { fitText } from './text';
 
 const RUNNING = /run|jog|treadmill/i;
@@ -69,7 +70,7 @@ function withHiddenPauses({ fixes, pauses, timerSec }: Activity, startMs: number
 const withoutRoute = runContentSchema.omit({ route: true });
 
 /** The activity as a measured run. It throws the reason when it is not one. */
-export function toRun(activity: Activity, timeZone: string): EditedRun {
+function toRun(activity: Activity, timeZone: string): EditedRun {
   assertRun(activity);
   const { startMs = NaN, endMs = NaN, utcOffsetMin, fixes, timerSec } = activity;
   if (Number.isNaN(startMs)) throw new UnusableFile('Nothing was recorded in it.');
@@ -101,4 +102,18 @@ export function toRun(activity: Activity, timeZone: string): EditedRun {
   }
   if (!withoutRoute.safeParse(run.summary).success) throw new UnusableFile('It is too long to be one run.');
   return run;
+}
+
+export function findRuns(name: string, activities: Activity[], timeZone: string): FileFindings {
+  if (activities.length === 0) throw new UnusableFile('Nothing was recorded in it.');
+  const found: FileFindings = { workouts: [], runs: [], skipped: [] };
+  for (const activity of activities) {
+    try {
+      found.runs.push({ ...toRun(activity, timeZone), isStated: Boolean(activity.distanceM) });
+    } catch (error) {
+      if (!(error instanceof UnusableFile)) throw error;
+      found.skipped.push({ name, reason: error.message });
+    }
+  }
+  return found;
 }
