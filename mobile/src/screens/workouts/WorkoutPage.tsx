@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BrokenRecords } from '@/components/progress/BrokenRecords';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -61,6 +62,7 @@ export function WorkoutPage({ route, navigation }: ScreenProps<'Workout'>): Reac
       }
     >
       <WorkoutSummary workout={workout} />
+      <BrokenRecords workout={workout} />
       {workout.notes ? (
         <Card>
           <Text selectable ink="secondary">
