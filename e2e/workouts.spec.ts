@@ -66,7 +66,8 @@ test('acceptance check 2: a first workout of 3 sets appears in Log and in the we
   await pick(page, 'bench ', 'Bench Press');
   await field(page, 'Bench Press set 1 kg').fill('60');
   await field(page, 'Bench Press set 1 reps').fill('10');
-  await button(page, 'Add set to Bench Press').click({ clickCount: 2 });
+  const addSet = button(page, 'Add set to Bench Press');
+  await tapEach([addSet, addSet]);
   await tapEach(benchTicks(page));
   await field(page, 'Title').fill('Push day');
   await tapEach([button(page, 'Finish'), button(page, 'Done')]);
@@ -181,7 +182,7 @@ test('an edit takes every field, a warm-up, a new order and a custom exercise', 
   await button(page, 'Add exercise').click();
   await field(page, 'Search exercises').fill('Sled drag');
   await button(page, /^Add “Sled drag”/).click();
-  await tapEach([button(page, 'Sled drag options'), page.getByRole('checkbox', { name: 'Time', exact: true })]);
+  await tapEach([button(page, 'Sled drag options'), button(page, 'Track weight, reps or time'), button(page, 'Time')]);
   await field(page, 'Sled drag set 1 time').fill('90');
   await tapEach([button(page, 'Sled drag options'), button(page, 'Move up')]);
 

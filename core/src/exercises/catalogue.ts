@@ -19,3 +19,6 @@ export const EXERCISES: readonly CatalogueExercise[] = [UPPER_BODY, LOWER_BODY, 
       stresses,
     })),
   );
+
+/** What most people look for first, offered ahead of the rest. */
+export const STAPLES: readonly string[] = ['Bench Press','Squat','Deadlift','Overhead Press','Pull-Up','Push-Up','Lat Pulldown','Barbell Row','Dumbbell Curl','Triceps Pushdown','Lateral Raise','Leg Press','Romanian Deadlift','Plank'];

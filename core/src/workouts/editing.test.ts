@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { WorkoutEntry } from '../api/training';
+import { EXERCISES } from '../exercises/catalogue';
 import { KILOGRAMS_PER, weightIn } from '../units';
 import { cellText, describeSet, readCell, scaleOf, type SetField, type Units } from './cells';
 import { doubtsAbout } from './doubts';
@@ -18,7 +19,8 @@ import {
   typeInSets,
 } from './edits';
 import { countUnticked, detailProblems, finishDraft } from './finish';
-import { alignWithLastTime, pastExercises, renameExercise, setMarks } from './history';
+import { alignWithLastTime, knownNames, likelyNext, pastExercises, renameExercise, setMarks } from './history';
+import { setsRecord } from './liveRecords';
 import { restFrom, shiftRest } from './rest';
 import { suggestTitle } from './titles';
 
@@ -205,6 +207,18 @@ describe('a live workout', () => {
     });
   });
 
+  it('leaves the planned reps of later sets alone', () => {
+    expect(followersOf(benchLive().exercises[0]!, 0, 'reps')).toEqual([]);
+  });
+
+  it('marks the ticked set that first beats a best', () => {
+    const heavier = type(type(benchLive(), 1, 'weightKg', '65'), 2, 'weightKg', '65');
+    const records = (draft: Draft, bests = [...past.values()][0]!.bests) =>
+      [0, 1, 2].filter((id) => setsRecord(draft.exercises[0]!, id, bests));
+    const allTicked = tick(tick(tick(heavier, 0), 1), 2);
+    expect([records(heavier), records(allTicked), records(allTicked, {})]).toEqual([[], [1], []]);
+  });
+
   it('copies the last set into a new one, without its tick', () => {
     const { sets } = addSet(tick(type(benchLive(), 2, 'reps', '8'), 2).exercises[0]!);
     expect(sets[3]).toEqual({ id: 3, cells: sets[2]!.cells });
@@ -256,6 +270,17 @@ describe('history', () => {
       { name: 'bench ', workoutCount: 2, lastSets: [tenAt60], heaviestKg: 80 },
       { name: 'Squat' },
     ]);
+  });
+
+  it('offers each exercise once, the athlete’s own first', () => {
+    const names = knownNames(pastExercises(workouts));
+    expect(names.slice(0, 4)).toEqual(['Flat press', 'bench ', 'Squat', 'Deadlift']);
+    expect(names).toHaveLength(EXERCISES.length + 1);
+  });
+
+  it('suggests what came next last time', () => {
+    const exercises = ['Squat', 'Bench Press', 'Dip', 'Plank'].map((name) => ({ name, sets: [] }));
+    expect(likelyNext([{ ...saved('', []), exercises }], ['dips', 'bench'])).toEqual(['Plank']);
   });
 
   it('merges by renaming, and touches no other workout', () => {

@@ -51,7 +51,7 @@ export function countUnticked({ liveSince, exercises }: Draft): number {
   ).length;
 }
 
-function savedSet({ cells, warmup }: DraftSet, fields: readonly SetField[]): WorkoutSet {
+export function savedSet({ cells, warmup }: DraftSet, fields: readonly SetField[]): WorkoutSet {
   const set: WorkoutSet = warmup === undefined ? {} : { warmup };
   for (const field of SET_FIELDS) {
     const { value } = readCell(field, cells[field]);

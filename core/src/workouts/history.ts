@@ -1,8 +1,10 @@
+import type { SetBests } from '../api/progress';
 import type { WorkoutEntry } from '../api/training';
 import type { WorkoutSet } from '../api/workouts';
 import type { LocalDate } from '../calendar';
-import { EXERCISES } from '../exercises/catalogue';
+import { EXERCISES, STAPLES } from '../exercises/catalogue';
 import { exerciseKey } from '../exercises/names';
+import { raiseBests } from '../progress/strength';
 
 /** An exercise that the athlete has done, under its latest spelling. */
 export interface PastExercise {
@@ -10,7 +12,9 @@ export interface PastExercise {
   lastDate: LocalDate;
   lastSets: WorkoutSet[];
   workoutCount: number;
+  /** The most ever logged, also in sets that count for no record. */
   heaviestKg: number;
+  bests: SetBests;
 }
 
 /** By exercise key, the most recently done first. */
@@ -28,22 +32,24 @@ export function pastExercises(workouts: readonly WorkoutEntry[]): PastExercises 
         lastDate: date,
         lastSets: [],
         workoutCount: 0,
-        heaviestKg: 0,
+        heaviestKg: 0, bests: {},
       };
       past.set(key, exercise);
       if (!counted.has(key)) exercise.workoutCount += 1;
       counted.add(key);
       if (exercise.lastSets.length === 0) exercise.lastSets = sets;
+      raiseBests(exercise.bests, { name, sets });
       for (const { weightKg = 0 } of sets) exercise.heaviestKg = Math.max(exercise.heaviestKg, weightKg);
     }
   }
   return past;
 }
 
-/** Every exercise on offer, once: the athlete's own, most recent first, then the rest of the catalogue from A to Z. */
+/** Every exercise on offer, once: the athlete's own, most recent first, then the staples, then the rest from A to Z. */
 export function knownNames(past: PastExercises): string[] {
-  const untried = EXERCISES.map(({ name }) => name).filter((name) => !past.has(exerciseKey(name)));
-  return [...[...past.values()].map(({ name }) => name), ...untried.sort()];
+  const catalogue = new Set([...STAPLES, ...EXERCISES.map(({ name }) => name).sort()]);
+  const untried = [...catalogue].filter((name) => !past.has(exerciseKey(name)));
+  return [...[...past.values()].map(({ name }) => name), ...untried];
 }
 
 /** The workouts that change when `from` takes the name `to`. If `to` has a history, the two become one. */

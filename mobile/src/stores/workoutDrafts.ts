@@ -69,7 +69,9 @@ export function changeDraft(slot: string, change: Partial<Draft> | ((draft: Draf
 }
 
 export function chooseRest(exerciseName: string, seconds: number): void {
-  const restChoices = { ...useDraftStore.getState().restChoices, [exerciseName]: seconds };
+  // Of two spellings of one exercise, the later entry counts.
+  const { [exerciseName]: replaced, ...others } = useDraftStore.getState().restChoices;
+  const restChoices = { ...others, [exerciseName]: seconds };
   useDraftStore.setState({ restChoices });
   keep(RESTS_KEY, restChoices);
 }

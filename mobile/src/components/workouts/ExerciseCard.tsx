@@ -13,7 +13,7 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Fill, Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { ExerciseMenu } from './ExerciseMenu';
+import { ExerciseMenu, TrackingMenu } from './ExerciseMenu';
 import { RestChoice } from './RestChoice';
 import { SetRow } from './SetRow';
 import { columnName, MAX_FIELDS_BESIDE_LAST_TIME, setTable } from './setTable';
@@ -42,7 +42,7 @@ export const ExerciseCard = memo(function ExerciseCard({
   ...place
 }: ExercisePlace & { past: PastExercises }): ReactElement | null {
   const units = useUnits();
-  const [menuOpen, setMenuOpen] = useState(false);
+  const [sheet, setSheet] = useState<'menu' | 'tracking'>();
   const exercise = useDraftExercise(place, ({ name, fields }) => ({ name, fields }));
   const setIds = useDraftExercise(place, ({ sets }) => sets.map(({ id }) => id));
   const warmups = useDraftExercise(place, ({ sets }) => sets.map(({ warmup }) => warmup));
@@ -52,7 +52,7 @@ export const ExerciseCard = memo(function ExerciseCard({
   const isLive = place.slot === LIVE_SLOT;
   const kinds = warmups.map((warmup) => ({ warmup }));
   const marks = setMarks(kinds);
-  const lastSets = past.get(exerciseKey(name))?.lastSets ?? [];
+  const { lastSets = [], bests } = past.get(exerciseKey(name)) ?? {};
   const lastTimes = alignWithLastTime(kinds, lastSets);
   const showsLastTime = fields.length <= MAX_FIELDS_BESIDE_LAST_TIME;
 
@@ -69,7 +69,7 @@ export const ExerciseCard = memo(function ExerciseCard({
           icon="ellipsis-horizontal"
           label={`${name} options`}
           ink="secondary"
-          onPress={() => setMenuOpen(true)}
+          onPress={() => setSheet('menu')}
         />
       </Row>
       <Row aria-hidden style={[setTable.row, styles.headings]}>
@@ -85,6 +85,7 @@ export const ExerciseCard = memo(function ExerciseCard({
           key={setId}
           {...place}
           setId={setId}
+          position={index + 1} bests={bests}
           mark={marks[index] ?? ''}
           lastTime={showsLastTime ? lastTimes[index] : null}
         />
@@ -99,7 +100,8 @@ export const ExerciseCard = memo(function ExerciseCard({
         disabled={setIds.length >= MAX_SETS}
         onPress={() => editExercise(place, addSet)}
       />
-      {menuOpen && <ExerciseMenu {...place} onClose={() => setMenuOpen(false)} />}
+      {sheet === 'menu' && <ExerciseMenu {...place} onChooseTracking={() => setSheet('tracking')} onClose={() => setSheet(undefined)} />}
+{sheet === 'tracking' && <TrackingMenu {...place} fields={fields} onClose={() => setSheet(undefined)} />}
     </Card>
   );
 });

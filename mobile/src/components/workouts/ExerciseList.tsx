@@ -46,7 +46,7 @@ export function ExerciseList({ slot }: { slot: string }): ReactElement {
         />
       )}
       {suggestions.length > 0 && (
-        <Row wrap style={styles.suggestions}>
+        <Row wrap gap="xs">
           <Text variant="label" ink="secondary" style={styles.lead}>
             {isEmpty ? 'Start with a recent exercise' : 'Last time you went on to'}
           </Text>
@@ -71,4 +71,4 @@ export function ExerciseList({ slot }: { slot: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ suggestions: { rowGap: 0 }, lead: { width: '100%' } });
+const styles = StyleSheet.create({ lead: { width: '100%' } });

@@ -1,21 +1,16 @@
+import type { SetField } from '@athlete/core/workouts/cells';
 import { TRACKINGS } from '@athlete/core/workouts/draft';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { editExercise, useDraft, type ExercisePlace } from '@/hooks/workoutDrafts';
 import { changeDraft } from '@/stores/workoutDrafts';
-import { ChoiceChip } from '../ui/Chip';
-import { Row } from '../ui/Row';
+import { MenuSheet } from '../ui/MenuSheet';
 import { listActions } from './listActions';
-import { MenuSheet } from './MenuSheet';
-import { StyleSheet } from 'react-native';
-import { space } from '@/theme';
 
-export function ExerciseMenu({
-  onClose,
-  ...place
-}: ExercisePlace & { onClose: () => void }): ReactElement | null {
+type MenuProps = ExercisePlace & { onClose: () => void };
+
+export function ExerciseMenu({ slot, exerciseId, onClose, onChooseTracking }: MenuProps & { onChooseTracking: () => void }): ReactElement | null {
   const navigation = useNavigation();
-  const { slot, exerciseId } = place;
   const exercises = useDraft(slot, (draft) => draft.exercises);
   const exercise = exercises?.find(({ id }) => id === exerciseId);
   if (!exercises || !exercise) return null;
@@ -25,6 +20,7 @@ export function ExerciseMenu({
       title={exercise.name}
       onClose={onClose}
       items={[
+        { label: 'Track weight, reps or time', icon: 'options-outline', onPress: onChooseTracking },
         {
           label: 'Replace exercise',
           icon: 'swap-horizontal',
@@ -34,24 +30,20 @@ export function ExerciseMenu({
           changeDraft(slot, (draft) => ({ exercises: change(draft.exercises) })),
         ),
       ]}
-    >
-      <Row wrap role="group" aria-label="Measured by" style={styles.trackings}>
-        {TRACKINGS.map(({ label, fields }) => (
-          <ChoiceChip
-            key={label}
-            label={label}
-            selected={fields.join() === exercise.fields.join()}
-            onPress={() => {
-              editExercise(place, (current) => ({ ...current, fields }));
-              onClose();
-            }}
-          />
-        ))}
-      </Row>
-    </MenuSheet>
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  trackings: { rowGap: 0, paddingHorizontal: space.lg, paddingBottom: space.sm },
-});
+export function TrackingMenu({ fields: current, onClose, ...place }: MenuProps & { fields: SetField[] }): ReactElement {
+  return (
+    <MenuSheet
+      title="Track"
+      onClose={onClose}
+      items={TRACKINGS.map(({ label, fields }) => ({
+        label,
+        icon: fields.join() === current.join() ? 'radio-button-on' : 'radio-button-off',
+        onPress: () => editExercise(place, (exercise) => ({ ...exercise, fields })),
+      }))}
+    />
+  );
+}

@@ -1,8 +1,8 @@
 import { changeSet } from '@athlete/core/workouts/edits';
 import type { ReactElement } from 'react';
 import { editExercise, useDraftExercise, type ExercisePlace } from '@/hooks/workoutDrafts';
+import { MenuSheet } from '../ui/MenuSheet';
 import { listActions } from './listActions';
-import { MenuSheet } from './MenuSheet';
 
 interface SetMenuProps extends ExercisePlace {
   setId: number;

@@ -1,7 +1,9 @@
+import type { SetBests } from '@athlete/core/api/progress';
 import type { WorkoutSet } from '@athlete/core/api/workouts';
 import { describeSet } from '@athlete/core/workouts/cells';
 import { changeExercise, changeSet, copyIntoSet } from '@athlete/core/workouts/edits';
 import { isBlank, setProblem, unreadableCell } from '@athlete/core/workouts/finish';
+import { setsRecord } from '@athlete/core/workouts/liveRecords';
 import { restFrom } from '@athlete/core/workouts/rest';
 import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -22,6 +24,9 @@ interface SetRowProps extends ExercisePlace {
   setId: number;
   /** Its number, or W. */
   mark: string;
+  /** From 1, among all the exercise's sets. */
+  position: number;
+  bests: SetBests | undefined;
   /** The matching set of last time. Null leaves the column out. */
   lastTime: WorkoutSet | undefined | null;
 }
@@ -29,6 +34,8 @@ interface SetRowProps extends ExercisePlace {
 export const SetRow = memo(function SetRow({
   setId,
   mark,
+  position,
+  bests,
   lastTime,
   ...place
 }: SetRowProps): ReactElement | null {
@@ -36,17 +43,13 @@ export const SetRow = memo(function SetRow({
   const [isTyping, setIsTyping] = useState(false);
   const [tickRefused, setTickRefused] = useState(false);
   const [menuOpen, setMenuOpen] = useState(false);
-  const row = useDraftExercise(place, ({ name, fields, sets }, { refused }) => ({
-    name,
-    fields,
-    refused,
-    set: sets.find(({ id }) => id === setId),
-  }));
+  const row = useDraftExercise(place, (exercise, { refused }) => ({
+ name: exercise.name, fields: exercise.fields, refused, set: exercise.sets.find(({ id }) => id === setId), isRecord: bests && setsRecord(exercise, setId, bests) }));
   if (!row?.set) return null;
 
-  const { name, fields, set, refused } = row;
+  const { name, fields, set, refused, isRecord } = row;
   const done = set.doneAt !== undefined;
-  const setName = `${name} ${set.warmup ? 'warm-up' : `set ${mark}`}`;
+  const setName = `${name} ${set.warmup ? `warm-up ${position}` : `set ${mark}`}`;
   const mustBeComplete = tickRefused || done || (refused && !isBlank(set, fields));
   const problem = isTyping ? undefined : (mustBeComplete ? setProblem : unreadableCell)(set, fields);
 
@@ -117,11 +120,11 @@ export const SetRow = memo(function SetRow({
           <Touchable
             role="checkbox"
             aria-checked={done}
-            aria-label={`${setName} done`}
+            aria-label={`${setName} done${isRecord ? ', a new record' : ''}`}
             onPress={toggle}
-            style={[setTable.edge, styles.tick, done && styles.ticked]}
+            style={[setTable.edge, styles.tick, done && styles.ticked, isRecord && styles.record]}
           >
-            <Icon name="checkmark" size={24} ink={done ? 'text' : 'muted'} />
+            {isRecord ? <Icon name="trophy" ink="warning" /> : <Icon name="checkmark" size={24} ink={done ? 'text' : 'muted'} />}
           </Touchable>
         )}
       </Row>
@@ -148,5 +151,6 @@ const styles = StyleSheet.create({
   },
   tick: { borderRadius: radius.button, borderWidth: 1, borderColor: colors.border },
   ticked: { borderColor: tones.success.fill, backgroundColor: tones.success.fill },
+  record: { borderColor: tones.warning.ink, backgroundColor: tones.warning.fill },
   problem: { paddingHorizontal: space.md, paddingTop: space.xs, textAlign: 'right' },
 });

@@ -3,9 +3,10 @@ import { WORKOUT_TYPES } from '@athlete/core/api/workouts';
 import { detailProblems } from '@athlete/core/workouts/finish';
 import { suggestTitle, TYPE_LABELS } from '@athlete/core/workouts/titles';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useDraft } from '@/hooks/workoutDrafts';
 import { changeDraft, LIVE_SLOT } from '@/stores/workoutDrafts';
+import { space } from '@/theme';
 import { Card } from '../ui/Card';
 import { ChoiceChip } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
@@ -56,7 +57,7 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
         </Fill>
       </Row>
       <Labelled label="Type">
-        <Row wrap role="group" aria-label="Type" style={styles.types}>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.types}>
           {WORKOUT_TYPES.map((type) => (
             <ChoiceChip
               key={type}
@@ -66,8 +67,7 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
               onPress={() => changeDraft(slot, { type })}
             />
           ))}
-        </Row>
-      </Labelled>
+        </ScrollView></Labelled>
       <Field
         label="Notes"
         multiline
@@ -84,5 +84,5 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
   date: { flex: 2 },
-  types: { rowGap: 0 },
+  types: { gap: space.xs },
 });

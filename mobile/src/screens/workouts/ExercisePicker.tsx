@@ -1,4 +1,5 @@
 import { workoutExerciseSchema } from '@athlete/core/api/workouts';
+import { STAPLES } from '@athlete/core/exercises/catalogue';
 import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
 import { searchExercises } from '@athlete/core/exercises/search';
 import { MUSCLE_GROUPS } from '@athlete/core/exercises/traits';
@@ -47,11 +48,11 @@ export function ExercisePicker({ route, navigation }: ScreenProps<'ExercisePicke
     typed && exerciseKey(names[0] ?? '') !== exerciseKey(typed)
       ? workoutExerciseSchema.shape.name.safeParse(typed)
       : undefined;
-  const isRecent = (name: string | undefined): boolean => name !== undefined && past.has(exerciseKey(name));
-  const headingAt = (index: number): string | undefined => {
-    if (typed || (index > 0 && isRecent(names[index]) === isRecent(names[index - 1]))) return undefined;
-    return isRecent(names[index]) ? 'Recent' : 'A to Z';
+  const sectionOf = (name: string): string => {
+    if (past.has(exerciseKey(name))) return 'Recent';
+    return STAPLES.includes(name) ? 'Staples' : 'A to Z';
   };
+  const sections = typed ? [] : names.map(sectionOf);
 
   const add = (name: string): void => {
     changeDraft(slot, (draft) =>
@@ -62,6 +63,8 @@ export function ExercisePicker({ route, navigation }: ScreenProps<'ExercisePicke
     setHasAdded(true);
   };
   const pick = (name: string): void => {
+    // A second tap may land while the screen slides away.
+    if (!navigation.isFocused()) return;
     add(name);
     navigation.goBack();
   };
@@ -125,9 +128,9 @@ export function ExercisePicker({ route, navigation }: ScreenProps<'ExercisePicke
         keyboardDismissMode="on-drag"
         renderItem={({ item: name, index }) => (
           <>
-            {headingAt(index) && (
+            {sections[index] !== sections[index - 1] && (
               <Text role="heading" aria-level={2} variant="label" ink="secondary" style={styles.heading}>
-                {headingAt(index)}
+                {sections[index]}
               </Text>
             )}
             <PickerRow
