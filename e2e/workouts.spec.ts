@@ -33,7 +33,7 @@ async function pick(page: Page, search: string, row: string) {
   await button(page, row).click();
 }
 
-async function expectNewestOnServer(athlete: TestAthlete, expected: object, count = 2) {
+async function expectNewestOnServer(athlete: TestAthlete, expected: Record<string, unknown>, count = 2) {
   await expect(async () => {
     const { items } = await athlete.call<{ items: Workout[] }>('GET', '/workouts');
     expect(items).toHaveLength(count);
@@ -57,7 +57,9 @@ async function tapEach(targets: Locator[]) {
 
 const benchTicks = (page: Page) => [1, 2, 3].map((set) => tickBox(page, `Bench Press set ${set}`));
 
-test('acceptance check 2: a first workout of 3 sets appears in Log and in the weekly count', async ({ page }) => {
+test('acceptance check 2: a first workout of 3 sets appears in Log and in the weekly count', async ({
+  page,
+}) => {
   const athlete = await signIn(page);
   await tab(page, 'Train').click();
   await expect(shown(page, 'Log your first session')).toBeVisible();
@@ -121,7 +123,9 @@ test('a live workout survives a reload, with its clock, rest and half-typed set'
   await expectNewestOnServer(athlete, { exercises: [{ sets: [tenAt60] }] });
 });
 
-test('62,5 is 62.5 and breaks a record, 1,2,3 gets a message, and 1000 kg is questioned', async ({ page }) => {
+test('62,5 is 62.5 and breaks a record, 1,2,3 gets a message, and 1000 kg is questioned', async ({
+  page,
+}) => {
   const athlete = await withHistory(page, [BENCH]);
   await begin(page, 'Log past workout');
   await button(page, 'Bench Press').click();
@@ -166,7 +170,11 @@ test('225 lb is 225 lb after ten edits and unit switches', async ({ page }) => {
   }
 
   await expect(shown(page, '225 lb × 10')).toBeVisible();
-  await expectNewestOnServer(athlete, { exercises: [{ sets: [{ reps: 10, weightKg: 225 * 0.45359237 }] }] }, 1);
+  await expectNewestOnServer(
+    athlete,
+    { exercises: [{ sets: [{ reps: 10, weightKg: 225 * 0.45359237 }] }] },
+    1,
+  );
 });
 
 test('an edit takes every field, a warm-up, a new order and a custom exercise', async ({ page }) => {
@@ -182,7 +190,11 @@ test('an edit takes every field, a warm-up, a new order and a custom exercise', 
   await button(page, 'Add exercise').click();
   await field(page, 'Search exercises').fill('Sled drag');
   await button(page, /^Add “Sled drag”/).click();
-  await tapEach([button(page, 'Sled drag options'), button(page, 'Track weight, reps or time'), button(page, 'Time')]);
+  await tapEach([
+    button(page, 'Sled drag options'),
+    button(page, 'Track weight, reps or time'),
+    button(page, 'Time'),
+  ]);
   await field(page, 'Sled drag set 1 time').fill('90');
   await tapEach([button(page, 'Sled drag options'), button(page, 'Move up')]);
 

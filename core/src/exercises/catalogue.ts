@@ -21,4 +21,19 @@ export const EXERCISES: readonly CatalogueExercise[] = [UPPER_BODY, LOWER_BODY, 
   );
 
 /** What most people look for first, offered ahead of the rest. */
-export const STAPLES: readonly string[] = ['Bench Press','Squat','Deadlift','Overhead Press','Pull-Up','Push-Up','Lat Pulldown','Barbell Row','Dumbbell Curl','Triceps Pushdown','Lateral Raise','Leg Press','Romanian Deadlift','Plank'];
+export const STAPLES: readonly string[] = [
+  'Bench Press',
+  'Squat',
+  'Deadlift',
+  'Overhead Press',
+  'Pull-Up',
+  'Push-Up',
+  'Lat Pulldown',
+  'Barbell Row',
+  'Dumbbell Curl',
+  'Triceps Pushdown',
+  'Lateral Raise',
+  'Leg Press',
+  'Romanian Deadlift',
+  'Plank',
+];

@@ -19,7 +19,14 @@ import {
   typeInSets,
 } from './edits';
 import { countUnticked, detailProblems, finishDraft } from './finish';
-import { alignWithLastTime, knownNames, likelyNext, pastExercises, renameExercise, setMarks } from './history';
+import {
+  alignWithLastTime,
+  knownNames,
+  likelyNext,
+  pastExercises,
+  renameExercise,
+  setMarks,
+} from './history';
 import { setsRecord } from './liveRecords';
 import { restFrom, shiftRest } from './rest';
 import { suggestTitle } from './titles';

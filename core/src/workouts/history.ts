@@ -32,7 +32,8 @@ export function pastExercises(workouts: readonly WorkoutEntry[]): PastExercises 
         lastDate: date,
         lastSets: [],
         workoutCount: 0,
-        heaviestKg: 0, bests: {},
+        heaviestKg: 0,
+        bests: {},
       };
       past.set(key, exercise);
       if (!counted.has(key)) exercise.workoutCount += 1;

@@ -85,7 +85,8 @@ export const ExerciseCard = memo(function ExerciseCard({
           key={setId}
           {...place}
           setId={setId}
-          position={index + 1} bests={bests}
+          position={index + 1}
+          bests={bests}
           mark={marks[index] ?? ''}
           lastTime={showsLastTime ? lastTimes[index] : null}
         />
@@ -100,8 +101,16 @@ export const ExerciseCard = memo(function ExerciseCard({
         disabled={setIds.length >= MAX_SETS}
         onPress={() => editExercise(place, addSet)}
       />
-      {sheet === 'menu' && <ExerciseMenu {...place} onChooseTracking={() => setSheet('tracking')} onClose={() => setSheet(undefined)} />}
-{sheet === 'tracking' && <TrackingMenu {...place} fields={fields} onClose={() => setSheet(undefined)} />}
+      {sheet === 'menu' && (
+        <ExerciseMenu
+          {...place}
+          onChooseTracking={() => setSheet('tracking')}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+      {sheet === 'tracking' && (
+        <TrackingMenu {...place} fields={fields} onClose={() => setSheet(undefined)} />
+      )}
     </Card>
   );
 });

@@ -9,7 +9,12 @@ import { listActions } from './listActions';
 
 type MenuProps = ExercisePlace & { onClose: () => void };
 
-export function ExerciseMenu({ slot, exerciseId, onClose, onChooseTracking }: MenuProps & { onChooseTracking: () => void }): ReactElement | null {
+export function ExerciseMenu({
+  slot,
+  exerciseId,
+  onClose,
+  onChooseTracking,
+}: MenuProps & { onChooseTracking: () => void }): ReactElement | null {
   const navigation = useNavigation();
   const exercises = useDraft(slot, (draft) => draft.exercises);
   const exercise = exercises?.find(({ id }) => id === exerciseId);
@@ -34,7 +39,11 @@ export function ExerciseMenu({ slot, exerciseId, onClose, onChooseTracking }: Me
   );
 }
 
-export function TrackingMenu({ fields: current, onClose, ...place }: MenuProps & { fields: SetField[] }): ReactElement {
+export function TrackingMenu({
+  fields: current,
+  onClose,
+  ...place
+}: MenuProps & { fields: SetField[] }): ReactElement {
   return (
     <MenuSheet
       title="Track"

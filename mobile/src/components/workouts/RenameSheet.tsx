@@ -60,7 +60,7 @@ export function RenameSheet({ exercise, past, onClose }: RenameSheetProps): Reac
   };
 
   return (
-    <Sheet title="Rename or merge" onClose={onClose}>
+    <Sheet holdsTyping={typed !== exercise.name} title="Rename or merge" onClose={onClose}>
       <Field
         label="Name"
         value={typed}

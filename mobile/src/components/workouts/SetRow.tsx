@@ -44,7 +44,12 @@ export const SetRow = memo(function SetRow({
   const [tickRefused, setTickRefused] = useState(false);
   const [menuOpen, setMenuOpen] = useState(false);
   const row = useDraftExercise(place, (exercise, { refused }) => ({
- name: exercise.name, fields: exercise.fields, refused, set: exercise.sets.find(({ id }) => id === setId), isRecord: bests && setsRecord(exercise, setId, bests) }));
+    name: exercise.name,
+    fields: exercise.fields,
+    refused,
+    set: exercise.sets.find(({ id }) => id === setId),
+    isRecord: bests && setsRecord(exercise, setId, bests),
+  }));
   if (!row?.set) return null;
 
   const { name, fields, set, refused, isRecord } = row;
@@ -124,7 +129,11 @@ export const SetRow = memo(function SetRow({
             onPress={toggle}
             style={[setTable.edge, styles.tick, done && styles.ticked, isRecord && styles.record]}
           >
-            {isRecord ? <Icon name="trophy" ink="warning" /> : <Icon name="checkmark" size={24} ink={done ? 'text' : 'muted'} />}
+            {isRecord ? (
+              <Icon name="trophy" ink="warning" />
+            ) : (
+              <Icon name="checkmark" size={24} ink={done ? 'text' : 'muted'} />
+            )}
           </Touchable>
         )}
       </Row>

@@ -57,7 +57,12 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
         </Fill>
       </Row>
       <Labelled label="Type">
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.types}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.types}
+        >
           {WORKOUT_TYPES.map((type) => (
             <ChoiceChip
               key={type}
@@ -67,7 +72,8 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
               onPress={() => changeDraft(slot, { type })}
             />
           ))}
-        </ScrollView></Labelled>
+        </ScrollView>
+      </Labelled>
       <Field
         label="Notes"
         multiline

@@ -21,7 +21,11 @@ jest.mock('@/components/ui/Input', () => {
 });
 
 const fiveAt100 = { reps: 5, weightKg: 100 };
-const LEGS = { title: 'Legs', type: 'strength' as const, exercises: [{ name: 'Squat', sets: [fiveAt100, fiveAt100] }] };
+const LEGS = {
+  title: 'Legs',
+  type: 'strength' as const,
+  exercises: [{ name: 'Squat', sets: [fiveAt100, fiveAt100] }],
+};
 const draftsLoaded = () => waitFor(() => expect(useDraftStore.getState().loaded).toBe(true));
 
 /** Launches with a workout in progress and follows the banner to it. */
@@ -60,7 +64,10 @@ test('the phone buzzes when a rest ends, but not for one that ended while it sle
   const clock = jest.spyOn(Date, 'now').mockReturnValue(1_000_000);
   putDraft(LIVE_SLOT, liveDraft(randomUUID(), 0, new Map(), LEGS));
 
-  for (const [endsAt, buzzes] of [[900_000, 0], [1_000_010, 1]] as const) {
+  for (const [endsAt, buzzes] of [
+    [900_000, 0],
+    [1_000_010, 1],
+  ] as const) {
     changeDraft(LIVE_SLOT, { rest: { startedAt: 0, endsAt } });
     await waitFor(() => expect(draftIn(LIVE_SLOT)?.rest).toBeUndefined());
     expect(buzz).toHaveBeenCalledTimes(buzzes);
