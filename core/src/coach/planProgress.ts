@@ -74,7 +74,8 @@ export function weekIndexOf(plan: Plan, date: LocalDate): number {
 /** A single workout or a race ends its plan. Any other runs to the end of its last week. */
 export function lastDayOf(plan: Plan): LocalDate {
   const lastSession = plan.sessions.at(-1)?.date ?? plan.startDate;
-  if (plan.race || plan.sessions.length === 1) return lastSession;
+  if (plan.race) return plan.race.date;
+  if (plan.sessions.length === 1) return lastSession;
   return shiftDate(plan.startDate, weekIndexOf(plan, lastSession) * 7 + 6);
 }
 

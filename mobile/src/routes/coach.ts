@@ -1,1 +1,4 @@
-export type CoachRoutes = Record<never, never>;
+export type CoachRoutes = {
+  PlanNote: { noteId: string };
+  CoachMemory: undefined;
+};

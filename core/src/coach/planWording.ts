@@ -1,0 +1,51 @@
+import type { Plan, PlannedExercise, PlanSession, Race } from '../api/coachPlan';
+import { describeDate } from '../calendar';
+import { pluralize } from '../text';
+import { formatClock, formatDistance, formatMinutes, type DistanceUnit } from '../units';
+import { describeSet, type Units } from '../workouts/cells';
+import { lastDayOf } from './planProgress';
+
+export const RACE_DISTANCES = [
+  { distanceM: 5_000, name: '5K' },
+  { distanceM: 10_000, name: '10K' },
+  { distanceM: 21_097.5, name: 'Half marathon' },
+  { distanceM: 42_195, name: 'Marathon' },
+] as const;
+
+export function nameRace(distanceM: number, unit: DistanceUnit): string {
+  return RACE_DISTANCES.find((race) => Math.abs(race.distanceM - distanceM) < 5)?.name ?? formatDistance(distanceM, unit);
+}
+
+/** "10K · goal 50:00". */
+export function describeRace({ distanceM, goalSec }: Race, unit: DistanceUnit): string {
+  return nameRace(distanceM, unit) + (goalSec ? ` · goal ${formatClock(goalSec)}` : '');
+}
+
+/** "5.00 km · 30 min" or "6 exercises · 45 min". */
+export function describeSession({ distanceM, exercises, durationMin }: PlanSession, unit: DistanceUnit): string {
+  const amount = distanceM ? formatDistance(distanceM, unit) : exercises?.length && pluralize(exercises.length, 'exercise');
+  return [amount, formatMinutes(durationMin)].filter(Boolean).join(' · ');
+}
+
+/** "4 sessions · 22.00 km · 2 h 30 min". */
+export function describeTotals(sessions: readonly PlanSession[], unit: DistanceUnit): string {
+  const distanceM = sessions.reduce((sum, session) => sum + (session.distanceM ?? 0), 0);
+  const minutes = sessions.reduce((sum, session) => sum + session.durationMin, 0);
+  return [pluralize(sessions.length, 'session'), distanceM > 0 && formatDistance(distanceM, unit), formatMinutes(minutes)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "6 Jan – 12 Jan", or the one day of a single workout. */
+export function describeSpan(plan: Plan): string {
+  const lastDay = lastDayOf(plan);
+  if (plan.sessions.length === 1 && !plan.race) return describeDate(lastDay, 'weekday');
+  return `${describeDate(plan.startDate, 'dayMonth')} – ${describeDate(lastDay, 'dayMonth')}`;
+}
+
+/** "3 sets of 60 kg × 10". Sets that differ are listed in turn. */
+export function describeSets(sets: PlannedExercise['sets'], units: Units): string {
+  const described = sets.map((set) => describeSet(set, units));
+  const allAlike = described.length > 1 && new Set(described).size === 1;
+  return allAlike ? `${described.length} sets of ${described[0]}` : described.join(', ');
+}
