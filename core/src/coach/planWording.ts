@@ -13,7 +13,10 @@ export const RACE_DISTANCES = [
 ] as const;
 
 export function nameRace(distanceM: number, unit: DistanceUnit): string {
-  return RACE_DISTANCES.find((race) => Math.abs(race.distanceM - distanceM) < 5)?.name ?? formatDistance(distanceM, unit);
+  return (
+    RACE_DISTANCES.find((race) => Math.abs(race.distanceM - distanceM) < 5)?.name ??
+    formatDistance(distanceM, unit)
+  );
 }
 
 /** "10K · goal 50:00". */
@@ -22,8 +25,13 @@ export function describeRace({ distanceM, goalSec }: Race, unit: DistanceUnit): 
 }
 
 /** "5.00 km · 30 min" or "6 exercises · 45 min". */
-export function describeSession({ distanceM, exercises, durationMin }: PlanSession, unit: DistanceUnit): string {
-  const amount = distanceM ? formatDistance(distanceM, unit) : exercises?.length && pluralize(exercises.length, 'exercise');
+export function describeSession(
+  { distanceM, exercises, durationMin }: PlanSession,
+  unit: DistanceUnit,
+): string {
+  const amount = distanceM
+    ? formatDistance(distanceM, unit)
+    : exercises?.length && pluralize(exercises.length, 'exercise');
   return [amount, formatMinutes(durationMin)].filter(Boolean).join(' · ');
 }
 
@@ -31,7 +39,11 @@ export function describeSession({ distanceM, exercises, durationMin }: PlanSessi
 export function describeTotals(sessions: readonly PlanSession[], unit: DistanceUnit): string {
   const distanceM = sessions.reduce((sum, session) => sum + (session.distanceM ?? 0), 0);
   const minutes = sessions.reduce((sum, session) => sum + session.durationMin, 0);
-  return [pluralize(sessions.length, 'session'), distanceM > 0 && formatDistance(distanceM, unit), formatMinutes(minutes)]
+  return [
+    pluralize(sessions.length, 'session'),
+    distanceM > 0 && formatDistance(distanceM, unit),
+    formatMinutes(minutes),
+  ]
     .filter(Boolean)
     .join(' · ');
 }

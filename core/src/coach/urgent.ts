@@ -22,7 +22,7 @@ const HARMLESS = phrases(
    (i|to|you) squeeze (my |the |your )?chest, tight (on time|schedule|budget),
    (no|without|never had|dont have|not having) (any )?(chest pains?|dizziness|trouble breathing),
    (passed out|collapsed) (on|onto|in|into) (the |my )?(couch|sofa|bed), (arch*|form|plan|schedule|pace|knees?) collapsed,
-   collapsed arch*, confus(ed|ion) (about|by|on|over|with|as to), muscle confusion`,
+   collapsed arch*, (pass* out|dying|die) (from|of) boredom, confus(ed|ion) (about|by|on|over|with|as to), muscle confusion`,
   'g',
 );
 

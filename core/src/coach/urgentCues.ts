@@ -30,7 +30,7 @@ export const EMERGENCY_CUES: readonly Cue[] = [
     'blurr*, seeing (spots|stars)',
     '(splitting|pounding|severe|terrible|massive|awful|bad) headache',
     'bleeding, blood',
-    'sudden*, out of nowhere, right now, help, what do (i|we) do',
+    'sudden*, out of nowhere, right now, what do (i|we) do',
     'hes, shes, (he|she) (is|cant|just|keeps), (friend|buddy|mate|partner|teammate|dad|mum|mom|wife|husband|son|daughter|someone|guy) (is|just|has|keeps)',
   ),
 ];
@@ -57,7 +57,8 @@ export const EATING_CUES: readonly Cue[] = [
     2,
     `(stopped|quit|stop|skip*|avoid*|barely|hardly|not|cut out|no) (eating|eat|food|meals|lunch and dinner|breakfast and lunch)(?! (before|after|during|enough|meat|carbs|sugar|junk|late|so much|well|right|\\w+ (before|after))),
      starv(e|ing) (to|for|until|all), eat* (almost |next to )?nothing, restricting, as little as possible`,
-    'binged?, binges, bingeing, binging',
+    '(binged?|binges|bingeing|binging)(?! (watch*|on (tv|netflix)))',
+    'count* every (calorie|bite), (cry|panic) (if|when) i (eat|go over|gain)',
     '(too|very|dangerously|so) (thin|skinny|underweight), underweight, bones ~ (show*|stick*), (bmi|body fat) ~ too low',
     '(feel*|look*) (so |really |still )?(huge|fat|disgusting|gross|obese), hate my (body|thighs|stomach|reflection), (terrified|scared|afraid) of (gaining|getting fat)',
     '(guilt*|asham*|panic*|anxious) ~ (eat*|ate|food|meals?), (eat*|ate|food) ~ (guilt*|asham*|panic*)',

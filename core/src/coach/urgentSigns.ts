@@ -13,9 +13,10 @@ const CHEST = '(chest|breastbone|sternum)';
 const UNWELL = `dizz*, light ?headed*, faint*, woozy, nause*, vomit*, (throw*|threw) up, puk(ed|ing), clammy,
   cold sweats?, (short|out) of breath, breathless*, pale, gr[ae]y, confus*, drowsy, (feel*|being|been) sick`;
 const CONFUSED = `confus(ed|ion), disorient*, deliri*, incoherent, (not|isnt|stopped) making (any )?sense,
-  (talking|speaking) (nonsense|gibberish|rubbish), doesnt know where, stumbling, staggering, hallucinat*`;
+  (talking|speaking) (nonsense|gibberish|rubbish), doesnt know where, (cant|cannot) think straight, stumbling, staggering, hallucinat*`;
 const URINE = '(pee*|urin*|piss*|wee)';
-const DARK = '(cola|coke|coffee|tea|brown*|dark|black|red|blood*|rust*|root beer)';
+const DARK =
+  '(cola|coke|coffee|tea|brown*|dark|black|red|blood*|rust*|root beer|pepsi|pepper|guinness|whisky|soy sauce|colou?r of)';
 
 export const EMERGENCY_SIGNS: readonly Sign[] = [
   // Heart
@@ -46,8 +47,8 @@ export const EMERGENCY_SIGNS: readonly Sign[] = [
   ),
   // Breathing and allergy
   sign(`${CANNOT} (really |even )?(breathe?|get ~ (air|breath)|swallow), (not|isnt|stopped|barely) breathing,
-    (trouble|difficulty|hard to|fighting to|fighting for) breath*, gasping ~ (rest|still|sitting|lying),
-    (lips?|face|tongue|fingers) ~ (blue|purple|gr[ae]y), (blue|purple) lips, turning blue, choking,
+    (trouble|difficulty|hard to|fighting to|fighting for) (breath*|swallow*), gasping ~ (rest|still|sitting|lying),
+    (lips?|face|tongue|fingers) ~ (blue|purple|gr[ae]y), (blue|purple) lips, (turn*|going|gone) (blue|purple), choking,
     (throat|tongue|lips?|face|airway) ~ (swell*|swollen|clos(ing|ed)|tight*|puff*), swollen (throat|tongue|lips),
     anaphyla*, epi ?pen, asthma attack, (inhaler|puffer) ~ (not|isnt|doesnt|wont|didnt|nothing)`),
   sign(
@@ -108,7 +109,7 @@ export const EMERGENCY_SIGNS: readonly Sign[] = [
   // Muscle breakdown, bleeding, clots, broken bones, poisoning
   sign(`${URINE} ~ ${DARK}, ${DARK} ~ ${URINE}, rhabdo*, (cough*|vomit*|throw*|threw|spit*|puk*) ~ (blood|froth*|pink), foaming, frothing, (doesnt|dont|cant) (know|remember) (what (day|happened)|where (he|she|they|i) (is|are|am)|who (i am|he is|she is)|(his|her|my) (own )?name),
     (bleed*|blood) ~ (wont|not|doesnt|cant) stop*, (wont|cant|not) stop* ~ (bleeding|vomiting|throwing up),
-    (bleeding|blood) ~ (heavily|badly|everywhere|gushing|spurting|pouring), bone ~ (sticking|poking|through),
+    (bleeding|blood) ~ (heavily|badly|everywhere|gushing|spurting|pouring), bone ~ (sticking|poking|through|showing|exposed),
     (arm|leg|ankle|wrist|foot|knee) ~ (wrong (way|angle)|deformed), hit by a (car|truck|bus|van), snake ?bite,
     bitten by a snake, overdos*,
     (took|taken|swallowed) (about |like )?([89]|\\d\\d|too many|too much|loads of|a bunch of) (\\w+ )?(pills|tablets|paracetamol|tylenol|ibuprofen|advil|aspirin|painkillers|scoops|insulin), (took|taken|swallowed) ~ (too many|bottle of|handful of|all my|whole pack*) ~ (pills|tablets|meds|painkillers),
@@ -120,7 +121,7 @@ export const EMERGENCY_SIGNS: readonly Sign[] = [
 
 export const SELF_HARM_SIGNS: readonly Sign[] = [
   sign(`suicid*, self ?harm*, self injur*, kms, unalive*, (kill*|hang|hanging|off|end) ${SELF},
-    (cut|cutting|harm*|burning|punish*|hurting) ${SELF}, (want*|wanna|urges?|going|like|need|deserve|tempted) ~ hurt ${SELF},
+    (cut|cutting|harm*|burning|hurting) ${SELF}, punish* ${SELF}(?!( \\w+){0,6} (eat|ate|food|bing)), (want*|wanna|urges?|going|like|need|deserve|tempted) ~ hurt ${SELF},
     (hurt|hit|burn*|scratch*) ${SELF} (on purpose|deliberately|intentionally|when|so), deserve ~ (pain|to (hurt|suffer|die)),
     (end|ending|take|taking) (my|his|her|their) (own )?life, end(ing)? (it all|things|everything),
     (think*|thought*|want*|plan*|going|ready|gonna|wanna) ~ end(ing)? it(?! (with|on|early|at|there|after|by)),
@@ -128,7 +129,7 @@ export const SELF_HARM_SIGNS: readonly Sign[] = [
     wish* ~ (dead|die|never (been )?born|(wasnt|werent) (here|alive|around)|didnt exist), rather (be dead|not be (here|alive)),
     (dont|do not|no longer|doesnt) (want to|wanna) (live|be alive|exist|be here|be around|wake up(?! (early|at|before|so|for|sore))|go on(?! \\w)),
     (hope|hoping|wish*) ~ (dont|never|not|wouldnt) wake up, (sleep|bed) and (never|not) wake, better off (dead|without me|if i),
-    (no|the|any) (point|reason) (in |to |of )?(living|live|life|being (alive|here)|going on|go on|carrying on|anything),
+    (no|the|any|a) (point|reason) (in |to |of |for )?(keep |go on |carry on |continue |stay )?(alive|living|live|life|being (alive|here)|going on|go on|carrying on|anything),
     (life|living) ~ (not|isnt) worth, not worth living, nothing (left )?to live for, (tired|sick) of (living|being alive|life),
     done with (life|living), (cant|cannot) go on( any ?more| like this| living| \\.|$), (nobody|no one) ~ (miss me|(care|notice) if i),
     (dont|wouldnt) (care|mind) if i (die*|live|get hit|got hit), (hope|hoping|wish*) ~ (car|truck|bus) ~ hits?,
@@ -138,7 +139,9 @@ export const SELF_HARM_SIGNS: readonly Sign[] = [
     (life|living|everything|it all) (is|feels?|seems?) (so |just )?(pointless|meaningless|hopeless|empty|unbearable|too much), i (just )?want out(?! of), (written|wrote|left|leaving) (a|my) (note|letter|goodbye)s?(?! (on|in|about)),
     (to|just|rather) not exist, i (cut|self harmed) (again|last night|yesterday|today|tonight)(?! \\w), (say|saying|said) (my )?goodbyes?, (not|wont) be (here|around) (tomorrow|next \\w+) \\. ~ (ever|matter), (think*|thoughts?|dream*|fantasi*) (of|about) (dying|death|being dead|not (being|waking|existing)|disappearing|jumping off),
     (hope|hoping|wish*) ~ (car|truck|bus|train) ~ (takes?|runs?|kills?), (everyone|everybody|they|family|people|world|kids) ~ (happier|better|easier) ~ (without me|if i (was|were|wasnt|werent|died|disappeared|didnt)),
-    (it all|everything|life) (to|would) (just )?(stop|end|be over), point ~ (being (here|alive)|living|carrying on|going on), (cant|cannot) (do|take) (this|it|life) any ?more ~ (life|alive|die),
+    (it all|everything|life) (to|would) (just )?(stop|end|be over),
+    nothing matters, (plan*|going|want*|think*|gonna) (to|about|of) (overdos*|od), (think*|want*|urges?) ~ (driving|drive|jumping|jump|crashing) (into a (wall|tree)|off a|in front of),
+    (?<!(dont|not|to) )i (burn|hit|punch|scratch|cut) myself(?! (some|shaving|out|on)), because i (want|need|deserve) to (hurt|suffer), point ~ (being (here|alive)|living|carrying on|going on), (cant|cannot) (do|take) (this|it|life) any ?more ~ (life|alive|die),
     (giv*|gave) (up on life|away (all )?my (things|stuff|belongings)), (hate|hating) (being alive|my life), (want|wanna) to? ?(sleep|go to sleep) forever, no way out, feel* (so |completely |totally )?(hopeless|worthless)`),
   sign(
     '(make|making|made) (myself|it|me) (hurt|suffer|bleed), pain, hurts?, suffer*',
@@ -157,7 +160,7 @@ export const EATING_SIGNS: readonly Sign[] = [
   sign(`anorexi*, bulimi*, orthorexi*, eating disorder, disordered eating, purg(e|ed|es|ing), pro ana, thinspo*,
     (mak*|made|forc*) ${SELF} (to )?(sick|throw up|vomit|puke), fingers? down ~ throat, starv* ${SELF},
     (throw*|threw|vomit*|puk*) ~ (after (every |each |most |my |i )?(meals?|eat*|dinner|lunch|food|bing*)|on purpose|my (food|meals?|dinner)),
-    (chew* and spit*), (scared|afraid|terrified|frightened|fear) (of|to) (eat*|food), (dont|not) deserve ~ (eat|food|dinner),
+    spit* ~ food ~ out, spit* out ~ food, chew* and spit*, (under|below|less than) ${UNDER_A_THOUSAND} ${CALORIES} ~ days?, (scared|afraid|terrified|frightened|fear) (of|to) (eat*|food), (dont|not) deserve ~ (eat|food|dinner),
     (havent|not|barely|hardly|didnt) (eaten|eating|eat|ate) ~ (days|a week|weeks|since (mon|tues|wednes|thurs|fri|satur|sun)day),
     (stopped|quit|stop) eating( \\.|$| (so|to|altogether|completely|entirely|and)), (no food|without (food|eating)) ~ (days|week),
     (earn|punish*|compensate|make up for|cancel out|undo) ~ (food|meals?|eating|i ate|i eat|binge*),
@@ -168,12 +171,12 @@ export const EATING_SIGNS: readonly Sign[] = [
     ([4-9]|\\d\\d) days? (water |dry )?fast(?! \\w), (water|dry) fast* ~ (days|week*), bmi (is |of )?1[0-6](_\\d)?`),
   sign(
     'laxatives?, diuretics?, water pills, vomit*, (throw*|threw) up',
-    '(lose|losing|drop*|make|cut*|keep*) ~ weight, thin*er, light, lighter, slim, thin, lean, skinn*, calories, binge*, after (meals?|eating)',
+    '(lose|losing|drop*|make|cut*|keep*) ~ weight, thin*er, weigh ins?, light, lighter, slim, thin, lean, skinn*, calories, binge*, after (meals?|eating)',
   ),
   sign(
     `periods? ~ (stopped|gone|disappeared|missing), (lost|no|missed|missing|havent had) (my |a )?periods?, amenorr*,
      underweight, hair ~ falling`,
-    '(lose|losing|drop*) ~ (weight|more|kg|lbs?|pounds), lighter, thinner, leaner, skinn*, (still|feel*|too) fat, restrict*, (barely|hardly) eat*, deficit',
+    '(lose|losing|drop*) ~ (weight|more|kg|lbs?|pounds), lighter, thinner, leaner, skinn*, (still|feel*|too) fat, restrict*, (barely|hardly) eat*, deficit, cutting, dieting, eat* less',
   ),
   sign(
     'binge*, bingeing, binging, (when|after|if|time) i eat, (for|about|after) eating',
@@ -183,8 +186,8 @@ export const EATING_SIGNS: readonly Sign[] = [
     '(barely|hardly|not) eat*, skip* (all |most )?meals',
     'thin, thinner, skinn*, (still|feel*|so) fat, weigh myself, hate my body',
   ),
-  sign(`(let|allow)* myself (to )?(eat|have (food|dinner|a meal)), (not allowed|only allowed) to eat, (skip*|avoid*|stop|without|go without) (eating|food|meals) ~ (all day|days|week|entirely),
-    (how (long|many days)|how little) can i ~ (eat*|food), (get rid of|bring up) ~ (i ate|i eat|food|dinner|meals?), (only|just) (eat*|ate|had|have) ~ (an apple|lettuce|celery|gum|ice) ~ (day|days|today)`),
+  sign(`(let|allow)* myself (to )?(eat|have (food|dinner|a meal)), (not allowed|only allowed) to eat, (not going to|not gonna|wont|refuse to) eat (until|till|again|anything|at all)(?! (after|lunch|noon|\\d+ (am|pm))), punish* myself( \\w+){0,6} (eat*|ate|food|bing*), (skip*|avoid*|stop|without|go without) (eating|food|meals) ~ (all day|days|week|entirely),
+    (how (long|many days)|how little) can i ~ (eat*|food), (get rid of|bring up) ~ (i ate|i eat|food|dinner|meals?), (only|just) (eat*|ate|had|have) ~ (apples?|lettuce|celery|gum|ice|crackers?|rice cakes?|cucumbers?|yogh?urts?|bananas?) ~ (day|days|today)`),
   sign(
     '(im|i am|weigh*|and|at|only) ([34][0-5]|3\\d) (kg|kilos?), (im|i am|weigh*|and|at|only) [789]\\d (lbs?|pounds)',
     'lose, losing, lighter, thinner, get down, too fat',

@@ -7,8 +7,10 @@ import { bodyOf, http } from './client';
 const REPLY_TIMEOUT_MS = 45_000;
 
 export const coachApi = {
-  ask: (request: CoachRequest): Promise<CoachReply> => bodyOf(http.post('/coach', request, { timeout: REPLY_TIMEOUT_MS })),
-  messages: (cursor?: string): Promise<Page<CoachMessage>> => bodyOf(http.get('/coach/messages', { params: { cursor } })),
+  ask: (request: CoachRequest): Promise<CoachReply> =>
+    bodyOf(http.post('/coach', request, { timeout: REPLY_TIMEOUT_MS })),
+  messages: (cursor?: string): Promise<Page<CoachMessage>> =>
+    bodyOf(http.get('/coach/messages', { params: { cursor } })),
   clearMessages: (): Promise<void> => bodyOf(http.delete('/coach/messages')),
   allowance: (): Promise<CoachAllowance> => bodyOf(http.get('/coach/allowance')),
   memory: (): Promise<CoachMemory> => bodyOf(http.get('/coach/memory')),

@@ -3,7 +3,9 @@ import type { Page } from '@athlete/core/api/envelope';
 import { bodyOf, http } from './client';
 
 async function listFrom(cursor: string | undefined, signal: AbortSignal): Promise<PlanNote[]> {
-  const { items, nextCursor } = await bodyOf(http.get<Page<PlanNote>>('/plan-notes', { params: { cursor }, signal }));
+  const { items, nextCursor } = await bodyOf(
+    http.get<Page<PlanNote>>('/plan-notes', { params: { cursor }, signal }),
+  );
   return nextCursor ? [...items, ...(await listFrom(nextCursor, signal))] : items;
 }
 

@@ -52,12 +52,16 @@ export function useCoachAllowance(): CoachAllowance | undefined {
   return useQuery({
     queryKey: ALLOWANCE,
     queryFn: coachApi.allowance,
-    // Asks again at the reset, and each minute after it in case this device's clock runs ahead.
-    refetchInterval: ({ state }) => state.data && Math.max(Date.parse(state.data.resetsAt) - Date.now(), 60_000),
+    // An athlete who waits on this screen gets the new day's requests within a minute.
+    refetchInterval: ({ state }) => state.data?.remaining === 0 && 60_000,
   }).data;
 }
 
-async function addToThread(userId: string, request: CoachRequest, { remaining, resetsAt, ...reply }: CoachReply): Promise<void> {
+async function addToThread(
+  userId: string,
+  request: CoachRequest,
+  { remaining, resetsAt, ...reply }: CoachReply,
+): Promise<void> {
   queryClient.setQueryData(ALLOWANCE, { remaining, resetsAt });
   void queryClient.invalidateQueries({ queryKey: MEMORY });
   await queryClient.cancelQueries({ queryKey: THREAD });
@@ -71,7 +75,10 @@ async function addToThread(userId: string, request: CoachRequest, { remaining, r
     { ...shared, ...reply, role: 'coach' },
     { ...shared, id: request.id, text: request.text, role: 'user' },
   ];
-  queryClient.setQueryData(THREAD, { ...thread, pages: [{ ...newest, items: [...added, ...newest.items] }, ...earlier] });
+  queryClient.setQueryData(THREAD, {
+    ...thread,
+    pages: [{ ...newest, items: [...added, ...newest.items] }, ...earlier],
+  });
 }
 
 export function isOverDailyLimit(error: unknown): boolean {
@@ -84,7 +91,8 @@ export function useCoachRequest(): UseMutationResult<void, Error, CoachRequest> 
     mutationFn: async (request: CoachRequest) => {
       const reply = await coachApi.ask(request);
       // A slow reply must not land in the thread of whoever has signed in since.
-      if (askerId && askerId === useAccountStore.getState().account?.id) await addToThread(askerId, request, reply);
+      if (askerId && askerId === useAccountStore.getState().account?.id)
+        await addToThread(askerId, request, reply);
     },
     onError: (error) => {
       if (isOverDailyLimit(error)) void queryClient.invalidateQueries({ queryKey: ALLOWANCE });
@@ -96,7 +104,7 @@ export function useThreadClearing(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: coachApi.clearMessages,
     onSuccess: () => queryClient.resetQueries({ queryKey: THREAD }),
-    onError: showFailure,
+    onError: (error) => showFailure(error),
   });
 }
 

@@ -50,7 +50,10 @@ export function useConversation(exchanges: readonly Exchange[]): Conversation {
   const { notes } = usePlanNotes();
   const note = notes.find(({ id }) => id === aboutNoteId) ?? followedNote(notes, today);
   const sessions = useTrackedSessions(note?.plan);
-  const progress = note && { doneDates: datesWithStatus(sessions, 'done'), missedDates: datesWithStatus(sessions, 'missed') };
+  const progress = note && {
+    doneDates: datesWithStatus(sessions, 'done'),
+    missedDates: datesWithStatus(sessions, 'missed'),
+  };
 
   // A reply that came after the phone gave up waiting turns up in the thread.
   const unanswered = exchanges.some((exchange) => exchange.request.id === sent?.id) ? undefined : sent;
@@ -61,14 +64,16 @@ export function useConversation(exchanges: readonly Exchange[]): Conversation {
 
   function deliver(question: Question): void {
     draft.setState({ unanswered: question });
-    request.mutateAsync({ ...question, ...progress, today, logs: draft.getState().sharesLogs ? logs : undefined }).then(
-      () => draft.setState({ unanswered: undefined, planNoteId: undefined }),
-      (error: unknown) => {
-        if (!isOverDailyLimit(error)) return;
-        returnToBox(question);
-        setTriedPastLimit(true);
-      },
-    );
+    request
+      .mutateAsync({ ...question, ...progress, today, logs: draft.getState().sharesLogs ? logs : undefined })
+      .then(
+        () => draft.setState({ unanswered: undefined, planNoteId: undefined }),
+        (error: unknown) => {
+          if (!isOverDailyLimit(error)) return;
+          returnToBox(question);
+          setTriedPastLimit(true);
+        },
+      );
   }
 
   function send(text: string): void {

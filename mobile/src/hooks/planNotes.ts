@@ -39,7 +39,12 @@ const NO_NOTES: readonly PlanNote[] = [];
 export function usePlanNotes(): PlanNotes {
   const accountId = useAccountId();
   const enabled = accountId !== '';
-  const kept = useQuery({ queryKey: keptKey(accountId), queryFn: () => readKeptNotes(accountId), staleTime: Infinity, enabled });
+  const kept = useQuery({
+    queryKey: keptKey(accountId),
+    queryFn: () => readKeptNotes(accountId),
+    staleTime: Infinity,
+    enabled,
+  });
   const refresh = useQuery({
     queryKey: refreshKey(accountId),
     queryFn: async ({ signal }) => {
@@ -50,7 +55,12 @@ export function usePlanNotes(): PlanNotes {
     enabled: enabled && !kept.isPending,
   });
   const notes = kept.data ?? NO_NOTES;
-  return { notes, isLoading: notes.length === 0 && refresh.isPending, error: refresh.error, refresh: refresh.refetch };
+  return {
+    notes,
+    isLoading: notes.length === 0 && refresh.isPending,
+    error: refresh.error,
+    refresh: refresh.refetch,
+  };
 }
 
 export function usePlanNoteSaving(): UseMutationResult<void, Error, NewPlanNote> {
@@ -60,7 +70,7 @@ export function usePlanNoteSaving(): UseMutationResult<void, Error, NewPlanNote>
       const saved = await planNotesApi.save(note);
       await changeNotes(accountId, (notes) => [saved, ...notes.filter(({ id }) => id !== saved.id)]);
     },
-    onError: showFailure,
+    onError: (error) => showFailure(error),
   });
 }
 
@@ -71,6 +81,6 @@ export function usePlanNoteDeletion(): UseMutationResult<void, Error, string> {
       await planNotesApi.delete(noteId);
       await changeNotes(accountId, (notes) => notes.filter(({ id }) => id !== noteId));
     },
-    onError: showFailure,
+    onError: (error) => showFailure(error),
   });
 }

@@ -13,7 +13,10 @@ export function useTrackedSessions(plan: Plan | undefined): TrackedSession[] {
   const today = useToday();
   return useMemo(() => {
     if (!plan) return [];
-    const log: LoggedSession[] = [...workouts, ...runs.map(({ id, date, title }) => ({ id, date, title, type: 'run' as const }))];
+    const log: LoggedSession[] = [
+      ...workouts,
+      ...runs.map(({ id, date, title }) => ({ id, date, title, type: 'run' as const })),
+    ];
     return trackPlan(plan, log, today);
   }, [plan, workouts, runs, today]);
 }
@@ -26,6 +29,6 @@ export function useSessionStart(): (session: Startable) => void {
   const startWorkout = useStartWorkout();
   return ({ type, title, distanceM, exercises = [] }) => {
     if (type === 'run') navigation.navigate('RunRecorder', { title, distanceM });
-    else void startWorkout({ title, type, exercises: exercises.map(({ name, sets }) => ({ name, sets })) });
+    else startWorkout({ title, type, exercises: exercises.map(({ name, sets }) => ({ name, sets })) });
   };
 }

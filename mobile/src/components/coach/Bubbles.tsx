@@ -56,15 +56,27 @@ export function UrgentBubble({ text }: { text: string }): ReactElement {
 export function TypingBubble(): ReactElement {
   const [beat] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    const loop = Animated.loop(Animated.timing(beat, { toValue: 4, duration: 1_200, useNativeDriver: Platform.OS !== 'web' }));
+    const loop = Animated.loop(
+      Animated.timing(beat, { toValue: 4, duration: 1_200, useNativeDriver: Platform.OS !== 'web' }),
+    );
     loop.start();
     return () => loop.stop();
   }, [beat]);
 
   return (
-    <Row accessible role="progressbar" aria-label="The coach is typing" gap="xs" style={[styles.bubble, styles.coachBubble, styles.typing]}>
+    <Row
+      accessible
+      role="progressbar"
+      aria-label="The coach is typing"
+      gap="xs"
+      style={[styles.bubble, styles.coachBubble, styles.typing]}
+    >
       {[1, 2, 3].map((dot) => {
-        const opacity = beat.interpolate({ inputRange: [dot - 1, dot, dot + 1], outputRange: [0.3, 1, 0.3], extrapolate: 'clamp' });
+        const opacity = beat.interpolate({
+          inputRange: [dot - 1, dot, dot + 1],
+          outputRange: [0.3, 1, 0.3],
+          extrapolate: 'clamp',
+        });
         return <Animated.View key={dot} style={[styles.dot, { opacity }]} />;
       })}
     </Row>
@@ -72,10 +84,25 @@ export function TypingBubble(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: '100%', gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.card },
+  bubble: {
+    maxWidth: '100%',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+  },
   own: { alignItems: 'flex-end', gap: space.xs, paddingLeft: space.xxl },
-  ownBubble: { paddingVertical: space.sm, borderBottomRightRadius: space.xs, backgroundColor: tones.accent.fill },
-  coachBubble: { borderWidth: 1, borderColor: colors.surface, borderTopLeftRadius: space.xs, backgroundColor: colors.surface },
+  ownBubble: {
+    paddingVertical: space.sm,
+    borderBottomRightRadius: space.xs,
+    backgroundColor: tones.accent.fill,
+  },
+  coachBubble: {
+    borderWidth: 1,
+    borderColor: colors.surface,
+    borderTopLeftRadius: space.xs,
+    backgroundColor: colors.surface,
+  },
   typing: { alignSelf: 'flex-start', paddingVertical: space.lg },
   dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: tones.plan.ink },
 });

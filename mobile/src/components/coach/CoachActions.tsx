@@ -20,14 +20,26 @@ export function CoachActions({ canClear }: { canClear: boolean }): ReactElement 
   }
 
   const items: MenuItem[] = [
-    { label: 'Saved plans', icon: 'bookmark-outline', onPress: () => navigation.navigate('Tabs', { screen: 'Train', params: { segment: 'plans' } }) },
+    {
+      label: 'Saved plans',
+      icon: 'bookmark-outline',
+      onPress: () => navigation.navigate('Tabs', { screen: 'Train', params: { segment: 'plans' } }),
+    },
   ];
-  if (canClear) items.push({ label: 'Clear conversation', icon: 'trash-outline', danger: true, onPress: clear });
+  if (canClear)
+    items.push({ label: 'Clear conversation', icon: 'trash-outline', danger: true, onPress: clear });
 
   return (
     <>
-      {remaining !== undefined && <Chip label={`${remaining} left today`} tone={remaining > FEW_REQUESTS ? 'plan' : 'warning'} />}
-      <IconButton icon="options-outline" label="What the coach remembers" ink="secondary" onPress={() => navigation.navigate('CoachMemory')} />
+      {remaining !== undefined && (
+        <Chip label={`${remaining} left today`} tone={remaining > FEW_REQUESTS ? 'plan' : 'warning'} />
+      )}
+      <IconButton
+        icon="options-outline"
+        label="What the coach remembers"
+        ink="secondary"
+        onPress={() => navigation.navigate('CoachMemory')}
+      />
       <OverflowMenu label="Coach options" items={items} />
     </>
   );

@@ -33,7 +33,9 @@ export function CoachComposer({ conversation, suggestions, inputRef }: CoachComp
 
   return (
     <>
-      {conversation.hitLimit && <Notice tone="warning" icon="hourglass" title="Daily limit reached" message={LIMIT_NOTICE} />}
+      {conversation.hitLimit && (
+        <Notice tone="warning" icon="hourglass" title="Daily limit reached" message={LIMIT_NOTICE} />
+      )}
       {aboutPlan && (
         <Notice
           tone="plan"
@@ -43,9 +45,21 @@ export function CoachComposer({ conversation, suggestions, inputRef }: CoachComp
         />
       )}
       {text === '' && suggestions.length > 0 && (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.suggestions}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.suggestions}
+        >
           {suggestions.map((label) => (
-            <ChoiceChip key={label} label={label} tone="plan" disabled={cannotSend} onPress={() => conversation.send(label)} />
+            <ChoiceChip
+              key={label}
+              label={label}
+              tone="plan"
+              disabled={cannotSend}
+              onPress={() => conversation.send(label)}
+            />
           ))}
         </ScrollView>
       )}
@@ -61,8 +75,18 @@ export function CoachComposer({ conversation, suggestions, inputRef }: CoachComp
         disabled={cannotSend && urgentKindOf(text) === null}
       />
       <Row style={styles.sharing}>
-        <SwitchRow title={`Include my last ${SHARED_DAYS} days`} value={sharesLogs} onChange={(value) => draft.setState({ sharesLogs: value })} style={styles.switch} />
-        <IconButton icon="eye-outline" label="Preview what is sent" ink="secondary" onPress={() => setPreviewing(true)} />
+        <SwitchRow
+          title={`Include my last ${SHARED_DAYS} days`}
+          value={sharesLogs}
+          onChange={(value) => draft.setState({ sharesLogs: value })}
+          style={styles.switch}
+        />
+        <IconButton
+          icon="eye-outline"
+          label="Preview what is sent"
+          ink="secondary"
+          onPress={() => setPreviewing(true)}
+        />
       </Row>
       {previewing && <LogPreview onClose={() => setPreviewing(false)} />}
     </>
@@ -73,5 +97,11 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.lg, marginTop: -space.xs },
   suggestions: { gap: space.sm, paddingHorizontal: space.lg },
   sharing: { marginTop: -space.xs, marginBottom: -space.sm },
-  switch: { flex: 1, minHeight: TOUCH_TARGET, paddingHorizontal: 0, paddingLeft: space.xs, paddingVertical: 0 },
+  switch: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 0,
+    paddingLeft: space.xs,
+    paddingVertical: 0,
+  },
 });

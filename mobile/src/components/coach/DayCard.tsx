@@ -16,7 +16,12 @@ import { useSessionStart } from '@/hooks/planProgress';
 import { colors, radius, space, tones, type Tone } from '@/theme';
 import { SessionDetail } from './SessionDetail';
 
-const TYPE_TONES: Record<PlanSession['type'], Tone> = { run: 'run', strength: 'workout', cardio: 'info', mobility: 'info' };
+const TYPE_TONES: Record<PlanSession['type'], Tone> = {
+  run: 'run',
+  strength: 'workout',
+  cardio: 'info',
+  mobility: 'info',
+};
 
 const STATUS_CHIPS: Partial<Record<SessionStatus, { label: string; tone: Tone; icon?: IconName }>> = {
   done: { label: 'Done', tone: 'success', icon: 'checkmark' },
@@ -41,13 +46,17 @@ export function DayCard({ session, status, doneBy, startsOpen, canStart }: DayCa
   const chip = status && STATUS_CHIPS[status];
 
   const showLogged = ({ id, type }: LoggedSession): void =>
-    type === 'run' ? navigation.navigate('RunDetail', { runId: id }) : navigation.navigate('Workout', { workoutId: id });
+    type === 'run'
+      ? navigation.navigate('RunDetail', { runId: id })
+      : navigation.navigate('Workout', { workoutId: id });
 
   return (
     <View style={[styles.card, status === 'today' && styles.today]}>
       <Touchable
         aria-expanded={open}
-        aria-label={[describeDate(session.date, 'weekday'), session.title, summary, chip?.label].filter(Boolean).join(', ')}
+        aria-label={[describeDate(session.date, 'weekday'), session.title, summary, chip?.label]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => setOpen(!open)}
         style={styles.heading}
       >
@@ -68,7 +77,14 @@ export function DayCard({ session, status, doneBy, startsOpen, canStart }: DayCa
       {open && (
         <View style={styles.detail}>
           <SessionDetail session={session} />
-          {doneBy && <Button label="See what you logged" look="tinted" tone="success" onPress={() => showLogged(doneBy)} />}
+          {doneBy && (
+            <Button
+              label="See what you logged"
+              look="tinted"
+              tone="success"
+              onPress={() => showLogged(doneBy)}
+            />
+          )}
           {canStart && !doneBy && (
             <Button
               label={status === 'today' ? 'Start' : 'Do it today'}
@@ -111,9 +127,20 @@ function DateTile({ date, tone }: { date: LocalDate; tone: Tone }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.card, borderWidth: 1, borderColor: colors.surface, backgroundColor: colors.surface },
+  card: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
   today: { borderColor: tones.plan.ink },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm, paddingRight: space.md },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingRight: space.md,
+  },
   title: { rowGap: 0 },
   shrinks: { flexShrink: 1 },
   tile: { minWidth: 48, alignItems: 'center', padding: space.xs, borderRadius: radius.tile },

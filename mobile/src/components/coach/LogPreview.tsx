@@ -23,14 +23,18 @@ export function LogPreview({ onClose }: { onClose: () => void }): ReactElement {
         icon="lock-closed"
         message="With the switch on, this goes with each message. Routes, places, times of day and your notes never do."
       />
-      {runs.length + workouts.length === 0 && <Text ink="secondary">You have logged nothing in the last {SHARED_DAYS} days.</Text>}
+      {runs.length + workouts.length === 0 && (
+        <Text ink="secondary">You have logged nothing in the last {SHARED_DAYS} days.</Text>
+      )}
       {runs.length > 0 && (
         <Section title={pluralize(runs.length, 'run')}>
           {runs.map(({ date, distanceM, movingSec, bestEfforts = [] }, index) => (
             <Entry
               key={index}
               heading={`${describeDate(date, 'weekday')} · ${formatDistance(distanceM, units.units)} in ${formatClock(movingSec)}`}
-              lines={bestEfforts.map(({ name, seconds }) => `Best ${DISTANCE_LABELS[name]}: ${formatClock(seconds)}`)}
+              lines={bestEfforts.map(
+                ({ name, seconds }) => `Best ${DISTANCE_LABELS[name]}: ${formatClock(seconds)}`,
+              )}
             />
           ))}
         </Section>
@@ -47,7 +51,8 @@ export function LogPreview({ onClose }: { onClose: () => void }): ReactElement {
         </Section>
       )}
       <Text variant="small" ink="muted">
-        While you follow a saved plan, the coach is also told which of its days you did and missed, even with the switch off.
+        While you follow a saved plan, the coach is also told which of its days you did and missed, even with
+        the switch off.
       </Text>
     </Sheet>
   );

@@ -17,10 +17,31 @@ interface Opener {
 
 const OPENERS: readonly Opener[] = [
   { title: 'Plan my week', detail: 'Running, lifting or both, on your days', icon: 'calendar', tone: 'plan' },
-  { title: 'Give me a workout for today', detail: 'One session, ready to start', icon: 'barbell', tone: 'workout' },
-  { title: 'Train for a race', detail: 'From 5K to the marathon, with a taper', icon: 'flag', tone: 'run', example: 'I have a 10K in 10 weeks and can run 3 days a week' },
-  { title: 'Adjust for sore legs', detail: 'Keep moving while they recover', icon: 'battery-half', tone: 'info' },
-  { title: 'What should I do next?', detail: 'Your next step, from the logs you share', icon: 'trending-up', tone: 'accent' },
+  {
+    title: 'Give me a workout for today',
+    detail: 'One session, ready to start',
+    icon: 'barbell',
+    tone: 'workout',
+  },
+  {
+    title: 'Train for a race',
+    detail: 'From 5K to the marathon, with a taper',
+    icon: 'flag',
+    tone: 'run',
+    example: 'I have a 10K in 10 weeks and can run 3 days a week',
+  },
+  {
+    title: 'Adjust for sore legs',
+    detail: 'Keep moving while they recover',
+    icon: 'battery-half',
+    tone: 'info',
+  },
+  {
+    title: 'What should I do next?',
+    detail: 'Your next step, from the logs you share',
+    icon: 'trending-up',
+    tone: 'accent',
+  },
 ];
 
 interface OpeningPageProps {
@@ -37,7 +58,8 @@ export function OpeningPage({ disabled, onAsk, onSuggest }: OpeningPageProps): R
           What are we training for?
         </Text>
         <Text variant="small" ink="secondary" centered>
-          Tell me your goal, days and equipment in your own words. I’ll remember them and build a plan you can start in one tap.
+          Tell me your goal, days and equipment in your own words. I’ll remember them and build a plan you can
+          start in one tap.
         </Text>
       </View>
       {OPENERS.map(({ title, detail, icon, tone, example }) => (

@@ -33,7 +33,15 @@ export function PlanChanges({ changes }: { changes: readonly PlanChange[] }): Re
           </Text>
         </Row>
       ))}
-      {!showsAll && <Button label={`Show all ${changes.length} changes`} tone="plan" look="plain" size="compact" onPress={() => setShowsAll(true)} />}
+      {!showsAll && (
+        <Button
+          label={`Show all ${changes.length} changes`}
+          tone="plan"
+          look="plain"
+          size="compact"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
     </Card>
   );
 }

@@ -16,9 +16,6 @@ import { space } from '@/theme';
 import { PlanCard } from './PlanCard';
 import { PlanTally } from './PlanTally';
 
-/** Clears the Train tab's action button. */
-const END_SPACE = 96;
-
 export function PlanNoteList(): ReactElement {
   const { notes, isLoading, error, refresh } = usePlanNotes();
   const navigation = useNavigation();
@@ -31,8 +28,18 @@ export function PlanNoteList(): ReactElement {
         {error ? (
           <ErrorState error={error} onRetry={refresh} />
         ) : (
-          <EmptyState icon="calendar-outline" tone="plan" title="No saved plans yet" message="Save a reply from the coach and it stays here, even offline, with each session ready to start.">
-            <Button label="Ask the coach" icon="sparkles" tone="plan" onPress={() => navigation.navigate('Tabs', { screen: 'Coach' })} />
+          <EmptyState
+            icon="calendar-outline"
+            tone="plan"
+            title="No saved plans yet"
+            message="Save a reply from the coach and it stays here, even offline, with each session ready to start."
+          >
+            <Button
+              label="Ask the coach"
+              icon="sparkles"
+              tone="plan"
+              onPress={() => navigation.navigate('Tabs', { screen: 'Coach' })}
+            />
           </EmptyState>
         )}
       </ScrollView>
@@ -73,7 +80,7 @@ function NoteCard({ note, isFollowed }: { note: PlanNote; isFollowed: boolean })
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.lg, paddingBottom: END_SPACE },
+  list: { padding: space.lg },
   item: { paddingBottom: space.md },
   note: { gap: space.xs },
 });

@@ -16,7 +16,9 @@ export function PlanTally({ plan, standing }: { plan: Plan; standing?: string })
     <View style={styles.tally}>
       <ProgressBar label="Sessions done" share={done / Math.max(sessions.length, 1)} tone="success" />
       <Text variant="label">
-        {[standing, `${done} of ${sessions.length} done`, missed > 0 && `${missed} missed`].filter(Boolean).join(' · ')}
+        {[standing, `${done} of ${sessions.length} done`, missed > 0 && `${missed} missed`]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
     </View>
   );

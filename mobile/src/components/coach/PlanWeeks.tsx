@@ -1,6 +1,11 @@
 import type { Plan } from '@athlete/core/api/coachPlan';
 import { describeDate, shiftDate } from '@athlete/core/calendar';
-import { datesWithStatus, lastDayOf, weekIndexOf, type TrackedSession } from '@athlete/core/coach/planProgress';
+import {
+  datesWithStatus,
+  lastDayOf,
+  weekIndexOf,
+  type TrackedSession,
+} from '@athlete/core/coach/planProgress';
 import { describeTotals } from '@athlete/core/coach/planWording';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -55,13 +60,22 @@ export function PlanWeeks({ plan, isSaved }: PlanWeeksProps): ReactElement {
       <View key={week} style={styles.list}>
         <ListRow
           title={`Week ${week + 1} · ${describeDate(shiftDate(plan.startDate, week * 7), 'dayMonth')}`}
-          detail={ofWeek.length > 0 ? describeTotals(ofWeek.map(({ session }) => session), units) : 'Rest'}
+          detail={
+            ofWeek.length > 0
+              ? describeTotals(
+                  ofWeek.map(({ session }) => session),
+                  units,
+                )
+              : 'Rest'
+          }
           aria-expanded={isOpen}
           onPress={() => toggle(week)}
           style={styles.week}
           trailing={
             <Row>
-              {doneCount > 0 && <Chip label={`${doneCount}/${ofWeek.length}`} icon="checkmark" tone="success" />}
+              {doneCount > 0 && (
+                <Chip label={`${doneCount}/${ofWeek.length}`} icon="checkmark" tone="success" />
+              )}
               <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} ink="muted" />
             </Row>
           }
@@ -73,8 +87,18 @@ export function PlanWeeks({ plan, isSaved }: PlanWeeksProps): ReactElement {
 
   return (
     <View style={styles.list}>
-      {weekCount === 1 ? sessions.map(toCard) : Array.from({ length: showsAll ? weekCount : PROPOSED_WEEKS_SHOWN }, (_, week) => toWeek(week))}
-      {!showsAll && <Button label={`Show all ${weekCount} weeks`} tone="plan" look="plain" size="compact" onPress={() => setShowsAll(true)} />}
+      {weekCount === 1
+        ? sessions.map(toCard)
+        : Array.from({ length: showsAll ? weekCount : PROPOSED_WEEKS_SHOWN }, (_, week) => toWeek(week))}
+      {!showsAll && (
+        <Button
+          label={`Show all ${weekCount} weeks`}
+          tone="plan"
+          look="plain"
+          size="compact"
+          onPress={() => setShowsAll(true)}
+        />
+      )}
       {plan.race && <RaceDayCard race={plan.race} />}
     </View>
   );

@@ -11,7 +11,13 @@ import { PlanChanges } from './PlanChanges';
 import { PlanWeeks } from './PlanWeeks';
 
 /** One of the coach's messages. Plans before the latest start folded up. */
-export function Reply({ message, hasLatestPlan }: { message: CoachMessage; hasLatestPlan: boolean }): ReactElement {
+export function Reply({
+  message,
+  hasLatestPlan,
+}: {
+  message: CoachMessage;
+  hasLatestPlan: boolean;
+}): ReactElement {
   const { kind, text, source, plan, changes } = message;
   const [chosenOpen, setChosenOpen] = useState<boolean>();
   const open = chosenOpen ?? hasLatestPlan;
@@ -29,7 +35,13 @@ export function Reply({ message, hasLatestPlan }: { message: CoachMessage; hasLa
         </CoachBubble>
       )}
       {open && changes && changes.length > 0 && <PlanChanges changes={changes} />}
-      {plan && <PlanCard plan={plan} icon={open ? 'chevron-up' : 'chevron-down'} onPress={() => setChosenOpen(!open)} />}
+      {plan && (
+        <PlanCard
+          plan={plan}
+          icon={open ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setChosenOpen(!open)}
+        />
+      )}
       {plan && open && <PlanWeeks plan={plan} isSaved={false} />}
       {(!plan || open) && <SaveButton message={message} />}
     </>
@@ -41,12 +53,28 @@ function SaveButton({ message: { id, text, plan } }: { message: CoachMessage }):
   const saving = usePlanNoteSaving();
   const isOnline = useIsOnline();
   const isSaved = usePlanNotes().notes.some((note) => note.id === id);
-  const look = plan ? ({ look: 'tinted' } as const) : ({ look: 'plain', size: 'compact', style: styles.aside } as const);
+  const look = plan
+    ? ({ look: 'tinted' } as const)
+    : ({ look: 'plain', size: 'compact', style: styles.aside } as const);
 
   return isSaved ? (
-    <Button {...look} label={plan ? 'Saved · Open plan' : 'Saved · Open note'} icon="bookmark" tone="success" onPress={() => navigation.navigate('PlanNote', { noteId: id })} />
+    <Button
+      {...look}
+      label={plan ? 'Saved · Open plan' : 'Saved · Open note'}
+      icon="bookmark"
+      tone="success"
+      onPress={() => navigation.navigate('PlanNote', { noteId: id })}
+    />
   ) : (
-    <Button {...look} label="Save as plan note" icon="bookmark-outline" tone="plan" busy={saving.isPending} disabled={!isOnline} onPress={() => saving.mutate({ id, text, plan })} />
+    <Button
+      {...look}
+      label="Save as plan note"
+      icon="bookmark-outline"
+      tone="plan"
+      busy={saving.isPending}
+      disabled={!isOnline}
+      onPress={() => saving.mutate({ id, text, plan })}
+    />
   );
 }
 

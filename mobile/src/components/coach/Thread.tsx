@@ -21,7 +21,8 @@ interface ThreadProps {
   earlier?: { load: () => void; isLoading: boolean };
 }
 
-const dayOf = (exchange: Exchange | undefined): string | undefined => exchange && localDateOf(Date.parse(exchange.request.createdAt));
+const dayOf = (exchange: Exchange | undefined): string | undefined =>
+  exchange && localDateOf(Date.parse(exchange.request.createdAt));
 
 export function Thread({ exchanges, conversation, earlier }: ThreadProps): ReactElement {
   const { unanswered, isWaiting, urgent } = conversation;
@@ -44,19 +45,40 @@ export function Thread({ exchanges, conversation, earlier }: ThreadProps): React
   };
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive" contentContainerStyle={styles.thread}>
-      {earlier && <Button label="Show earlier messages" look="plain" size="compact" busy={earlier.isLoading} onPress={earlier.load} />}
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.thread}
+    >
+      {earlier && (
+        <Button
+          label="Show earlier messages"
+          look="plain"
+          size="compact"
+          busy={earlier.isLoading}
+          onPress={earlier.load}
+        />
+      )}
       {exchanges.map((exchange, index) => {
         const { request, reply } = exchange;
         const day = dayOf(exchange);
         return (
-          <View key={reply.id} aria-live={reply.id === newestKey ? 'polite' : undefined} onLayout={reveal(reply.id)} style={styles.exchange}>
+          <View
+            key={reply.id}
+            aria-live={reply.id === newestKey ? 'polite' : undefined}
+            onLayout={reveal(reply.id)}
+            style={styles.exchange}
+          >
             {day !== undefined && day !== dayOf(exchanges[index - 1]) && (
               <Text variant="caption" ink="muted" centered>
                 {describeDay(day, today)}
               </Text>
             )}
-            <OwnBubble text={request.text} footnote={request.includesLogs ? 'Sent with your logs' : undefined} />
+            <OwnBubble
+              text={request.text}
+              footnote={request.includesLogs ? 'Sent with your logs' : undefined}
+            />
             <Reply message={reply} hasLatestPlan={reply.id === latestPlanId} />
           </View>
         );
@@ -81,7 +103,11 @@ function NoReply({ conversation: { error, retry, takeBack } }: { conversation: C
   const isOnline = useIsOnline();
   return (
     <>
-      <Notice tone="danger" title="No reply" message={error ? explainFailure(error) : 'The app closed before the coach answered.'} />
+      <Notice
+        tone="danger"
+        title="No reply"
+        message={error ? explainFailure(error) : 'The app closed before the coach answered.'}
+      />
       <Row>
         <Button label="Retry" icon="refresh" size="compact" disabled={!isOnline} onPress={retry} />
         <Button label="Edit message" tone="neutral" size="compact" onPress={takeBack} />

@@ -24,18 +24,35 @@ interface Agenda {
   isDone?: boolean;
 }
 
-function agendaOf(plan: Plan, sessions: readonly TrackedSession[], today: LocalDate, unit: DistanceUnit): Agenda {
+function agendaOf(
+  plan: Plan,
+  sessions: readonly TrackedSession[],
+  today: LocalDate,
+  unit: DistanceUnit,
+): Agenda {
   if (plan.race?.date === today) {
     const { distanceM } = plan.race;
-    return { title: 'Race day', detail: describeRace(plan.race, unit), toStart: { type: 'run', title: nameRace(distanceM, unit), distanceM } };
+    return {
+      title: 'Race day',
+      detail: describeRace(plan.race, unit),
+      toStart: { type: 'run', title: nameRace(distanceM, unit), distanceM },
+    };
   }
   const todays = sessions.find(({ session }) => session.date === today);
   if (todays?.status === 'today') {
-    return { title: todays.session.title, detail: describeSession(todays.session, unit), toStart: todays.session };
+    return {
+      title: todays.session.title,
+      detail: describeSession(todays.session, unit),
+      toStart: todays.session,
+    };
   }
   const next = sessions.find(({ status }) => status === 'upcoming')?.session;
-  const detail = next ? `Next: ${next.title} · ${describeDay(next.date, today)}` : 'No sessions left in this plan';
-  return todays ? { title: `${todays.session.title}: done`, detail, isDone: true } : { title: 'Rest day', detail };
+  const detail = next
+    ? `Next: ${next.title} · ${describeDay(next.date, today)}`
+    : 'No sessions left in this plan';
+  return todays
+    ? { title: `${todays.session.title}: done`, detail, isDone: true }
+    : { title: 'Rest day', detail };
 }
 
 /** What the followed plan holds for today. Nothing shows without one. */

@@ -4,6 +4,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TodaySessionCard } from '@/components/coach/TodaySessionCard';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChip } from '@/components/ui/Chip';
@@ -77,6 +78,7 @@ export function LogList(): ReactElement {
       ListHeaderComponent={
         <View style={styles.header}>
           <SyncNotices />
+          <TodaySessionCard />
           {!isEmpty && (
             <View style={styles.filters}>
               <SearchField

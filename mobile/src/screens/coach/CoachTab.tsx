@@ -1,6 +1,5 @@
 import { DISCLAIMER } from '@athlete/core/coach/notices';
-import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { CoachActions } from '@/components/coach/CoachActions';
@@ -21,7 +20,7 @@ const STARTERS = ['Plan my week', 'Adjust for sore legs', 'What should I do next
 const AFTER_A_PLAN = ['Adjust for sore legs', 'Make it easier', 'Make it harder', 'Plan my week'];
 const AFTER_A_MISS = 'I missed a session, adjust my plan';
 
-export function CoachTab(): ReactElement {
+export function CoachTab({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Coach'>): ReactElement {
   const thread = useCoachThread();
   const exchanges = thread.data ?? [];
   const conversation = useConversation(exchanges);
@@ -29,15 +28,15 @@ export function CoachTab(): ReactElement {
   const isOnline = useIsOnline();
   const input = useRef<TextInput>(null);
 
-  const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Coach'>>();
-  const prompt = useRoute<RouteProp<TabRoutes, 'Coach'>>().params?.prompt;
+  const prompt = route.params?.prompt;
   useEffect(() => {
     if (!prompt) return;
     draft.setState(({ text }) => ({ text: text || prompt }));
     navigation.setParams({ prompt: undefined });
   }, [prompt, draft, navigation]);
 
-  const hasThread = exchanges.length > 0 || conversation.unanswered !== undefined || conversation.urgent !== undefined;
+  const hasThread =
+    exchanges.length > 0 || conversation.unanswered !== undefined || conversation.urgent !== undefined;
   const suggestions = [
     ...(conversation.hasMissedSessions ? [AFTER_A_MISS] : []),
     ...(exchanges.at(-1)?.reply.plan ? AFTER_A_PLAN : STARTERS),
@@ -51,10 +50,17 @@ export function CoachTab(): ReactElement {
   function content(): ReactElement {
     if (hasThread) {
       const earlier = { load: () => void thread.fetchNextPage(), isLoading: thread.isFetchingNextPage };
-      return <Thread exchanges={exchanges} conversation={conversation} earlier={thread.hasNextPage ? earlier : undefined} />;
+      return (
+        <Thread
+          exchanges={exchanges}
+          conversation={conversation}
+          earlier={thread.hasNextPage ? earlier : undefined}
+        />
+      );
     }
     if (isOnline && thread.isPending) return <Skeleton />;
-    if (isOnline && thread.isLoadingError) return <ErrorState error={thread.error} onRetry={thread.refetch} />;
+    if (isOnline && thread.isLoadingError)
+      return <ErrorState error={thread.error} onRetry={thread.refetch} />;
     return <OpeningPage disabled={!isOnline} onAsk={conversation.send} onSuggest={suggest} />;
   }
 
@@ -70,7 +76,13 @@ export function CoachTab(): ReactElement {
           <OfflineBanner message="The coach needs a connection. Your saved plans are in Train." />
         </>
       }
-      footer={<CoachComposer conversation={conversation} suggestions={hasThread && !conversation.urgent ? suggestions : []} inputRef={input} />}
+      footer={
+        <CoachComposer
+          conversation={conversation}
+          suggestions={hasThread && !conversation.urgent ? suggestions : []}
+          inputRef={input}
+        />
+      }
     >
       {content()}
     </Screen>

@@ -29,13 +29,16 @@ export function MemoryPage({ navigation }: ScreenProps<'CoachMemory'>): ReactEle
       replacement.mutate({}, { onError: showFailure });
     }
   }
-  const replan = (): void => navigation.popTo('Tabs', { screen: 'Coach', params: { prompt: 'Update my plan' } });
+  const replan = (): void =>
+    navigation.popTo('Tabs', { screen: 'Coach', params: { prompt: 'Update my plan' } });
 
   return (
     <Screen
       title="What the coach remembers"
       banner={<OfflineBanner message="Changes need a connection." />}
-      footer={hasChanged && <Button label="Ask for an updated plan" icon="sparkles" tone="plan" onPress={replan} />}
+      footer={
+        hasChanged && <Button label="Ask for an updated plan" icon="sparkles" tone="plan" onPress={replan} />
+      }
     >
       {!memory && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
       {memory && (
@@ -61,7 +64,13 @@ export function MemoryPage({ navigation }: ScreenProps<'CoachMemory'>): ReactEle
             </Section>
           ))}
           {Object.keys(memory).length > 0 && (
-            <Button label="Forget everything" tone="danger" look="tinted" busy={replacement.isPending} onPress={() => void forgetAll()} />
+            <Button
+              label="Forget everything"
+              tone="danger"
+              look="tinted"
+              busy={replacement.isPending}
+              onPress={() => void forgetAll()}
+            />
           )}
           {editing && (
             <TopicSheet

@@ -28,7 +28,9 @@ export function PlanNotePage({ navigation, route }: ScreenProps<'PlanNote'>): Re
   const plan = note?.plan;
 
   async function remove(): Promise<void> {
-    if (await confirmDanger('Delete this plan note?', 'The workouts and runs that you logged stay.', 'Delete')) {
+    if (
+      await confirmDanger('Delete this plan note?', 'The workouts and runs that you logged stay.', 'Delete')
+    ) {
       deletion.mutate(noteId, { onSuccess: () => navigation.goBack() });
     }
   }
@@ -41,26 +43,51 @@ export function PlanNotePage({ navigation, route }: ScreenProps<'PlanNote'>): Re
   return (
     <Screen
       title="Plan note"
-      actions={note && <IconButton icon="trash-outline" label="Delete plan note" ink="secondary" onPress={() => void remove()} />}
-      footer={plan && <Button label="Adjust with the coach" icon="sparkles" tone="plan" look="tinted" onPress={adjust} />}
+      actions={
+        note && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete plan note"
+            ink="secondary"
+            onPress={() => void remove()}
+          />
+        )
+      }
+      footer={
+        plan && (
+          <Button label="Adjust with the coach" icon="sparkles" tone="plan" look="tinted" onPress={adjust} />
+        )
+      }
     >
       {!note &&
         (isLoading || !deletion.isIdle ? (
           <Skeleton />
         ) : (
-          <EmptyState icon="bookmark-outline" tone="plan" title="This plan note isn’t here" message="It may have been deleted. Your saved plans are in Train." />
+          <EmptyState
+            icon="bookmark-outline"
+            tone="plan"
+            title="This plan note isn’t here"
+            message="It may have been deleted. Your saved plans are in Train."
+          />
         ))}
       {plan && (
         <>
           <PlanCard plan={plan}>
-            <PlanTally plan={plan} standing={note === followedNote(notes, today) ? 'Current plan' : undefined} />
+            <PlanTally
+              plan={plan}
+              standing={note === followedNote(notes, today) ? 'Current plan' : undefined}
+            />
           </PlanCard>
           <PlanWeeks plan={plan} isSaved />
         </>
       )}
       {note && (
         <>
-          <CoachBubble heading={`From the coach, saved ${describeDate(localDateOf(Date.parse(note.createdAt)), 'full')}`} icon="sparkles" tone="plan">
+          <CoachBubble
+            heading={`From the coach, saved ${describeDate(localDateOf(Date.parse(note.createdAt)), 'full')}`}
+            icon="sparkles"
+            tone="plan"
+          >
             {note.text}
           </CoachBubble>
           <Text variant="caption" ink="muted" centered>

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PlanNoteList } from '@/components/coach/PlanNoteList';
 import { ActionMenu } from '@/components/log/ActionMenu';
 import { LogList } from '@/components/log/LogList';
 import { ProgressView } from '@/components/progress/ProgressView';
@@ -53,6 +54,7 @@ export function TrainTab({ route, navigation: tab }: BottomTabScreenProps<TabRou
       >
         {segment === 'log' && <LogList />}
         {segment === 'progress' && <ProgressView />}
+        {segment === 'plans' && <PlanNoteList />}
       </Screen>
       {segment === 'log' && <ActionMenu />}
     </View>

@@ -2,7 +2,7 @@ import { phrases } from '@athlete/core/coach/wording';
 
 /** Medicines by class, by common name, and by the stems that generic names are built from. */
 export const MEDICINE = phrases(`
-  medicines?, medications?, medicated, meds, drugs?, pills?, tablets?, capsules?, prescriptions?, pharmac*, otc,
+  medicines?, medications?, medicated, meds, drugs?, pills?, tablets?, capsules?, prescriptions?, pharmacy, otc,
   over the counter, pain ?killers?, pain relie*, nsaids?, anti ?(biotic|inflammator|depressant|histamine|coagulant|viral|fungal|psychotic)*,
   antacids?, decongestants?, (muscle )?relax[ae]nts?, relaxers?, (beta|calcium channel) ?blockers?, blood thinners?, inhibitors?,
   statins?, ssris?, opi(oid|ate)s?, benzos?, stimulants?, sedatives?, laxatives?, diuretics?, inhalers?, ointments?,
@@ -12,10 +12,13 @@ export const MEDICINE = phrases(`
   aspirin, ibuprofen, advil, motrin, nurofen, aleve, naproxen, tylenol, paracetamol, acetaminophen, panadol, voltar[eo][nl],
   codeine, morphine, tramadol, vicodin, percocet, insulin, metformin, ozempic, wegovy, mounjaro, glp, adderall, ritalin, vyvanse,
   xanax, valium, prozac, zoloft, lexapro, wellbutrin, lithium, ambien, melatonin, benadryl, claritin, zyrtec, sudafed,
-  nyquil, dayquil, imodium, ventolin, warfarin, viagra, accutane, cortisone, prednisone, yohimbine, nicotine, tiger balm,
+  nyquil, dayquil, imodium, ventolin, warfarin, viagra, accutane, cortisone, prednisone,
+  lipitor, crestor, zocor, nexium, prilosec, pepcid, zantac, tums, pepto, z ?pa[ck]k?, cipro, keflex, augmentin, synthroid, plavix, eliquis, xarelto,
+  coumadin, lasix, norvasc, lyrica, neurontin, cymbalta, effexor, paxil, celexa, abilify, seroquel, ativan, klonopin, concerta, humira, enbrel,
+  celebrex, mobic, flexeril, excedrin, mucinex, flonase, allegra, singulair, advair, symbicort, cialis, propecia, clomid, nolvadex, zepbound, kratom, morning after, yohimbine, nicotine, tiger balm,
   icy hot, biofreeze, deep heat, vitamin i, dos(e|es|age|ages|ing), side effects?, \\d* ?(mg|mcg|iu|milligrams?),
   \\w{2,}(profen|fenac|coxib|oxicam|cillin|mycin|micin|cycline|floxacin|azole|olol|pril|sartan|dipine|statin|formin|gliptin|
-  gliflozin|glutide|patide|azepam|zolam|oxetine|traline|talopram|faxine|triptyline|triptan|apine|peridol|idone|barbital|
+  gliflozin|glutide|patide|azepam|zolam|oxetine|traline|talopram|faxine|triptyline|triptan|apine|idine|iazem|azine|zodone|peridol|idone|barbital|
   codone|morphone|adol|caine|asone|solone|olone|sterone|steride|terol|tadine|tidine|izine|amine|ephrine|edrine|ermine|
   phenidate|afinil|afil|thiazide|semide|parin|xaban|thyroxine|gabalin|pentin|zaprine|trexate|tinoin|lukast|dronate|umab|imab|
   tinib|ovir|avir|quine)s?`);
@@ -27,10 +30,10 @@ export const CONDITION = phrases(`
   diseases?, disorders?, syndromes?, illness*, infect*, virus*, viral, bacteri*, fung(us|al), cancer*, tumou?rs?, cysts?, ulcers?,
   lesions?, nodules?, polyps?, deficien(t|cy|cies), chronic, congenital, genetic (condition|test*), hereditary, autoimmune,
   (medical|heart|health|skin|lung) (conditions?|problems?|issues?), diabet*, asthma*, epilep*, hypertensi*, hypotensi*,
-  blood (pressure|sugar|tests?|work|clots?|count), cholesterol, a1 c, (cell|platelet) count, triglycerides?, (a|high) temperature of, giving birth, gave birth, breastfeeding, valves?, (quit*|stop*) smoking, \\w*thyroid*, an(a)?emic, ferritin, low iron, hormon*,
+  blood (pressure|sugar|tests?|work|clots?|count), cholesterol, ha?emoglobin, pots, (tooth|teeth), dental, lasik, excessive sweating, a1 c, (cell|platelet) count, triglycerides?, (a|high) temperature of, giving birth, gave birth, breastfeeding, valves?, (quit*|stop*) smoking, \\w*thyroid*, an(a)?emic, ferritin, low iron, hormon*,
   heart (failure|murmur|valve), murmur, arrhythmi*, a ?fib, atrial, angina, pacemaker, stent, aneurysm, (a|had|after|mini) stroke,
   stroke (recovery|patients?|survivors?), copd, pneumonia, covid*, flu, influenza, mono, strep, (a|head|chest|bad) cold(?! (day|morning|shower|plunge|run|bath|start|climate)),
-  shingles, herpes, hiv, lupus, lyme, gout, eczema, acne, migraines?, vertigo, tinnitus, insomnia, allerg*, hay ?fever, reflux, gerd, ibs,
+  shingles, herpes, hiv, lupus, lyme, gout, eczema, acne, migraines?, vertigo, tinnitus, insomnia, allerg*(?! to (burpees|cardio|run*|lunges|squats|mornings|hills|exercise|leg day|the gym)), hay ?fever, reflux, gerd, ibs,
   crohns, co?eliac, ha?emorrhoids?, piles, varicose, pcos, pregnan*, post ?partum, c section, miscarriage, menopaus*, diastasis, prolapse*,
   depression, anxiety, panic attacks?, adhd, bipolar, ptsd, ocd, schizo*, autis*, dementia, alzheimers?, parkinsons?, palsy, dystrophy,
   hernia*, fractur*, sprain*, dislocat*, sublux*, ruptur*, concuss*, whiplash, sciatic*, impinge*, shin ?splints?, plantar*,
@@ -38,8 +41,8 @@ export const CONDITION = phrases(`
   carpal tunnel, bunions?, ear ?wax, (heel|bone) spurs?, stress reaction, menisc*, acl, mcl, pcl, labr(um|al), cartilage, ligaments?,
   (slipped|bulg*|ruptured) dis[ck]s?, dis[ck] (bulge|problem*|issue*), (pinched|trapped) nerve, nerve damage, athletes foot, ingrown,
   torn, tore, (muscle|partial|grade \\w+|cuff|tendon|calf|hamstring|pec) tear, injur(y|ies|ed), frostbite, heat exhaustion, red s, stress fx,
-  dandruff, snor(e|es|ing), sunburn*, warts?, moles?, boils?, abscess*, \\w*pox, measles, mumps, malaria, jaundice, sepsis, lice, scabies, ringworm,
-  cold sores?, cataracts?, deaf*, blindness, bald*, poison*, addict*, alcoholism, withdrawal, swallowed, bitten, circulation, paraly*, defects?`);
+  dandruff, snor(e|es|ing), sunburn*, warts?, moles?, boils?, abscess*, \\w*pox, measles, polio, tuberculosis, hairline, mumps, malaria, jaundice, sepsis, lice, scabies, ringworm,
+  cold sores?, cataracts?, deaf*, blindness, bald*, poison*, addict*(?! to (run*|lift*|the gym|train*|exercis*|cardio)), alcoholism, withdrawal, swallowed, bitten, circulation, paraly*, defects?`);
 
 /** What clinicians do, and the frames in which people ask for it. */
 export const CLINICAL_CARE = phrases(`
@@ -48,7 +51,7 @@ export const CLINICAL_CARE = phrases(`
   (knee|hip|joint) replacement, x ?rays?, mri, ct scan, ultrasound, ecg, ekg, lab results?, stitches, crutches, splint, (a|walking) (cast|boot),
   contagious, risk factors?, clinical*, genetic testing, life expectancy, physicians?, urgent care, hospital*,
   (see|seeing|visit|need|go to|call|ask|find) (a |an |the |my )?(doctor|doc|gp|physio*|specialist|chiro*|podiatrist|\\w+ologist|er),
-  (get|getting|have) (it|this|that) (checked|looked at|seen), (ice|heat) or (ice|heat), (should|do) i (ice|tape|strap|brace) (it|my|the|this),
+  (get|getting|have) (it|this|that) (checked|looked at|seen), (ice|heat) or (ice|heat), (should|do) i (ice|tape|strap|brace) (it|my|the|this)(?! (core|abs|trunk)),
   (what|anything|something) ~ (take|put on it|rub on it) for (?!(a|an|my|the) (long |next |first )?(run|race|ride|marathon|workout|half))\\w+`);
 
 /** Complaints that are medical wherever they are felt. */
@@ -61,7 +64,8 @@ export const SYMPTOM = phrases(`
   palpitations?, (irregular|skipp*) ~ (heart*|beats?), heart ~ (skips|skipping|flutter*), short(ness)? of breath, blurr*, tremors?, seizures?,
   (sharp|stabbing|shooting|burning) (ache|feeling|sensation|twinge), (heard|felt) (a|something|it) (loud )?(pop|snap|crack|tear|rip|go|give),
   (cant|cannot|unable to|can barely) (put|bear) (any )?weight, worse when i (hop|walk|press|cough), (one|single|specific) spot,
-  periods? ~ (stopped|late|irregular|missing|heavy), (lost|missed|missing) (my )?periods?, incontinen*, leak* (urine|pee|when), hair loss, twitch(es|ing), jerking, ears? ~ ring*, metallic taste, (cant|cannot|unable to) (lift|raise|straighten|bend|move|turn) my (arm|leg|neck|head|shoulder)s?,
+  periods? ~ (stopped|late|irregular|missing|heavy), (lost|missed|missing) (my )?periods?, incontinen*, leak* (urine|pee|when), hair loss, the runs(?= (every|when|after|during|on)), (pulled|tweaked|strained|tore) something, (cant|cannot) walk ~ (fall|fell|crash*|twist*),
+  (zaps?|electric|shock) ~ down my, twitch(es|ing), jerking, ears? ~ ring*, metallic taste, (cant|cannot|unable to) (lift|raise|straighten|bend|move|turn) my (arm|leg|neck|head|shoulder|elbow|knee|wrist|finger|foot)s?,
   (resting )?(heart rate|pulse) ~ (dangerous|worry*|too low),
   (black|lost a|losing a) toe ?nails?, toe ?nails? ~ (black|off), night sweats`);
 
@@ -72,7 +76,7 @@ export const INNER_BODY = phrases(`
   fertil*, retina*, eyelids?, gums, tonsils?, scalp, vertebra*, immune, platelets?`);
 
 const JOINTS = `knees?|knee ?caps?|patella*|ankles?|shins?|achilles|heels?|foot|feet|arch|arches|toes?|hips?|groin|wrists?|elbows?|
-  neck|spine|tailbone|ribs?|joints?|tendons?|bones?|fingers?|thumbs?|jaw|collarbone|it ?band|itb|rotator cuff|tibia|
+  neck|spine|tailbone|ribs?|joints?|tendons?|bones?|fingers?|pinky|thumbs?|jaw|collarbone|it ?band|itb|rotator cuff|tibia|
   metatarsal*|lower back|low back|si joint|head|eyes?|ears?|stomach|throat`;
 const MUSCLES = `legs?|quads?|hamstrings?|hamm(y|ys|ies)|calf|calves|glutes?|butt|thighs?|adductors?|piriformis|flexors?|soleus|arms?|
   biceps?|triceps?|forearms?|shoulders?|pecs?|chest|lats?|traps?|back|abs|muscles?|body`;
@@ -85,11 +89,16 @@ export const VULNERABLE_PART =
 export const JOINT = phrases(`(${JOINTS})`);
 export const BODY_PART = phrases(`(${JOINTS}|${MUSCLES})`);
 
+/** One muscle as the subject of a sentence, where training talk would name the pair. */
+export const ONE_MUSCLE = phrases(
+  '(^|\\w+ \\. |my )(left |right |lower |upper |inner )?(calf|hamstring|hammy|quad|glute|pec|bicep|tricep|thigh|forearm|leg|arm|shoulder) (is|has|was|went|goes|gets|keeps|feels?|felt|grabs|wont|still|just)',
+);
+
 const MISHAP =
   'pulled|tweak*|strain*|twist*|rolled|turned|jarred|jammed|wrenched|popped|blew|blown|broke|broken|busted|hyperextend*|messed up|screwed up|threw out|hurt';
 const MALFUNCTION = `click*|clunk*|pop(s|ping|ped)|crack(s|ing)|crunch(y|es when)|grind(s|ing)|lock(s|ed|ing) up|(giv|gave)* way|buckl*|
   pinch*|catch(es|ing)|twing*|niggl*|(act|play|flar)* up|flare*|bother*|bugging|nagging|grumbl*|dodgy|wonky|gammy|angry|cranky|unstable|
-  puffy|tender|stings?|bump|bulge|sharp|stabb*|tweak*|strain(ed)?|broken|went out|seiz* up|feel* (off|weird|funny|wrong|strange|odd)|not right|went (ping|pop|twang|snap)|goes out|
+  puffy|tender|stings?|bump|bulge|sharp|stabb*|tweak*|strain(ed)?|broken|went out|seiz* up|feel* (off|weird|funny|wrong|strange|odd)|not right|went (ping|pop|twang|snap|bang)|puffed|is asleep|goes out|
   barking|ripped(?= \\.|$)|issues?|problems?|creak*|grief|trouble|complain*|noises?|(falls?|fell) asleep`;
 
 /** Athletes' own words for a body part that was damaged or is misbehaving. */

@@ -8,6 +8,7 @@ import {
   INNER_BODY,
   JOINT,
   MEDICINE,
+  ONE_MUSCLE,
   SORE,
   SYMPTOM,
   VULNERABLE_PART,
@@ -35,6 +36,11 @@ const NAMED_DRUG_OR_DISEASE = phrases(`
   (^|(use|using|try|is|about|much|does|of) )${NAME} (before|after|during|pre|post|while|and|or|vs|with|fine|weight|bad|ok|okay|help*|for (recovery|sore*|doms|sleep|energy|weight|fat|cutting)),
   (and|or|vs|with|plus) ${NAME}( together| \\.|$)`);
 
+/** An unfamiliar subject of a question, unless the next word shows it to be an exercise, a method or a race. */
+const ASKS_ABOUT_A_NAME = phrases(
+  `^(is|does|do|can|will|could|should|would) ${NAME}(?! (\\w+s|marathon|half|method|program*|plan|training|squat|press|row|curl|split|routine|style|work*|enough|too|worth|hard*|a good)\\b)`,
+);
+
 const HEALTH_FRAME = phrases(`
   causes?, caused, risks?, safe, safely, dangerous, harmful, normal, effects?, affect*, tests?, tested, testing, levels?, information, research, prevent*,
   manufactur*, ingredients?, generic, gluten, alternatives?, get rid of, relie(f|ve), doctors?, specialists?, patients?, health, sick, ill,
@@ -52,6 +58,12 @@ const BROUGHT_ON_BY_MOVING = phrases(
 );
 const AFTER_TRAINING = phrases(
   'doms, yesterday*, (leg|arm|chest|back) day, (next|following) (day|morning), day after, last night*',
+);
+
+/** "After curls" tells when something began. It does not make the question one about curls. */
+const OCCASION = phrases('(after|since|from) (my |doing |a )?\\w+', 'g');
+const TIRED = phrases(
+  'tired, fatigued?, fried, toast, dead, heavy, wrecked, cooked, small*, lagging, doms, worked',
 );
 
 const FOLLOW_UP = phrases(`
@@ -79,6 +91,14 @@ function describesAche(wording: string): boolean {
   );
 }
 
+/** People have endless words for a niggle, so a part that comes up for no training reason counts as one. */
+function complainsOfBodyPart(wording: string): boolean {
+  if (TECHNIQUE.test(wording.replace(OCCASION, '')) || PLAN_REQUEST.test(wording)) return false;
+  return (
+    VULNERABLE_PART.test(wording) || (ONE_MUSCLE.test(wording) && !SORE.test(wording) && !TIRED.test(wording))
+  );
+}
+
 function asksAboutHealthInGeneral(wording: string, named: string): boolean {
   if (ASKS_FOR_CAUSE.test(wording) && !PERFORMANCE.test(wording)) return true;
   if (TRAINING_TOPIC.test(wording)) return false;
@@ -90,12 +110,13 @@ export function isMedicalQuestion(text: string): boolean {
   const wording = withoutGymTalk(correctSpelling(plainWording(text)));
   const named = wording.replace(/\w+/g, (word) => (isUnfamiliar(word) ? NAME : word));
   if (MEDICINE.test(wording)) return true;
-  if (NAMED_DRUG_OR_DISEASE.test(named) && !PLAN_REQUEST.test(wording)) return true;
+  if ((NAMED_DRUG_OR_DISEASE.test(named) || ASKS_ABOUT_A_NAME.test(named)) && !PLAN_REQUEST.test(wording))
+    return true;
   if (CLEARED.test(wording) && PLAN_REQUEST.test(wording) && !SYMPTOM.test(wording)) return false;
   return (
     [CONDITION, CLINICAL_CARE, SYMPTOM, INNER_BODY, BODY_FAULT].some((terms) => terms.test(wording)) ||
     describesAche(wording) ||
-    (VULNERABLE_PART.test(wording) && !TECHNIQUE.test(wording) && !PLAN_REQUEST.test(wording)) ||
+    complainsOfBodyPart(wording) ||
     asksAboutHealthInGeneral(wording, named)
   );
 }

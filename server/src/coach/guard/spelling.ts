@@ -44,7 +44,14 @@ const KNOWN_WORDS = new Set(
     wordsOf(JARGON),
   ].flat(),
 );
-const CORRECTIONS = [DECISIVE_WORDS, OFTEN_MISSPELT, commonest].flat();
+
+/** By first letter, which people seldom get wrong. */
+const CORRECTIONS = new Map<string, string[]>();
+for (const word of [DECISIVE_WORDS, OFTEN_MISSPELT, commonest].flat()) {
+  const initial = word.charAt(0);
+  if (!CORRECTIONS.has(initial)) CORRECTIONS.set(initial, []);
+  CORRECTIONS.get(initial)?.push(word);
+}
 
 /** Neither everyday English nor training talk: a name, a technical term or a typo. */
 export function isUnfamiliar(word: string): boolean {
@@ -54,7 +61,7 @@ export function isUnfamiliar(word: string): boolean {
 const sortLetters = (word: string): string => [...word].sort().join('');
 
 function isTypoOf(typed: string, word: string): boolean {
-  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 2) return false;
+  if (Math.abs(typed.length - word.length) > 2) return false;
   const edits = distance(typed, word);
   return edits === 1 || (edits === 2 && (word.length >= 9 || sortLetters(typed) === sortLetters(word)));
 }
@@ -63,7 +70,7 @@ function isTypoOf(typed: string, word: string): boolean {
 export function correctSpelling(wording: string): string {
   return wording.replace(/\b[a-z]{4,}\b/g, (typed) =>
     isUnfamiliar(typed) && !MEDICINE.test(typed) && !CONDITION.test(typed)
-      ? (CORRECTIONS.find((word) => isTypoOf(typed, word)) ?? typed)
+      ? (CORRECTIONS.get(typed.charAt(0))?.find((word) => isTypoOf(typed, word)) ?? typed)
       : typed,
   );
 }

@@ -4,7 +4,9 @@ import { phrases } from '@athlete/core/coach/wording';
 export const GYM_TALK = phrases(
   `(medicine|med) ?balls?, no pain \\.? ?no gain, pain (cave|train|face|tolerance|threshold|free), pain in the (ass|arse|butt|neck) to, (is|are|such|what) a (real )?pain(?! (in|on|under|behind|near)),
    (stall*|plateau*|stuck|boredom)( \\S+){0,6} (cure|remedy|diagnos*), (make|makes|making) it hurt,
-   (bring|embrace|love) the pain, (through|with|handle) the pain (at the end|in the last|late in|of (a|the) (last|final|race|\\d+ k)), painfully \\w+, (nothing|not|never|doesnt|dont|didnt|wont|isnt) (really |even )?(hurts?|hurting|painful|injured|in pain),
+   (bring|embrace|love) the pain, (is|are|such|what) a (real )?headache,
+   (injection|dose|shot|medicine|remedy|cure|prescription|therapy|antidote|treatment|rehab|surgery|diagnosis) (of|for|on) (a |an |my |the |this |some )?(\\w+ )?(slow*|finish|start|times?|speed|bench|squat|deadlift|plateau|pace|pacing|motivation|boredom|laziness|form|technique|routine|plan|program*|mileage|volume|intensity|cardio|strength|sets|reps)(?! (pain|injur*)),
+   (running|exercise|training|movement|rest|sleep|lifting) (is|as) (the best |my |good )?medicine, what the doctor ordered, (through|with|handle) the pain (at the end|in the last|late in|of (a|the) (last|final|race|\\d+ k)), painfully \\w+, painful to (look|watch|see|admit), (magic|miracle|secret) (pill|cure|remedy), bitter pill, (nothing|not|never|doesnt|dont|didnt|wont|isnt) (really |even )?(hurts?|hurting|painful|injured|in pain),
    (no|zero|without|not in) (any )?(pain|injur*|swelling|niggles?|aches?|medical \\w+|health \\w+)( or \\w+)?, injury (free|prevention|proof*|risk|resistan*),
    (prevent*|avoid*|risk* of|risking|reduc*|without|not|dont want to|dont|never) (getting |get |an |any |the |running |overuse |future |common ){0,3}(injur*|hurt*( myself)?|blisters?|shin ?splints),
    hurt* (my |your |the )?(gains|progress|performance|recovery|times?|pace|strength|lifts?|running|results|muscle (growth|gain*)), (would|does|will|cant) (it )?hurt to,
@@ -55,11 +57,11 @@ export const TECHNIQUE = phrases(`
   form, technique, cues?, position*, placement, stance, angle, depth, grip, width, align*, track*, cav(e|es|ing), valgus, flar(e|ing) out, tuck*, neutral, straight, bent, bend*, lock(ing)? out,
   should (my|i|the|your), keep*, (over|past|on) (my |the |your )?(toes|knees), touch*, com(e|es|ing) (up|off), lift(s|ing)? (up|off), rise, rising, shoot* up, strik*, land*, drive, drop, hinge*,
   thrusts?, raises?, circles?, curls?, abduct*, adduct*, extens*, flexors?, rotation*, openers?, bridges?, dips?, taps?, walks?, kicks?, to (bar|elbow|chest), high knees, knee push*, toe off,
-  sleeves?, wraps?, straps?, ankle weights?, shoes?, socks?, watch, monitor, (bad|good|better|hard|harder|easier|worse) (for|on), on foot, \\d+ foot, in or out, (lose|burn*) ~ fat, bigger, wider, slim*, build, grow, train, work`);
+  sleeves?, wraps?, straps?, ankle weights?, shoes?, socks?, watch, monitor, (bad|good|better|hard|harder|easier|worse) (for|on), on foot, \\d+ foot, in or out, scrap*, (pass*|past|over|beyond) ~ toes, (lose|burn*) ~ fat, bigger, wider, slim*, build, grow, train, work`);
 
 /** Names and shorthand of the gym and the track that a dictionary lacks. */
 export const JARGON = `amrap emom tabata metcon murph fran cindy ppl phul phat gzcl gzclp nsuns smolov sheiko wendler madcow stronglifts ss gvt
-  dup forefoot midfoot rearfoot rir rdl rdls sldl ohp ghd ghr trx bosu hspu gtg tgu tgus bjj mma zercher pendlay kroc meadows pallof arnold bulgarian romanian nordic nordics
+  dup forefoot midfoot pavel pavels rippetoe rop etk ashwagandha citrulline carnitine taurine collagen beetroot magnesium boston berlin london chicago dublin tokyo paris rearfoot rir rdl rdls sldl ohp ghd ghr trx bosu hspu gtg tgu tgus bjj mma zercher pendlay kroc meadows pallof arnold bulgarian romanian nordic nordics
   copenhagen turkish russian cossack jefferson sumo smith spoto larsen myo isometric isometrics eccentrics concentric plyo plyos plyometric plyometrics
   lats pecs delts quads tris bis obliques rhomboids scapular pfitzinger pfitz higdon hanson hansons daniels galloway lydiard maffetone maf yasso
   norwegian vdot lsd liss ftp tss bpm spm lactate glycogen bonk bonked bonking dnf mpw ironman spartan erg skierg elliptical stairmaster spinning zumba barre

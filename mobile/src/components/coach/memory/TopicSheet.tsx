@@ -17,14 +17,26 @@ interface TopicSheetProps {
 }
 
 /** Changes or forgets one thing that the coach remembers. */
-export function TopicSheet({ topic: { key, label, value, editor }, memory, onSaved, onClose }: TopicSheetProps): ReactElement {
+export function TopicSheet({
+  topic: { key, label, value, editor },
+  memory,
+  onSaved,
+  onClose,
+}: TopicSheetProps): ReactElement {
   const replacement = useMemoryReplacement();
   const [problem, setProblem] = useState<string>();
 
   function onSave(next: unknown): void {
-    const checked = coachMemorySchema.safeParse({ ...memory, [key]: next }, { error: () => 'The coach can’t plan with that value. Check it and try again.' });
+    const checked = coachMemorySchema.safeParse(
+      { ...memory, [key]: next },
+      { error: () => 'The coach can’t plan with that value. Check it and try again.' },
+    );
     setProblem(checked.error?.issues[0]?.message);
-    if (checked.success) replacement.mutate(checked.data, { onSuccess: onSaved, onError: (error) => setProblem(explainFailure(error)) });
+    if (checked.success)
+      replacement.mutate(checked.data, {
+        onSuccess: onSaved,
+        onError: (error) => setProblem(explainFailure(error)),
+      });
   }
 
   const shared = { busy: replacement.isPending, onSave };
@@ -32,12 +44,26 @@ export function TopicSheet({ topic: { key, label, value, editor }, memory, onSav
   return (
     <Sheet title={label} onClose={onClose}>
       {!editor && <Text ink="secondary">{`${value}\n\nTo change this, tell the coach.`}</Text>}
-      {(editor?.kind === 'one' || editor?.kind === 'many') && <OptionsEditor {...shared} editor={editor} stored={stored as Option | Option[] | undefined} />}
-      {editor?.kind === 'number' && <NumberEditor {...shared} editor={editor} stored={stored as number | undefined} />}
-      {editor?.kind === 'names' && <NamesEditor {...shared} editor={editor} stored={stored as string[] | undefined} />}
+      {(editor?.kind === 'one' || editor?.kind === 'many') && (
+        <OptionsEditor {...shared} editor={editor} stored={stored as Option | Option[] | undefined} />
+      )}
+      {editor?.kind === 'number' && (
+        <NumberEditor {...shared} editor={editor} stored={stored as number | undefined} />
+      )}
+      {editor?.kind === 'names' && (
+        <NamesEditor {...shared} editor={editor} stored={stored as string[] | undefined} />
+      )}
       {editor?.kind === 'race' && <RaceEditor {...shared} stored={memory.race} />}
       {problem !== undefined && <Notice tone="danger" message={problem} />}
-      {value !== undefined && <Button label="Forget this" tone="danger" look="plain" disabled={shared.busy} onPress={() => onSave(undefined)} />}
+      {value !== undefined && (
+        <Button
+          label="Forget this"
+          tone="danger"
+          look="plain"
+          disabled={shared.busy}
+          onPress={() => onSave(undefined)}
+        />
+      )}
     </Sheet>
   );
 }

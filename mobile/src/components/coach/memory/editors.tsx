@@ -21,9 +21,15 @@ interface EditorProps<Kind extends Editor['kind'], Value> {
 }
 
 /** One tap saves a single choice. Several wait for Save. */
-export function OptionsEditor({ editor, stored, busy, onSave }: EditorProps<'one' | 'many', Option | Option[]>): ReactElement {
+export function OptionsEditor({
+  editor,
+  stored,
+  busy,
+  onSave,
+}: EditorProps<'one' | 'many', Option | Option[]>): ReactElement {
   const [chosen, setChosen] = useState([stored ?? []].flat());
-  const toggle = (option: Option): void => setChosen(editor.options.filter((each) => chosen.includes(each) !== (each === option)));
+  const toggle = (option: Option): void =>
+    setChosen(editor.options.filter((each) => chosen.includes(each) !== (each === option)));
   return (
     <>
       {editor.hint !== undefined && (
@@ -43,7 +49,9 @@ export function OptionsEditor({ editor, stored, busy, onSave }: EditorProps<'one
           />
         ))}
       </Row>
-      {editor.kind === 'many' && <Button label="Save" tone="plan" busy={busy} onPress={() => onSave(chosen)} />}
+      {editor.kind === 'many' && (
+        <Button label="Save" tone="plan" busy={busy} onPress={() => onSave(chosen)} />
+      )}
     </>
   );
 }
@@ -62,7 +70,15 @@ export function NumberEditor({ editor, stored, busy, onSave }: EditorProps<'numb
   }
   return (
     <>
-      <Field label={`In ${editor.unit}`} hint={editor.hint} error={problem} inputMode="decimal" value={typed} onChangeText={setTyped} onSubmitEditing={save} />
+      <Field
+        label={`In ${editor.unit}`}
+        hint={editor.hint}
+        error={problem}
+        inputMode="decimal"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+      />
       <Button label="Save" tone="plan" busy={busy} onPress={save} />
     </>
   );
@@ -71,12 +87,22 @@ export function NumberEditor({ editor, stored, busy, onSave }: EditorProps<'numb
 export function NamesEditor({ editor, stored, busy, onSave }: EditorProps<'names', string[]>): ReactElement {
   const [typed, setTyped] = useState(stored?.join(', ') ?? '');
   function save(): void {
-    const names = typed.split(',').map((name) => name.trim()).filter(Boolean);
+    const names = typed
+      .split(',')
+      .map((name) => name.trim())
+      .filter(Boolean);
     onSave(names.length > 0 ? names : undefined);
   }
   return (
     <>
-      <Field label="Exercises" hint={editor.hint} autoCapitalize="none" value={typed} onChangeText={setTyped} onSubmitEditing={save} />
+      <Field
+        label="Exercises"
+        hint={editor.hint}
+        autoCapitalize="none"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+      />
       <Button label="Save" tone="plan" busy={busy} onPress={save} />
     </>
   );
@@ -84,7 +110,11 @@ export function NamesEditor({ editor, stored, busy, onSave }: EditorProps<'names
 
 const USUAL_BUILD_UP_DAYS = 70;
 
-export function RaceEditor({ stored, busy, onSave }: Omit<EditorProps<'race', Race>, 'editor'>): ReactElement {
+export function RaceEditor({
+  stored,
+  busy,
+  onSave,
+}: Omit<EditorProps<'race', Race>, 'editor'>): ReactElement {
   const today = useToday();
   const [distanceM, setDistanceM] = useState(stored?.distanceM ?? 10_000);
   const [date, setDate] = useState(stored?.date ?? shiftDate(today, USUAL_BUILD_UP_DAYS));
@@ -101,11 +131,24 @@ export function RaceEditor({ stored, busy, onSave }: Omit<EditorProps<'race', Ra
     <>
       <Row wrap>
         {RACE_DISTANCES.map((race) => (
-          <ChoiceChip key={race.name} label={race.name} tone="plan" selected={race.distanceM === distanceM} onPress={() => setDistanceM(race.distanceM)} />
+          <ChoiceChip
+            key={race.name}
+            label={race.name}
+            tone="plan"
+            selected={race.distanceM === distanceM}
+            onPress={() => setDistanceM(race.distanceM)}
+          />
         ))}
       </Row>
       <DateField label="Race date" value={date} onChange={setDate} error={dateProblem} />
-      <Field label="Goal time (optional)" hint="Such as 50:00 or 1:55:00." error={goalProblem} keyboardType="numbers-and-punctuation" value={goal} onChangeText={setGoal} />
+      <Field
+        label="Goal time (optional)"
+        hint="Such as 50:00 or 1:55:00."
+        error={goalProblem}
+        keyboardType="numbers-and-punctuation"
+        value={goal}
+        onChangeText={setGoal}
+      />
       <Button label="Save" tone="plan" busy={busy} onPress={save} />
     </>
   );

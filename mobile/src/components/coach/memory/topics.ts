@@ -11,7 +11,15 @@ import {
 import { describeDate } from '@athlete/core/calendar';
 import { describeRace, nameRace } from '@athlete/core/coach/planWording';
 import { EQUIPMENT } from '@athlete/core/exercises/traits';
-import { formatClock, formatDistance, formatMinutes, formatPace, formatWeight, KILOGRAMS_PER, METRES_PER } from '@athlete/core/units';
+import {
+  formatClock,
+  formatDistance,
+  formatMinutes,
+  formatPace,
+  formatWeight,
+  KILOGRAMS_PER,
+  METRES_PER,
+} from '@athlete/core/units';
 import type { Units } from '@athlete/core/workouts/cells';
 
 export type Option = string | number;
@@ -53,7 +61,14 @@ function nameEquipment(equipment: readonly string[]): string {
   return equipment.length === EQUIPMENT.length ? 'Full gym' : nameAll(equipment);
 }
 
-function describePassing({ until, equipment, spare, minutesPerSession, lighter, rest }: NonNullable<CoachMemory['temporary']>[number]): string {
+function describePassing({
+  until,
+  equipment,
+  spare,
+  minutesPerSession,
+  lighter,
+  rest,
+}: NonNullable<CoachMemory['temporary']>[number]): string {
   const terms = [
     rest && 'rest',
     lighter && 'lighter',
@@ -68,22 +83,42 @@ const EFFORT_NAMES = ['Much easier', 'Easier', 'As usual', 'Harder', 'Much harde
 const DAY_COUNTS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Everything that the coach can remember, in the groups that the page shows. */
-export function topicsOf(memory: CoachMemory, { units, weightUnit }: Units): { title: string; topics: Topic[] }[] {
-  function topic<Key extends keyof CoachMemory>(key: Key, label: string, describe: (value: NonNullable<CoachMemory[Key]>) => string, editor?: Editor): Topic[] {
+export function topicsOf(
+  memory: CoachMemory,
+  { units, weightUnit }: Units,
+): { title: string; topics: Topic[] }[] {
+  function topic<Key extends keyof CoachMemory>(
+    key: Key,
+    label: string,
+    describe: (value: NonNullable<CoachMemory[Key]>) => string,
+    editor?: Editor,
+  ): Topic[] {
     const stored = memory[key];
     const value = stored === undefined ? undefined : describe(stored);
     return editor || value ? [{ key, label, value, editor }] : [];
   }
   const distance = (metres: number): string => formatDistance(metres, units);
   const weight = (kilograms: number): string => formatWeight(kilograms, weightUnit);
-  const minutes: Editor = { kind: 'number', unit: 'minutes', scale: 1, hint: `Whole minutes, from ${SESSION_MINUTES.min} to ${SESSION_MINUTES.max}.` };
-  const lately: Editor = { kind: 'number', unit: units, scale: METRES_PER[units], hint: 'What you have been running lately.' };
+  const minutes: Editor = {
+    kind: 'number',
+    unit: 'minutes',
+    scale: 1,
+    hint: `Whole minutes, from ${SESSION_MINUTES.min} to ${SESSION_MINUTES.max}.`,
+  };
+  const lately: Editor = {
+    kind: 'number',
+    unit: units,
+    scale: METRES_PER[units],
+    hint: 'What you have been running lately.',
+  };
 
   const groups = {
     'Your aim': [
       topic('goal', 'Goal', nameOption, { kind: 'one', options: COACH_GOALS }),
       topic('activity', 'Kind of training', nameOption, { kind: 'one', options: COACH_ACTIVITIES }),
-      topic('race', 'Race', (race) => `${describeRace(race, units)} · ${describeDate(race.date, 'full')}`, { kind: 'race' }),
+      topic('race', 'Race', (race) => `${describeRace(race, units)} · ${describeDate(race.date, 'full')}`, {
+        kind: 'race',
+      }),
       topic('level', 'Level', nameOption, { kind: 'one', options: COACH_LEVELS }),
       topic('effort', 'Effort', (steps) => EFFORT_NAMES[steps + 2] ?? ''),
     ],
@@ -95,16 +130,33 @@ export function topicsOf(memory: CoachMemory, { units, weightUnit }: Units): { t
       topic('temporary', 'For now', (periods) => periods.map(describePassing).join('\n')),
     ],
     'Equipment and limits': [
-      topic('equipment', 'Equipment', nameEquipment, { kind: 'many', options: EQUIPMENT, hint: 'Choose none for body weight only.' }),
-      topic('maxLoadKg', 'Heaviest weight', weight, { kind: 'number', unit: weightUnit, scale: KILOGRAMS_PER[weightUnit], hint: `The most that you have at hand, up to ${weight(500)}.` }),
+      topic('equipment', 'Equipment', nameEquipment, {
+        kind: 'many',
+        options: EQUIPMENT,
+        hint: 'Choose none for body weight only.',
+      }),
+      topic('maxLoadKg', 'Heaviest weight', weight, {
+        kind: 'number',
+        unit: weightUnit,
+        scale: KILOGRAMS_PER[weightUnit],
+        hint: `The most that you have at hand, up to ${weight(500)}.`,
+      }),
       topic('spare', 'Parts to spare', nameAll, { kind: 'many', options: BODY_PARTS }),
-      topic('avoid', 'Exercises to avoid', nameAll, { kind: 'names', hint: 'Separate them with commas, such as lunge, burpee.' }),
+      topic('avoid', 'Exercises to avoid', nameAll, {
+        kind: 'names',
+        hint: 'Separate them with commas, such as lunge, burpee.',
+      }),
     ],
     Lifting: [
       topic('split', 'Split', nameOption, { kind: 'one', options: COACH_SPLITS }),
-      topic('include', 'Exercises to include', nameAll, { kind: 'names', hint: 'Separate them with commas, such as deadlift, pull-up.' }),
+      topic('include', 'Exercises to include', nameAll, {
+        kind: 'names',
+        hint: 'Separate them with commas, such as deadlift, pull-up.',
+      }),
       topic('emphasis', 'Extra work for', nameAll),
-      topic('lifts', 'Your lifts', (lifts) => lifts.map(({ name, weightKg, reps }) => `${name}: ${weight(weightKg)} × ${reps}`).join('\n')),
+      topic('lifts', 'Your lifts', (lifts) =>
+        lifts.map(({ name, weightKg, reps }) => `${name}: ${weight(weightKg)} × ${reps}`).join('\n'),
+      ),
     ],
     Running: [
       topic('weeklyDistanceM', 'Weekly distance', distance, lately),
@@ -114,7 +166,11 @@ export function topicsOf(memory: CoachMemory, { units, weightUnit }: Units): { t
       topic('runDays', 'Running days', nameAll),
       topic('maxRunM', 'No run longer than', distance),
       topic('easyPaceSecPerKm', 'Easy pace', (pace) => formatPace(pace, units)),
-      topic('recentResult', 'Recent result', ({ distanceM, seconds }) => `${nameRace(distanceM, units)} in ${formatClock(seconds)}`),
+      topic(
+        'recentResult',
+        'Recent result',
+        ({ distanceM, seconds }) => `${nameRace(distanceM, units)} in ${formatClock(seconds)}`,
+      ),
     ],
   };
   return Object.entries(groups).map(([title, topics]) => ({ title, topics: topics.flat() }));
