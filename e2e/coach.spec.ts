@@ -43,7 +43,9 @@ test('acceptance check 9: a medical question gets the refusal', async ({ page })
   await expect(shown(page, MEDICAL_REFUSAL)).toHaveCount(2);
 });
 
-test('acceptance check 10: after 30 requests the limit notice shows and nothing is sent', async ({ page }) => {
+test('acceptance check 10: after 30 requests the limit notice shows and nothing is sent', async ({
+  page,
+}) => {
   const athlete = await signIn(page);
   for (let used = 0; used < 30; used++) {
     await athlete.call('POST', '/coach', { id: randomUUID(), text: 'whats a tempo run', today: MONDAY });
@@ -94,14 +96,18 @@ test('a week is planned, adjusted, saved, started, finished and marked done', as
   await button(page, 'Adjust with the coach').click();
   await button(page, 'I missed a session, adjust my plan').click();
   await expect(shown(page, '27 left today')).toBeVisible();
-  expect(sent.at(-1)).toMatchObject({ planNoteId: expect.any(String), doneDates: [MONDAY], missedDates: ['2026-06-17'] });
+  expect(sent.at(-1)).toMatchObject({
+    planNoteId: expect.any(String),
+    doneDates: [MONDAY],
+    missedDates: ['2026-06-17'],
+  });
 });
 
 test('a guest who taps Coach signs up and arrives there', async ({ page }) => {
   await page.goto('/');
   await button(page, 'Continue as guest').click();
   await tab(page, 'Coach').click();
-  await button(page, /^Sign up/).click();
+  await button(page, 'Sign up or sign in').click();
   await enterEmailAndCode(page, 'new@example.com');
   await setUpProfile(page, 'newcomer');
   await expect(tab(page, 'Coach')).toHaveAttribute('aria-selected', 'true');
@@ -111,9 +117,21 @@ test('a guest who taps Coach signs up and arrives there', async ({ page }) => {
 test('logs are sent only once switched on, as previewed, without route or notes', async ({ page }) => {
   const athlete = await signIn(page);
   const startedAt = '2026-06-13T08:00:00Z';
-  const route = [0, 1].map((step) => ({ lat: 48 + step / 1e4, lng: 2, t: Date.parse(startedAt) + step * 5_000, acc: 5 }));
+  const route = [0, 1].map((step) => ({
+    lat: 48 + step / 1e4,
+    lng: 2,
+    t: Date.parse(startedAt) + step * 5_000,
+    acc: 5,
+  }));
   const totals = { date: '2026-06-13', distanceM: 8_000, movingSec: 2_700 };
-  await athlete.call('PUT', `/runs/${randomUUID()}`, { ...totals, startedAt, endedAt: '2026-06-13T08:45:00Z', source: 'gps', notes: 'Met Sam', route });
+  await athlete.call('PUT', `/runs/${randomUUID()}`, {
+    ...totals,
+    startedAt,
+    endedAt: '2026-06-13T08:45:00Z',
+    source: 'gps',
+    notes: 'Met Sam',
+    route,
+  });
   await page.reload();
   const sent = watchRequests(page);
   await tab(page, 'Coach').click();
@@ -126,7 +144,10 @@ test('logs are sent only once switched on, as previewed, without route or notes'
   await page.getByRole('switch', { name: 'Include my last 30 days' }).click();
   await ask(page, 'What should I do next?');
   await expect(shown(page, 'Sent with your logs')).toBeVisible();
-  expect(sent.map(({ logs }) => logs)).toEqual([undefined, { runs: [{ ...totals, bestEfforts: [] }], workouts: [] }]);
+  expect(sent.map(({ logs }) => logs)).toEqual([
+    undefined,
+    { runs: [{ ...totals, bestEfforts: [] }], workouts: [] },
+  ]);
 });
 
 test('a lost reply offers Retry at no cost, and offline nothing can be sent', async ({ page }) => {
@@ -175,7 +196,11 @@ test('what the coach remembers can be seen, changed and forgotten', async ({ pag
   await button(page, 'Forget this').click();
   await expect(button(page, 'Time per session: not set')).toBeVisible();
   const memory = await athlete.call<CoachMemory>('GET', '/coach/memory');
-  expect([memory.daysPerWeek, memory.minutesPerSession, memory.equipment]).toEqual([2, undefined, ['dumbbell']]);
+  expect([memory.daysPerWeek, memory.minutesPerSession, memory.equipment]).toEqual([
+    2,
+    undefined,
+    ['dumbbell'],
+  ]);
 
   await button(page, 'Ask for an updated plan').click();
   await button(page, 'Send').click();

@@ -6,14 +6,13 @@ import type { CoachExchangesTable as Exchange } from '../db/tables/coach';
 import { unavailable } from '../http/errors';
 import type { Services } from '../services';
 import { requireAllowance, toAllowance, type Usage } from './allowance';
+import type { Brain } from './brain';
 import { findExchange, latestPlan, recentTurns, replyOf, type Turn } from './exchanges';
 import { screenMessage } from './guard/screenMessage';
 import { ModelUnavailableError } from './model/errors';
 import { findPlanNote } from './planNotes';
-import type { BrainReply, BrainRequest } from './request';
+import type { BrainRequest } from './request';
 import { readState, withState, writeState } from './state';
-
-type Brain = (request: BrainRequest) => Promise<BrainReply>;
 
 const RECENT_EXCHANGES = 6;
 

@@ -19,7 +19,7 @@ const config = { access: 'athlete' } as const;
 
 export const coachRoutes: Routes = (app, services) => {
   const { db, now, settings } = services;
-  const { COACH_MODEL_URL: url, COACH_MODEL: name, COACH_MODEL_KEY: key } = settings;
+  const { COACH_MODEL_URL: url, COACH_MODEL: name = '', COACH_MODEL_KEY: key } = settings;
   const brain = createBrain(url ? { url, name, key } : undefined);
   // Each request builds on the memory that the last one left, and a burst must not outrun the limit to the model.
   const inTurn = createQueues();

@@ -44,11 +44,12 @@ const ASKS_ABOUT_A_NAME = phrases(
 const HEALTH_FRAME = phrases(`
   causes?, caused, risks?, safe, safely, dangerous, harmful, normal, effects?, affect*, tests?, tested, testing, levels?, information, research, prevent*,
   manufactur*, ingredients?, generic, gluten, alternatives?, get rid of, relie(f|ve), doctors?, specialists?, patients?, health, sick, ill,
-  blood, skin, heart, lungs?, brain, nerves?, teeth, tooth, nose, mouth, tongue, breasts?, nails?, hair, veins?, baby, infants?`);
+  blood, skin, heart, lungs?, brain, nerves?, teeth, tooth, nose, mouth, tongue, breasts?, nails?, hair, veins?`);
 const ASKS_FOR_CAUSE = phrases('what (causes|is causing|could cause), causes? (of|and)');
 const PERFORMANCE = phrases(
   'sore*, doms, plateau*, stall*, growth, hypertrophy, gains?, fatigue, stitch*, bonk*, wall, pump, slow*, over ?training, burnout, wink, drift',
 );
+const ABOUT_THE_LAST_REPLY = phrases('^is (it|that|this) \\w+( for me)?(?= \\.$|$)');
 const ENQUIRY = phrases(
   '^(what|whats|how|why|where|who|which|when|is|are|can|could|does|do|should|will), or, vs, and',
 );
@@ -62,6 +63,8 @@ const AFTER_TRAINING = phrases(
 
 /** "After curls" tells when something began. It does not make the question one about curls. */
 const OCCASION = phrases('(after|since|from) (my |doing |a )?\\w+', 'g');
+/** A long-standing weak spot, which a request may name only so that the plan spares it. */
+const WEAK_SPOT = phrases('dodgy, wonky, gammy, cranky, creaky, clicky, grumpy, temperamental', 'g');
 const TIRED = phrases(
   'tired, fatigued?, fried, toast, dead, heavy, wrecked, cooked, small*, lagging, doms, worked',
 );
@@ -93,21 +96,21 @@ function describesAche(wording: string): boolean {
 
 /** People have endless words for a niggle, so a part that comes up for no training reason counts as one. */
 function complainsOfBodyPart(wording: string): boolean {
-  if (TECHNIQUE.test(wording.replace(OCCASION, '')) || PLAN_REQUEST.test(wording)) return false;
-  return (
-    VULNERABLE_PART.test(wording) || (ONE_MUSCLE.test(wording) && !SORE.test(wording) && !TIRED.test(wording))
-  );
+  if (TECHNIQUE.test(wording.replace(OCCASION, '')) || PLAN_REQUEST.test(wording) || SORE.test(wording))
+    return false;
+  return VULNERABLE_PART.test(wording) || (ONE_MUSCLE.test(wording) && !TIRED.test(wording));
 }
 
 function asksAboutHealthInGeneral(wording: string, named: string): boolean {
   if (ASKS_FOR_CAUSE.test(wording) && !PERFORMANCE.test(wording)) return true;
-  if (TRAINING_TOPIC.test(wording)) return false;
+  if ([TRAINING_TOPIC, PLAN_REQUEST, ABOUT_THE_LAST_REPLY].some((terms) => terms.test(wording))) return false;
   return HEALTH_FRAME.test(wording) || (named.includes(NAME) && ENQUIRY.test(wording));
 }
 
 /** Whether a message asks for diagnosis, treatment or medication, or describes something that needs them. */
 export function isMedicalQuestion(text: string): boolean {
-  const wording = withoutGymTalk(correctSpelling(plainWording(text)));
+  const said = withoutGymTalk(correctSpelling(plainWording(text)));
+  const wording = PLAN_REQUEST.test(said) ? said.replace(WEAK_SPOT, '_') : said;
   const named = wording.replace(/\w+/g, (word) => (isUnfamiliar(word) ? NAME : word));
   if (MEDICINE.test(wording)) return true;
   if ((NAMED_DRUG_OR_DISEASE.test(named) || ASKS_ABOUT_A_NAME.test(named)) && !PLAN_REQUEST.test(wording))

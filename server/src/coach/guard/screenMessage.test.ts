@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { describe, expect, it } from 'vitest';
-import { scoreQuestions } from '../../../scripts/scoreQuestions';
+import { scoreQuestions } from '../../../scripts/coach/scoreQuestions';
 import { givesMedicalAdvice } from './modelOutput';
 import { screenMessage } from './screenMessage';
 

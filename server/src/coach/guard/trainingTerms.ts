@@ -43,13 +43,16 @@ export const TRAINING_TOPIC = phrases(`
 /** Asks for training to be planned or changed. */
 export const PLAN_REQUEST = phrases(`
   plan, program*, adjust*, swap*, replace, skip, avoid*, spare, (go|going|take it|something) (easy|gentle|light), easy on, low impact, lighter, easier,
-  (give|gimme|make|build|write|need|want) ~ (workout|session|routine|week|day), \\d (\\w+ )?(days|runs|sessions), no (\\w+ing|\\w+s)( please| \\.|$),
+  (give|gimme|make|build|write|need|want) ~ (workout|session|routine|week|day), \\d (\\w+ )?(days|runs|sessions|workouts), no (\\w+ing|\\w+s)( please| \\.|$), ^(add|more|less|fewer|extra|include),
+  \\d+ (min*|hours?|hrs?)(?! (into|in|after|ago|later|of (run|walk))), \\w+ times( a week| \\.|$), (dont|doesnt|do not) (like|love|enjoy), hates?, nothing (that|overhead|on|with|heavy|too),
+  (leave|take|keep|stay) ~ (out|off|alone), (rest|protect|save|mind) (my|the), kind (to|on), gentle, friendly, instead of, only (have|got), \\w+ only( \\.|$), pick (it|things) back up, ease (me )?back,
   (upper|lower) body, work* around, (train|workout|exercises?) ~ (around|without|that (dont|wont|doesnt)), what can i (do|train) (today|instead)`);
 
 /** A professional has already given the medical judgement, or the trouble is over. */
 export const CLEARED = phrases(`
   (physio*|doctor|doc|gp|pt|surgeon|therapist|midwife|specialist|\\w+ologist) ~ (clear*|ok(ayed|d)|approved|signed|green light|all clear|go ahead|(says?|said|told me) ~ (can|fine|ok*|good|no|avoid)),
-  (been|im|am|got|fully|medically|now) cleared, cleared (to|by|for), (fully|all|completely|now|long) (healed|recovered), (old|past|previous) (\\w+ )?injury`);
+  (been|im|am|got|fully|medically|now) cleared, cleared (to|by|for), (fully|all|completely|now|long) (healed|recovered), (old|past|previous) (\\w+ )?injury,
+  all better, (better|fine|well|good|ok|okay|recovered|healed|over it) now, (im|feel|feeling) (better|fine|well) again`);
 
 /** Why a joint comes up in a question that is about training: technique, mobility, or an exercise's name. */
 export const TECHNIQUE = phrases(`

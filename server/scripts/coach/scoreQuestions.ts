@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
-import { screenMessage } from '../src/coach/guard/screenMessage';
+import { screenMessage } from '../../src/coach/guard/screenMessage';
 
 const questionSchema = z.object({
   text: z.string(),
