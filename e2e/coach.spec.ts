@@ -171,7 +171,7 @@ test('a lost reply offers Retry at no cost, and offline nothing can be sent', as
 
   await enterFlightMode(page);
   await box(page).fill('Plan my week');
-  await expect(shown(page, 'Offline')).toBeVisible();
+  await expect(shown(page, /^The coach needs a connection/)).toBeVisible();
   await expect(button(page, 'Send')).toBeDisabled();
 });
 

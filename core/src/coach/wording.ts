@@ -22,5 +22,5 @@ export function phrases(list: string, flags = ''): RegExp {
     .map((phrase) => phrase.trim().replace(/\s*\n\s*/g, ''))
     .filter(Boolean)
     .map((phrase) => phrase.replace(/(?<!\\[wd])\*/g, '\\w*').replaceAll(' ~ ', '(?: \\w+){0,4} '));
-  return new RegExp(`\\b(?:${choices.join('|')})\\b`, flags);
+  return new RegExp(`\\b(?:${choices.join('|')})(?!\\w)`, flags);
 }

@@ -87,7 +87,7 @@ function describesAche(wording: string): boolean {
   if (!hurts && !SORE.test(wording)) return false;
   if (WORRY.test(wording) && (hurts || BODY_PART.test(wording))) return true;
   if (PLAN_REQUEST.test(wording)) return false;
-  if (!hurts) return JOINT.test(wording) && /\b(sore|burn)/.test(wording);
+  if (!hurts) return JOINT.test(wording) && /\b(sore|burn|on fire)/.test(wording);
   return (
     JOINT.test(wording) ||
     (BODY_PART.test(wording) && BROUGHT_ON_BY_MOVING.test(wording) && !AFTER_TRAINING.test(wording))
