@@ -13,7 +13,7 @@ export const kills: Drill = async (postgres) => {
       for (let count = 0; count < KILLS; count++) {
         const before = load.count;
         const writing = load.run(server.url);
-        await until('the load to begin', () => load.count > before);
+        await until('the load to begin', () => load.count > before + 30);
         await setTimeout(randomInt(150));
         await server.stop('SIGKILL');
         await writing;

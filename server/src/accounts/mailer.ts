@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import type { Settings } from '../settings';
+import { isLoopback, type Settings } from '../settings';
 
 export const CODE_LIFETIME_MIN = 10;
 
@@ -8,8 +8,11 @@ export interface Mailer {
 }
 
 function smtpMailer(url: string, from: string): Mailer {
+  const { password, hostname } = new URL(url);
   const transport = createTransport({
     url,
+    // A password crosses the network only encrypted.
+    requireTLS: password !== '' && !isLoopback(hostname),
     connectionTimeout: 5_000,
     greetingTimeout: 5_000,
     socketTimeout: 10_000,

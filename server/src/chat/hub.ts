@@ -20,7 +20,9 @@ export class Connection {
     readonly socket: WebSocket,
     readonly viewer: Viewer,
   ) {
+    const heartbeat = setInterval(() => this.#checkPulse(), HEARTBEAT_MS).unref();
     socket.on('pong', () => (this.#hasAnswered = true));
+    socket.on('close', () => clearInterval(heartbeat));
   }
 
   /** Frames leave in the order of the calls, even if a later one is loaded sooner. */
@@ -46,7 +48,7 @@ export class Connection {
   }
 
   /** Phones vanish without closing, and proxies drop a socket that stays silent. */
-  checkPulse(): void {
+  #checkPulse(): void {
     if (!this.#hasAnswered) return this.socket.terminate();
     this.#hasAnswered = false;
     this.socket.ping();
@@ -55,7 +57,6 @@ export class Connection {
 
 export interface Hub {
   add(connection: Connection): void;
-  close(): void;
 }
 
 /** Holds this process's sockets and gives them what any process announces. */
@@ -64,10 +65,6 @@ export function createHub({ db, notifications }: Services): Hub {
   const connectionsOf = (userIds: string[]): Connection[] =>
     userIds.flatMap((id) => [...(byUser.get(id) ?? [])]);
   const everyone = (): Connection[] => connectionsOf([...byUser.keys()]);
-  const heartbeat = setInterval(
-    () => everyone().forEach((connection) => connection.checkPulse()),
-    HEARTBEAT_MS,
-  ).unref();
 
   /** The token is checked for each frame, so an ended one gets nothing even if that news was lost. */
   async function ifSignedIn(
@@ -113,6 +110,5 @@ export function createHub({ db, notifications }: Services): Hub {
         if (own.delete(connection) && own.size === 0) byUser.delete(id);
       });
     },
-    close: () => clearInterval(heartbeat),
   };
 }

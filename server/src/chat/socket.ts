@@ -33,7 +33,6 @@ export const socketRoutes: Routes = (app, services) => {
   const hub = createHub(services);
   const limitFrames = createLimit(app, services.settings, 1_200);
   const limitMessages = createLimit(app, services.settings, 120);
-  app.addHook('onClose', () => hub.close());
 
   app.get('/ws', { websocket: true, config: { access: 'athlete', token: 'query' } }, (socket, request) => {
     const connection = new Connection(socket, athleteOf(request));

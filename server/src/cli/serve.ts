@@ -50,7 +50,10 @@ export async function serve(settings: Settings, withSamples: boolean): Promise<v
     }
 
     await stopped;
-    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    // A connection whose request has just finished would otherwise be kept alive for the next.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    // Whatever is still unfinished by then was never acknowledged, and jobs are safe to cut short.
+    setTimeout(() => process.exit(), GRACE_MS).unref();
     await Promise.all([once(app.server.close(), 'close'), app.close(), stopJobs()]);
   } finally {
     await closeServices(services);

@@ -26,10 +26,8 @@ export function athleteOf(request: Pick<FastifyRequest, 'viewer'>): Viewer {
   return request.viewer;
 }
 
-export function checkAccess(viewer: Viewer | null, access: Access): void {
-  if (access === 'guest') return;
-  if (!viewer) throw unauthorized();
-  if (access === 'athlete') return;
+export function checkAccess(viewer: Viewer, access: Access): void {
+  if (access === 'guest' || access === 'athlete') return;
   if (viewer.status === 'suspended') {
     throw forbidden('Your account is suspended, so you cannot post, comment or message.', 'suspended');
   }
@@ -55,15 +53,18 @@ export function enforceAccess(app: App, db: Db): void {
     if (!config?.access) throw new Error(`${String(method)} ${url} must declare config.access.`);
   });
 
-  app.addHook('onRequest', async (request) => {
-    if (request.is404) return;
+  app.addHook('onRequest', (request, _reply, done) => {
+    if (request.is404) return done();
     const { access = 'moderator', token: source } = request.routeOptions.config;
     const token = tokenOf(request, source);
-    if (token !== undefined) {
-      request.viewer = await findViewer(db, token);
-      // On guest routes too: carrying on as a guest would show this athlete the people they blocked.
-      if (!request.viewer) throw unauthorized();
-    }
-    checkAccess(request.viewer, access);
+    if (token === undefined) return done(access === 'guest' ? undefined : unauthorized());
+    findViewer(db, token)
+      .then((viewer) => {
+        // On guest routes too: carrying on as a guest would show this athlete the people they blocked.
+        if (!viewer) throw unauthorized();
+        checkAccess(viewer, access);
+        request.viewer = viewer;
+      })
+      .then(() => done(), done);
   });
 }

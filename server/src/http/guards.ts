@@ -60,6 +60,8 @@ export function guardRequests(app: App, settings: Settings): void {
     // Clients name a content type even when they send nothing, which Fastify would try to parse.
     if (!headers['transfer-encoding'] && (headers['content-length'] ?? '0') === '0')
       delete headers['content-type'];
+    // Unless a route says otherwise: what was hidden or deleted must not live on in a cache.
+    reply.header('cache-control', 'no-store');
     setSecurityHeaders(request.raw, reply.raw, () =>
       done(
         (settings.local ? refuseOutsider(request) : undefined) ??

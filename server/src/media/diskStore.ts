@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, open, opendir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { checkKey, type MediaStore } from './store';
+import { checkKey, isMediaKey, type MediaStore } from './store';
 
 function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
@@ -41,7 +41,7 @@ export async function openDiskStore(folder: string): Promise<MediaStore> {
     read: async (key, range) => open(fileOf(key)).then((file) => file.createReadStream(range), nullIfMissing),
     remove: async (key) => rm(fileOf(key), { force: true }),
     async *keys() {
-      for await (const { name } of await opendir(folder)) if (!name.startsWith('.')) yield name;
+      for await (const { name } of await opendir(folder)) if (isMediaKey(name)) yield name;
     },
   };
 }

@@ -7,7 +7,7 @@ import { SaxesParser } from 'saxes';
 import { unavailable } from '../http/errors';
 import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
-import { checkKey, type MediaStore } from './store';
+import { checkKey, isMediaKey, type MediaStore } from './store';
 
 const ANSWER_MS = 10_000;
 const UPLOAD_MS = 120_000;
@@ -120,7 +120,7 @@ export async function openS3Store(settings: Settings, log: Logger): Promise<Medi
       do {
         const response = await expectOk(await send('GET', `?list-type=2${from}`));
         const { keys, next } = parseListing(await response.text());
-        yield* keys;
+        yield* keys.filter(isMediaKey);
         from = next ? `&continuation-token=${encodeURIComponent(next)}` : '';
       } while (from);
     },

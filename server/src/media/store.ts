@@ -19,7 +19,11 @@ export interface MediaStore {
   keys(): AsyncIterable<string>;
 }
 
+export function isMediaKey(name: string): boolean {
+  return /^\w[\w.-]*$/.test(name);
+}
+
 export function checkKey(key: string): string {
-  if (!/^\w[\w.-]*$/.test(key)) throw new Error(`Not a media key: ${key}`);
+  if (!isMediaKey(key)) throw new Error(`Not a media key: ${key}`);
   return key;
 }
