@@ -2,7 +2,7 @@ import type { Fix } from '@athlete/core/api/runs';
 import type { RunClock } from '@athlete/core/track/recording';
 import type { Mark } from '@athlete/core/track/timeline';
 import type { DistanceUnit } from '@athlete/core/units';
-import { accountKey, type DeviceStorage } from '@/device/storageShape';
+import { accountKey, type DeviceStorage } from '../../device/storageShape';
 
 const CHUNK_FIXES = 60;
 
