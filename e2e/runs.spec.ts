@@ -43,7 +43,10 @@ async function reloadOnceWritten(page: Page, text: string): Promise<void> {
   const readDisk = () =>
     new Promise<string>((resolve) => {
       indexedDB.open('athlete').onsuccess = ({ target }) => {
-        const all = (target as IDBOpenDBRequest).result.transaction('records').objectStore('records').getAll();
+        const all = (target as IDBOpenDBRequest).result
+          .transaction('records')
+          .objectStore('records')
+          .getAll();
         all.onsuccess = () => resolve(all.result.join());
       };
     });
@@ -51,10 +54,18 @@ async function reloadOnceWritten(page: Page, text: string): Promise<void> {
   await page.reload();
 }
 
-test('acceptance check 3: 5 km in 25:00 reads 5.00 km at 5:00 /km, and is saved, synced and counted', async ({ page }) => {
+test('acceptance check 3: 5 km in 25:00 reads 5.00 km at 5:00 /km, and is saved, synced and counted', async ({
+  page,
+}) => {
   const athlete = await beginRunning(page);
   await playFixes(page, fiveKm);
-  for (const name of ['Kilometres: 5.00', 'Time: 25:00', 'Pace /km: 5:00', 'Average /km: 5:00', 'Split 5: 5:00 /km']) {
+  for (const name of [
+    'Kilometres: 5.00',
+    'Time: 25:00',
+    'Pace /km: 5:00',
+    'Average /km: 5:00',
+    'Split 5: 5:00 /km',
+  ]) {
     await expect(figure(page, name)).toBeVisible();
   }
   await finishRun(page);
@@ -63,7 +74,9 @@ test('acceptance check 3: 5 km in 25:00 reads 5.00 km at 5:00 /km, and is saved,
   await button(page, 'Save run').click();
 
   await expect(button(page, /5\.00 km, 25:00, 5:00 \/km, Synced/)).toBeVisible();
-  expect(await syncedRuns(athlete, 1)).toMatchObject([{ movingSec: 1_500, distanceM: expect.closeTo(5_000, 0) }]);
+  expect(await syncedRuns(athlete, 1)).toMatchObject([
+    { movingSec: 1_500, distanceM: expect.closeTo(5_000, 0) },
+  ]);
   await tab(page, 'Progress').click();
   await expect(shown(page, '0 workouts, 1 run')).toBeVisible();
 });
@@ -79,7 +92,9 @@ test('acceptance check 4: in miles the same run reads 3.11 mi at 8:03 /mi', asyn
   }
 });
 
-test('acceptance check 5: with location denied, Start run explains and takes a typed run', async ({ page }) => {
+test('acceptance check 5: with location denied, Start run explains and takes a typed run', async ({
+  page,
+}) => {
   await page.context().grantPermissions([]);
   const athlete = await signIn(page);
   await openRecorder(page);
@@ -94,10 +109,14 @@ test('acceptance check 5: with location denied, Start run explains and takes a t
   await page.getByLabel('Time', { exact: true }).fill('1:05:00');
   await button(page, 'Save run').click();
   await expect(button(page, /^Treadmill run.*12\.50 km, 1:05:00/)).toBeVisible();
-  expect(await syncedRuns(athlete, 1)).toMatchObject([{ source: 'manual', distanceM: 12_500, movingSec: 3_900 }]);
+  expect(await syncedRuns(athlete, 1)).toMatchObject([
+    { source: 'manual', distanceM: 12_500, movingSec: 3_900 },
+  ]);
 });
 
-test('a run survives a reload in motion and on the summary, and the lost time is a pause', async ({ page }) => {
+test('a run survives a reload in motion and on the summary, and the lost time is a pause', async ({
+  page,
+}) => {
   const athlete = await beginRunning(page);
   await playFixes(page, firstKm);
   await reloadOnceWritten(page, `"t":${firstKm.at(-1)!.t}`);
@@ -137,7 +156,10 @@ test('racing a 5:00 /km run at 4:50 /km reads 10 s ahead at 1 km', async ({ page
 
 test('a run with only poor fixes warns, and takes a typed distance', async ({ page }) => {
   const athlete = await beginRunning(page);
-  await playFixes(page, firstKm.map((fix) => ({ ...fix, acc: 65 })));
+  await playFixes(
+    page,
+    firstKm.map((fix) => ({ ...fix, acc: 65 })),
+  );
   await expect(shown(page, 'GPS is too weak')).toBeVisible();
   await finishRun(page);
   await page.getByLabel('Distance (km)').fill('1');
@@ -166,14 +188,20 @@ test('a tap does not finish a run, and a short one is discarded only on a yes', 
 test('a run goes on through a 401 and is saved after signing in again', async ({ page }) => {
   const athlete = await beginRunning(page);
   await playFixes(page, firstKm.slice(0, 150));
-  await page.route('**/me', (route) => route.fulfill({ status: 401, json: { error: { code: 'unauthorized', message: 'Sign in.' } } }), { times: 1 });
+  await page.route(
+    '**/me',
+    (route) => route.fulfill({ status: 401, json: { error: { code: 'unauthorized', message: 'Sign in.' } } }),
+    { times: 1 },
+  );
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(button(page, 'Send code')).toBeVisible();
   await playFixes(page, firstKm.slice(150));
   await enterEmailAndCode(page, athlete.email);
   await finishRun(page);
   await button(page, 'Save run').click();
-  expect(await syncedRuns(athlete, 1)).toMatchObject([{ movingSec: 300, distanceM: expect.closeTo(1_000, 0) }]);
+  expect(await syncedRuns(athlete, 1)).toMatchObject([
+    { movingSec: 300, distanceM: expect.closeTo(1_000, 0) },
+  ]);
 });
 
 test("a run's page hides its ends, trims off a ride, edits, and undoes a delete", async ({ page }) => {
@@ -206,7 +234,11 @@ test("a run's page hides its ends, trims off a ride, edits, and undoes a delete"
 test('a 48-hour run across the date line is measured by the server and opens', async ({ page }) => {
   const athlete = await signIn(page);
   const home = { lat: -16.8, lng: 179.9 };
-  await openSavedRun(page, athlete, runAlong(leg({ metres: 345_600, seconds: 172_800, course: staircase, home })));
+  await openSavedRun(
+    page,
+    athlete,
+    runAlong(leg({ metres: 345_600, seconds: 172_800, course: staircase, home })),
+  );
   await expect(figure(page, 'Moving time: 48:00:00')).toBeVisible();
   await expect(figure(page, 'Route map')).toBeVisible();
   await expect(button(page, /^Show all 34\d$/)).toBeVisible();

@@ -10,7 +10,10 @@ import { finishRun, openRecorder, playFixes, simulateGps, startRun } from '../e2
 import { readTrace } from './traceFile';
 import { startTrialServer } from './trialServer';
 
-const { values, positionals } = parseArgs({ allowPositionals: true, options: { watch: { type: 'boolean' } } });
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { watch: { type: 'boolean' } },
+});
 const [file] = positionals;
 if (!file) {
   console.error('Usage: npm run replay -- TRACE.json [--watch] (see docs/runs.md)');
@@ -21,16 +24,29 @@ const shiftMs = START_MS - fixes[0]!.t;
 
 const server = await startTrialServer();
 try {
-  const browser = await chromium.launch({ ...browserOptions(), headless: !values.watch, slowMo: values.watch ? 700 : 0 });
+  const browser = await chromium.launch({
+    ...browserOptions(),
+    headless: !values.watch,
+    slowMo: values.watch ? 700 : 0,
+  });
   try {
-    const page = await browser.newPage({ baseURL: server.url, viewport: { width: 390, height: 844 }, timezoneId: 'UTC' });
+    const page = await browser.newPage({
+      baseURL: server.url,
+      viewport: { width: 390, height: 844 },
+      timezoneId: 'UTC',
+    });
     await simulateGps(page);
     const athlete = await signIn(page);
     await openRecorder(page);
     await startRun(page);
-    await playFixes(page, fixes.map((fix) => ({ ...fix, t: fix.t + shiftMs })));
+    await playFixes(
+      page,
+      fixes.map((fix) => ({ ...fix, t: fix.t + shiftMs })),
+    );
     await finishRun(page);
-    console.log(`Recorded  ${fixes.length} fixes${trueDistanceM === undefined ? '' : ` over a true ${trueDistanceM} m`}`);
+    console.log(
+      `Recorded  ${fixes.length} fixes${trueDistanceM === undefined ? '' : ` over a true ${trueDistanceM} m`}`,
+    );
 
     await button(page, 'Save run').click();
     const card = button(page, /, Synced$/);
@@ -40,7 +56,9 @@ try {
 
     const { items } = await athlete.call<{ items: [RunSummary] }>('GET', '/runs');
     const { distanceM, movingSec, avgPaceSecPerKm } = items[0];
-    console.log(`Server    ${formatDistance(distanceM, 'km')}, ${formatClock(movingSec)}, ${formatPace(avgPaceSecPerKm, 'km')}`);
+    console.log(
+      `Server    ${formatDistance(distanceM, 'km')}, ${formatClock(movingSec)}, ${formatPace(avgPaceSecPerKm, 'km')}`,
+    );
 
     await tab(page, 'Progress').click();
     console.log(`Progress  ${await shown(page, /^\d+ workouts?, \d+ runs?$/).innerText()} this week`);

@@ -18,5 +18,7 @@ export const getBackgroundPermissionsAsync = async () => phone.background;
 export const requestBackgroundPermissionsAsync = async () => (phone.background = { granted: true });
 export const watchPositionAsync = jest.fn(async () => ({ remove: () => undefined }));
 export const hasStartedLocationUpdatesAsync = async () => phone.tracking !== undefined;
-export const startLocationUpdatesAsync = jest.fn(async (_task: string, options: object) => void (phone.tracking = options));
+export const startLocationUpdatesAsync = jest.fn(
+  async (_task: string, options: object) => void (phone.tracking = options),
+);
 export const stopLocationUpdatesAsync = async () => void (phone.tracking = undefined);

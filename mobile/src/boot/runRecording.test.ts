@@ -66,7 +66,10 @@ it.each(['running', 'pause', 'finish'] as const)('loses nothing when killed afte
   const again = launch('active', ANA);
   await again.open();
   const { run, reading } = again.state();
-  expect(run?.clock).toMatchObject({ state: last === 'finish' ? 'finished' : 'interrupted', stoppedMs: twoKm[300]!.t });
+  expect(run?.clock).toMatchObject({
+    state: last === 'finish' ? 'finished' : 'interrupted',
+    stoppedMs: twoKm[300]!.t,
+  });
   expect(reading.distanceM).toBeCloseTo(1_000, 1);
 });
 
@@ -90,7 +93,10 @@ it('stops a task that is woken hours later, and keeps the run for the athlete', 
   await deliverFixes(leg({ metres: 100, seconds: 30, fromSec: 9_000 }));
   await settle();
   expect(phoneLocation().phone.tracking).toBeUndefined();
-  expect(woken.state()).toMatchObject({ run: { clock: { state: 'interrupted' } }, reading: { distanceM: expect.closeTo(500, 1) } });
+  expect(woken.state()).toMatchObject({
+    run: { clock: { state: 'interrupted' } },
+    reading: { distanceM: expect.closeTo(500, 1) },
+  });
 });
 
 it('shows a failed write, and makes it good with the next', async () => {
@@ -142,7 +148,10 @@ it('records through a sign-out, and keeps the run from another account', async (
 
   app.signIn(ANA);
   await settle();
-  expect(app.state()).toMatchObject({ run: { accountId: 'ana' }, reading: { distanceM: expect.closeTo(1_000, 1) } });
+  expect(app.state()).toMatchObject({
+    run: { accountId: 'ana' },
+    reading: { distanceM: expect.closeTo(1_000, 1) },
+  });
   await app.erase();
   expect(Object.keys(disk).filter((key) => key.startsWith('account/'))).toEqual([]);
 });

@@ -4,6 +4,7 @@ import type { DistanceUnit } from '@athlete/core/units';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { explainFailure } from '@/api/client';
+import { BrokenRecords } from '@/components/progress/BrokenRecords';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
@@ -89,6 +90,7 @@ export function RunSummary({ run, unit, onClosed }: RunSummaryProps): ReactEleme
         </>
       )}
       {rival && <RaceCard rival={rival} track={track} movingSec={entry.movingSec} />}
+      <BrokenRecords run={entry} />
       <FinishedMap track={track} />
       <Field label="Title" placeholder="Run" limit={TEXT_LIMITS.title} {...bind('title')} />
       <Field

@@ -2,6 +2,7 @@ import type { RunEntry } from '@athlete/core/api/training';
 import { describeDate } from '@athlete/core/calendar';
 import { isShortRun } from '@athlete/core/track/measureRun';
 import type { ReactElement } from 'react';
+import { BrokenRecords } from '@/components/progress/BrokenRecords';
 import { BestEfforts } from '@/components/runs/BestEfforts';
 import { FinishedMap } from '@/components/runs/FinishedMap';
 import { MissingRun } from '@/components/runs/MissingRun';
@@ -75,6 +76,7 @@ export function RunDetail({ navigation, route }: ScreenProps<'RunDetail'>): Reac
           action={{ label: 'Retry', onPress: () => void refetch() }}
         />
       )}
+      <BrokenRecords run={run} />
       {!isShortRun(run) && (
         <Button
           label="Race this run"

@@ -37,7 +37,8 @@ it('records a run from the location task, speaks its split, and saves it to the 
   expect(phone.tracking).toBeUndefined();
 });
 
-const approximate = Platform.OS === 'ios' ? { ios: { accuracy: 'reduced' } } : { android: { accuracy: 'coarse' } };
+const approximate =
+  Platform.OS === 'ios' ? { ios: { accuracy: 'reduced' } } : { android: { accuracy: 'coarse' } };
 
 it.each([
   ['Location access is denied', { foreground: { granted: false } }],
