@@ -243,3 +243,21 @@ test('a 48-hour run across the date line is measured by the server and opens', a
   await expect(figure(page, 'Route map')).toBeVisible();
   await expect(button(page, /^Show all 34\d$/)).toBeVisible();
 });
+
+test.describe('with a Mapbox token', () => {
+  // The test's server has no token of its own, so its policy would not let the page ask.
+  test.use({ bypassCSP: true });
+
+  test('the route is still drawn when the map cannot be fetched', async ({ page }) => {
+    await page.route('**/app/config.json', (route) =>
+      route.fulfill({ json: { local: true, mapboxToken: 'pk.test.test' } }),
+    );
+    await page.context().route(/mapbox\.com/, (route) => route.abort());
+    const athlete = await signIn(page);
+    const mapScript = page.waitForResponse(/StreetMap/);
+    await openSavedRun(page, athlete, runAlong(fiveKm));
+    await mapScript;
+    await expect(figure(page, 'Route map').locator('polyline')).toHaveCount(1);
+    await expect(figure(page, 'Distance: 5.00 km')).toBeVisible();
+  });
+});

@@ -1,5 +1,4 @@
 import mapboxgl from 'mapbox-gl';
-import 'mapbox-gl/dist/mapbox-gl.css';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   MAP_PADDING,
@@ -70,5 +69,11 @@ export function StreetMap({ token, onReady, lines, here }: StreetMapProps): Reac
     loadedMap.resize().fitBounds(cornersOf({ lines, here }), { padding: MAP_PADDING, animate: false });
   }, [loadedMap, lines, here]);
 
-  return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
+  // Expo would link an imported style sheet from every page, map or not.
+  return (
+    <>
+      <link rel="stylesheet" href="/app/mapbox-gl.css" />
+      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+    </>
+  );
 }

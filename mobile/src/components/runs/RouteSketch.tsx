@@ -1,9 +1,24 @@
 import { offsetFrom, type Position } from '@athlete/core/track/geo';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polyline } from 'react-native-svg';
+import Svg, { Circle, Path, Polyline } from 'react-native-svg';
 import { MAP_PADDING, ROUTE_LOOK, cornersOf, type RouteDrawing } from '@/device/mapShape';
-import { colors } from '@/theme';
+import { colors, tones } from '@/theme';
+
+const GRID_STEP = 36;
+
+/** Faint squares around the centre, so that a lone dot reads as a place on a map. */
+function gridPath(width: number, height: number): string {
+  const across = (length: number): number[] =>
+    Array.from(
+      { length: Math.ceil(length / GRID_STEP) },
+      (_, index) => ((length / 2) % GRID_STEP) + index * GRID_STEP,
+    );
+  return [
+    ...across(width).map((x) => `M${x} 0V${height}`),
+    ...across(height).map((y) => `M0 ${y}H${width}`),
+  ].join('');
+}
 
 /** A route on a plain ground, for when there is no street map. */
 export function RouteSketch({ lines, here }: RouteDrawing): ReactElement {
@@ -22,6 +37,7 @@ export function RouteSketch({ lines, here }: RouteDrawing): ReactElement {
     <View style={styles.ground} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {scale > 0 && (
         <Svg width={width} height={height}>
+          <Path d={gridPath(width, height)} stroke={colors.divider} />
           {lines.map(({ dashed, positions }, index) => (
             <Polyline
               key={index}
@@ -34,6 +50,7 @@ export function RouteSketch({ lines, here }: RouteDrawing): ReactElement {
               strokeDasharray={dashed ? ROUTE_LOOK.dashes.map((dash) => dash * ROUTE_LOOK.width) : undefined}
             />
           ))}
+          {here && <Circle cx={cx} cy={cy} r={ROUTE_LOOK.hereRadius * 3} fill={tones.run.tint} />}
           {here && <Circle cx={cx} cy={cy} r={ROUTE_LOOK.hereRadius} fill={ROUTE_LOOK.hereColor} />}
         </Svg>
       )}

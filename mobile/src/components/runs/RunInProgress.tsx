@@ -54,8 +54,8 @@ export function RunInProgress({ run, unit }: { run: LiveRun; unit: DistanceUnit 
     >
       <LiveFigures run={run} unit={unit} />
       <LiveMap />
-      {access !== undefined && access !== 'full' && <AccessNotice access={access} recheck={recheck} />}
       <LiveSplits unit={unit} />
+      {access !== undefined && access !== 'full' && <AccessNotice access={access} recheck={recheck} />}
       {!isRunning && (
         <Card flush>
           <RunOptionRows />

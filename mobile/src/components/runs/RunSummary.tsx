@@ -91,7 +91,8 @@ export function RunSummary({ run, unit, onClosed }: RunSummaryProps): ReactEleme
       )}
       {rival && <RaceCard rival={rival} track={track} movingSec={entry.movingSec} />}
       <BrokenRecords run={entry} />
-      <FinishedMap track={track} />
+      {/* Whoever holds a signed-out phone may not be the runner. */}
+      {isSignedIn && <FinishedMap track={track} />}
       <Field label="Title" placeholder="Run" limit={TEXT_LIMITS.title} {...bind('title')} />
       <Field
         label="Notes"
@@ -101,14 +102,16 @@ export function RunSummary({ run, unit, onClosed }: RunSummaryProps): ReactEleme
         {...bind('notes')}
       />
       <RouteAnalysis run={entry} track={track} unit={unit} />
-      <Button
-        label="Discard"
-        icon="trash-outline"
-        tone="danger"
-        look="plain"
-        disabled={close.isPending}
-        onPress={() => close.mutate('discard')}
-      />
+      {isSignedIn && (
+        <Button
+          label="Discard"
+          icon="trash-outline"
+          tone="danger"
+          look="plain"
+          disabled={close.isPending}
+          onPress={() => close.mutate('discard')}
+        />
+      )}
     </Screen>
   );
 }

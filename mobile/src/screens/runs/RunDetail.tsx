@@ -1,5 +1,6 @@
 import type { RunEntry } from '@athlete/core/api/training';
 import { describeDate } from '@athlete/core/calendar';
+import { titleOf } from '@athlete/core/progress/log';
 import { isShortRun } from '@athlete/core/track/measureRun';
 import type { ReactElement } from 'react';
 import { BrokenRecords } from '@/components/progress/BrokenRecords';
@@ -58,7 +59,7 @@ export function RunDetail({ navigation, route }: ScreenProps<'RunDetail'>): Reac
   ];
 
   return (
-    <Screen title={run.title || 'Run'} actions={<OverflowMenu label="Run options" items={menu} />}>
+    <Screen title={titleOf(run)} actions={<OverflowMenu label="Run options" items={menu} />}>
       <Row wrap>
         <Text variant="strong" ink="secondary">
           {describeDate(run.date, 'full')}

@@ -5,6 +5,8 @@ import type { DistanceUnit } from '@athlete/core/units';
 import { accountKey, type DeviceStorage } from '../../device/storageShape';
 
 const CHUNK_FIXES = 60;
+/** Kept apart from the sign-in, which a 401 can end in mid-run. */
+const OWNER_KEY = 'liveRun/owner';
 
 export interface Rival {
   label: string;
@@ -48,6 +50,11 @@ export class RunJournal {
     private readonly accountId: string,
   ) {}
 
+  /** The account whose run was written last. */
+  static lastOwner(storage: DeviceStorage): Promise<string | undefined> {
+    return storage.get<string>(OWNER_KEY);
+  }
+
   private key(rest: string): string {
     return accountKey(this.accountId, `liveRun/${rest}`);
   }
@@ -65,7 +72,8 @@ export class RunJournal {
 
   /** What a failed write left out goes with the next one. */
   async write({ run, fixes, aliveMs }: JournalContents): Promise<void> {
-    const entries: [string, unknown][] = run === this.writtenRun ? [] : [[this.key('run'), run]];
+    const entries: [string, unknown][] = [];
+    if (run !== this.writtenRun) entries.push([this.key('run'), run], [OWNER_KEY, this.accountId]);
     const count = fixes.length;
     const firstChunk = count > this.writtenFixes ? Math.floor(this.writtenFixes / CHUNK_FIXES) : Infinity;
     for (let chunk = firstChunk; chunk * CHUNK_FIXES < count; chunk++) {
@@ -82,7 +90,7 @@ export class RunJournal {
 
   /** The run goes first, so a kill halfway never leaves one with part of its route. */
   async erase(): Promise<void> {
-    await this.storage.remove([this.key('run')]);
+    await this.storage.remove([this.key('run'), OWNER_KEY]);
     await this.storage.remove(await this.storage.keys(this.key('')));
   }
 }

@@ -12,8 +12,6 @@ import { RunJournal, type LiveRun, type Rival, type SummaryDraft } from './journ
 import { useRunOptions } from './options';
 import { RunSession, type LiveReading } from './session';
 
-/** Whose run the location task feeds. It is kept apart from the sign-in, which a 401 can end in mid-run. */
-const OWNER_KEY = 'liveRun/owner';
 /** Notes on disk that the clock is running even while no fixes come. */
 const HEARTBEAT_MS = 5_000;
 /** With no fix for this long, the athlete is warned. */
@@ -88,9 +86,7 @@ async function openRunOf(accountId: string | undefined): Promise<void> {
     session = undefined;
     useLiveRunStore.setState({ ...NO_RUN, disk: 'unread' });
     await useRunOptions.persist.rehydrate();
-    if (accountId)
-      await storage.set(OWNER_KEY, accountId).catch(() => useLiveRunStore.setState({ writeFailed: true }));
-    const owner = accountId ?? (await storage.get<string>(OWNER_KEY));
+    const owner = accountId ?? (await RunJournal.lastOwner(storage));
     session = owner ? await RunSession.recover(new RunJournal(storage, owner)) : undefined;
     show();
     useLiveRunStore.setState({ disk: 'read' });
