@@ -1,5 +1,6 @@
 import { createBrain, type Brain } from '../../src/coach/brain';
 import { screenMessage } from '../../src/coach/guard/screenMessage';
+import { ModelUnavailableError } from '../../src/coach/model/errors';
 import type { BrainReply, BrainRequest } from '../../src/coach/request';
 import { logsFor, readCases, type RequestCase } from './requestCases';
 import { unmetExpectations } from './unmetExpectations';
@@ -56,7 +57,10 @@ export async function scoreRequests(file: string): Promise<boolean> {
   const cases = readCases(file);
   const outcomes: Outcome[] = [];
   for (const testCase of cases) {
-    const outcome = await runCase(testCase, brain);
+    const outcome = await runCase(testCase, brain).catch((error: unknown): Outcome => {
+      if (error instanceof ModelUnavailableError) return { unmet: ['model unavailable'] };
+      throw error;
+    });
     outcomes.push(outcome);
     if (outcome.unmet.length > 0)
       console.log(`  ${JSON.stringify(testCase.text)}: ${outcome.unmet.join(', ')}`);

@@ -2,7 +2,7 @@ import { WEEKDAYS, type Plan, type PlanSession } from '@athlete/core/api/coachPl
 import { daysBetween, weekdayOf } from '@athlete/core/calendar';
 import { findExercise } from '@athlete/core/exercises/names';
 import { KILOGRAMS_PER } from '@athlete/core/units';
-import { CANNOT_ANSWER } from '../../src/coach/builtIn';
+import { isStumped } from '../../src/coach/builtIn';
 import type { BrainReply } from '../../src/coach/request';
 import type { Expectation, RequestCase } from './requestCases';
 
@@ -117,7 +117,7 @@ export function unmetExpectations(
             ? plan.sessions.length === 1
             : intent === 'adjust' || plan.sessions.length > 1 || expect.daysPerWeek === 1)
         );
-      return !plan && (intent === 'off_topic' || text !== CANNOT_ANSWER);
+      return !plan && (intent === 'off_topic' || !isStumped({ text, memory }));
     },
     refuses: (refuses) => !refuses,
     urgent: (urgent) => !urgent,

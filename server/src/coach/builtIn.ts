@@ -1,7 +1,7 @@
 import { suggestAlternatives } from './answers/alternatives';
 import { findNote } from './answers/findNote';
 import { answerWithNumbers } from './answers/nextSteps';
-import { intentOf, isQuestion, shapesAWeek } from './conversation/intent';
+import { intentOf, isQuestion, setsLimits, shapesAWeek, type PlanIntent } from './conversation/intent';
 import { makePlan, sessionsAhead } from './conversation/makePlan';
 import { onDay } from './conversation/planText';
 import { stillTrue } from './conversation/remember';
@@ -13,13 +13,17 @@ import { anyOf, startsWith } from './understanding/wording';
 
 const OFFER =
   'I can plan a workout, a week or a race from 5 km to the marathon, adjust a plan when something comes up, give next steps from your logs and explain training terms. Try "3 days a week, 30 minutes, dumbbells" or "10k in 8 weeks".';
-export const CANNOT_ANSWER = `I can't help with that one. ${OFFER}`;
+const CANNOT_ANSWER = `I can't help with that one. ${OFFER}`;
 
-const GREETING = startsWith(
-  '(?:hi|hello|hey|yo|hiya|good morning|good evening|help|what can you do|who are you|what do you do|how does this work)(?: \\w+)?(?: [.,])?$',
-);
-const THANKS = startsWith(
-  '(?:thanks|thank you|thx|ty|cheers|great|perfect|cool|nice|ok|okay|awesome|got it|sounds good|looks good|love it)(?: [,.])?(?: \\w+){0,2}(?: [.,])?$',
+const NO_CHANGE_FOUND =
+  'I didn\'t catch a change to the plan there. What would you like different? I understand things like "make it 3 days", "no Fridays", "30 minutes", "easier" and "swap the lunges".';
+
+const GREETING =
+  /^(?:hi|hello|hey|yo|hiya|good \w+|help|what can you do|who are you|how does this work)(?: coach| there)?[ .,]*$/;
+const THANKS =
+  /^(?:(?:thanks|thank you|thx|ty|cheers|great|perfect|cool|nice|ok|okay|awesome|got it|(?:sounds|looks) (?:good|great)|love it|coach|so much|a lot|mate)[ .,]*)+$/;
+const ABOUT_TRAINING = anyOf(
+  'exercises?|workouts?|train|training|routine|plan|program|strengthen|prepare|ready|sessions?|it',
 );
 const FORGET = anyOf(
   'forget (?:everything|it all|all of that|what i (?:said|told you))|(?:reset|clear|wipe) (?:your|my|the) (?:memory|preferences)',
@@ -27,14 +31,21 @@ const FORGET = anyOf(
 const TODAYS_SESSION =
   /^whats? (?:is |should i do |do i do |am i doing |do i have )?(?:on |up |my |the |planned |for |workout |session |plan )*today(?: workout| session| run)?(?: \.)?$/;
 
-/** The built-in coach's reply to what has been read from a message. */
-export function replyTo(asked: BrainRequest, wishes: Wishes): Draft {
+/** Whether the built-in coach had nothing to offer. */
+export const isStumped = ({ text }: Draft): boolean => text === CANNOT_ANSWER || text === NO_CHANGE_FOUND;
+
+/** The built-in coach's reply to what has been read from a message. A model may have told its `knownIntent`. */
+export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanIntent): Draft {
   const request = { ...asked, memory: stillTrue(asked.memory, asked.today) };
   const { memory, today, units, plan } = request;
   const { text } = wishes;
+  if (knownIntent) return makePlan(request, wishes, knownIntent);
   if (FORGET.test(text))
     return { text: "Done. I've forgotten your goal, schedule and equipment.", memory: {} };
   if (GREETING.test(text)) return { text: `Hello. ${OFFER}`, memory };
+
+  if (THANKS.test(text))
+    return { text: 'Any time. Tell me how it goes, and I will adjust from there.', memory };
 
   const ahead = sessionsAhead(request);
   const [next] = ahead;
@@ -55,25 +66,25 @@ export function replyTo(asked: BrainRequest, wishes: Wishes): Draft {
     (!asks &&
       shapesAWeek(wishes) &&
       (date ?? impossible ?? wishes.counts.days ?? wishes.counts.runs) !== undefined);
-  if (!wantsPlan) {
+  const hasNews = next !== undefined && (wishes.condition.missed || wishes.condition.tired);
+  if (!wantsPlan && !hasNews) {
     const brief = briefFor(request, { ...memory, ...wishes.facts });
     const answer =
       answerWithNumbers(wishes, brief) ?? (next ? undefined : suggestAlternatives(wishes, brief));
     if (answer) return { text: answer, memory };
   }
-  const note = asks || intent === 'other' ? findNote(text) : undefined;
+  const editsPlan =
+    intent === 'adjust' &&
+    next !== undefined &&
+    /\b(?:can|could)\b|\bplan\b/.test(text) &&
+    (setsLimits(wishes) || shapesAWeek(wishes));
+  const note = (asks && !editsPlan) || intent === 'other' ? findNote(text) : undefined;
   if (note) return { text: note, memory };
   if (
     intent === 'other' ||
-    (asks &&
-      !/\b(?:exercises?|workouts?|train|training|routine|plan|program|strengthen|prepare|ready)\b/.test(text))
+    (asks && !ABOUT_TRAINING.test(text) && !setsLimits(wishes) && !shapesAWeek(wishes))
   ) {
-    return {
-      text: THANKS.test(text)
-        ? 'Any time. Tell me how it goes, and I will adjust from there.'
-        : CANNOT_ANSWER,
-      memory,
-    };
+    return { text: next && !asks ? NO_CHANGE_FOUND : CANNOT_ANSWER, memory };
   }
   return makePlan(request, wishes, intent);
 }

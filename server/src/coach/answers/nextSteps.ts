@@ -20,8 +20,12 @@ const SHARE_LOGS = 'Turn on log sharing, or tell me';
 
 /** The lifts that the message gives or names. */
 function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
-  if (exercises.lifts.length > 0)
-    return exercises.lifts.map(({ name, weightKg, reps }) => ({
+  // A weight given without reps says too little to build on.
+  const given = exercises.lifts.filter(
+    ({ reps }) => reps > 1 || /\b(?:single|1 rm|max|x 1|for 1)\b/.test(text),
+  );
+  if (given.length > 0)
+    return given.map(({ name, weightKg, reps }) => ({
       name,
       weightKg,
       reps: [reps],
@@ -39,7 +43,11 @@ function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
 }
 
 const oneRepMaxAnswer: Answerer = (wishes, brief) => {
-  if (!anyOf('1 rm|1 rep max|my max|max out|e 1 rm|estimated max|for (?:1|a single)').test(wishes.text))
+  if (
+    !anyOf(
+      '1 rm|1 rep max|(?:my|a|the|true) (?:\\w+ ){0,2}max|max out|e 1 rm|estimated max|for (?:1|a single)',
+    ).test(wishes.text)
+  )
     return undefined;
   const [lift] = liftsIn(wishes, brief).filter(({ weightKg }) => weightKg > 0);
   if (!lift || (wishes.exercises.lifts.length > 0 && lift.reps[0] === 1)) return undefined;
@@ -68,8 +76,12 @@ function liftStep(lift: LastLift, { weightUnit, afterBreak }: Brief): string {
   const weight = formatWeight(target.weightKg, weightUnit);
   if (target.move === 'heavier')
     return `${did} That is the top of the range, so go up to ${weight} for ${next}, and build the reps again.`;
+  const stall =
+    lift.stalledFor >= 2 && lift.weightKg > 0
+      ? ' It has not moved for a while: if it stays put, take a tenth off and build back.'
+      : '';
   if (target.move === 'more_reps')
-    return `${did} ${lift.weightKg > 0 ? `Stay at ${weight} and aim` : 'Aim'} for ${next}.`;
+    return `${did} ${lift.weightKg > 0 ? `Stay at ${weight} and aim` : 'Aim'} for ${next}.${stall}`;
   const reason = afterBreak
     ? 'After the break'
     : lift.stalledFor > 0
@@ -101,7 +113,7 @@ function longRunStep({ running, today, units, afterBreak }: Brief): string {
 
 const longRunAnswer: Answerer = ({ text }, brief) => {
   if (
-    !/\bhow (?:far|long|many (?:km|mile))\b.*\b(?:run|go)\b|\blong run\b.*\bhow (?:far|long)\b|\bnext long run\b/.test(
+    !/\bhow (?:far|long|many (?:km|mile))\b.*\b(?:run|go)\b|\blong run\b.*\bhow (?:far|long)\b|\bnext long run\b|\b(?:add|increase|up|more|build) (?:my |the )?(?:distance|mileage)\b|\b(?:run|go) (?:further|farther|longer)\b.*\b(?:yet|now)\b|\b(?:distance|length)\b.*\blong run\b|\blong run (?:distance|length)\b/.test(
       text,
     ) ||
     /\b(?:take|before|after|rest|until|wait)\b/.test(text)

@@ -1,11 +1,10 @@
 import type { Wishes } from '../understanding/understand';
 import { anyOf, startsWith } from '../understanding/wording';
 
-/** What a message asks the planner for. `other` is a question, or nothing to plan. */
-export type Intent = 'plan' | 'workout' | 'adjust' | 'other';
+export type PlanIntent = 'plan' | 'workout' | 'adjust';
 
 const QUESTION =
-  /(?:^|[.,] )(?:(?:so|ok|hey|hi|and|but|also|coach) )*(?:whats?|why|hows?|is|are|should|shouldnt|does|do (?:i|you|we|\w+s)|did|can (?!you|we|u|only|do|train|run|lift)|could i|when|which|will|would(?! like| love| you)|am i|explain|define|tell me (?:about|what|why|how)|any (?:tips|advice|way|guidelines)|tips|advice|benefits|ok to|difference)\b|\bvs\b/;
+  /(?:^|[.,] )(?:(?:so|ok|hey|hi|and|but|also|coach) )*(?:whats?|why|hows?|is|are|should|shouldnt|does|do (?:i|you|we|\w+s)|did|can (?=i\b)|could i|when|which|will|would(?! like| love| you)|am i|explain|define|tell me (?:about|what|why|how)|any (?:tips|advice|way|guidelines)|tips|advice|benefits|ok to|difference)\b|\bvs\b/;
 const ASKS_FOR_WORK =
   anyOf(`what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:do|train|run|lift|hit|work)(?! (?:about|if|when|before|between|during|on rest|with my))|what to (?:do|train)|
   (?:good|best|some|any|which|what) (?:\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves)|
@@ -22,6 +21,9 @@ const STARTS_OVER =
 const EDITS =
   anyOf(`make (?:it|that|this|them|today|tomorrow)|instead|swap|replace|change|adjust|actually|only (?:have|got)|ive only|cant|either|too|add|drop|
   remove|skip|without|shorter|longer|more|less|move|switch|same|redo|update|tweak|modify|adapt|rework|now`);
+const EVERY_SESSION = anyOf(
+  'sessions|workouts|runs|each|per|min a \\w+|a day|mornings|evenings|max|cap|keep|limit|from now',
+);
 const BARE_REQUEST = startsWith(
   '(?:\\w+ ){0,4}(?:get started|where (?:do|should) i (?:start|begin)|surprise me)',
 );
@@ -62,7 +64,7 @@ function reportsChange({ condition, body }: Wishes): boolean {
   return some(tired, effort, travelling, rests, missed, backToNormal, body.sore, body.recovered);
 }
 
-function setsLimits({ time, equipment, exercises, body, activities, facts }: Wishes): boolean {
+export function setsLimits({ time, equipment, exercises, body, activities, facts }: Wishes): boolean {
   return some(
     time.minutes,
     time.step,
@@ -100,7 +102,9 @@ export function isQuestion(wishes: Wishes, typed: string): boolean {
       text,
     );
   if (asksForChange || some(race.date, race.impossible, weekdays.move, weekdays.off, body.sore)) return false;
-  if (some(counts.days, counts.runs, counts.lifts) && some(time.minutes, equipment.have)) return false;
+  // "Is 20 minutes enough?" is a question. With two limits or a change in it, it is a request.
+  const limits = [counts.days ?? counts.runs ?? counts.lifts, time.minutes, equipment.have, weekdays.on[0]];
+  if (limits.filter(Boolean).length > 1 || some(time.step, counts.step)) return false;
   return (
     QUESTION.test(text) ||
     (typed.includes('?') &&
@@ -113,7 +117,7 @@ export function isQuestion(wishes: Wishes, typed: string): boolean {
 }
 
 /** `current` is what is left of the latest plan: none of it, one session, or more. */
-export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): Intent {
+export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): PlanIntent | 'other' {
   const { text, body, activities, runM, condition, time, facts } = wishes;
   const forWeeks =
     shapesAWeek(wishes) ||
@@ -121,7 +125,11 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   const namesWork = some(body.focus, activities.wanted, activities.runKind, runM, wishes.exercises.include);
   const hasContent =
     shapesAWeek(wishes) || reportsChange(wishes) || setsLimits(wishes) || describesTraining(wishes);
-  const forOneDay = !forWeeks && (ONE_SESSION.test(text) || runM !== undefined);
+  const forOneDay =
+    !forWeeks &&
+    (ONE_SESSION.test(text) ||
+      runM !== undefined ||
+      (ASKS_FOR_WORK.test(text) && time.minutes !== undefined && !wishes.span));
 
   if (current !== 'none' && !STARTS_OVER.test(text)) {
     const isFreshWorkout =
@@ -131,7 +139,7 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
       !condition.rests &&
       !(condition.travelling && !forOneDay) &&
       (namesWork
-        ? forOneDay || time.minutes !== undefined
+        ? forOneDay || (time.minutes !== undefined && !EVERY_SESSION.test(text))
         : /\b(?:give me|want|need|a) (?:\w+ ){0,4}(?:workout|session)\b/.test(text)) &&
       !(current === 'plan' && some(body.sore, condition.tired));
     if (isFreshWorkout) return 'workout';
@@ -147,7 +155,8 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
     condition.missed ||
     facts.goal ||
     facts.level ||
-    (/\b(?:sessions|workouts|runs|each|per session|a day|routine|mornings)\b/.test(text) && hasContent)
+    (/\b(?:sessions|workouts|runs|each|per|min a \w+|a day|routine|mornings|evenings)\b/.test(text) &&
+      hasContent)
   ) {
     return /\broutine\b/.test(text) && time.minutes && !facts.goal ? 'workout' : 'plan';
   }

@@ -11,7 +11,8 @@ import { aroundDaysOff, datesOfMove, exchangeDays, slotsOf } from '../planning/r
 import type { BrainRequest, Draft } from '../request';
 import { comingDate, weekdayOn } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
-import { shapesAWeek, type Intent } from './intent';
+import { contradictionIn } from './contradictions';
+import { shapesAWeek, type PlanIntent } from './intent';
 import { paragraphs, raceName, sentences } from './phrases';
 import { adjustment, assumptions, evidence, overview, raceOutlook } from './planText';
 import { remember } from './remember';
@@ -189,7 +190,7 @@ function withMissedSessions(wishes: Wishes, { missedDates = [], today }: BrainRe
   return { ...wishes, condition: { ...wishes.condition, missed: true, daysOff } };
 }
 
-function makeWeeks(request: BrainRequest, said: Wishes, intent: Intent, ahead: PlanSession[]): Draft {
+function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahead: PlanSession[]): Draft {
   const { today, units, doneDates = [] } = request;
   const wishes = withMissedSessions(said, request);
   const isEdit = ahead.length > 0;
@@ -266,8 +267,8 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: Intent, ahead: P
 
     const changes = isEdit ? changesBetween(ahead, sessions, units) : undefined;
     const why = adjustment(wishes, changes, brief);
-    const isNewRace =
-      !isDeepStrictEqual(plan.race, request.plan?.race) || wishes.facts.recentResult !== undefined;
+    const { recentResult, weeklyDistanceM, longestRunM } = wishes.facts;
+    const isNewRace = !isDeepStrictEqual(plan.race, request.plan?.race) || recentResult !== undefined;
     const summary = !isBridge && (!why || !isEdit || shapesAWeek(wishes)) && overview(plan, brief, false);
     const text = paragraphs(
       sentences(
@@ -275,8 +276,11 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: Intent, ahead: P
         why,
       ),
       (!isEdit || isNewRace || wishes.time.minutes !== undefined) && raceOutlook(plan, brief),
-      !isEdit && evidence(plan, brief),
-      sentences(...remarks, !isEdit && assumptions(plan, brief, isBridge)),
+      (!isEdit || (recentResult ?? weeklyDistanceM ?? longestRunM) !== undefined) && evidence(plan, brief),
+      sentences(
+        ...remarks,
+        (!isEdit || memory.activity !== before.memory.activity) && assumptions(plan, brief, isBridge),
+      ),
     );
     return {
       text,
@@ -296,7 +300,9 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: Intent, ahead: P
 }
 
 /** Makes or adjusts a plan. No plan leaves here without passing the checker. */
-export function makePlan(request: BrainRequest, wishes: Wishes, intent: Exclude<Intent, 'other'>): Draft {
+export function makePlan(request: BrainRequest, wishes: Wishes, intent: PlanIntent): Draft {
+  const question = contradictionIn(wishes);
+  if (question) return { text: question, memory: request.memory };
   const ahead = intent === 'adjust' ? sessionsAhead(request) : [];
   if (intent === 'workout') return makeWorkout(request, wishes);
   return request.memory.workout && ahead.length === 1

@@ -19,7 +19,13 @@ const hasLifting = ({ sessions }: Plan): boolean =>
 const longestRunM = ({ sessions }: Plan): number =>
   Math.max(0, ...sessions.map(({ distanceM = 0 }) => distanceM));
 
-const PLURALS: Record<string, string> = { jump: 'jumping', overhead: 'overhead work', fly: 'flyes' };
+const PLURALS: Record<string, string> = {
+  jump: 'jumping',
+  overhead: 'overhead work',
+  fly: 'flyes',
+  floor: 'floor work',
+  tempo: 'tempo runs',
+};
 
 /** "lunges and jumping". */
 const termList = (terms: string[]): string =>
@@ -67,7 +73,7 @@ export function overview(plan: Plan, brief: Brief, isSingle: boolean): string {
     ? `, within ${formatMinutes(stated.minutesPerSession)} each${stated.weekendMinutes ? ` (${formatMinutes(stated.weekendMinutes)} at weekends)` : ''}`
     : '';
   const weeks = Math.ceil((daysBetween(today, sessions.at(-1)?.date ?? today) + 1) / 7);
-  const rhythm = `${pluralize(firstWeek.length, 'session')}${weeks > 1 ? ' a week' : ''}, on ${dayList(days)}${length}.`;
+  const rhythm = `${pluralize(firstWeek.length, 'session')}${weeks > 1 ? ' a week' : ''}, ${days.length === 7 ? 'one a day' : `on ${dayList(days)}`}${length}.`;
   const runM = firstWeek.reduce((total, { distanceM = 0 }) => total + distanceM, 0);
   const opening = race
     ? `Here is your plan for the ${raceName(race.distanceM, units)} on ${describeDate(race.date, 'full')}:`
@@ -186,7 +192,7 @@ export function raceOutlook(plan: Plan, { running, today, units, memory }: Brief
     longest < leastLongM &&
     (isTimeBound
       ? `With the time you have, the longest run stops at ${roughDistance(longest, units)}, which makes running the whole ${name} unrealistic. One longer session a week would fix that.`
-      : `Running a whole ${name} in ${time} is unrealistic from ${running.source === 'assumed' ? 'the start I assumed' : 'where you are'}: building safely only gets the longest run to ${roughDistance(longest, units)}. Plan on walking parts of it, or pick a shorter or later race.`);
+      : `Running a whole ${name} in ${time} is unrealistic from ${running.source === 'assumed' ? 'the start I assumed' : 'where you are'}: building safely only gets the longest run to ${roughDistance(longest, units)}. ${longest < leastLongM / 2 ? 'Please pick' : 'Plan on walking parts of it, or pick'} a shorter or later race.`);
   if (!goalSec) return sentences(distanceWarning);
 
   const goal = formatClock(goalSec);
@@ -236,13 +242,11 @@ export function adjustment(
         ? 'After time off, the first week back is lighter. Nothing needs making up.'
         : "Missed sessions don't need making up, so nothing is crammed in."),
     !condition.tired && condition.effort === -1 && changes && "I've eased it off.",
-    condition.effort === 1 &&
-      changes &&
-      "I've made it harder, within your time and without a jump in your longest run.",
+    condition.effort === 1 && changes && "I've made it harder, within the same limits.",
     changes &&
       changes.length > 0 &&
       exercises.avoid.length > 0 &&
       `I've put other work in place of ${termList(exercises.avoid)}.`,
-    changes?.length === 0 && 'Your plan already fits that, so it stays as it is.',
+    changes?.length === 0 && 'The sessions already fit that, so they stay as they are.',
   );
 }

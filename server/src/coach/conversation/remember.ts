@@ -174,9 +174,11 @@ function workoutKind({
   runM,
   body,
   exercises,
+  equipment,
 }: Wishes): NonNullable<CoachMemory['workout']>['kind'] {
   const asked = exercises.include.map((term) => findExercise(term));
   if (wanted.includes('mobility')) return 'mobility';
+  if (body.focus.some((focus) => focus !== 'full')) return 'strength';
   if (
     wanted.includes('circuit') ||
     asked.some((exercise) => /Sprints|Rope|Burpee|Jacks/.test(exercise?.name ?? ''))
@@ -185,7 +187,7 @@ function workoutKind({
   if (asked.some((exercise) => exercise?.pattern === 'cardio') && body.focus.length === 0) return 'cardio';
   if (runM || (body.focus.length === 0 && !wanted.includes('lift') && (runKind || wanted.includes('run'))))
     return 'run';
-  if (wanted.includes('cardio')) return 'circuit';
+  if (wanted.includes('cardio') || equipment.have?.join() === 'medicine_ball') return 'circuit';
   return wanted.includes('lift') || body.focus.length > 0 || asked.length > 0 ? 'strength' : undefined;
 }
 

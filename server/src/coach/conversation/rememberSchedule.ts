@@ -63,7 +63,7 @@ export function rememberRace({ race: wish, text }: Wishes, today: LocalDate, upd
     update.question =
       date === today
         ? 'The race is today, so there is nothing left to train. Start gently and enjoy it. Shall I plan an easy week afterwards?'
-        : `${describeDate(date, 'full')} has already passed. When is the race?`;
+        : `${wish.rough ? 'That race' : describeDate(date, 'full')} has already passed. When is the next one, or shall I plan an easy week?`;
   } else if (daysBetween(today, date) > MOST_RACE_DAYS) {
     update.question = `${describeDate(date, 'full')} is over a year away, too far to plan day by day. Is that date right, or shall I plan 12 weeks of base running?`;
   } else {
@@ -73,7 +73,7 @@ export function rememberRace({ race: wish, text }: Wishes, today: LocalDate, upd
   }
 }
 
-function rememberFreeDays({ weekdays }: Wishes, asked: number | undefined, update: Update): void {
+function rememberFreeDays({ weekdays, text }: Wishes, asked: number | undefined, update: Update): void {
   const { memory } = update;
   const { on, off, freed, exclusive, longRunDay, runDays } = weekdays;
   const both = on.filter((day) => off.includes(day));
@@ -85,7 +85,9 @@ function rememberFreeDays({ weekdays }: Wishes, asked: number | undefined, updat
     update.question = `You asked for the long run on ${dayList([longRunDay])}, and also to keep that day free. Which should it be?`;
   }
   const listsAllDays =
-    on.length > 0 && (exclusive || (asked === undefined ? on.length > 1 : on.length >= asked));
+    on.length > 0 &&
+    (exclusive ||
+      (asked === undefined ? on.length > 1 && !/\b(?:this|next) weekend\b/.test(text) : on.length >= asked));
   const wasFree = listsAllDays ? WEEKDAYS.filter((day) => !on.includes(day)) : (memory.freeDays ?? []);
   const opened = [...freed, ...on, longRunDay];
   const freeDays = WEEKDAYS.filter(
@@ -150,7 +152,9 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
   rememberFreeDays(wishes, days, update);
   const open = WEEKDAYS.filter((day) => !memory.freeDays?.includes(day));
   if (days === undefined && counts.everyDay && wishes.weekdays.on.length === 0) days = open.length;
-  if (days !== undefined && (days > 7 || days < 1)) {
+  if (days !== undefined && days + (counts.restDays ?? 0) > 7 && counts.restDays) {
+    update.question ??= `${days} training days and ${pluralize(counts.restDays, 'rest day')} don't fit in a week. Which should give?`;
+  } else if (days !== undefined && (days > 7 || days < 1)) {
     update.question ??= `I plan one session a day, so between 1 and 7 a week, and you asked for ${days}. How many days can you train?`;
   } else if (days !== undefined && days > open.length) {
     update.question ??= `You asked for ${days} days a week, but that conflicts with having only ${dayList(open)} to train on. Shall I plan ${pluralize(open.length, 'day')}, or can you free up another?`;

@@ -204,7 +204,10 @@ export function chooseExercises(
     }
   };
 
-  const layouts = focus.map((each) => LAYOUTS[each][turn % LAYOUTS[each].length] ?? []);
+  // A second focus, or an emphasis, gets a smaller share.
+  const layouts = focus.map((each, index) =>
+    (LAYOUTS[each][turn % LAYOUTS[each].length] ?? []).slice(0, index === 0 ? undefined : 2),
+  );
   const places = Array.from({ length: 9 }, (_, index) =>
     layouts.flatMap((layout) => layout[index] ?? []),
   ).flat();

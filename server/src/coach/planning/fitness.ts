@@ -68,7 +68,8 @@ function assumedRunning(
   knownNonRunner: boolean,
 ): [weeklyM: number, longestM: number] {
   const raceM = race?.distanceM ?? 0;
-  if (level === 'beginner' || knownNonRunner) return raceM > 16_000 ? [10_000, 4_000] : [7_500, 2_700];
+  if (knownNonRunner || (level === 'beginner' && raceM <= 16_000)) return [7_500, 2_700];
+  if (level === 'beginner') return raceM > 30_000 ? [20_000, 8_000] : [12_000, 5_000];
   const scale = level === 'advanced' ? 1.5 : 1;
   if (raceM > 30_000) return [32_000 * scale, 14_000 * scale];
   if (raceM > 14_000) return [20_000 * scale, 9_000 * scale];

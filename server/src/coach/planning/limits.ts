@@ -69,6 +69,11 @@ const WIDER_TERMS: Record<string, (exercise: CatalogueExercise) => boolean> = {
   lunge: ({ pattern, name }) => pattern === 'lunge' && name !== 'Step-Up',
   squat: ({ name }) => /Thruster|Wall Ball/.test(name),
   running: ({ name }) => /Sprints|Run\b/.test(name),
+  floor: ({ pattern, name }) =>
+    (pattern === 'core' && !/Hanging|Cable|Pallof/.test(name)) ||
+    /^(?!Incline).*Push-Up|Bridge|Prone|Angel|Clamshell|Burpee|Climbers|Cat-Cow|Pose|Dog|Nordic|Skull|90|Figure|Rotation|Flexor|Greatest/.test(
+      name,
+    ),
   cycling: ({ name }) => name.includes('Bike'),
   pullup: ({ name }) => name === 'Chin-Up',
   'overhead press': pressesOverhead,

@@ -93,7 +93,7 @@ export function nextTarget(last: LastLift, unit: WeightUnit, afterBreak: boolean
     return { weightKg, reps: 5, move: 'reset' };
   }
   const [low, high] = most <= 5 ? [5, 5] : most <= 7 ? [6, 7] : [8, 12];
-  if (afterBreak || (last.stalledFor >= STALLED_SESSIONS - 1 && fewest < high)) {
+  if (afterBreak || (last.stalledFor >= STALLED_SESSIONS - 1 && fewest < low && most <= low)) {
     return { weightKg: loadable(last.weightKg * 0.9, unit, implement), reps: most, move: 'reset' };
   }
   if (fewest >= high)

@@ -61,7 +61,9 @@ function runDistances(
   const { memory, running, afterBreak } = brief;
   const scale = (afterBreak ? 0.7 : 1) * (1 + 0.1 * (memory.effort ?? 0));
   const share = LONG_SHARE[runs] ?? 1;
-  const weeklyStart = running.weeklyM * scale * (running.source === 'logs' ? 1.03 : 1);
+  const usualWeekM =
+    running.source === 'assumed' ? Math.max(running.weeklyM, running.longestM / share) : running.weeklyM;
+  const weeklyStart = usualWeekM * scale * (running.source === 'logs' ? 1.03 : 1);
   const longStart = Math.min(
     running.longestM * Math.min(scale, 1.1) * (memory.race ? 1.05 : 1),
     Math.max(weeklyStart * (share + 0.12), 2_000),
@@ -75,13 +77,13 @@ function runDistances(
       : demands.longM
     : Math.min(longStart * 1.07 ** stages, Math.max(longStart, 16_000));
   const weeklyPeak = demands
-    ? Math.min(demands.weeklyM * (isNew ? 0.8 : 1), longPeak / share)
+    ? Math.min(Math.max(demands.weeklyM * (isNew ? 0.8 : 1), longPeak / (share + 0.1)), longPeak / share)
     : weeklyStart * 1.06 ** Math.min(stages, 8);
 
   const long = grown(longStart, longPeak, stage, stages);
   const weekly = grown(weeklyStart, Math.max(weeklyPeak, weeklyStart * (demands ? 1.15 : 1)), stage, stages);
   if (runs === 1) return { long, other: long };
-  const shortest = Math.min(long * 0.85, Math.max(3_000, long * 0.3));
+  const shortest = Math.min(long * 0.85, Math.max(running.walks ? 4_000 : 3_000, long * 0.3));
   return {
     long,
     other: Math.max(

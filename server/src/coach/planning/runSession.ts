@@ -103,7 +103,8 @@ export function runSession(slot: Slot, limits: DayLimits, capM: number, brief: B
   const isHard = wanted === 'tempo' || wanted === 'intervals' || wanted === 'hills';
   const avoided = limits.avoid.includes(wanted);
   let kind: RunKind = limits.lighter || (isHard && distanceM < SHORTEST_HARD_RUN_M) ? 'easy' : wanted;
-  if (avoided && kind === wanted) kind = wanted === 'intervals' ? 'tempo' : 'easy';
+  if (avoided && kind === wanted)
+    kind = wanted === 'intervals' && !limits.avoid.includes('tempo') ? 'tempo' : 'easy';
   if (running.walks && slot.stage < RUN_WALK_STEPS.length && (kind === 'easy' || kind === 'long'))
     kind = 'run_walk';
 

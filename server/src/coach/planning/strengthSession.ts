@@ -73,7 +73,9 @@ function loadedSet(
     // With only a light weight at hand, the big movements take all of it.
     const takesAll =
       exercise.measure === 'weight' && ['squat', 'hinge', 'horizontal_pull'].includes(exercise.pattern);
-    return takesAll && maxLoadKg <= (skillOf(brief) === 1 ? 16 : 24) && implement !== 'barbell'
+    return takesAll &&
+      maxLoadKg <= (implement === 'kettlebell' && skillOf(brief) > 1 ? 24 : 16) &&
+      implement !== 'barbell'
       ? { ...set, weightKg: maxLoadKg }
       : set;
   }

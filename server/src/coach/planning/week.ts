@@ -31,6 +31,9 @@ function crowding(days: number[]): number {
   return pairs.length + pairs.filter((day) => pairs.includes(dayAfter(day))).length;
 }
 
+const longestGap = (days: number[]): number =>
+  Math.max(...days.map((day, index) => (days[index + 1] ?? (days[0] ?? 0) + 7) - day));
+
 /** How many of the week's days are for running, or for other cardio where running is ruled out. */
 function enduranceDays({ memory, running, logs }: Brief): number {
   const { activity, daysPerWeek: days, runsPerWeek, runDays, race, goal } = memory;
@@ -76,9 +79,10 @@ export function shapeWeek(brief: Brief, usedBefore: Weekday[]): WeekShape {
       return (
         20 * (has(longDay) + pinned.filter(has).length) +
         long +
-        2.5 * kept +
+        1.5 * kept +
         5 * has(weekdayOf(today)) -
         2 * crowding(option) -
+        0.4 * longestGap(option) -
         0.1 * has(6)
       );
     }) ?? [];

@@ -10,8 +10,8 @@ export interface BodyReading {
   recovered: BodyPart[];
 }
 
-const BACK = `(?<!(?:get|getting|got|come|coming|came|go|going|im|am|cut|dial|ease|easing|bring|be|scale|it|them|pushed|are|is|step|bounce|way|just|now|build|jump|hold|day) )
-  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down))|(?<=my )back|lats|spine|traps`;
+const BACK = `(?<!\\b(?:get|getting|got|come|coming|came|go|going|im|am|cut|dial|ease|easing|bring|be|scale|it|them|pushed|are|is|step|bounce|way|just|now|build|jump|hold|day|back to|ease me|get me|back on|push|move|moved|put|add|pick it|welcome|drop|knock|put it) )
+  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down)\\b)|(?<=my )back|lats|spine|traps`;
 const LEGS = 'legs?|lower body|quads?|hamstrings?|hammies|hams|thighs?|calf|calves';
 const GLUTES = 'glutes?|butt|bum|booty';
 
@@ -47,6 +47,13 @@ export const SORE = `sore|doms|fried|wrecked|trashed|toast|cooked|smoked|destroy
 const FRAGILE = `bad|dodgy|cranky|creaky|sensitive|dicky|gammy|iffy|wonky|grumpy|temperamental|tweaky|niggly|old|fragile|delicate`;
 const MEASURE =
   '(?:(?:is|are|was|were|feel|feels|feeling|felt|still|so|really|super|very|pretty|a|bit|little|kinda|kind of|totally|completely|absolutely|quite|crazy|too|all|both|got|get|gets|been|have|has|r|just|way|mad|hella|muscles?|now|much|proper|properly|extremely|insanely|rather) )*';
+
+const DESCRIBED = startsWith(
+  'is|are|r|was|were|feel|feels|feeling|felt|like|have|has|still|took|got|wont|dont|doesnt|arent|isnt|never|hurt|hurts|keep|keeps',
+);
+const WANTS_WORK = anyOf(
+  'weak|small|skinny|lagging|tiny|flabby|priority|focus|goal|grow|growing|needs? (?:more )?work|favou?rite|main|ok|okay',
+);
 
 type Stance = 'sore' | 'spare' | 'recovered' | 'focus';
 
@@ -105,8 +112,10 @@ const readLists = listReader<Stance>(
 
 export function readBody(wording: Wording): BodyReading {
   const reading: BodyReading = { focus: [], sore: [], spare: [], recovered: [] };
-  for (const { text, led, followed } of readLists(wording)) {
-    const stances = [led, followed];
+  for (const { text, led, followed, before, after } of readLists(wording)) {
+    // Whatever else is said about how a part is, it is seldom a wish to train it.
+    const isComplaint = !led && !followed && DESCRIBED.test(after) && !WANTS_WORK.test(`${before} ${after}`);
+    const stances = [led, followed, isComplaint && 'sore'];
     const stance = (['recovered', 'sore', 'spare'] as const).find((each) => stances.includes(each));
     if (stance) reading[stance].push(...allMatches(text, PARTS));
     else reading.focus.push(...allMatches(text, FOCUSES));

@@ -11,8 +11,9 @@ import type { DistanceUnit } from '@athlete/core/units';
 import { en } from 'chrono-node';
 import { parseISO } from 'date-fns/parseISO';
 import { subYears } from 'date-fns/subYears';
+import type { BrainRequest } from '../request';
 import { DAY } from './normalise';
-import { anyOf, endsWith, NUMBER, startsWith, type Wording } from './wording';
+import { anyOf, endsWith, lastWords, NUMBER, startsWith, type Wording } from './wording';
 
 export interface Span {
   from: LocalDate;
@@ -52,6 +53,9 @@ const CALENDAR_DATE = anyOf(`(?:${DAY} (?:, )?)?(?:the )?(
 const VAGUE_MONTH = anyOf(
   `(in|by|for|this|next|early|mid|late|end of|start of|beginning of|middle of) (${MONTH})(?: (20\\d\\d))?`,
 );
+const PLACES = [['last'], ['first', '1st'], ['second', '2nd'], ['third', '3rd'], ['fourth', '4th']];
+const NTH_WEEKDAY = anyOf(`(${PLACES.flat().join('|')}) (${DAY}|weekend) (?:in|of) (${MONTH})`);
+const ORDINAL_ALONE = anyOf('the (\\d\\d?)(?:st|nd|rd|th)(?! (?:day|run|session|week|time))');
 const COUNTDOWN = [
   anyOf(
     `(?:in|within|(?<=have |got |ive )) ?(?:about |just |only |like |exactly |under |over )?${PERIOD}(?! a week| ago)`,
@@ -83,8 +87,7 @@ function calendarDate(text: string, today: LocalDate, units: DistanceUnit): Loca
 /** The day of a race or goal. Weekday names count only when `nearDays` says that they speak of the race. */
 export function readDate(
   wording: Wording,
-  today: LocalDate,
-  units: DistanceUnit,
+  { today, units, memory }: BrainRequest,
   nearDays: RegExp,
 ): DateReading {
   const dates = wording
@@ -96,11 +99,25 @@ export function readDate(
     return date ? { date } : { impossible: typed };
   }
 
+  const [nth] = wording.take(NTH_WEEKDAY);
+  if (nth) {
+    const [place = '', name = '', month] = nth.groups;
+    const first = calendarDate(`${month} 28`, today, units)?.replace(/28$/, '01') ?? today;
+    const days = [0, 1, 2, 3, 4].map((week) =>
+      shiftDate(comingDate(name === 'weekend' ? 'sun' : weekdayNamed(name), first), week * 7),
+    );
+    const inMonth = days.filter((day) => day.slice(0, 7) === first.slice(0, 7));
+    return {
+      date: inMonth.at(PLACES.findIndex((words) => words.includes(place)) - 1),
+      rough: name === 'weekend',
+    };
+  }
+
   for (const pattern of COUNTDOWN) {
     const [countdown] = wording.take(
       pattern,
       ({ before, after, groups, text }) =>
-        !PAST.test(before.split(' ').slice(-3).join(' ')) &&
+        !PAST.test(lastWords(before, 3)) &&
         !startsWith('off|of running|of training').test(after) &&
         (groups[1] !== 'day' || /^in|away|out|until|to go/.test(text)),
     );
@@ -113,6 +130,22 @@ export function readDate(
     const day = /early|start|beginning/.test(part) ? 1 : /late|end/.test(part) ? 22 : 12;
     const date = calendarDate(`${name} ${day} ${year}`, today, units);
     if (date) return { date: comingDate('sun', date), rough: true };
+  }
+
+  const [ordinal] = wording.take(ORDINAL_ALONE, ({ before }) => !/\bnot$/.test(before));
+  if (ordinal) {
+    const day = (ordinal.groups[0] ?? '').padStart(2, '0');
+    const inMonthOf = (date: LocalDate): string => `${date.slice(0, 8)}${day}`;
+    const text = inMonthOf(
+      memory.race?.date ?? (inMonthOf(today) > today ? today : shiftDate(`${today.slice(0, 8)}28`, 4)),
+    );
+    return calendarDate(text, today, units) ? { date: text } : { impossible: ordinal.text };
+  }
+  if (
+    wording.take(anyOf('yesterday|last (?:week|weekend|month)'), ({ before }) => nearDays.test(before))
+      .length > 0
+  ) {
+    return { date: shiftDate(today, -1), rough: true };
   }
 
   const [near] = wording.take(NEAR_DAY, ({ before }) => nearDays.test(before));
@@ -134,9 +167,12 @@ export function readSpan(wording: Wording, today: LocalDate, isPassing: boolean)
   if (isPassing) {
     const [period] = wording.take(FOR_PERIOD);
     if (period) return lasting(daysIn(period.groups));
-    const [end] = wording.take(UNTIL_DAY);
-    if (end) return { from: today, until: nearDate(end.groups[0] ?? 'today', today) };
   }
+  const [end] = wording.take(
+    UNTIL_DAY,
+    ({ before }) => !endsWith(`${DAY}|move.*|postpone.*|push.*`).test(before),
+  );
+  if (end) return { from: today, until: nearDate(end.groups[0] ?? 'today', today) };
   if (wording.has(/\bnext week\b/)) return lasting(7, shiftDate(mondayOf(today), 7));
   if (wording.has(anyOf('(?:this|all|the|easy|easier|light|lighter|recovery|deload|down) week')))
     return lasting(7);

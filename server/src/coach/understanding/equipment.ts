@@ -35,12 +35,12 @@ const NAMES: Record<Equipment, string> = {
 };
 const PATTERNS = Object.fromEntries(EQUIPMENT.map((item) => [item, anyOf(NAMES[item])]));
 const GYM =
-  '(?:(?:home|garage|hotel|apartment|basement) )?gym|weight room|fitness cent(?:er|re)|planet fitness|crossfit box';
+  '(?:(?:home|garage|hotel|apartment|basement) )?gym|weight room|(?:fitness|leisure|rec|sports) cent(?:er|re)|health club|ymca|puregym|planet fitness|crossfit box';
 const ADJECTIVES = `(?:(?:#+|pair of|set of|adjustable|light|heavy|single|full) )*`;
 
 const NOTHING =
   anyOf(`bodyweight|calisthenics|(?:no|without|0|dont have|dont own|havent got|not got|wont have)(?: access to)?(?: any| gym| special)? (?:equipment|weights)|
-  equipment free|(?:have|got|own|with) nothing(?! but)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
+  equipment free|nothing to (?:lift|train with)|(?:doesnt|dont) (?:need|require|use) (?:any )?equipment|(?:have|got|own|with) nothing(?! but)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
   nothing (?:at home|but (?:my body|the floor|a mat))|equipment , none`);
 const AT_HOME = anyOf(
   'at home|from home|home (?:workouts?|plan|routine|only|sessions?|training|based)|living room|bedroom|hotel room|dorm|in the park|outdoors|apartment|office',
@@ -63,7 +63,7 @@ const readLists = listReader<'have' | 'lack'>(`${ADJECTIVES}(?:${GYM}|${Object.v
     ).test(near);
     if (
       negated &&
-      !/\bnever (?:been|set foot|used|touched|lifted)|\bno (?:idea|clue|experience)|\blose (?:weight|fat)/.test(
+      !/\bnever (?:been|set foot|used|touched|lifted)|\bno (?:idea|clue|experience|time)|\blose (?:weight|fat)/.test(
         near,
       )
     )

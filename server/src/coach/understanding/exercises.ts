@@ -19,15 +19,16 @@ const FAMILIES: Record<string, string> = {
     '(?:overhead|over head|shoulder|military) press(?:es|ing)?|press(?:ing|es)? (?:overhead|over my head|above my head)',
   overhead: 'overhead(?: work| movements?| lifts?| lifting| stuff| exercises?)?|(?:over|above) my head',
   'bench press':
-    'bench ?press(?:es|ing)?|benching|(?<=my |i |for |on |swap |replace |hate |of |bigger |improve )bench(?! and (?:a |some )?(?:dumbbell|barbell))|(?<=(?:squat|deadlift)s? (?:[,/] |and )?)bench|bench(?= (?:[,/] |and )?(?:squat(?! rack)|deadlift)| (?:is |max |at )?\\d+ (?:kg|lb|x)| 1 rm| max)',
-  jump: 'jump(?:s|ing)?(?! (?:rope|squats?|jacks?|in|into|to|from|back))|plyos?|plyometrics?|hopping|high impact(?: \\w+)?',
+    'bench ?press(?:es|ing)?|benching|(?<=\\b(?:my|i|for|on|swap|replace|hate|of|bigger|improve) )bench(?! and (?:a |some )?(?:dumbbell|barbell))|(?<=(?:squat|deadlift)s? (?:[,/] |and )?)bench|bench(?= (?:[,/] |and )?(?:squat(?! rack)|deadlift)| (?:is |max |at )?\\d\\d+(?! min|\\d)| ##| 1 rm| max)',
+  jump: 'jump(?:s|ing)?(?! (?:rope|squats?|jacks?|in|into|to|from|back)\\b)|plyos?|plyometrics?|hopping|high impact(?: \\w+)?',
   squat: 'squat(?:s|ting)?(?! (?:rack|stand|cage))',
   lunge: 'lung(?:es?|ing)',
-  deadlift: 'dead ?lift(?:s|ing)?|deads',
+  deadlift: 'dead ?lift(?:s|ing)?|deads|dead(?= \\d\\d| ##)',
   'push-up': '(?:push|press) ?ups?',
   'pull-up': 'pull ?ups?(?! bar)',
   'chin-up': 'chin ?ups?(?! bar)',
   plank: 'plank(?:s|ing)?',
+  floor: '(?:on|to|off) the (?:floor|ground)|floor (?:work|exercises|stuff)|lying down|kneeling',
   row: '(?<!in a )rows?',
   curl: '(?:biceps? )?curls?',
   swing: 'swings?',
@@ -41,6 +42,7 @@ const FAMILIES: Record<string, string> = {
   'brisk walk': '(?<!run |run / |farmers )walk(?:s|ing)?(?! lunge| / run| run| break)',
   intervals:
     '(?<=no |without |hate |skip |drop |remove |the )(?:intervals|speed ?work|sprints|sprinting|track work)',
+  tempo: '(?<=no |without |hate |skip |drop |remove )tempos?(?: runs?)?',
   hills: '(?<=no |without |hate |skip |avoid )hills',
 };
 
@@ -113,7 +115,9 @@ const REPS_THEN_LOAD = anyOf(`(\\d+) reps?(?: \\w+){0,3}? (?:at|with|of) ${LOAD}
 const LOAD_THEN_REPS = anyOf(
   `(?<![.\\d])(?=\\d\\d|\\d (?:kg|lb))${LOAD}(?: [a-z]+){0,2}? (?:x|for|times|by) (?:\\d (?:x|sets of) )?(\\d\\d?)(?! (?:min|weeks?|days?|months?))`,
 );
-const LOAD_ALONE = anyOf(`(${NUMBER}) (kg|lb)(?! (?:dumbbell|kettlebell|weights|plates|bells|med))`);
+const LOAD_ALONE = anyOf(
+  `(?=\\d\\d)${LOAD}(?! ?(?:\\d|kg|lb|dumbbell|kettlebell|weights|plates|bells|med|min|reps|x|km|mile|days|weeks))`,
+);
 
 /** Sets that the athlete says they have lifted, such as "100 kg x 5 on deadlift". */
 function readLifts(wording: Wording, weightUnit: WeightUnit): ExerciseReading['lifts'] {
@@ -127,6 +131,7 @@ function readLifts(wording: Wording, weightUnit: WeightUnit): ExerciseReading['l
   for (const { pattern, reps, load } of forms) {
     wording.take(pattern, ({ groups, before, after, text }) => {
       const lead = before
+        .replace(/\bdead$/, 'deadlift')
         .replace(/\bbench(?:ed)?\b(?! press)/, 'bench press')
         .replace(/\b(squat|deadlift)t?ed\b/, '$1');
       const term =
@@ -136,6 +141,8 @@ function readLifts(wording: Wording, weightUnit: WeightUnit): ExerciseReading['l
         isBare &&
         (!term || anyOf('dumbbell|kettlebell|want|goal|to|have|lose|weigh|over|than').test(before))
       )
+        return false;
+      if (isBare && !groups[1] && !endsWith('squats?|bench|press|deadlifts?|dead|is|max').test(before))
         return false;
       const unit = groups[load + 1] ?? weightUnit;
       lifts.push({
@@ -161,8 +168,10 @@ export function readExercises(wording: Wording, weightUnit: WeightUnit): Exercis
     const terms = termsIn(text, before, after);
     reading.named.push(...terms);
     if (led === 'avoid' || followed === 'avoid') reading.avoid.push(...terms);
-    else if (led !== 'aside') reading.include.push(...terms);
+    else if (led !== 'aside') reading.include.push(...terms.filter((term) => term !== 'floor'));
   }
+  if (reading.avoid.includes('intervals') && /\bspeed|\b(?:just|only) easy\b/.test(wording.whole))
+    reading.avoid.push('tempo');
   if (
     wording.has(anyOf('low impact|no impact|neighbou?rs|quiet|apartment friendly|joint friendly|my joints'))
   )

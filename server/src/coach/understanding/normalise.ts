@@ -73,7 +73,7 @@ const PHRASES: Rewrite[] = [
   [new RegExp(`\\b(?:${SMALL_NUMBERS.join('|')})\\b`, 'g'), (word) => String(SMALL_NUMBERS.indexOf(word))],
   [/\b(?:a )?couple(?: of)?\b/g, '2'],
   [/\ba few (?=days|weeks|months|times|years)/g, '3 '],
-  [/\bonce(?= (?:a|per|\/) week| weekly)/g, '1 x'],
+  [/\bonce(?= (?:a|per|\/) week| weekly| [,.]| and|$)/g, '1 x'],
   [/\b(?:a )?fortnight\b/g, '2 weeks'],
   [/\bkettlebell (?:kettlebell|bells)\b/g, 'kettlebell'],
   [/\bdumb (?:kettlebell|bells)\b/g, 'dumbbell'],

@@ -1,5 +1,5 @@
 import type { CoachMemory, RunKind } from '@athlete/core/api/coachPlan';
-import { anyOf, endsWith, firstMatch, NEGATION, NUMBER, startsWith, type Wording } from './wording';
+import { anyOf, endsWith, firstMatch, NEGATION, NUMBER, type Wording } from './wording';
 
 type Named<Field extends keyof CoachMemory> = Partial<Record<Extract<CoachMemory[Field], string>, RegExp>>;
 
@@ -9,9 +9,9 @@ const LEVELS: Named<'level'> = {
   ),
   beginner:
     anyOf(`beginners?|newbie|noob|novice|rookie|(?:new|brand new) to|im new|couch|(?:just|only) (?:starting|started|getting started|began)|
-    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|0 experience|not (?:very |that )?fit|
+    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|no (?:idea|clue) (?:what|where|how)|clueless|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
     never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|done (?:any|this|sport)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
-    (?:havent|not) (?:\\w+ ){1,3}(?:in|for|since) (?:\\w+ )?(?:years|ages|school|college)|first time (?:in|at|lifting|running|working)|
+    (?:havent|not) (?:\\w+ ){1,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working)|
     (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
   advanced: anyOf('advanced|experienced|seasoned|competitive|elite|veteran|very fit'),
 };
@@ -21,7 +21,7 @@ const GOALS: Named<'goal'> = {
     'muscles?(?! (?:are|is|up))|hypertrophy|bulk|bulking|mass|size|bigger|jacked|swole|bodybuilding|grow|gains|tone up|toned|toning|get big',
   ),
   strength: anyOf(
-    'stronger|get strong|powerlifting|(?:my|build|gain|for|max|pure|raw|increase|maintain|is) strength|5 x 5|strength (?:focus|focused|block|goal)',
+    'stronger|get strong|powerlift\\w+|(?:my|build|gain|for|max|pure|raw|increase|maintain|is) strength|5 x 5|strength (?:focus|focused|block|goal)',
   ),
   weight_loss: anyOf(
     `(?:lose|losing|drop|shed|burn|burning) (?:\\w+ ){0,3}(?:weight|fat|kg|lb|belly|calories)|(?:weight|fat) loss|slim|lean out|get lean|a cut`,
@@ -52,13 +52,15 @@ const RUN_KINDS: Partial<Record<RunKind, RegExp>> = {
 };
 
 const ACTIVITIES = {
-  run: anyOf('(?<!long )runs?(?! down)|running(?! on| late| out| low)|runner|jogs?|treadmill|mileage'),
+  run: anyOf(
+    '(?<!long )runs?(?! down)|running(?! (?:on (?:empty|fumes)|late|out|low)\\b)|runner|jogs?|treadmill|mileage',
+  ),
   lift: anyOf(
     'lift|lifts|lifting|lifter|strength|weights|weight training|weightlifting|resistance training|powerlifting|bodybuilding',
   ),
   cardio: anyOf('cardio|conditioning|cross train(?:ing)?|aerobic(?! base)'),
   mobility: anyOf(
-    'stretch|stretches|stretching|mobility|yoga|flexibility|flexible|cool ?down|warm ?up|loosen|foam roll\\w*|limber|active recovery',
+    'stretch|stretches|stretching|mobility|yoga|flexibility|(?:more|get|be) flexible|cool ?down|warm ?up|loosen|foam roll\\w*|limber|active recovery',
   ),
   circuit: anyOf('hiit|circuits?|tabata|metcon|amrap|emom|bootcamp|crossfit|sweaty?|finisher'),
 };
@@ -71,6 +73,12 @@ export interface ProfileReading {
   runKind?: RunKind;
 }
 
+/** What may follow "no running" for it to mean none at all, unlike "no running on Mondays". */
+const OUTRIGHT =
+  /^(?:$|(?:and|or|nor|at all|please|any ?more|this|for (?:now|a|the|me)|today|tomorrow|just|only|with|though|ever|whatsoever|either|involved|thanks|stuff|in it|right now|until)\b)/;
+const NEVER_RUN = anyOf(
+  'never (?:really |ever )?(?:ran|run|jogged)|couch|non runner|not a runner|dont run|cant run|from (?:0|scratch)',
+);
 const YEARS_TRAINED = anyOf(
   `(?:lifting|running|training|lifted|trained)(?: \\w+){0,3}? (${NUMBER}|a) years?|(${NUMBER}) years? (?:of )?(?:lifting|running|training|experience)`,
 );
@@ -90,9 +98,10 @@ export function readProfile(wording: Wording): ProfileReading {
   const level =
     firstMatch(wording.whole, LEVELS) ??
     (yearsTrained ? (yearsTrained >= 4 ? 'advanced' : 'intermediate') : undefined);
+  const hasNeverRun = level === 'beginner' && NEVER_RUN.test(wording.whole);
   const goal = firstMatch(wording.whole, GOALS);
   const reading: ProfileReading = {
-    facts: { ...(level && { level }), ...(goal && { goal }) },
+    facts: { ...(level && { level }), ...(goal && { goal }), ...(hasNeverRun && { weeklyDistanceM: 0 }) },
     wanted: [],
     unwanted: [],
     runKind: firstMatch(wording.unread, RUN_KINDS),
@@ -100,14 +109,12 @@ export function readProfile(wording: Wording): ProfileReading {
 
   for (const [activity, pattern] of Object.entries(ACTIVITIES) as [Activity, RegExp][]) {
     for (const { before, after } of wording.take(pattern)) {
-      const isAboutADay = startsWith(
-        '(?:on |at |the )*(?:\\w+day|weekend|tomorrow)|over|longer|more than|further|before|a |an |\\d|in (?:\\w+ )?(?:years|months|weeks|ages)',
-      ).test(after);
       const isRefused = endsWith(
         `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of))*`,
       ).test(before);
-      if (isRefused && !isAboutADay && !endsWith('never|havent|lose').test(before))
-        reading.unwanted.push(activity);
+      const isOutright = isRefused && OUTRIGHT.test(after) && !endsWith('never|havent|lose').test(before);
+      if (isOutright) reading.unwanted.push(activity);
+      else if (isRefused && !/\bnever\b/.test(before)) continue;
       else if (
         !endsWith('(?:after|before|post|pre|from|missed|skipped)(?: \\w+){0,2}').test(before) ||
         activity !== 'run'
@@ -115,6 +122,7 @@ export function readProfile(wording: Wording): ProfileReading {
         reading.wanted.push(activity);
     }
   }
-  if (wording.has(anyOf('hybrid|mix of both|bit of both|do both'))) reading.wanted.push('run', 'lift');
+  if (wording.has(anyOf('hybrid|mix of both|half and half|bit of both|do both')))
+    reading.wanted.push('run', 'lift');
   return reading;
 }

@@ -11,12 +11,15 @@ export interface CountReading {
   /** Days more, or fewer, than now. */
   step?: number;
   everyDay: boolean;
+  restDays?: number;
   /** The length of the plan. */
   weeks?: number;
 }
 
 export interface TimeReading {
   minutes?: number;
+  /** "At least an hour". */
+  leastMinutes?: number;
   weekendMinutes?: number;
   weeklyMinutes?: number;
   /** Minutes more, or fewer, than now. */
@@ -33,7 +36,7 @@ const KIND = `(?:easy|short|quick|hard|good|more|extra|training|workout|running|
   full body|cardio|home|total|light|solid|bodyweight|dumbbell|kettlebell|band|upper body|mobility|yoga|hiit|weekly|#+)`;
 const COUNT =
   anyOf(`(?<![.:/\\d])(?:x (\\d)(?! x)|(\\d\\d?)(?:(?:-|/| to | or | , maybe | maybe )(\\d))?(?: x)?(?: ${KIND}){0,3}[ ]
-  (?:days?|x(?! \\d+(?! min|\\d))|times|sessions?|workouts?|runs?|jogs?|lifts?|mornings|evenings|nights|lunchtimes|walks|
+  (?:days?|x(?! \\d+(?! min|\\d))|times|sessions?|workouts?|runs?|jogs?|lifts?|mornings|evenings|nights|lunchtimes|walks|visits|slots|outings|trips|classes|goes|afternoons|trainings?|
   (?=a week\\b|weekly\\b)|(?<=\\d )(?:###|strength|lifting|weights|running)(?= [,.]| and| a week|$)))(?: ?(?:a week|weekly))?`);
 const NOT_A_COUNT_BEFORE =
   endsWith(`in|missed|skipped|last|past|next|after|within|instead of|not|than|from|did|done|
@@ -43,11 +46,15 @@ const NOT_A_COUNT_AFTER = startsWith(
 );
 const HABIT = anyOf('currently|usually|normally|used to|been|right now|at the moment');
 const ONE_MORE =
-  anyOf(`(?:add|adding)(?: in| on)? (?:a|an|another|1)(?: more| extra| \\d\\w\\w| third| fourth| fifth| sixth)?(?: ${KIND})? (?:day|session|run|workout)|
+  anyOf(`(?:add|adding|throw in|chuck in|squeeze in|fit in|slot in|include|tack on|also want|also like|plus)(?: in| on)? (?:a|an|another|1)(?: more| extra| \\d\\w\\w| third| fourth| fifth| sixth)?(?: ${KIND})? (?:day|session|run|workout)|
   (?:1 more|an extra|1 extra|another) (?:training )?(?:day|run|session a week)|more days|more often`);
 const ONE_FEWER = anyOf(`(?:drop|remove|cut|lose|take out|take away) (?:a|1) (?:day|session|run|workout)|
   (?:1|a) (?:less|fewer) (?:day|session|run|workout)|(?:1|a) (?:day|session|run) (?:less|fewer)|(?:fewer|less) (?:days|sessions|runs)|
-  (?:another|extra|1 more|add a) rest day|more rest days|too many (?:days|sessions)`);
+  (?:another|extra|1 more|add a) rest day|more rest days|too many (?:days|sessions)|
+  [2-7](?: days| sessions| runs| x| times)?(?: a week)? (?:is|are|was) (?:\\w+ ){0,2}too (?:many|much)`);
+const COUNT_ALONE = anyOf(
+  '(?<=^|[,.] |\\b(?:maybe|just|only|do|actually|say|think|prefer|max|ok) )([2-7])(?= [,.]|$| (?:is|would be|should be|sounds|works|max|tops|please|instead|then|now|from now|after all|this week)\\b(?! too))',
+);
 const EVERY_DAY = anyOf('every ?day|daily|each day|every single day|every morning|every evening|every night');
 const PLAN_LENGTH = anyOf(`(?:(?<=for |over |next |plan |me )|(?=\\d))${PERIOD}(?! ago| off| old)`);
 
@@ -67,6 +74,7 @@ export function readCounts(wording: Wording): CountReading {
   const reading: CountReading = { extra: false, everyDay: false };
   const [more] = wording.take(ONE_MORE, ({ text }) => !text.includes('rest'));
   if (more && LIFT_WORD.test(more.original)) Object.assign(reading, { lifts: 1, extra: true });
+  else if (more && RUN_WORD.test(more.original)) Object.assign(reading, { runs: 1, extra: true });
   else if (more) reading.step = 1;
   if (wording.take(ONE_FEWER).length > 0) reading.step = -1;
 
@@ -98,7 +106,11 @@ export function readCounts(wording: Wording): CountReading {
       '(?:make (?:it|that)|(?:down|up|back|go|it|bump|drop|cut|change) to|lets do|only do|just do|how about|try|from \\d to|manage|i meant) ([1-7])(?![.:\\d]| (?:min|km|mile|sets?|weeks?|months?|kg|lb|reps|x))',
     ),
   );
-  if (bare) reading.days = Number(bare.groups[0]);
+  const [alone] = counts.length > 0 ? [] : wording.take(COUNT_ALONE);
+  const lone = bare ?? alone;
+  if (lone) reading.days = Number(lone.groups[0]);
+  reading.restDays = rest && Number(rest.groups[0]);
+  if (reading.days ?? reading.runs) delete reading.step;
   if (rest && !reading.days && !reading.runs && !reading.lifts) reading.days = 7 - Number(rest.groups[0]);
   if (wording.take(anyOf('every (?:other|second|2nd) day|alternate days')).length > 0) reading.days ??= 3;
   reading.everyDay =
@@ -123,6 +135,13 @@ const OTHER_TIME_BEFORE =
   from|cant (?:do|manage|spare)|rest|(?<!before |after )work|working|took)(?: for| only| about| like| just| maybe| under| barely)*`);
 const OTHER_TIME_AFTER = startsWith(
   '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|ago|days? at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
+);
+/** A round number left with no unit: "done in under 40". */
+const BARE_MINUTES = anyOf(
+  '(?<![.:/-])([1-9][05]|120)(?= [,.]|$| (?:instead|max|tops|please|each|a session|or so|ish|now|today|at most|is|per session)\\b)',
+);
+const NOT_MINUTES = endsWith(
+  '(?:im|am|age|aged|turned|turning|weigh|over|woman|man|male|female|[mf]|x|of|rpe|from|not|at|nearly|almost|pushing)(?: about)?|up to',
 );
 const WEEKEND = `weekend|saturday|sunday|long runs?|long 1`;
 
@@ -152,6 +171,8 @@ export function readTime(wording: Wording): TimeReading {
       reading.step = -minutes;
     else if (startsWith('longer|more|extra').test(after) || endsWith('add|extra|another').test(before))
       reading.step = minutes;
+    else if (endsWith('at least|minimum(?: of)?|no less than').test(before) && lengths.length > 1)
+      reading.leastMinutes = minutes;
     else if (onWeekend && (lengths.length > 1 || /\blong (?:run|1)/.test(`${before} ${after}`)))
       reading.weekendMinutes = minutes;
     else reading.minutes = minutes;
@@ -163,9 +184,8 @@ export function readTime(wording: Wording): TimeReading {
     );
   }
   const [bare] = wording.take(
-    anyOf(
-      '(?:make (?:it|them|that)|down to|up to|to|only have|only got|max|do) ([1-9][05]|120)(?= [,.]|$| instead| max| tops| please)',
-    ),
+    BARE_MINUTES,
+    ({ before }) => lengths.length === 0 && !NOT_MINUTES.test(before),
   );
   if (bare) reading.minutes = Number(bare.groups[0]);
   if (lengths.length === 0 && !bare) {

@@ -86,7 +86,9 @@ const REAL_WORDS = new Set(
   easter eastern earlier harden hardest harper hardly shorten shorts shortest shooter shouted replaced expect
   excerpt exempt weight weighs weighted trailing trainings sundae sundry fridge beginnings advantage machine
   existence residence resistant medical medicinal schedules sessional shoulda intermittent weekly trainer
-  trainers straining tracking thirsty harbor stringer jumper minus mobile hander header marathi`.split(/\s+/),
+  trainers straining tracking thirsty harbor stringer jumper minus mobile hander header
+  deadline deadlines expertise gluten integral machinery overhand overload overheated overseas sections
+  scratching stroller strangers variation shorted tramping trashing`.split(/\s+/),
 );
 
 const lettersOf = (word: string): string => [...word].sort().join('');
@@ -97,7 +99,8 @@ function correct(word: string): string {
     (known) => known[0] === word[0] && Math.abs(known.length - word.length) <= 2,
   );
   const twoSlipsAway = (known: string): boolean =>
-    distance(word, known) === 2 && (known.length >= 8 || lettersOf(known) === lettersOf(word));
+    distance(word, known) === 2 &&
+    ((known.length >= 8 && word.length >= 8) || lettersOf(known) === lettersOf(word));
   return near.find((known) => distance(word, known) === 1) ?? near.find(twoSlipsAway) ?? word;
 }
 

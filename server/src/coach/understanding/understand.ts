@@ -7,7 +7,8 @@ import { readEquipment, type EquipmentReading } from './equipment';
 import { readExercises, type ExerciseReading } from './exercises';
 import { normalise } from './normalise';
 import { readProfile, readSplit, type ProfileReading } from './profile';
-import { readRunning, type RaceWish } from './running';
+import { readRace, type RaceWish } from './race';
+import { readRunning } from './running';
 import { readCounts, readTime, type CountReading, type TimeReading } from './schedule';
 import { readWeekdays, type WeekdayReading } from './weekdays';
 import { anyOf, Wording } from './wording';
@@ -36,12 +37,14 @@ export interface Wishes {
 const SORENESS = anyOf(SORE);
 
 /** The order matters: each reader sees only what those before it left. */
-export function understand({ text: typed, today, units, weightUnit, memory }: BrainRequest): Wishes {
-  const text = normalise(typed);
+export function understand(request: BrainRequest): Wishes {
+  const { today, units, weightUnit, turns } = request;
+  const text = normalise(request.text);
   const wording = new Wording(text);
 
   const split = readSplit(wording);
-  const running = readRunning(wording, today, units, memory.race?.distanceM);
+  const running = readRunning(wording, units);
+  const { race, result, runM } = readRace(wording, request, running.recentResult?.distanceM);
   const exercises = readExercises(wording, weightUnit);
   const body = readBody(wording);
   const soreParts = body.sore.length + body.recovered.length;
@@ -49,21 +52,19 @@ export function understand({ text: typed, today, units, weightUnit, memory }: Br
   const beforeCondition = new Wording(wording.unread);
   const condition = readCondition(wording);
   const isPassing = condition.travelling || condition.tired || condition.rests || soreParts > 0;
-  const span =
-    readSpan(isPassing ? wording : beforeCondition, today, isPassing) ??
-    readSpan(beforeCondition, today, false);
+  const span = readSpan(wording, today, isPassing) ?? readSpan(beforeCondition, today, false);
   const time = readTime(wording);
   const equipment = readEquipment(wording, weightUnit);
   const counts = readCounts(wording);
-  const weekdays = readWeekdays(wording);
+  const weekdays = readWeekdays(wording, turns?.findLast(({ role }) => role === 'user')?.text);
   const { facts, ...activities } = readProfile(wording);
 
   return {
     text,
     unread: wording.unread,
-    facts: { ...running.facts, ...facts, ...(split && { split }) },
-    race: running.race,
-    runM: running.runM,
+    facts: { ...facts, ...(result && { recentResult: result }), ...running, ...(split && { split }) },
+    race,
+    runM,
     counts,
     time,
     weekdays,

@@ -1,7 +1,16 @@
 import { WEEKDAYS, type Weekday } from '@athlete/core/api/coachPlan';
 import { weekdayNamed } from './dates';
-import { DAY } from './normalise';
-import { anyOf, endsWith, listReader, NEGATION, startsWith, type Listing, type Wording } from './wording';
+import { DAY, normalise } from './normalise';
+import {
+  anyOf,
+  endsWith,
+  lastWords,
+  listReader,
+  NEGATION,
+  startsWith,
+  Wording,
+  type Listing,
+} from './wording';
 
 export interface Move {
   /** "today", "tomorrow", a weekday, or words from the session's title. */
@@ -47,7 +56,7 @@ const TRAINING =
   use|go|can|works?|best|good|time|stick|switch|change|instead|ideally|please|mornings?|evenings?|nights?|lunch`);
 const COMMITMENT =
   anyOf(`rest|resting|busy|away|unavailable|off on|off(?= ?$)|(?<!before |after |off )work(?! for)|working|
-  shifts?|class|classes|church|family|kids|football|soccer|tennis|basketball|netball|hockey|rugby|climbing|yoga|choir|
+  shifts?|class|classes|church|family|kids|football|soccer|tennis|basketball|netball|hockey|bjj|judo|karate|boxing|dance|pilates|padel|squash|golf|volleyball|cricket|childcare|band practice|oncall|on call|rugby|climbing|yoga|choir|
   practice|play|coach|teach|school|uni|lectures|travel|date night|commute|closed|meetings?|volunteer|block|blocked`);
 const LINKING =
   '(?:(?:is|are|i|im|its|now|also|both|all|always|really|just|actually|usually|kind of|a|my|as|be|will|must|should|has to|have to|needs? to|stays?|completely|totally|mornings?|evenings?|nights?) )*';
@@ -103,6 +112,8 @@ const readLists = listReader<Stance>(
 function stanceOf({ led, followed, before, after }: Listing<Stance>): Stance {
   // "can't train except on Mondays"
   if (/\b(?:cant|no time|never|not)\b.*\b(?:except|other than|apart from)\b/.test(before)) return 'on';
+  if (OTHER_PURSUIT.test(before) && !TRAINING.test(lastWords(before.replace(/\b(?:do|go)\b/g, ''), 3)))
+    return 'off';
   if (led === 'off' || (followed === 'off' && led !== 'freed')) return 'off';
   if (
     /\b(?:keep|leave|keeping|need|want|like)\b/.test(before) &&
@@ -129,17 +140,40 @@ const MOVES = [
 const MOVABLE = anyOf(`${NEAR}|legs?|upper|lower|push|pull|tempo|intervals?|hills?|it|that`);
 const LONG_RUN = [
   anyOf(
-    `long (?:runs?|1|ones?|day)(?: (?:from|on) ${DAY}(?= to))?(?: (?:is|are|on|to|for|day|should|be|must|always|go|goes|needs?|has|stays?|the|a|,))* (${DAY})(?: (?:instead of|not|rather than) ${DAY})?`,
+    `long (?:runs?|1|ones?|day)(?: (?:from|on) ${DAY}(?= to))?(?: (?:is|are|on|to|for|day|should|be|must|always|go|goes|needs?|has|stays?|the|a|,|#+|moved?|preferably|ideally|over|happen))* (${DAY})(?: (?:instead of|not|rather than) ${DAY})?`,
   ),
-  anyOf(`(${DAY})(?: (?:is|are|for|my|the|as|morning))* long (?:runs?|1|day)`),
+  anyOf(
+    `(${DAY})(?: (?:is|are|for|my|the|as|morning|works?|would|be|suits?|me|better|best|#+))* long (?:runs?|1|day)`,
+  ),
 ];
 const NOT_A_PLAN_DAY = anyOf(
-  `(?:last|since|from|after|starting|start|starts|beginning|by|did \\w+(?: on)?|missed(?: \\w+){0,3}|skipped(?: \\w+){0,3})(?: on| next| this)? (?:${DAY}|weekend)(?! (?:to|through|thru|till|until) ${DAY})`,
+  `(?:last|since|from|after|starting|start|starts|beginning|by|race(?: is)?|did \\w+(?: on)?|missed(?: \\w+){0,3}|skipped(?: \\w+){0,3})(?: on| next| this)? (?:${DAY}|weekend)(?! (?:to|through|thru|till|until) ${DAY})`,
 );
 
-export function readWeekdays(wording: Wording): WeekdayReading {
+const ADDS_A_DAY = new RegExp(
+  `^(?:(?:oh|and|or|nor|also|same|for|with|goes|plus|on|,) )*(?:${DAY}|weekend)(?: (?:too|either|as well|also|neither|\\.))*$`,
+);
+const OTHER_DAYS = anyOf(
+  '(?:on|the|\\d) (?:other|remaining) days(?! (?:are )?(?:off|rest))|around (?:that|those|them|it)|not (?:those|these|then)',
+);
+const LIFTS_OR_RUNS = anyOf('run|runs|lift|gym|train|only|workout');
+const OTHER_PURSUIT = endsWith(
+  '(?:i|ive|we) (?:already |also |usually )?(?:do|have|got|have got|go|go to|take|attend) (?!(?:time|it|them|only|just|on|the gym|gym|free|access|my|an?|to|more|about)\\b)[a-z]+(?: [a-z]+)??(?: on| every)?',
+);
+const RECALLS = anyOf('did|ran|was|were|had|went|trained|raced|lifted|played');
+
+/** "Or Thursdays" carries on from "no Mondays". */
+function continuesExclusion(text: string, previous?: string): boolean {
+  if (previous === undefined || !ADDS_A_DAY.test(text)) return false;
+  return /^n?or\b|either/.test(text) || readWeekdays(new Wording(normalise(previous))).off.length > 0;
+}
+
+/** `previous` is the athlete's last message, as typed. */
+export function readWeekdays(wording: Wording, previous?: string): WeekdayReading {
   const reading: WeekdayReading = { on: [], exclusive: false, each: false, off: [], freed: [], runDays: [] };
 
+  if (/\blong (?:runs?|1|ones?)\b/.test(wording.unread))
+    wording.take(anyOf(`(?:than|instead of|not on|from) ${DAY}`));
   const [longRun] = LONG_RUN.flatMap((pattern) =>
     wording.take(
       pattern,
@@ -167,7 +201,19 @@ export function readWeekdays(wording: Wording): WeekdayReading {
   wording.take(NOT_A_PLAN_DAY);
   for (const listing of readLists(wording)) {
     const days = daysIn(listing.text);
-    const stance = stanceOf(listing);
+    const isTaken =
+      continuesExclusion(wording.whole, previous) ||
+      (reading.off.length === 0 &&
+        OTHER_DAYS.test(wording.whole) &&
+        !LIFTS_OR_RUNS.test(listing.before) &&
+        !listing.followed);
+    const stance = isTaken ? 'off' : stanceOf(listing);
+    if (
+      stance === 'on' &&
+      RECALLS.test(listing.before) &&
+      !/\b(?:only|thinking|hoping|can)\b/.test(listing.before)
+    )
+      continue;
     reading[stance].push(...days);
     if (stance !== 'on') continue;
     const clause = `${listing.before} ${listing.after}`;

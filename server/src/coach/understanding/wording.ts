@@ -24,10 +24,12 @@ export function allMatches<Name extends string>(
   return (Object.keys(patterns) as Name[]).filter((name) => patterns[name]?.test(text));
 }
 
+export const lastWords = (text: string, count: number): string => text.split(' ').slice(-count).join(' ');
+
 export const NUMBER = '\\d+(?:\\.\\d+)?';
 
 export const NEGATION =
-  anyOf(`no|not|never|cant|dont|doesnt|wont|without|except|excluding|exclude|avoid|avoiding|
+  anyOf(`no|not|never|cant|dont|doesnt|isnt|wont|without|except|excluding|exclude|avoid|avoiding|
   skip|skipping|nothing|none|neither|nor|unable|apart from|other than|aside from|besides|minus|drop|remove|ditch|
   lose|scrap|cut out|take out|leave out|rid of|instead of|rather than|hate|dislike|sick of|tired of|bored of|0|
   cut the|stop|havent|lost|sold|despise|loathe|refuse|ban|nix|axe|omit|fed up with|enough of|enough with`);

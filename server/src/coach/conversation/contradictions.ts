@@ -1,0 +1,34 @@
+import { findExercise } from '@athlete/core/exercises/names';
+import { formatMinutes } from '@athlete/core/units';
+import { loadsPart } from '../planning/limits';
+import type { Wishes } from '../understanding/understand';
+import { equipmentPhrase } from './phrases';
+
+/** The question to ask where a message wants two things that cannot both be had. Days and dates are checked apart. */
+export function contradictionIn(wishes: Wishes): string | undefined {
+  const { time, equipment, exercises, activities, race, counts, body } = wishes;
+  if (time.minutes && time.leastMinutes && time.leastMinutes > time.minutes) {
+    return `Sessions can't both fit in ${formatMinutes(time.minutes)} and last at least ${formatMinutes(time.leastMinutes)}. Which should it be?`;
+  }
+  if (activities.unwanted.includes('run') && (race.distanceM ?? counts.runs) && !wishes.span) {
+    return 'You asked for a running plan and also for no running. Which should it be?';
+  }
+  for (const term of exercises.include) {
+    const exercise = findExercise(term);
+    if (exercises.avoid.includes(term))
+      return `You asked both for and against the ${term}. Which should it be?`;
+    if (
+      equipment.have?.length === 0 &&
+      /^(?:barbell|dumbbell|kettlebell|cable|machine|bench press|deadlift)/.test(term) &&
+      exercise
+    ) {
+      return `The ${exercise.name} needs ${equipmentPhrase(exercise.equipment)}, but you asked for no equipment. Which should it be?`;
+    }
+    const spared =
+      exercise &&
+      body.spare.find((part) => part === 'legs' && loadsPart(exercise, part) && exercise.compound);
+    if (spared)
+      return `The ${exercise.name} works your ${spared}, which you asked me to spare. Which should it be?`;
+  }
+  return undefined;
+}
