@@ -24,7 +24,10 @@ test('two athletes chat, with unread marks, and sending is off while offline', a
   await expect(button(page, 'Send')).toBeDisabled();
 });
 
-test('a dropped socket reconnects and fetches what it missed, in order and once', async ({ page, newPhone }) => {
+test('a dropped socket reconnects and fetches what it missed, in order and once', async ({
+  page,
+  newPhone,
+}) => {
   const partner = await newPhone();
   await signIn(partner, 'partner');
   let socket: WebSocketRoute | undefined;

@@ -12,9 +12,12 @@ async function draft(page: Page, file: TestFile, caption: string) {
   await page.getByLabel('Caption').fill(caption);
 }
 
-const postsOf = async (athlete: TestAthlete) => (await athlete.call<ApiPage<Post>>('GET', `/users/${athlete.id}/posts`)).items;
+const postsOf = async (athlete: TestAthlete) =>
+  (await athlete.call<ApiPage<Post>>('GET', `/users/${athlete.id}/posts`)).items;
 
-test('a photo is compressed and published, keeps its date when edited, and can be deleted', async ({ page }) => {
+test('a photo is compressed and published, keeps its date when edited, and can be deleted', async ({
+  page,
+}) => {
   const athlete = await signIn(page);
   await draft(page, await photoFile(4_000, 3_000), 'x'.repeat(2_201));
   await expect(shown(page, '2201/2200')).toBeVisible();
@@ -28,7 +31,9 @@ test('a photo is compressed and published, keeps its date when edited, and can b
   await page.getByLabel('Caption', { exact: true }).fill('New best, by 4 s');
   await button(page, 'Save').click();
   await expect(postCard(page, 'New best, by 4 s')).toBeVisible();
-  expect(await postsOf(athlete)).toMatchObject([{ caption: 'New best, by 4 s', createdAt: published!.createdAt }]);
+  expect(await postsOf(athlete)).toMatchObject([
+    { caption: 'New best, by 4 s', createdAt: published!.createdAt },
+  ]);
 
   await choose(button(page, 'Post options'), 'Delete');
   await button(page, 'Delete').click();
@@ -36,7 +41,9 @@ test('a photo is compressed and published, keeps its date when edited, and can b
   expect(await postsOf(athlete)).toEqual([]);
 });
 
-test('acceptance check 8: going offline mid-upload keeps the draft, and Retry publishes it', async ({ page }) => {
+test('acceptance check 8: going offline mid-upload keeps the draft, and Retry publishes it', async ({
+  page,
+}) => {
   const athlete = await signIn(page);
   await draft(page, videoFile(), 'Last rep');
   await page.route('**/media', () => undefined, { times: 1 });

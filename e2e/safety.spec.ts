@@ -1,10 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { button, createAthlete, enterEmailAndCode, setUpProfile, shown, signIn, tab } from './support/athletes';
+import {
+  button,
+  createAthlete,
+  enterEmailAndCode,
+  setUpProfile,
+  shown,
+  signIn,
+  tab,
+} from './support/athletes';
 import { bubbles, openChatWith, say } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { choose, postCard, publish } from './support/posts';
 
-test('acceptance check 6: after A blocks B, B’s posts vanish and B cannot message A', async ({ page, newPhone }) => {
+test('acceptance check 6: after A blocks B, B’s posts vanish and B cannot message A', async ({
+  page,
+  newPhone,
+}) => {
   const phoneB = await newPhone();
   const b = await signIn(phoneB, 'bee');
   await publish(phoneB, b, 'Posted by B');
@@ -39,7 +50,11 @@ test('acceptance check 6: after A blocks B, B’s posts vanish and B cannot mess
   expect(await a.call('GET', '/me')).toMatchObject({ followerCount: 0, followingCount: 0 });
 });
 
-test('acceptance check 7: three reports hide a post and put it in the Moderation queue', async ({ page, newPhone, server }) => {
+test('acceptance check 7: three reports hide a post and put it in the Moderation queue', async ({
+  page,
+  newPhone,
+  server,
+}) => {
   const post = await publish(page, await createAthlete(page.request, 'author'), 'Buy followers here');
   for (const handle of ['first', 'second', 'third']) {
     const phone = await newPhone();
@@ -57,7 +72,9 @@ test('acceptance check 7: three reports hide a post and put it in the Moderation
   expect((await server.run('moderator', 'add', moderator.email, '--local')).code).toBe(0);
   await page.goto('/app/settings');
   await button(page, 'Moderation queue').click();
-  await button(page, /Post by @author.*Buy followers here.*3 open reports.*Hidden/).first().click();
+  await button(page, /Post by @author.*Buy followers here.*3 open reports.*Hidden/)
+    .first()
+    .click();
   await expect(shown(page, /^Seen by/)).toBeVisible();
 
   await button(page, 'Dismiss').click();
@@ -65,12 +82,20 @@ test('acceptance check 7: three reports hide a post and put it in the Moderation
   expect((await page.request.get(`/posts/${post.id}`)).status()).toBe(200);
 });
 
-test('a suspended athlete is refused on an open socket, sees a notice and can still train', async ({ page, newPhone, server }) => {
+test('a suspended athlete is refused on an open socket, sees a notice and can still train', async ({
+  page,
+  newPhone,
+  server,
+}) => {
   const moderator = await createAthlete(page.request, 'moderator');
   await server.run('moderator', 'add', moderator.email, '--local');
   const athlete = await signIn(page);
   await openChatWith(page, 'moderator');
-  await moderator.call('POST', '/reports', { targetType: 'user', targetId: athlete.id, reason: 'harassment' });
+  await moderator.call('POST', '/reports', {
+    targetType: 'user',
+    targetId: athlete.id,
+    reason: 'harassment',
+  });
 
   const desk = await newPhone();
   await signIn(desk, 'moderator');
@@ -88,12 +113,21 @@ test('a suspended athlete is refused on an open socket, sees a notice and can st
   await expect(shown(page, 'Log your first session')).toBeVisible();
 });
 
-test('acceptance check 12: after Delete account, the same e-mail makes a fresh, empty profile', async ({ page, newPhone }) => {
+test('acceptance check 12: after Delete account, the same e-mail makes a fresh, empty profile', async ({
+  page,
+  newPhone,
+}) => {
   const partner = await newPhone();
   await signIn(partner, 'partner');
   const athlete = await signIn(page, 'leaver');
   await publish(page, athlete, 'Goodbye');
-  await athlete.call('PUT', `/workouts/${randomUUID()}`, { date: '2026-05-04', title: 'Old workout', type: 'other', durationMin: 30, exercises: [] });
+  await athlete.call('PUT', `/workouts/${randomUUID()}`, {
+    date: '2026-05-04',
+    title: 'Old workout',
+    type: 'other',
+    durationMin: 30,
+    exercises: [],
+  });
   await openChatWith(page, 'partner');
   await say(page, 'Thanks for the miles');
   await expect(bubbles(page)).toHaveCount(1);

@@ -1,6 +1,14 @@
 import type { Post } from '@athlete/core/api/posts';
 import type { Page } from '@playwright/test';
-import { button, createAthlete, enterEmailAndCode, setUpProfile, shown, tab, type TestAthlete } from './support/athletes';
+import {
+  button,
+  createAthlete,
+  enterEmailAndCode,
+  setUpProfile,
+  shown,
+  tab,
+  type TestAthlete,
+} from './support/athletes';
 import { expect, test } from './support/fixtures';
 import { choose, postCard, publish, scrollTo } from './support/posts';
 
@@ -26,7 +34,9 @@ async function signUpFromPrompt(page: Page, prompt: string) {
 
 const likeCount = async () => (await author.call<Post>('GET', `/posts/${post.id}`)).likeCount;
 
-test('acceptance check 1: a guest who taps like gets the prompt, and the count is unchanged', async ({ page }) => {
+test('acceptance check 1: a guest who taps like gets the prompt, and the count is unchanged', async ({
+  page,
+}) => {
   await browseAsGuest(page);
   await button(page, 'Like, 0 likes').click();
   await expect(shown(page, 'Sign up to like this post')).toBeVisible();
@@ -36,7 +46,9 @@ test('acceptance check 1: a guest who taps like gets the prompt, and the count i
 });
 
 for (const closesApp of [false, true]) {
-  test(`after sign-up the athlete is at the same post, liked once${closesApp ? ', though the app was closed meanwhile' : ''}`, async ({ page }) => {
+  test(`after sign-up the athlete is at the same post, liked once${closesApp ? ', though the app was closed meanwhile' : ''}`, async ({
+    page,
+  }) => {
     for (let number = 24; number >= 1; number--) await publish(page, author, `Post ${number}`);
     const likes: string[] = [];
     page.on('request', (request) => request.url().endsWith('/like') && likes.push(request.method()));
@@ -70,7 +82,9 @@ test('a follow is completed on the same profile, after a restart', async ({ page
   await page.goto('/app/');
   await setUpProfile(page, 'newcomer');
   await expect(button(page, 'Unfollow')).toBeVisible();
-  await expect.poll(async () => (await author.call<{ followerCount: number }>('GET', '/me')).followerCount).toBe(1);
+  await expect
+    .poll(async () => (await author.call<{ followerCount: number }>('GET', '/me')).followerCount)
+    .toBe(1);
 });
 
 test('backing out of Sign-in forgets what was tried', async ({ page }) => {
@@ -87,7 +101,12 @@ test('backing out of Sign-in forgets what was tried', async ({ page }) => {
 const journeys: [prompt: string, path: string, act: (page: Page) => Promise<void>, arrival: string][] = [
   ['message @author', 'u/author', (page) => button(page, 'Message').click(), 'Say hello'],
   ['block @author', 'u/author', (page) => choose(button(page, 'Profile options'), 'Block'), 'Block @author?'],
-  ['report this athlete', 'u/author', (page) => choose(button(page, 'Profile options'), 'Report'), 'Report user'],
+  [
+    'report this athlete',
+    'u/author',
+    (page) => choose(button(page, 'Profile options'), 'Report'),
+    'Report user',
+  ],
   ['post a photo or video', 'feed', (page) => button(page, 'Post a photo or video').click(), 'New post'],
   ['log your training', 'feed', (page) => tab(page, 'Train').click(), 'Log your first session'],
   ['message athletes', 'feed', (page) => tab(page, 'Messages').click(), 'No conversations yet'],

@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const APP_ID = 'com.athletesocial.fitness';
 const PAGE_COLOR = '#0f172a';
@@ -10,8 +15,8 @@ const serverUrl = process.env.ATHLETE_SERVER_URL;
 const linkHost = serverUrl?.startsWith('https://') ? new URL(serverUrl).host : undefined;
 
 /** AsyncStorage stops at 6 MB on Android, which is about twenty hours of routes. */
-const withRoomForTraining: ConfigPlugin = (config) =>
-  withGradleProperties(config, (gradle) => {
+const withRoomForTraining: ConfigPlugin = (app) =>
+  withGradleProperties(app, (gradle) => {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       gradle.modResults,
       'AsyncStorage_db_size_in_MB',
@@ -20,7 +25,14 @@ const withRoomForTraining: ConfigPlugin = (config) =>
     return gradle;
   });
 
-export default withRoomForTraining({
+/** expo-notifications asks for the push entitlement, but the rest timer's notifications are local. */
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+const config: ExpoConfig = {
   name: 'Athlete',
   slug: 'athlete',
   scheme: 'athlete',
@@ -79,8 +91,9 @@ export default withRoomForTraining({
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
     'expo-localization',
-    'expo-notifications',
     'expo-video',
     'react-native-compressor',
   ],
-} satisfies ExpoConfig);
+};
+
+export default withoutPush(withRoomForTraining(config));

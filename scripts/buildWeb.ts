@@ -1,25 +1,20 @@
-import { execSync } from 'node:child_process';
 import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { expo, MOBILE_DIR } from './expo';
 
-const mobile = path.join(import.meta.dirname, '../mobile');
-const dist = path.join(mobile, 'dist');
+const dist = path.join(MOBILE_DIR, 'dist');
 
 console.log('Building the web app (a minute or two the first time)');
-execSync('npx expo export --platform web', {
-  cwd: mobile,
-  stdio: ['ignore', 'ignore', 'inherit'],
-  env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
-});
+expo(['export', '--platform', 'web']);
 
-// The chart engine is served by us, not by a CDN.
-await copyFile(
-  createRequire(import.meta.url).resolve('canvaskit-wasm/bin/canvaskit.wasm'),
-  path.join(dist, 'canvaskit.wasm'),
-);
+// The chart engine and the map's styles are served by us, and fetched only where a chart or map shows.
+const require = createRequire(import.meta.url);
+for (const asset of ['canvaskit-wasm/bin/canvaskit.wasm', 'mapbox-gl/dist/mapbox-gl.css']) {
+  await copyFile(require.resolve(asset), path.join(dist, path.basename(asset)));
+}
 
 const files = await readdir(dist, { recursive: true });
 await Promise.all(

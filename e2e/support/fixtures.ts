@@ -11,8 +11,8 @@ interface Fixtures {
   newPhone: () => Promise<Page>;
 }
 
-function failOnCrash(page: Page, crashes: Error[]): Page {
-  return page.on('pageerror', (error) => crashes.push(error));
+function failOnCrash(page: Page, crashes: string[]): Page {
+  return page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
 }
 
 /** Every test gets its own server and an empty database, and fails if the app throws. */
@@ -25,12 +25,12 @@ export const test = base.extend<Fixtures>({
   },
   baseURL: ({ server }, use) => use(server.url),
   page: async ({ page }, use) => {
-    const crashes: Error[] = [];
+    const crashes: string[] = [];
     await use(failOnCrash(page, crashes));
     expect(crashes).toEqual([]);
   },
   newPhone: async ({ browser, baseURL }, use) => {
-    const crashes: Error[] = [];
+    const crashes: string[] = [];
     const pages: Page[] = [];
     await use(async () => {
       const page = await browser.newPage({ baseURL });

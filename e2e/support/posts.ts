@@ -12,7 +12,9 @@ export interface TestFile {
 }
 
 export async function photoFile(width = 400, height = 300): Promise<TestFile> {
-  const buffer = await sharp({ create: { width, height, channels: 3, background: '#0e7490' } }).jpeg().toBuffer();
+  const buffer = await sharp({ create: { width, height, channels: 3, background: '#0e7490' } })
+    .jpeg()
+    .toBuffer();
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer };
 }
 
@@ -22,13 +24,22 @@ export function videoFile(name = 'located.webm'): TestFile {
 }
 
 /** Publishes through the API. */
-export async function publish(page: Page, author: TestAthlete, caption: string, file?: TestFile): Promise<Post> {
+export async function publish(
+  page: Page,
+  author: TestAthlete,
+  caption: string,
+  file?: TestFile,
+): Promise<Post> {
   const upload = await page.request.post('/media', {
     headers: { authorization: `Bearer ${author.token}` },
     multipart: { file: file ?? (await photoFile()) },
   });
   await expect(upload).toBeOK();
-  return author.call('POST', '/posts', { id: randomUUID(), mediaUrl: (await upload.json()).mediaUrl, caption });
+  return author.call('POST', '/posts', {
+    id: randomUUID(),
+    mediaUrl: (await upload.json()).mediaUrl,
+    caption,
+  });
 }
 
 export function postCard(page: Page, caption: string): Locator {

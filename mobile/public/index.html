@@ -26,6 +26,12 @@
         margin: 0 auto;
         background: #0f172a;
       }
+      /* Covered screens and tabs keep their layout, as on a phone, so a list keeps its place. */
+      #root [aria-hidden='true'][style*='display: none'],
+      #root [style*='z-index: -1'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -5,7 +5,8 @@ import { queryClient } from '@/hooks/queryClient';
 import { useGateStore } from '@/stores/gate';
 import { useStage, type Stage } from './stage';
 
-const isSignedIn = (stage: Stage): stage is 'athlete' | 'moderator' => stage === 'athlete' || stage === 'moderator';
+const isSignedIn = (stage: Stage): stage is 'athlete' | 'moderator' =>
+  stage === 'athlete' || stage === 'moderator';
 
 /** Opens Sign-in and Profile setup over whatever is showing, and afterwards does what the guest had tried. */
 export function useSignUpJourney(): void {

@@ -34,8 +34,9 @@ export function PostStream({ segment, lead, empty }: PostStreamProps): ReactElem
 
   // Only the first video in view plays.
   const [playingId, setPlayingId] = useState<string>();
-  const pickVideo = useCallback(({ viewableItems }: { viewableItems: ViewToken<Post>[] }) => {
-    setPlayingId(viewableItems.find(({ item }) => item.mediaType === 'video')?.item.id);
+  const pickVideo = useCallback(({ viewableItems }: { viewableItems: ViewToken<Post | undefined>[] }) => {
+    // FlashList reports a moment late, when a post may already have left the list.
+    setPlayingId(viewableItems.find(({ item }) => item?.mediaType === 'video')?.item?.id);
   }, []);
 
   const [returnTo, setReturnTo] = useState(interruptedPostId);

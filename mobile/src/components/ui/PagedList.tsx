@@ -38,7 +38,7 @@ export function PagedList<Item extends { id: string }>({
         <Notice banner tone="warning" message={error.message} action={{ label: 'Retry', onPress: retry }} />
       )}
       <FlashList
-        data={items}
+        data={items ?? []}
         keyExtractor={idOf}
         keyboardShouldPersistTaps="handled"
         // The default would hold the old first row in place and hide what a refresh brings.
