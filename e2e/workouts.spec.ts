@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { button, shown, signIn, tab, type TestAthlete } from './support/athletes';
 import { expect, test } from './support/fixtures';
+import { enterFlightMode } from './support/network';
 
 const tenAt60 = { reps: 10, weightKg: 60 };
 const BENCH = { name: 'Bench Press', sets: [tenAt60, tenAt60, tenAt60] };
@@ -226,4 +227,20 @@ test('two exercises merge into one history', async ({ page }) => {
   await field(page, 'Name').fill('bench');
   await tapEach([button(page, 'Bench Press'), button(page, 'Merge')]);
   await expectNewestOnServer(athlete, { exercises: [BENCH, { name: 'Bench Press' }] }, 1);
+});
+
+test('in flight mode last time is filled in, and a second start cannot overwrite the workout', async ({
+  page,
+}) => {
+  const athlete = await withHistory(page, [BENCH]);
+  const reconnect = await enterFlightMode(page);
+  await page.reload();
+  await begin(page, 'New workout');
+  await tapEach([button(page, 'Bench Press'), ...benchTicks(page), button(page, 'Back')]);
+
+  await tapEach([logCard(page, 'Last week'), button(page, 'Repeat workout'), button(page, 'Go back to it')]);
+  await expect(tickBox(page, 'Bench Press set 3')).toBeChecked();
+  await tapEach([button(page, 'Finish'), button(page, 'Done')]);
+  await reconnect();
+  await expectNewestOnServer(athlete, { title: 'Chest', exercises: [BENCH] });
 });

@@ -3,8 +3,8 @@ import { raiseBests } from '../progress/strength';
 import type { DraftExercise } from './draft';
 import { savedSet } from './finish';
 
-/** Less than this is rounding between units, not a gain. */
-const SAME_WITHIN = 0.02;
+/** As on the records page, a gain has to show at one decimal: less is rounding between units. */
+const inTenths = (value = 0): number => Math.round(value * 10);
 
 /** Whether a ticked set beats one of the athlete's `bests`, and the ticked sets above it. A first attempt beats nothing. */
 export function setsRecord({ name, fields, sets }: DraftExercise, setId: number, bests: SetBests): boolean {
@@ -14,7 +14,7 @@ export function setsRecord({ name, fields, sets }: DraftExercise, setId: number,
     raiseBests(soFar, { name, sets: [savedSet(set, fields)] });
     if (set.id !== setId) continue;
     const measures = Object.keys(bests) as (keyof SetBests)[];
-    return measures.some((measure) => (soFar[measure] ?? 0) > (before[measure] ?? 0) + SAME_WITHIN);
+    return measures.some((measure) => inTenths(soFar[measure]) > inTenths(before[measure]));
   }
   return false;
 }

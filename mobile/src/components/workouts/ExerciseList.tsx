@@ -12,7 +12,7 @@ import { ChoiceChip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { ExerciseCard } from './ExerciseCard';
+import { ExerciseTable } from './ExerciseTable';
 
 const SUGGESTIONS = { toBegin: 10, toGoOn: 3 };
 
@@ -35,7 +35,7 @@ export function ExerciseList({ slot }: { slot: string }): ReactElement {
   return (
     <>
       {ids.map((id) => (
-        <ExerciseCard key={id} slot={slot} exerciseId={id} past={past} />
+        <ExerciseTable key={id} slot={slot} exerciseId={id} past={past} />
       ))}
       {isEmpty && suggestions.length === 0 && (
         <EmptyState

@@ -61,6 +61,7 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.toCardEdges}
           contentContainerStyle={styles.types}
         >
           {WORKOUT_TYPES.map((type) => (
@@ -90,5 +91,6 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
   date: { flex: 2 },
-  types: { gap: space.xs },
+  toCardEdges: { marginHorizontal: -space.lg },
+  types: { gap: space.xs, paddingHorizontal: space.lg },
 });

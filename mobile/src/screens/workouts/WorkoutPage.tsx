@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { DoneExercise } from '@/components/workouts/DoneExercise';
 import { MissingWorkout } from '@/components/workouts/MissingWorkout';
 import { WhenLoaded } from '@/components/workouts/WhenLoaded';
-import { WorkoutSummary } from '@/components/workouts/WorkoutSummary';
+import { WorkoutHeadline } from '@/components/workouts/WorkoutHeadline';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import type { ScreenProps } from '@/routes';
 import { showFailure, showToast } from '@/stores/toast';
@@ -61,7 +61,7 @@ export function WorkoutPage({ route, navigation }: ScreenProps<'Workout'>): Reac
         )
       }
     >
-      <WorkoutSummary workout={workout} />
+      <WorkoutHeadline workout={workout} />
       <BrokenRecords workout={workout} />
       {workout.notes ? (
         <Card>

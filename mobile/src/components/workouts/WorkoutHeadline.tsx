@@ -13,7 +13,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
 /** A workout's title and its four figures. */
-export function WorkoutSummary({ workout }: { workout: WorkoutEntry }): ReactElement {
+export function WorkoutHeadline({ workout }: { workout: WorkoutEntry }): ReactElement {
   const { weightUnit } = useUnits();
   const { title, date, type, durationMin, exercises } = workout;
   const sets = exercises.flatMap((exercise) => exercise.sets);

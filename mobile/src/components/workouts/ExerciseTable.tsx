@@ -37,7 +37,7 @@ function Heading({
 }
 
 /** It reads only the shape of its table, so ticking or typing in a set redraws that row alone. */
-export const ExerciseCard = memo(function ExerciseCard({
+export const ExerciseTable = memo(function ExerciseTable({
   past,
   ...place
 }: ExercisePlace & { past: PastExercises }): ReactElement | null {
