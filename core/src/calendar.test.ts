@@ -8,6 +8,7 @@ import {
   daysBetween,
   describeDate,
   describeDay,
+  isLocalDate,
   localDateOf,
   mondayOf,
   shiftDate,
@@ -78,4 +79,8 @@ it('names nearby days, and gives the year only when it differs', () => {
     'Tomorrow',
     'Sun 3 Jan',
   ]);
+});
+
+it('knows a date from other text', () => {
+  expect(['2028-02-29', '2027-02-29', '2027-01', 'soon', ''].filter(isLocalDate)).toEqual(['2028-02-29']);
 });

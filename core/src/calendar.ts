@@ -18,6 +18,10 @@ export function shiftDate(date: LocalDate, days: number): LocalDate {
   return new Date((dayNumber(date) + days) * DAY_MS).toISOString().slice(0, -'T00:00:00.000Z'.length);
 }
 
+export function isLocalDate(text: string): boolean {
+  return Number.isInteger(dayNumber(text)) && shiftDate(text, 0) === text;
+}
+
 export function daysBetween(from: LocalDate, to: LocalDate): number {
   return dayNumber(to) - dayNumber(from);
 }

@@ -1,3 +1,5 @@
+import { formatNumber } from './text';
+
 export type DistanceUnit = 'km' | 'mi';
 export type WeightUnit = 'kg' | 'lb';
 
@@ -55,5 +57,5 @@ export function weightIn(weightKg: number, unit: WeightUnit): number {
 
 /** "62.5 kg". */
 export function formatWeight(weightKg: number, unit: WeightUnit): string {
-  return `${weightIn(weightKg, unit).toLocaleString('en-US')} ${unit}`;
+  return `${formatNumber(weightIn(weightKg, unit))} ${unit}`;
 }

@@ -10,13 +10,16 @@ export interface Dated {
   id: string;
   date: LocalDate;
   startedAt?: string;
+  createdAt?: string;
 }
 
 const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
-// A workout entered afterwards has no time of day, and goes after those of its date that have one.
-const startOf = ({ startedAt }: Dated): number =>
-  startedAt === undefined ? Number.MAX_SAFE_INTEGER : Date.parse(startedAt);
+// A workout with no time of day goes by when the server stored it, and until then is the latest of its date.
+function startOf({ startedAt, createdAt }: Dated): number {
+  const instant = startedAt ?? createdAt;
+  return instant === undefined ? Number.MAX_SAFE_INTEGER : Date.parse(instant);
+}
 
 /** The id breaks ties, so that every phone and the server agree whatever order they hold entries in. */
 export function oldestFirst(a: Dated, b: Dated): number {

@@ -56,14 +56,20 @@ function holdersOf(marks: readonly PersonalRecord[]): Map<string, PersonalRecord
 }
 
 function workoutMarks(workouts: readonly CountedWorkout[]): PersonalRecord[] {
-  return exerciseTrends(workouts).flatMap(({ name: exercise, points }) =>
-    EXERCISE_MEASURES.flatMap((measure) => {
+  const marks: PersonalRecord[] = [];
+  for (const { name: exercise, points } of exerciseTrends(workouts)) {
+    for (const measure of EXERCISE_MEASURES) {
       const key = `${measure}:${exerciseKey(exercise)}`;
-      return points.flatMap(({ [measure]: value, workoutId, date }) =>
-        value === undefined ? [] : { key, measure, exercise, value, entryId: workoutId, date },
-      );
-    }),
-  );
+      // Only a new high can hold a record, and most workouts set none.
+      let high = 0;
+      for (const { [measure]: value = 0, workoutId, date } of points) {
+        if (value <= high) continue;
+        high = value;
+        marks.push({ key, measure, exercise, value, entryId: workoutId, date });
+      }
+    }
+  }
+  return marks;
 }
 
 function runMarks(runs: readonly RankedRun[]): PersonalRecord[] {

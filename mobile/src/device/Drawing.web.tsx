@@ -5,14 +5,23 @@ import { linkBasePath } from './serverAddress';
 
 let engine: Promise<CanvasKit> | undefined;
 
+// The module is fetched here because CanvasKit's own loader leaves a failed fetch as an unhandled rejection.
+async function startEngine(): Promise<CanvasKit> {
+  const [{ default: start }, reply] = await Promise.all([
+    import('canvaskit-wasm'),
+    fetch(`/${linkBasePath}/canvaskit.wasm`),
+  ]);
+  if (!reply.ok) throw new Error(`Skia could not be fetched: ${reply.status}.`);
+  const address = URL.createObjectURL(await reply.blob());
+  return start({ locateFile: () => address }).finally(() => URL.revokeObjectURL(address));
+}
+
 /** Skia for the browser is 3 MB, so it is fetched when the first drawing comes into view. */
 function loadEngine(): Promise<CanvasKit> {
-  engine ??= import('canvaskit-wasm')
-    .then(({ default: start }) => start({ locateFile: (file) => `/${linkBasePath}/${file}` }))
-    .catch((error: unknown) => {
-      engine = undefined;
-      throw error;
-    });
+  engine ??= startEngine().catch((error: unknown) => {
+    engine = undefined;
+    throw error;
+  });
   return engine;
 }
 
@@ -77,7 +86,7 @@ export function Drawing({ width, height, marks, whenUnavailable }: DrawingProps)
         ref={canvasRef}
         width={Math.round(width * scale)}
         height={Math.round(height * scale)}
-        style={{ width, height }}
+        style={{ width, height, position: 'relative' }}
       />
       {failed && whenUnavailable}
     </>

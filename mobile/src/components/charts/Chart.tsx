@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Fill, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { colors, radius, space, tones } from '@/theme';
+import { colors, radius, space } from '@/theme';
 import type { AxisKind } from './axis';
 import type { ChartLook, ChartPoint } from './layout';
 import { Plot } from './Plot';
@@ -69,7 +69,7 @@ export function Chart({ title, points, emptyMessage, onOpen, children, ...look }
             title={point.reading}
             detail={point.label}
             onPress={onOpen && (() => onOpen(chosen))}
-            style={[styles.reading, { backgroundColor: tones[look.tone].tint }]}
+            style={styles.reading}
           />
         </>
       )}
@@ -89,5 +89,10 @@ function describe(title: string, points: readonly ChartPoint[], axis: AxisKind):
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderColor: colors.divider },
   toggle: { margin: -space.sm - 2 },
-  reading: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.tile },
+  reading: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.page,
+  },
 });

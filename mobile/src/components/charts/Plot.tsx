@@ -2,7 +2,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Drawing } from '@/device/Drawing';
-import { colors, radius, tones, typeScale } from '@/theme';
+import { colors, radius, space, tones, typeScale } from '@/theme';
 import { axisTicks, tickLabel, type AxisKind } from './axis';
 import { layOutChart, nearestSpot, placeTicks, type ChartLook, type ChartPoint } from './layout';
 
@@ -41,9 +41,11 @@ export function Plot({
   const { ticks, spots, tickYs, marks } = useMemo(() => {
     const values = points.map(({ y }) => y);
     const ticks = axisTicks(form === 'bars' ? 0 : Math.min(...values), Math.max(...values), axis);
-    return { ticks, ...layOutChart(points, ticks, { form, tone, partTone }, width, HEIGHT) };
+    // Until the width is known there is nothing to lay out.
+    return { ticks, ...layOutChart(width > 0 ? points : [], ticks, { form, tone, partTone }, width, HEIGHT) };
   }, [points, axis, form, tone, partTone, width]);
   const marker = spots[chosen];
+  const bandWidth = form === 'line' ? 2 : Math.min(Math.max(width / points.length, 3), 40);
   const indexAt = ({ nativeEvent }: GestureResponderEvent): number =>
     nearestSpot(spots, nativeEvent.locationX);
 
@@ -66,7 +68,7 @@ export function Plot({
     >
       {width > 0 && (
         <View aria-hidden style={styles.content}>
-          {marker && <View style={[styles.rule, { left: marker.x - 0.5 }]} />}
+          {marker && <View style={[styles.band, { left: marker.x - bandWidth / 2, width: bandWidth }]} />}
           <Drawing
             width={width}
             height={HEIGHT}
@@ -101,7 +103,13 @@ const LINE = typeScale.caption.lineHeight;
 const styles = StyleSheet.create({
   plot: { height: HEIGHT + LINE, marginLeft: AXIS_WIDTH, userSelect: 'none' },
   content: { flex: 1, pointerEvents: 'none' },
-  rule: { position: 'absolute', top: 0, height: HEIGHT, width: 1, backgroundColor: colors.muted },
+  band: {
+    position: 'absolute',
+    top: 0,
+    height: HEIGHT,
+    borderRadius: space.xs,
+    backgroundColor: colors.border,
+  },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,

@@ -1,6 +1,7 @@
 import type { Mark } from '@/device/drawingShape';
 import { colors, tones, type Tone } from '@/theme';
 
+/** Only a few points' words are ever read, so a long series does well to make them getters. */
 export interface ChartPoint {
   /** Any rising measure, such as a day or a distance. Bars are evenly spaced whatever it says. */
   x: number;
@@ -36,6 +37,7 @@ export interface ChartLayout {
 /** Keeps dots at the edges whole. */
 const INSET = 8;
 const MAX_BAR_WIDTH = 28;
+const MIN_SPACED_SLOT = 3;
 const DOT_DIAMETER = 8;
 
 const at = ({ x, y }: Spot): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
@@ -63,17 +65,22 @@ export function layOutChart(
 
   const tickYs = ticks.map(yOf);
   const grid = tickYs.map((y) => `M0 ${Math.round(y)}h${width}v1H0Z`).join('');
-  const barWidth = Math.min(slot * 0.7, MAX_BAR_WIDTH);
-  const barsUpTo = (valueOf: (point: ChartPoint) => number): string =>
-    points.map((point, index) => bar(slot * (index + 0.5), yOf(valueOf(point)), foot, barWidth)).join('');
+  const partSpots = spots.map(({ x }, index) => ({ x, y: yOf(points[index]?.part ?? 0) }));
   const marks: Mark[] =
     form === 'line'
-      ? lineMarks(spots, foot, tone, slot >= DOT_DIAMETER * 1.25)
+      ? lineMarks(thinned(spots), foot, tone, slot >= DOT_DIAMETER * 1.25)
       : [
           // An empty week shows as a sliver, so that zero does not look like a gap in the data.
-          { path: spots.map(({ x }) => bar(x, foot - 2, foot, barWidth)).join(''), color: colors.border },
-          { path: barsUpTo(({ y }) => y), color: tones[tone].ink },
-          { path: barsUpTo(({ part = 0 }) => part), color: tones[partTone].ink },
+          {
+            path: bars(
+              spots.map(({ x }) => ({ x, y: foot - 2 })),
+              foot,
+              slot,
+            ),
+            color: colors.border,
+          },
+          { path: bars(spots, foot, slot), color: tones[tone].ink },
+          { path: bars(partSpots, foot, slot), color: tones[partTone].ink },
         ];
   return {
     spots,
@@ -82,9 +89,32 @@ export function layOutChart(
   };
 }
 
-function bar(centre: number, top: number, foot: number, width: number): string {
-  if (top >= foot) return '';
-  return `M${at({ x: centre - width / 2, y: top })}h${width.toFixed(2)}V${foot}h${(-width).toFixed(2)}Z`;
+/** Keeps the highest and lowest spot in each point of width, so that any history paints as fast as a short one. */
+function thinned(spots: readonly Spot[]): Spot[] {
+  const columns = new Map<number, { high: Spot; low: Spot }>();
+  for (const spot of spots) {
+    const { high = spot, low = spot } = columns.get(Math.floor(spot.x)) ?? {};
+    columns.set(Math.floor(spot.x), {
+      high: spot.y < high.y ? spot : high,
+      low: spot.y > low.y ? spot : low,
+    });
+  }
+  return [...columns.values()].flatMap(({ high, low }) =>
+    high === low ? [high] : high.x < low.x ? [high, low] : [low, high],
+  );
+}
+
+/** Bars too narrow for gaps join into one outline. */
+function bars(tops: readonly Spot[], foot: number, slot: number): string {
+  if (slot < MIN_SPACED_SLOT) {
+    const steps = thinned(tops).map(({ x, y }) => `V${y.toFixed(1)}H${(x + slot / 2).toFixed(1)}`);
+    return `M0 ${foot}${steps.join('')}V${foot}Z`;
+  }
+  const width = Math.round(Math.min(slot * 0.7, MAX_BAR_WIDTH) * 2) / 2;
+  return tops
+    .filter(({ y }) => y < foot)
+    .map(({ x, y }) => `M${at({ x: x - width / 2, y })}h${width}V${foot}h${-width}Z`)
+    .join('');
 }
 
 function lineMarks(spots: readonly Spot[], foot: number, tone: Tone, dotted: boolean): Mark[] {

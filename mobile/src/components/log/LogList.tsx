@@ -110,6 +110,7 @@ export function LogList(): ReactElement {
         )
       }
       onEndReached={() => entries.length === limit && setLimit(limit + PAGE_ENTRIES)}
+      drawDistance={250}
       onEndReachedThreshold={3}
       refreshing={refreshing}
       onRefresh={refresh}

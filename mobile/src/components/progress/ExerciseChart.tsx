@@ -43,9 +43,15 @@ export function ExerciseChart({ trends }: { trends: readonly ExerciseTrend[] }):
             workoutId,
             x: daysBetween(first, date),
             y: isWeight ? weightIn(value, choice.weightUnit) : value,
-            tick: describeDate(date, tickStyle),
-            label: describeDate(date, 'full'),
-            reading: formatMeasure(measure, value, choice),
+            get tick() {
+              return describeDate(date, tickStyle);
+            },
+            get label() {
+              return describeDate(date, 'full');
+            },
+            get reading() {
+              return formatMeasure(measure, value, choice);
+            },
           },
     );
   }, [trend, measure, isWeight, choice]);

@@ -1,4 +1,5 @@
 import type { WeekTotals } from '@athlete/core/api/progress';
+import { formatNumber } from '@athlete/core/text';
 import { METRES_PER, weightIn } from '@athlete/core/units';
 import type { ReactElement } from 'react';
 import { StatTile, TileRow } from '@/components/ui/StatTile';
@@ -8,7 +9,7 @@ import { useUnits } from '@/hooks/account';
 function shortFigure(value: number): string {
   if (value >= 999_500) return `${(value / 1e6).toFixed(1)}M`;
   if (value >= 99_999.5) return `${Math.round(value / 1_000)}k`;
-  return value.toLocaleString('en-US', { maximumFractionDigits: value < 1_000 ? 1 : 0 });
+  return formatNumber(value < 1_000 ? Math.round(value * 10) / 10 : Math.round(value));
 }
 
 export function TotalTiles({ weeks }: { weeks: readonly WeekTotals[] }): ReactElement {

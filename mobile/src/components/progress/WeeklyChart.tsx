@@ -20,36 +20,30 @@ interface WeeklyMeasure {
   tone: Tone;
   /** The entries that count towards it, when not all do. */
   kind?: EntryKind;
-  read: (week: WeekTotals, choice: UnitChoice) => Pick<ChartPoint, 'y' | 'part' | 'reading'>;
+  plot: (week: WeekTotals, choice: UnitChoice) => Pick<ChartPoint, 'y' | 'part'>;
+  read: (week: WeekTotals, choice: UnitChoice) => string;
 }
 
 const MEASURES: Record<'sessions' | 'distance' | 'volume', WeeklyMeasure> = {
   sessions: {
     title: () => 'Weekly sessions',
     tone: 'run',
-    read: ({ workouts, runs }) => ({
-      y: workouts + runs,
-      part: workouts,
-      reading: `${pluralize(workouts, 'workout')}, ${pluralize(runs, 'run')}`,
-    }),
+    plot: ({ workouts, runs }) => ({ y: workouts + runs, part: workouts }),
+    read: ({ workouts, runs }) => `${pluralize(workouts, 'workout')}, ${pluralize(runs, 'run')}`,
   },
   distance: {
     title: ({ units }) => `Weekly distance (${units})`,
     tone: 'run',
     kind: 'run',
-    read: ({ distanceM }, { units }) => ({
-      y: distanceM / METRES_PER[units],
-      reading: formatDistance(distanceM, units),
-    }),
+    plot: ({ distanceM }, { units }) => ({ y: distanceM / METRES_PER[units] }),
+    read: ({ distanceM }, { units }) => formatDistance(distanceM, units),
   },
   volume: {
     title: ({ weightUnit }) => `Weekly volume (${weightUnit})`,
     tone: 'workout',
     kind: 'workout',
-    read: ({ volumeKg }, { weightUnit }) => ({
-      y: weightIn(volumeKg, weightUnit),
-      reading: formatRoundedWeight(volumeKg, weightUnit),
-    }),
+    plot: ({ volumeKg }, { weightUnit }) => ({ y: weightIn(volumeKg, weightUnit) }),
+    read: ({ volumeKg }, { weightUnit }) => formatRoundedWeight(volumeKg, weightUnit),
   },
 };
 
@@ -65,19 +59,30 @@ interface WeeklyChartProps {
 }
 
 export function WeeklyChart({ measure, weeks }: WeeklyChartProps): ReactElement {
-  const { title, tone, kind, read } = MEASURES[measure];
+  const { title, tone, kind, plot, read } = MEASURES[measure];
   const choice = useUnits();
   const navigation = useNavigation();
   const openEntry = useOpenEntry();
   const points = useMemo(
     () =>
-      weeks.map((week, index) => ({
-        x: index,
-        tick: describeDate(week.start, weeks.length > YEAR_WEEKS ? 'monthYear' : 'dayMonth'),
-        label: weekLabel(week.start, weeks.length - 1 - index),
-        ...read(week, choice),
-      })),
-    [weeks, read, choice],
+      weeks.map((week, index): ChartPoint => {
+        const { y, part } = plot(week, choice);
+        return {
+          x: index,
+          y,
+          part,
+          get tick() {
+            return describeDate(week.start, weeks.length > YEAR_WEEKS ? 'monthYear' : 'dayMonth');
+          },
+          get label() {
+            return weekLabel(week.start, weeks.length - 1 - index);
+          },
+          get reading() {
+            return read(week, choice);
+          },
+        };
+      }),
+    [weeks, plot, read, choice],
   );
 
   /** A week with a single entry opens that entry. */

@@ -1,4 +1,4 @@
-import { describeDate, shiftDate } from '@athlete/core/calendar';
+import { describeDate, isLocalDate, mondayOf, shiftDate } from '@athlete/core/calendar';
 import { entriesBetween } from '@athlete/core/progress/log';
 import { summarizeProgress } from '@athlete/core/progress/summary';
 import { useMemo, type ReactElement } from 'react';
@@ -11,9 +11,10 @@ import { useTrainingLog } from '@/hooks/useTrainingLog';
 import type { ScreenProps } from '@/routes';
 
 export function TrainingWeek({ route }: ScreenProps<'TrainingWeek'>): ReactElement {
-  const { start } = route.params;
   const log = useTrainingLog();
   const today = useToday();
+  // A link may name anything.
+  const start = mondayOf(isLocalDate(route.params.start) ? route.params.start : today);
   const entries = useMemo(() => entriesBetween(log, start, shiftDate(start, 6)), [log, start]);
   const totals = useMemo(() => summarizeProgress(log, '4', start).weeks.slice(-1), [log, start]);
 
