@@ -71,7 +71,15 @@ export const model: Drill = () =>
     say(`Model down: ${refusalOf(await athlete.post('/coach', request))}`);
 
     const completion = {
-      choices: [{ finish_reason: 'stop', message: { role: 'assistant', content: 'Train with a friend.' } }],
+      choices: [
+        {
+          finish_reason: 'stop',
+          message: {
+            role: 'assistant',
+            content: JSON.stringify({ kind: 'question', reply: 'Train with a friend.' }),
+          },
+        },
+      ],
     };
     const standIn = createServer((_request, response) =>
       response.setHeader('content-type', 'application/json').end(JSON.stringify(completion)),

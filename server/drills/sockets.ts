@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
@@ -86,5 +85,5 @@ export const sockets: Drill = async (postgres) => {
       if (p99Ms >= TARGET_P99_MS) slow.push(engine);
     });
   }
-  assert.equal(slow.join(' and '), '', `The p99 on ${slow.join(' and ')} is over ${TARGET_P99_MS} ms`);
+  if (slow.length > 0) throw new Error(`The p99 on ${slow.join(' and ')} is over ${TARGET_P99_MS} ms.`);
 };

@@ -1,12 +1,12 @@
 import type { Message } from '@athlete/core/api/chat';
 import type { Page } from '@athlete/core/api/envelope';
 import * as z from 'zod';
+import { isUniqueViolation } from '../db/errors';
 import { toInstant } from '../db/instants';
 import type { Topic } from '../db/notifications';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { MessagesTable } from '../db/tables/chat';
-import { lock } from '../db/transaction';
 import { conflict, forbidden, notFound } from '../http/errors';
 import { decodeCursor, toPage } from '../http/paging';
 import type { Services } from '../services';
@@ -73,29 +73,31 @@ const updateMembers = prepared((db, { conversationId, seq, senderId, createdAt }
 type Draft = Pick<Message, 'id' | 'conversationId' | 'text'>;
 
 /** Stores a message and announces it. If its id was stored before, that message is returned instead. */
-export function sendMessage(
-  { notifications, now }: Services,
+export async function sendMessage(
+  { db, notifications, now }: Services,
   senderId: string,
   { id, conversationId, text }: Draft,
 ): Promise<Message | undefined> {
-  return notifications.transaction(async (trx, announce) => {
-    await lock(trx, `message:${id}`);
-    const other = await otherMember(trx, senderId, conversationId);
-    const stored = await findMessage(trx, id);
-    if (stored?.senderId === senderId && stored.conversationId === conversationId) return stored;
-    if (stored) throw conflict('Another message has this id.');
-    if (other.status === 'deleted')
-      throw forbidden('This athlete has deleted their account.', 'recipient_deleted');
-
-    // The row stays locked until the commit, so messages become visible in the order of their numbers.
-    const [counter] = await takeNextSeq(trx, { conversationId });
-    if (!counter) throw notFound('conversation');
-    const row = { id, conversationId, seq: counter.lastSeq, senderId, text, createdAt: now() };
-    await insertMessage(trx, row);
-    await updateMembers(trx, row);
-    announce(messageStored, { messageId: id, memberIds: [senderId, other.id] });
+  const other = await otherMember(db, senderId, conversationId);
+  if (other.status === 'deleted')
+    throw forbidden('This athlete has deleted their account.', 'recipient_deleted');
+  try {
+    await notifications.transaction(async (trx, announce) => {
+      // The row stays locked until the commit, so messages become visible in the order of their numbers.
+      const [counter] = await takeNextSeq(trx, { conversationId });
+      if (!counter) throw notFound('conversation');
+      const row = { id, conversationId, seq: counter.lastSeq, senderId, text, createdAt: now() };
+      await insertMessage(trx, row);
+      await updateMembers(trx, row);
+      announce(messageStored, { messageId: id, memberIds: [senderId, other.id] });
+    });
     return undefined;
-  });
+  } catch (error) {
+    if (!isUniqueViolation(error)) throw error;
+    const stored = await findMessage(db, id);
+    if (stored?.senderId === senderId && stored.conversationId === conversationId) return stored;
+    throw conflict('Another message has this id.');
+  }
 }
 
 /** The mark only moves forward. */
