@@ -1,3 +1,5 @@
+import { build } from 'esbuild';
+import { createHash } from 'node:crypto';
 import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -16,10 +18,29 @@ for (const asset of ['canvaskit-wasm/bin/canvaskit.wasm', 'mapbox-gl/dist/mapbox
   await copyFile(require.resolve(asset), path.join(dist, path.basename(asset)));
 }
 
-const files = await readdir(dist, { recursive: true });
+const files = (await readdir(dist, { recursive: true })).filter((file) =>
+  /\.(js|css|wasm|ttf|png)$/.test(file),
+);
+
+// Training must work offline. What is large, or of no use without a network, waits for its first use.
+const ON_USE = /canvaskit|mapbox|StreetMap|CoachTab|Report/;
+const addresses = files.map((file) => `/app/${file.replaceAll(path.sep, '/')}`).sort();
+await build({
+  entryPoints: [path.join(MOBILE_DIR, 'serviceWorker/index.ts')],
+  outfile: path.join(dist, 'serviceWorker.js'),
+  bundle: true,
+  define: {
+    BUILD: JSON.stringify({
+      id: createHash('sha256').update(addresses.join()).digest('hex'),
+      fetchedAhead: addresses.filter((address) => !ON_USE.test(address)),
+      keptOnUse: addresses.filter((address) => ON_USE.test(address)),
+    }),
+  },
+});
+
 await Promise.all(
   files
-    .filter((file) => /\.(js|css|wasm|ttf)$/.test(file))
+    .filter((file) => !file.endsWith('.png'))
     .map((file) => path.join(dist, file))
     .map(async (file) => writeFile(`${file}.gz`, await promisify(gzip)(await readFile(file)))),
 );

@@ -19,7 +19,7 @@ export async function startTrialServer({ samples = false } = {}): Promise<TrialS
     run: (...args) => runCommand(args, env, BUILT),
     stop: async () => {
       await server.stop();
-      await rm(env.DATA_DIR, { recursive: true });
+      await rm(env.DATA_DIR, { recursive: true, force: true });
     },
   };
 }

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { connectSession } from '@/api/client';
 import { watchConnection } from '@/device/connectivity';
+import { keepAppOffline } from '@/device/offlineShell';
 import { leaveAccount, refreshAccount } from '@/hooks/account';
 import { queryClient } from '@/hooks/queryClient';
 import { forgetFeed, restoreFeed } from '@/hooks/storedFeed';
@@ -48,6 +49,7 @@ export async function launch(): Promise<() => void> {
     if (state === 'active') void refreshAccount();
   });
   void refreshAccount();
+  keepAppOffline();
 
   const stops = [
     stopStoringFeed,

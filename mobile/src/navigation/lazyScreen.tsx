@@ -1,11 +1,11 @@
 import type { ComponentType, ReactElement } from 'react';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
-import { loadOnUse, type LoadedOnUse } from '@/components/ui/loadOnUse';
+import { loadOnUse } from '@/components/ui/loadOnUse';
 import { Skeleton } from '@/components/ui/Skeleton';
 
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-): LoadedOnUse<Props> {
+): ComponentType<Props> {
   return loadOnUse(load, <Skeleton />);
 }
 

@@ -4,7 +4,7 @@ import { loadOnUse } from './loadOnUse';
 import type { SheetPanelProps } from './SheetPanel';
 
 // The gesture and animation libraries behind it are a third of the app's script.
-export const LazySheetPanel = loadOnUse(async () => (await import('./SheetPanel')).SheetPanel);
+const LazySheetPanel = loadOnUse(async () => (await import('./SheetPanel')).SheetPanel);
 
 /** A panel that rises from the bottom. It is open for as long as it is rendered. */
 export function Sheet({ onClose, ...panel }: SheetPanelProps): ReactElement {

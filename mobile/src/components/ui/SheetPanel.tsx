@@ -31,6 +31,9 @@ export function SheetPanel({ title, onClose, flush, holdsTyping, children }: She
           <View style={styles.room}>
             <BottomSheet
               enablePanDownToClose={!holdsTyping}
+              // The slack for over-dragging lets a browser scroll the sheet off its footing.
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               onClose={onClose}
               topInset={insets.top + space.xl}
               animationConfigs={{ duration: 180 }}

@@ -1,7 +1,5 @@
 import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
-export type LoadedOnUse<Props> = ComponentType<Props> & { preload: () => Promise<void> };
-
 /**
  * A component whose script is fetched when it first renders. React's own `lazy` holds its placeholder for
  * at least 300 ms, and never tries a failed import again; this one does when it is mounted anew.
@@ -9,17 +7,17 @@ export type LoadedOnUse<Props> = ComponentType<Props> & { preload: () => Promise
 export function loadOnUse<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
   placeholder: ReactNode = null,
-): LoadedOnUse<Props> {
+): ComponentType<Props> {
   const loaded: { Component?: ComponentType<Props> } = {};
-  const preload = async (): Promise<void> => {
+  const fetchOnce = async (): Promise<void> => {
     loaded.Component ??= await load();
   };
 
-  function OnUse(props: Props): ReactElement {
+  return function OnUse(props: Props): ReactElement {
     const [{ Component, failure }, setOutcome] = useState<typeof loaded & { failure?: Error }>({ ...loaded });
     useEffect(() => {
       if (Component) return;
-      preload().then(
+      fetchOnce().then(
         () => setOutcome({ ...loaded }),
         (error: Error) => setOutcome({ failure: error }),
       );
@@ -27,6 +25,5 @@ export function loadOnUse<Props extends object>(
 
     if (failure) throw failure;
     return Component ? <Component {...props} /> : <>{placeholder}</>;
-  }
-  return Object.assign(OnUse, { preload });
+  };
 }
