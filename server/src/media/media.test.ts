@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { MAX_PHOTO_BYTES } from '@athlete/core/api/media';
 import { isBlurhashValid } from 'blurhash';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
@@ -119,6 +120,21 @@ test('what cannot be used is refused, and leaves nothing behind', async () => {
   ).toEqual([]);
   for (const key of ['..%2Fathlete.sqlite', `${randomUUID()}.jpg`, '%00'])
     expect((await server.guest.get(`/media/${key}`)).status).toBe(404);
+});
+
+test('an upload that is cut off midway leaves nothing behind', async () => {
+  const { token } = await server.signIn();
+  const scratch = async () => (await readdir(server.services.scratchDir, { recursive: true })).length;
+  const upload = request(`${server.url}/media`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=cut' },
+  }).on('error', () => {});
+  upload.write(
+    `--cut\r\ncontent-disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n${'x'.repeat(9_999)}`,
+  );
+  await expect.poll(scratch, { timeout: 20_000 }).toBe(2);
+  upload.destroy();
+  await expect.poll(scratch, { timeout: 20_000 }).toBe(0);
 });
 
 test('an avatar is a photo of one’s own, and the one it replaces stops being served', async () => {

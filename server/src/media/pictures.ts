@@ -1,7 +1,7 @@
 import { encode } from 'blurhash';
 import type { Sharp } from 'sharp';
 
-const MAX_PIXELS = 120_000_000;
+const MAX_PIXELS = 64_000_000;
 /** The page colour, under whatever was transparent. */
 const BACKDROP = '#0f172a';
 

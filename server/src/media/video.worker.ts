@@ -31,16 +31,17 @@ export type VideoOutcome =
  */
 export async function copyVideo({ source, target, container }: VideoJob): Promise<VideoOutcome> {
   const input = new Input({ source: new FilePathSource(source), formats: [MP4, QTFF, WEBM] });
-  const output = new Output({
-    target: new FilePathTarget(target),
-    format: container === 'webm' ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' }),
-  });
+  let output: Output | undefined;
   try {
     const picture = await input.getPrimaryVideoTrack();
     if (!picture) return { kind: 'unreadable' };
     const seconds = (await input.computeDuration()) - Math.max(0, await input.getFirstTimestamp());
     if (seconds >= MAX_VIDEO_SEC + GRACE_SEC) return { kind: 'too-long' };
 
+    output = new Output({
+      target: new FilePathTarget(target),
+      format: container === 'webm' ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' }),
+    });
     const conversion = await Conversion.init({
       input,
       output,
@@ -60,11 +61,11 @@ export async function copyVideo({ source, target, container }: VideoJob): Promis
       height: await picture.getDisplayHeight(),
     };
   } catch (error) {
-    if (output.state === 'started') await output.cancel();
     // A failed system call, such as a write to a full disk, is our fault and not the file's.
     if (error instanceof Error && 'syscall' in error) throw error;
     return { kind: 'unreadable' };
   } finally {
     input.dispose();
+    if (output && output.state !== 'finalized') await output.cancel();
   }
 }

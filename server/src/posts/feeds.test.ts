@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Post } from '@athlete/core/api/posts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serverForTests, startServer } from '../../test/server';
@@ -23,7 +24,13 @@ test.each(['explore', 'following'])('%s neither skips nor repeats while posts ar
 
 test('a change made through one server shows in the very next page from another', async () => {
   const other = await startServer({ beside: server });
-  const newest = async () => (await other.guest.get('/feed')).body.items[0];
+  // As at a real start; SQLite gives no change mark before a process's first write.
+  await other.signIn();
+  async function newest() {
+    const [here, there] = await Promise.all([server, other].map(({ guest }) => guest.get('/feed')));
+    expect(here!.body).toEqual(there!.body);
+    return there!.body.items[0];
+  }
   const author = await server.signIn();
   const [first, second, third] = [await publish(author), await publish(author), await publish(author)];
   try {
@@ -39,6 +46,17 @@ test('a change made through one server shows in the very next page from another'
   } finally {
     await other.close();
   }
+});
+
+test('one athlete’s page is never sent to another', async () => {
+  const [author, fan, foe] = [await server.signIn(), await server.signIn(), await server.signIn()];
+  const { id } = await publish(author);
+  await fan.put(`/posts/${id}/like`);
+  await foe.put(`/users/${author.id}/block`);
+  const likedBy = [];
+  for (const viewer of [fan, server.guest, foe])
+    likedBy.push((await viewer.get('/feed')).body.items.find((post: Post) => post.id === id)?.likedByMe);
+  expect(likedBy).toEqual([true, false, undefined]);
 });
 
 test('Following is the visible posts of those followed and oneself, in order, even when times tie', async () => {

@@ -8,21 +8,25 @@ import { readProfile } from '../people/profiles';
 import { viewerIdOf } from '../people/visibility';
 import { exploreFeed, followingFeed, postsByAuthor } from './feeds';
 import { setLike } from './likes';
+import { createPageCache } from './pageCache';
 import { readPost } from './postRows';
 import { deletePost, editCaption, publishPost } from './publishing';
 
 export const postRoutes: Routes = (app, services) => {
   const { db } = services;
+  const cached = createPageCache(db);
   const page = { 200: pageOf(postSchema) };
 
   app.get(
     '/feed',
     { config: { access: 'guest' }, schema: { querystring: feedQuery, response: page } },
-    (request) => {
-      const { segment, cursor } = request.query;
-      return segment === 'following'
-        ? followingFeed(db, athleteOf(request).id, cursor)
-        : exploreFeed(db, viewerIdOf(request), cursor);
+    async (request, reply) => {
+      const { segment, cursor = '' } = request.query;
+      const [feed, viewerId] =
+        segment === 'following' ? [followingFeed, athleteOf(request).id] : [exploreFeed, viewerIdOf(request)];
+      const json = await cached(`${segment} ${viewerId} ${cursor}`, () => feed(db, viewerId, cursor));
+      // Fastify sends a Buffer as it is, though its types ask for what the schema describes.
+      return reply.type('application/json; charset=utf-8').send(json as never);
     },
   );
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Media } from '@athlete/core/api/media';
-import { changeAvatar } from '../media/avatars';
 import type { Db } from '../db/tables';
 import { lock, transaction } from '../db/transaction';
+import { changeAvatar } from '../media/avatars';
 import { FEED_SIZE, fitPicture } from '../media/pictures';
 import { processPhoto } from '../media/processing';
 import { saveUpload } from '../media/uploads';
@@ -14,6 +14,7 @@ import type { Services } from '../services';
 import { drawAvatar, drawPost } from './artwork';
 import { SAMPLE_ATHLETES, SAMPLE_COMMENTS, type SampleAthlete } from './cast';
 import { seededDice, type Dice } from './dice';
+import type { Scene } from './drawing';
 
 const MINUTE_MS = 60_000;
 const BETWEEN_POSTS_MS = 200 * MINUTE_MS;
@@ -29,7 +30,7 @@ interface Draft {
   mediaUrl: string;
 }
 
-async function hasAthletes(db: Db): Promise<boolean> {
+export async function hasAthletes(db: Db): Promise<boolean> {
   return !!(await db
     .selectFrom('users')
     .select('id')
@@ -57,12 +58,13 @@ function draftPosts(services: Services, members: Member[]): Promise<Draft[]> {
       own.map(([scene, caption], round) => ({ authorId: id, scene, caption, round })),
     )
     .sort((a, b) => a.round - b.round);
+  // A scene takes the next palette each time that it comes round.
+  const turns = new Map<Scene, number>();
   return Promise.all(
     posts.map(async ({ authorId, scene, caption }, index) => {
-      // A scene takes the next palette each time that it comes round.
-      const first = posts.findIndex((post) => post.scene === scene);
-      const repeats = posts.slice(0, index).filter((post) => post.scene === scene).length;
-      const { mediaUrl } = await upload(services, authorId, drawPost(scene, first + repeats, index));
+      const turn = turns.get(scene) ?? index;
+      turns.set(scene, turn + 1);
+      const { mediaUrl } = await upload(services, authorId, drawPost(scene, turn, index));
       return { authorId, caption, mediaUrl };
     }),
   );

@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { FROM_SOURCE, startProcess } from '../../test/process';
 import { serverForTests } from '../../test/server';
 import { idsOf, publish, readAll } from '../../test/social';
 import { createProgram } from '../cli/program';
@@ -7,13 +8,13 @@ import { addSamples } from './addSamples';
 const server = serverForTests();
 
 test('samples fill an empty database once, are labelled, and go with one command', async () => {
-  await addSamples(server.services);
+  await (await startProcess(server.env, { program: FROM_SOURCE, flags: ['--local', '--samples'] })).stop();
   await addSamples(server.services);
   const posts = await readAll(server.guest, '/feed');
   expect(posts).toHaveLength(60);
   for (const { author, createdAt } of posts) {
     expect(author).toMatchObject({ isSample: true, displayName: expect.stringMatching(/^Sample /) });
-    expect(Date.parse(createdAt)).toBeLessThan(server.clock.now());
+    expect(Date.parse(createdAt)).toBeLessThan(Date.now());
   }
   expect(
     posts.filter(({ likeCount, commentCount }) => likeCount > 0 && commentCount > 0).length,
@@ -33,4 +34,4 @@ test('samples fill an empty database once, are labelled, and go with one command
   const files = [];
   for await (const key of server.services.media.keys()) files.push(`/media/${key}`);
   expect(files.sort()).toEqual([own.mediaUrl, own.thumbUrl].sort());
-});
+}, 180_000);
