@@ -8,7 +8,8 @@ import { layOutChart, nearestSpot, placeTicks, type ChartLook, type ChartPoint }
 
 const HEIGHT = 150;
 const AXIS_WIDTH = 40;
-const TICK_WIDTH = 64;
+/** Room for a tick such as "14 Dec", and for one such as "Dec 2026". */
+const TICK_WIDTHS = { short: 48, long: 64 };
 const MARKER_SIZE = 14;
 /** A finger that moves less than this is tapping, not sliding. */
 const TAP_SLOP = 8;
@@ -46,6 +47,7 @@ export function Plot({
   }, [points, axis, form, tone, partTone, width]);
   const marker = spots[chosen];
   const bandWidth = form === 'line' ? 2 : Math.min(Math.max(width / points.length, 3), 40);
+  const tickWidth = TICK_WIDTHS[(points.at(-1)?.tick.length ?? 0) > 6 ? 'long' : 'short'];
   const indexAt = ({ nativeEvent }: GestureResponderEvent): number =>
     nearestSpot(spots, nativeEvent.locationX);
 
@@ -87,8 +89,8 @@ export function Plot({
               {tickLabel(tick, axis)}
             </Text>
           ))}
-          {placeTicks(spots, width, TICK_WIDTH).map(({ index, left }) => (
-            <Text key={index} {...LABEL} centered style={[styles.xLabel, { left }]}>
+          {placeTicks(spots, width, tickWidth).map(({ index, left }) => (
+            <Text key={index} {...LABEL} centered style={[styles.xLabel, { left, width: tickWidth }]}>
               {points[index]?.tick}
             </Text>
           ))}
@@ -108,7 +110,7 @@ const styles = StyleSheet.create({
     top: 0,
     height: HEIGHT,
     borderRadius: space.xs,
-    backgroundColor: colors.border,
+    backgroundColor: colors.input,
   },
   marker: {
     position: 'absolute',
@@ -126,6 +128,6 @@ const styles = StyleSheet.create({
     marginTop: -LINE / 2,
     textAlign: 'right',
   },
-  xLabel: { position: 'absolute', top: HEIGHT, width: TICK_WIDTH },
+  xLabel: { position: 'absolute', top: HEIGHT },
   unavailable: { position: 'absolute', top: HEIGHT / 3, width: '100%' },
 });

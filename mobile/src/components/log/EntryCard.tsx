@@ -17,7 +17,7 @@ import { useSyncState } from '@/stores/training/store';
 import type { SyncState } from '@/stores/training/view';
 import { colors, radius, space } from '@/theme';
 
-export const KIND_ICONS = { workout: 'barbell', run: 'walk' } as const;
+const KIND_ICONS = { workout: 'barbell', run: 'walk' } as const;
 
 const SYNC_MARKS: Record<SyncState, { icon: IconName; label: string }> = {
   synced: { icon: 'cloud-done-outline', label: 'Synced' },

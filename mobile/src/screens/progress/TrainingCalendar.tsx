@@ -1,4 +1,4 @@
-import { describeDate, describeDay, type LocalDate } from '@athlete/core/calendar';
+import { describeDay, type LocalDate } from '@athlete/core/calendar';
 import { entriesBetween } from '@athlete/core/progress/log';
 import { pluralize } from '@athlete/core/text';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -33,7 +33,7 @@ export function TrainingCalendar(): ReactElement {
       <Row>
         <Fill>
           <Text variant="small" ink="secondary">
-            {pluralize(entries.length, 'session')} in {describeDate(`${month}-01`, 'month')}
+            {pluralize(entries.length, 'session')} in the month
           </Text>
         </Fill>
         <KindLegend />
