@@ -20,7 +20,7 @@ if (!file) {
   process.exit(2);
 }
 const { fixes, trueDistanceM } = readTrace(file);
-const shiftMs = START_MS - fixes[0]!.t;
+const shiftMs = START_MS - fixes[0].t;
 
 const server = await startTrialServer();
 try {

@@ -16,8 +16,8 @@ const rows = readdirSync(folder)
   .map((name) => {
     const { fixes, trueDistanceM, scored = true } = readTrace(join(folder, name));
     const { distanceM } = measureRun({
-      startedAt: new Date(Math.floor(fixes[0]!.t)).toISOString(),
-      endedAt: new Date(Math.ceil(fixes.at(-1)!.t)).toISOString(),
+      startedAt: new Date(Math.floor(fixes[0].t)).toISOString(),
+      endedAt: new Date(Math.ceil((fixes.at(-1) ?? fixes[0]).t)).toISOString(),
       route: fixes,
     });
     const error = scored && trueDistanceM ? (distanceM / trueDistanceM - 1) * 100 : undefined;

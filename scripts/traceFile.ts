@@ -3,11 +3,11 @@ import * as z from 'zod';
 import { fixSchema } from '@athlete/core/api/runs';
 
 const traceSchema = z.object({
-  fixes: z.array(fixSchema).min(2),
+  fixes: z.tuple([fixSchema], fixSchema),
   trueDistanceM: z.number().optional(),
   scored: z.boolean().optional(),
 });
-export type Trace = z.infer<typeof traceSchema>;
+type Trace = z.infer<typeof traceSchema>;
 
 /** Reads a trace: JSON with `fixes: [{lat, lng, t, acc}]`, where `t` is in milliseconds from any origin. */
 export function readTrace(path: string): Trace {

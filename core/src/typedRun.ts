@@ -66,10 +66,11 @@ export function typedRunSchema(
 ): z.ZodType<RunContent & { distanceM: number; movingSec: number }, TypedRun> {
   return typedRunFields.transform(({ date, title, notes, ...typed }, context) => {
     const shown = before && typedFrom(before, unit);
-    const time: Reading = typed.time === shown?.time ? { value: before!.movingSec } : readRunTime(typed.time);
+    const time: Reading =
+      before && typed.time === shown?.time ? { value: before.movingSec } : readRunTime(typed.time);
     const distance: Reading =
-      typed.distance === shown?.distance
-        ? { value: before!.distanceM }
+      before && typed.distance === shown?.distance
+        ? { value: before.distanceM }
         : readRunDistance(typed.distance, unit, time.value);
     const isAhead = date !== before?.date && date > localDateOf(now());
     const problems = {

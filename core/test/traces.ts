@@ -7,7 +7,7 @@ const HOME = { lat: 47.37, lng: 8.54 };
 /** Metres east and north after `metres` along a course. */
 export type Course = (metres: number) => [number, number];
 
-export const dueNorth: Course = (metres) => [0, metres];
+const dueNorth: Course = (metres) => [0, metres];
 export const dueEast: Course = (metres) => [metres, 0];
 
 /** A standard 400 m track. */

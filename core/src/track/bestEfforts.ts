@@ -17,7 +17,7 @@ export interface Stretch {
 export function withoutBridges(track: readonly TrackPoint[]): Mark[] {
   let bridgedM = 0;
   return track.map(({ distanceM, movingSec, link }, index) => {
-    if (link === 'bridged') bridgedM += distanceM - track[index - 1]!.distanceM;
+    if (link === 'bridged') bridgedM += distanceM - (track[index - 1]?.distanceM ?? 0);
     return { distanceM: distanceM - bridgedM, movingSec };
   });
 }

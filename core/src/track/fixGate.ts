@@ -1,7 +1,7 @@
 import type { Fix } from '../api/runs';
 import { speedBetween } from './geo';
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 export const MAX_SPEED_M_PER_SEC = 12;
 
 /** How long fixes are held before they are trusted to begin a line. */
@@ -17,9 +17,11 @@ export function isUsable({ lat, lng, acc }: Fix): boolean {
 
 export const isReachable = (from: Fix, to: Fix): boolean => speedBetween(from, to) <= MAX_SPEED_M_PER_SEC;
 
+const spanMs = (from?: Fix, to?: Fix): number => (from && to ? to.t - from.t : 0);
+
 export function isTrialOver(held: readonly Fix[]): boolean {
   if (held.length < TRIAL_FIXES.least) return false;
-  return held.length >= TRIAL_FIXES.most || held.at(-1)!.t - held[0]!.t >= TRIAL_MS;
+  return held.length >= TRIAL_FIXES.most || spanMs(held[0], held.at(-1)) >= TRIAL_MS;
 }
 
 /**
@@ -29,13 +31,16 @@ export function isTrialOver(held: readonly Fix[]): boolean {
 export function trustedOpening(held: readonly Fix[]): Fix[] {
   let longest: Fix[] = [];
   for (let first = 0; held.length - first > longest.length; first++) {
-    const chain = [held[first]!];
-    for (const fix of held.slice(first + 1)) if (isReachable(chain.at(-1)!, fix)) chain.push(fix);
+    const chain: Fix[] = [];
+    for (const fix of held.slice(first)) {
+      const last = chain.at(-1);
+      if (!last || isReachable(last, fix)) chain.push(fix);
+    }
     if (chain.length > longest.length) longest = chain;
   }
   if (longest.length * 2 <= held.length) return [];
 
-  const early = longest.filter((fix) => fix.t - longest[0]!.t <= TRIAL_MS);
+  const early = longest.filter((fix) => spanMs(longest[0], fix) <= TRIAL_MS);
   const settledM = SETTLED_FACTOR * Math.min(...early.map((fix) => fix.acc ?? Infinity));
   return longest.slice(longest.findIndex((fix) => (fix.acc ?? 0) <= settledM));
 }

@@ -69,7 +69,7 @@ export function isShortRun({ distanceM, movingSec }: Mark): boolean {
 export function measuredShare(track: readonly TrackPoint[], movingSec: number): number {
   const linkedSec = track.reduce(
     (total, point, index) =>
-      total + (point.link === 'none' ? 0 : point.movingSec - track[index - 1]!.movingSec),
+      total + (point.link === 'none' ? 0 : point.movingSec - (track[index - 1]?.movingSec ?? 0)),
     0,
   );
   return movingSec > 0 ? Math.min(1, linkedSec / movingSec) : 0;

@@ -28,7 +28,7 @@ export function currentPace(timeline: readonly Mark[], movingSec: number): numbe
   const last = timeline.at(-1);
   if (!last || paceSecPerKm(last.distanceM, movingSec) === null) return null;
   if (movingSec - last.movingSec > CURRENT_PACE_SEC) return null;
-  const sinceSec = Math.max(timeline[0]!.movingSec, last.movingSec - CURRENT_PACE_SEC);
+  const sinceSec = Math.max(timeline[0]?.movingSec ?? 0, last.movingSec - CURRENT_PACE_SEC);
   const secPerKm = paceOver(last.distanceM - metresAt(timeline, sinceSec), last.movingSec - sinceSec);
   return secPerKm <= SLOWEST_SEC_PER_KM ? secPerKm : null;
 }
@@ -39,8 +39,8 @@ export function countWholeSplits(distanceM: number, unit: DistanceUnit): number 
 
 export function splitAt(timeline: readonly Mark[], number: number, unit: DistanceUnit): Split {
   const fromM = (number - 1) * METRES_PER[unit];
-  const isWhole = number <= countWholeSplits(timeline.at(-1)?.distanceM ?? 0, unit);
-  const distanceM = isWhole ? METRES_PER[unit] : timeline.at(-1)!.distanceM - fromM;
+  const totalM = timeline.at(-1)?.distanceM ?? 0;
+  const distanceM = number <= countWholeSplits(totalM, unit) ? METRES_PER[unit] : totalM - fromM;
   const seconds = secondsAt(timeline, fromM + distanceM) - (number === 1 ? 0 : secondsAt(timeline, fromM));
   return { number, distanceM, seconds, secPerKm: paceOver(distanceM, seconds) };
 }

@@ -73,14 +73,15 @@ export class StepJudge {
     for (const step of this.steps) {
       const value = step[figure];
       let index = sorted.length;
-      for (; index > 0 && sorted[index - 1]! > value; index--) sorted[index] = sorted[index - 1]!;
+      for (; index > 0 && (sorted[index - 1] ?? 0) > value; index--) sorted[index] = sorted[index - 1] ?? 0;
       sorted[index] = value;
     }
     return sorted[sorted.length >> 1] ?? 0;
   }
 
   private judgeOldest(): JudgedFix | undefined {
-    const fix = this.waiting.shift()!;
+    const fix = this.waiting.shift();
+    if (!fix) return undefined;
     const before = this.passed;
     const usualSpeed = this.usual('speed');
     const isLeap = (from: Fix | undefined, to: Fix | undefined): boolean =>

@@ -21,8 +21,9 @@ export class StopDetector {
   /** The newest fix, if the athlete has stood there for five seconds. */
   stoppedAt(): Fix | undefined {
     const newest = this.recent.at(-1);
-    const from = this.recent.findLastIndex(({ t }) => newest!.t - t >= WINDOW_MS);
-    const isStill = (fix: Fix): boolean => metresBetween(fix, newest!) <= STOPPED_WITHIN_M;
+    if (!newest) return undefined;
+    const from = this.recent.findLastIndex(({ t }) => newest.t - t >= WINDOW_MS);
+    const isStill = (fix: Fix): boolean => metresBetween(fix, newest) <= STOPPED_WITHIN_M;
     return from >= 0 && this.recent.slice(from).every(isStill) ? newest : undefined;
   }
 

@@ -49,7 +49,7 @@ export class Thinner {
 
   /** Moves the anchor to the newest fix, or to the corner on the way there. */
   private stride(from: JudgedFix): JudgedFix {
-    const to = this.skipped.at(-1)!;
+    const to = this.skipped.at(-1) ?? from;
     let stop = to;
     if (isMoving(from, to)) {
       let widestM = CORNER_M.least + CORNER_M.perScatterM * this.scatterM;

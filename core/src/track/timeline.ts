@@ -9,7 +9,7 @@ function indexReaching(timeline: readonly Mark[], known: keyof Mark, value: numb
   let [low, high] = [0, timeline.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (timeline[middle]![known] < value) low = middle + 1;
+    if ((timeline[middle]?.[known] ?? Infinity) < value) low = middle + 1;
     else high = middle;
   }
   return low;

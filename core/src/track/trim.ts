@@ -13,9 +13,10 @@ export type RoutedRun = RunContent & { route: Fix[]; distanceM: number; movingSe
 export function trimmerOf(run: RoutedRun): (fromMs: number, toMs: number) => RoutedRun {
   const pauses = run.pauses ?? [];
   const whole = trackOf(run);
+  const wholeM = whole.at(-1)?.distanceM ?? 0;
   const clockSec = movingSecAt(Date.parse(run.endedAt), Date.parse(run.startedAt), pauses);
   // Totals that came from a watch keep their proportion to what the route and the clock give.
-  const distanceScale = fitTrack(whole, run.distanceM) ? run.distanceM / whole.at(-1)!.distanceM : 1;
+  const distanceScale = fitTrack(whole, run.distanceM) ? run.distanceM / wholeM : 1;
   const timeScale = Math.abs(run.movingSec - clockSec) <= 1 ? 1 : run.movingSec / (clockSec || 1);
 
   return (fromMs, toMs) => {
@@ -39,8 +40,8 @@ export function vehicleStartMs(route: readonly Fix[]): number | undefined {
   const fixes = route.filter(isUsable);
   let [soon, later] = [0, 0];
   return fixes.find((fix) => {
-    while (soon < fixes.length && fixes[soon]!.t < fix.t + VEHICLE.atOnceMs) soon++;
-    while (later < fixes.length && fixes[later]!.t < fix.t + VEHICLE.heldMs) later++;
+    while ((fixes[soon]?.t ?? Infinity) < fix.t + VEHICLE.atOnceMs) soon++;
+    while ((fixes[later]?.t ?? Infinity) < fix.t + VEHICLE.heldMs) later++;
     return (
       fix !== fixes[0] &&
       [fixes[soon], fixes[later]].every((to) => to && speedBetween(fix, to) > VEHICLE.metresPerSec)

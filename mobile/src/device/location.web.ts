@@ -28,13 +28,15 @@ export const location: DeviceLocation = {
     receiver = receive;
   },
 
-  async startTracking() {
+  startTracking() {
     stopWatching?.();
     stopWatching = watch((fix) => void receiver?.([fix]));
+    return Promise.resolve();
   },
 
-  async stopTracking() {
+  stopTracking() {
     stopWatching?.();
     stopWatching = undefined;
+    return Promise.resolve();
   },
 };

@@ -51,10 +51,9 @@ export function useRunSummary(run: LiveRun, unit: DistanceUnit, onClosed: () => 
   const entry = useMemo(() => ({ ...applyRunEdit(content).summary, id }), [content, id]);
 
   const words = runWordsSchema.safeParse(draft);
-  const problems: Partial<SummaryDraft> = {
-    ...Object.fromEntries(words.error?.issues.map(({ path, message }) => [path[0], message]) ?? []),
-    distance: distance?.problem,
-  };
+  const problemWith = (field: string): string | undefined =>
+    words.error?.issues.find(({ path }) => path[0] === field)?.message;
+  const problems = { distance: distance?.problem, title: problemWith('title'), notes: problemWith('notes') };
 
   async function save(): Promise<boolean> {
     const problem = problems.distance ?? problems.title ?? problems.notes;

@@ -41,7 +41,7 @@ export function RunRecorder({ navigation, route }: ScreenProps<'RunRecorder'>): 
   return (
     <Screen title="Run">
       {disk === 'unread' && <Skeleton />}
-      {disk === 'unreadable' && <ErrorState error={UNREADABLE} onRetry={liveRun.open} />}
+      {disk === 'unreadable' && <ErrorState error={UNREADABLE} onRetry={() => liveRun.open()} />}
       {disk === 'read' && !isAthlete && (
         <EmptyState
           icon="walk-outline"

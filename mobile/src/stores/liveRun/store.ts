@@ -95,7 +95,7 @@ async function openRunOf(accountId: string | undefined): Promise<void> {
   }
 }
 
-export interface RunPlan {
+interface RunPlan {
   title?: string;
   targetM?: number;
   rival?: Rival;
