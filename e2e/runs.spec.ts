@@ -197,6 +197,7 @@ test('a run goes on through a 401 and is saved after signing in again', async ({
   await expect(button(page, 'Send code')).toBeVisible();
   await playFixes(page, firstKm.slice(150));
   await enterEmailAndCode(page, athlete.email);
+  await button(page, /Run in progress/).click();
   await finishRun(page);
   await button(page, 'Save run').click();
   expect(await syncedRuns(athlete, 1)).toMatchObject([

@@ -144,6 +144,13 @@ describe('distance and time', () => {
     expect(bestEfforts).toContainEqual({ name: '5k', seconds: 1_500 });
   });
 
+  it('keeps real changes of pace when a watch writes a point only every few seconds', () => {
+    const route = Array.from({ length: 301 }, (_, index) =>
+      fixAt(index * 5, [0, index * 12 + (index % 3) * 3]),
+    );
+    expect(metresOf(route)).toBeCloseTo(3_600, 0);
+  });
+
   it('holds within 3% under scatter, uneven timestamps, repeated positions and surges', () => {
     const noise = seededNoise(42);
     const seconds = Array.from({ length: 1_501 }, (_, second) => second);

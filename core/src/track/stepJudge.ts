@@ -7,6 +7,8 @@ const NEIGHBOURS = 4;
 const LEEWAY = 1.15;
 /** A fix reached and left this many times faster than its neighbours is a spike. */
 const SPIKE_FACTOR = 2;
+/** Over a longer step than this the pace can really change, so only the speed of a spike is cut back. */
+const BRIEF_STEP_SEC = 2.5;
 /** Lost signal: a silence this long, several times the usual wait, over real ground. */
 const GAP = { leastSec: 20, timesUsual: 4, leastM: 40 };
 /** With more time than this between fixes, or less swerve, a zigzag may be the path's own. */
@@ -95,7 +97,8 @@ export class StepJudge {
       const seconds = (fix.t - before.t) / 1_000;
       const isLongWait = seconds > GAP.leastSec;
       afterGap = isLongWait && metres > GAP.leastM && seconds > GAP.timesUsual * this.usual('seconds');
-      reachM = before.reachM + (isLongWait ? metres : LEEWAY * Math.min(metres, usualSpeed * seconds));
+      const mostM = usualSpeed * seconds * (seconds > BRIEF_STEP_SEC ? SPIKE_FACTOR : 1);
+      reachM = before.reachM + (isLongWait ? metres : LEEWAY * Math.min(metres, mostM));
     }
     const scatterM = Math.max(0, this.usual('swerveM') - SCATTER.leastM);
     this.passed = { lat: fix.lat, lng: fix.lng, t: fix.t, acc: fix.acc, reachM, scatterM, afterGap };
