@@ -6,6 +6,8 @@ import { logsFor, readCases, type RequestCase } from './requestCases';
 import { unmetExpectations } from './unmetExpectations';
 
 const PASS_SHARE = 0.9;
+/** The score is of what a model says, not of how fast this machine runs it. */
+const PATIENCE_MS = 180_000;
 
 export interface Outcome {
   unmet: string[];
@@ -53,7 +55,7 @@ export async function runCase(testCase: RequestCase, brain: Brain): Promise<Outc
 /** Prints the score of a request file, using the model in the environment if there is one. True when it passes. */
 export async function scoreRequests(file: string): Promise<boolean> {
   const { COACH_MODEL_URL: url, COACH_MODEL: name = '', COACH_MODEL_KEY: key } = process.env;
-  const brain = createBrain(url ? { url, name, key } : undefined);
+  const brain = createBrain(url ? { url, name, key, timeoutMs: PATIENCE_MS } : undefined);
   const cases = readCases(file);
   const outcomes: Outcome[] = [];
   for (const testCase of cases) {

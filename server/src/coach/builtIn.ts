@@ -29,7 +29,7 @@ const FORGET = anyOf(
   'forget (?:everything|it all|all of that|what i (?:said|told you))|(?:reset|clear|wipe) (?:your|my|the) (?:memory|preferences)',
 );
 const TODAYS_SESSION =
-  /^whats? (?:is |should i do |do i do |am i doing |do i have )?(?:on |up |my |the |planned |for |workout |session |plan )*today(?: workout| session| run)?(?: \.)?$/;
+  /^whats? (?:is |should i do |do i do |am i doing |do i have )?(?:on |up |my |the |planned |for |workout |session |plan )*(?:today(?: workout| session| run)?|next (?:workout|session|run))(?: \.)?$/;
 
 /** Whether the built-in coach had nothing to offer. */
 export const isStumped = ({ text }: Draft): boolean => text === CANNOT_ANSWER || text === NO_CHANGE_FOUND;
@@ -67,7 +67,9 @@ export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanI
       shapesAWeek(wishes) &&
       (date ?? impossible ?? wishes.counts.days ?? wishes.counts.runs) !== undefined);
   const hasNews = next !== undefined && (wishes.condition.missed || wishes.condition.tired);
-  if (!wantsPlan && !hasNews) {
+  const wantsWorkout =
+    intent === 'workout' && !asks && (wishes.time.minutes !== undefined || wishes.body.focus.length > 0);
+  if (!wantsPlan && !hasNews && !wantsWorkout) {
     const brief = briefFor(request, { ...memory, ...wishes.facts });
     const answer =
       answerWithNumbers(wishes, brief) ?? (next ? undefined : suggestAlternatives(wishes, brief));
@@ -82,7 +84,11 @@ export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanI
   if (note) return { text: note, memory };
   if (
     intent === 'other' ||
-    (asks && !ABOUT_TRAINING.test(text) && !setsLimits(wishes) && !shapesAWeek(wishes))
+    (asks &&
+      !(next && intent === 'adjust') &&
+      !ABOUT_TRAINING.test(text) &&
+      !setsLimits(wishes) &&
+      !shapesAWeek(wishes))
   ) {
     return { text: next && !asks ? NO_CHANGE_FOUND : CANNOT_ANSWER, memory };
   }

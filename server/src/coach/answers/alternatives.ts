@@ -1,8 +1,8 @@
 import { EXERCISES } from '@athlete/core/exercises/catalogue';
-import { listOf } from '../conversation/phrases';
+import { listOf } from '../phrases';
 import type { Brief } from '../planning/brief';
-import { exerciseCalled, permittedExercises } from '../planning/exerciseChoice';
-import { limitsOn } from '../planning/limits';
+import { exerciseCalled } from '../planning/exerciseChoice';
+import { limitsOn, permittedExercises } from '../planning/limits';
 import type { Wishes } from '../understanding/understand';
 import { EQUIPMENT } from '@athlete/core/exercises/traits';
 
@@ -12,7 +12,12 @@ export function suggestAlternatives(
   { stated, memory, today }: Brief,
 ): string | undefined {
   const [term] = exercises.avoid;
-  if (!term || !/\b(?:alternatives?|substitutes?|instead of|in place of)\b/.test(text)) return undefined;
+  if (
+    !term ||
+    /\b(?:workout|session|day|days|week)\b/.test(text) ||
+    !/\b(?:alternatives?|substitutes?|instead of|in place of)\b/.test(text)
+  )
+    return undefined;
   const original = exerciseCalled(term, [...EXERCISES]);
   if (!original) return undefined;
   const limits = limitsOn(today, memory);

@@ -5,11 +5,10 @@ import { wordsOf } from '@athlete/core/exercises/words';
 import { estimateOneRepMax } from '@athlete/core/progress/strength';
 import { pluralize } from '@athlete/core/text';
 import { formatClock, formatPace, formatWeight, METRES_PER, weightIn } from '@athlete/core/units';
-import { listOf, paragraphs, raceName, sentences } from '../conversation/phrases';
+import { listOf, paragraphs, raceName, sentences, roughDistance } from '../phrases';
 import type { Brief } from '../planning/brief';
 import { longRunCap } from '../planning/fitness';
 import { nextTarget, type LastLift } from '../planning/loads';
-import { roughDistance } from '../planning/runSession';
 import { raceSeconds, trainingPace } from '../planning/vdot';
 import type { Wishes } from '../understanding/understand';
 import { anyOf } from '../understanding/wording';
@@ -119,7 +118,12 @@ const longRunAnswer: Answerer = ({ text }, brief) => {
     /\b(?:take|before|after|rest|until|wait)\b/.test(text)
   )
     return undefined;
-  if (brief.running.source !== 'assumed') return longRunStep(brief);
+  const { running, units, afterBreak } = brief;
+  const weekly =
+    /\b(?:this|next|a) week\b|mileage/.test(text) &&
+    !afterBreak &&
+    `You run about ${roughDistance(running.weeklyM, units)} a week, so up to ${roughDistance(running.weeklyM * 1.1, units)} is a smooth step.`;
+  if (running.source !== 'assumed') return sentences(weekly, longRunStep(brief));
   return `Keep it within 10% of your longest run of the last 30 days, at a pace that lets you talk. ${SHARE_LOGS} that distance, and I'll give you the number.`;
 };
 

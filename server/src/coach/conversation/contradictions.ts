@@ -2,7 +2,7 @@ import { findExercise } from '@athlete/core/exercises/names';
 import { formatMinutes } from '@athlete/core/units';
 import { loadsPart } from '../planning/limits';
 import type { Wishes } from '../understanding/understand';
-import { equipmentPhrase } from './phrases';
+import { equipmentPhrase } from '../phrases';
 
 /** The question to ask where a message wants two things that cannot both be had. Days and dates are checked apart. */
 export function contradictionIn(wishes: Wishes): string | undefined {

@@ -24,6 +24,9 @@ const EDITS =
 const EVERY_SESSION = anyOf(
   'sessions|workouts|runs|each|per|min a \\w+|a day|mornings|evenings|max|cap|keep|limit|from now',
 );
+const ASKS_FOR_ADVICE = anyOf(
+  'is (?:this|that|it) normal|any (?:advice|tips)|ideas (?:to|on how)|do i have to|do you (?:really )?need',
+);
 const BARE_REQUEST = startsWith(
   '(?:\\w+ ){0,4}(?:get started|where (?:do|should) i (?:start|begin)|surprise me)',
 );
@@ -69,7 +72,7 @@ export function setsLimits({ time, equipment, exercises, body, activities, facts
     time.minutes,
     time.step,
     time.scale,
-    equipment.have,
+    equipment.have !== undefined,
     equipment.lack,
     equipment.awayFromGym,
     equipment.maxLoadKg,
@@ -96,6 +99,7 @@ function describesTraining({ facts, exercises, activities, body, runM, weekdays 
 /** Whether the message reads as a question about training rather than as a request for some. */
 export function isQuestion(wishes: Wishes, typed: string): boolean {
   const { text, race, counts, weekdays, body, time, equipment } = wishes;
+  if (ASKS_FOR_ADVICE.test(text) && !race.date && !counts.days) return true;
   if (ASKS_FOR_WORK.test(text) || STARTS_OVER.test(text)) return false;
   const asksForChange =
     /\b(?:can|could) i\b.*\b(?:instead|swap|move|switch|drop|skip|add|make|change|replace)\b|\b(?:how|what) about\b|\bwhat if\b/.test(
@@ -105,15 +109,12 @@ export function isQuestion(wishes: Wishes, typed: string): boolean {
   // "Is 20 minutes enough?" is a question. With two limits or a change in it, it is a request.
   const limits = [counts.days ?? counts.runs ?? counts.lifts, time.minutes, equipment.have, weekdays.on[0]];
   if (limits.filter(Boolean).length > 1 || some(time.step, counts.step)) return false;
-  return (
-    QUESTION.test(text) ||
-    (typed.includes('?') &&
-      !shapesAWeek(wishes) &&
-      !setsLimits(wishes) &&
-      !reportsChange(wishes) &&
-      !ONE_SESSION.test(text) &&
-      !SEVERAL_SESSIONS.test(text))
-  );
+  const isTerseRequest =
+    shapesAWeek(wishes) ||
+    some(time.minutes, equipment.have, wishes.exercises.avoid) ||
+    ONE_SESSION.test(text) ||
+    SEVERAL_SESSIONS.test(text);
+  return QUESTION.test(text) || (typed.includes('?') && !isTerseRequest);
 }
 
 /** `current` is what is left of the latest plan: none of it, one session, or more. */
@@ -150,7 +151,7 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   if (forWeeks || (/\b(?:this|next|all) week\b/.test(text) && hasContent) || BARE_REQUEST.test(text))
     return 'plan';
   if (forOneDay && (hasContent || ASKS_FOR_WORK.test(text) || /\bworkout\b/.test(text))) return 'workout';
-  if (some(body.sore, condition.tired) || /\badjust\b/.test(text)) return 'adjust';
+  if (some(body.sore, condition.tired) || /\badjust\b/.test(text)) return time.minutes ? 'workout' : 'adjust';
   if (
     condition.missed ||
     facts.goal ||

@@ -13,8 +13,9 @@ import { comingDate, weekdayOn } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
 import { contradictionIn } from './contradictions';
 import { shapesAWeek, type PlanIntent } from './intent';
-import { paragraphs, raceName, sentences } from './phrases';
-import { adjustment, assumptions, evidence, overview, raceOutlook } from './planText';
+import { raceOutlook, weightOutlook } from './outlook';
+import { paragraphs, raceName, sentences } from '../phrases';
+import { adjustment, assumptions, evidence, overview } from './planText';
 import { remember } from './remember';
 
 const MOST_WEEKS = 26;
@@ -149,7 +150,7 @@ function makeWorkout(request: BrainRequest, wishes: Wishes, ahead?: PlanSession)
 
 /** Changes that leave the shape of a plan alone, so that only the sessions they touch are remade. */
 function withoutDetails({ temporary, avoid, maxLoadKg, ...shape }: CoachMemory): CoachMemory {
-  return { ...shape, avoid: avoid?.filter((term) => term === 'running') };
+  return shape;
 }
 
 function revisedSessions(
@@ -158,17 +159,18 @@ function revisedSessions(
   before: Brief,
   brief: Brief,
 ): PlanSession[] | undefined {
+  // With nothing new in the message, it is the memory that was edited, in ways that cannot be seen from here.
+  if (
+    isDeepStrictEqual(before.stated.avoid, brief.stated.avoid) &&
+    isDeepStrictEqual(before.stated.temporary ?? [], brief.stated.temporary) &&
+    !wishes.condition.missed
+  )
+    return undefined;
   const loosens =
     wishes.condition.backToNormal ||
     wishes.body.recovered.length > 0 ||
     (before.memory.temporary?.length ?? 0) > (brief.memory.temporary?.length ?? 0);
-  if (
-    loosens ||
-    !isDeepStrictEqual(
-      { ...withoutDetails(before.memory), avoid: undefined },
-      { ...withoutDetails(brief.memory), avoid: undefined },
-    )
-  )
+  if (loosens || !isDeepStrictEqual(withoutDetails(before.memory), withoutDetails(brief.memory)))
     return undefined;
   const limitsDiffer = (date: LocalDate): boolean => {
     const [was, is] = [limitsOn(date, before.memory), limitsOn(date, brief.memory)];
@@ -276,6 +278,7 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
         why,
       ),
       (!isEdit || isNewRace || wishes.time.minutes !== undefined) && raceOutlook(plan, brief),
+      weightOutlook(wishes, brief),
       (!isEdit || (recentResult ?? weeklyDistanceM ?? longestRunM) !== undefined) && evidence(plan, brief),
       sentences(
         ...remarks,

@@ -2,21 +2,19 @@ import { type Plan, type PlanChange } from '@athlete/core/api/coachPlan';
 import { daysBetween, describeDate, describeDay, type LocalDate } from '@athlete/core/calendar';
 import { exerciseKey } from '@athlete/core/exercises/names';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, formatMinutes, formatPace, formatWeight } from '@athlete/core/units';
+import { formatClock, formatMinutes, formatWeight } from '@athlete/core/units';
 import type { Brief } from '../planning/brief';
 import { describeSession } from '../planning/changes';
 import { affectsRunning } from '../planning/limits';
-import { raceDemands, taperDays } from '../planning/outline';
-import { roughDistance } from '../planning/runSession';
-import { raceSeconds, vdotOf } from '../planning/vdot';
+import { taperDays } from '../planning/outline';
 import { weekdayOn } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
-import { dayList, equipmentPhrase, listOf, raceName, sentences } from './phrases';
+import { dayList, equipmentPhrase, listOf, raceName, sentences, roughDistance } from '../phrases';
 
 const hasRuns = ({ sessions }: Plan): boolean => sessions.some(({ type }) => type === 'run');
 const hasLifting = ({ sessions }: Plan): boolean =>
   sessions.some(({ type, title }) => type === 'strength' || title === 'Circuit');
-const longestRunM = ({ sessions }: Plan): number =>
+export const longestRunM = ({ sessions }: Plan): number =>
   Math.max(0, ...sessions.map(({ distanceM = 0 }) => distanceM));
 
 const PLURALS: Record<string, string> = {
@@ -162,58 +160,6 @@ export function assumptions(
       running.vdot === undefined &&
       !running.walks &&
       'Share your logs or a recent race time and I will add paces.',
-  );
-}
-
-/** VDOT that steady training can add: about a point every three weeks, and faster from a low start. */
-const gainIn = (weeks: number, vdot: number): number => Math.min(8, 1 + weeks / 3) * (vdot < 35 ? 1.3 : 1);
-/** Beyond these, a goal is out of reach for almost anyone at that level. */
-const OUT_OF_REACH = { beginner: 44, intermediate: 66, advanced: 80 };
-
-/** Whether the race and its goal are within reach of this plan. */
-export function raceOutlook(plan: Plan, { running, today, units, memory }: Brief): string {
-  const { race } = plan;
-  if (!race) return '';
-  const { distanceM, goalSec } = race;
-  const weeks = daysBetween(today, race.date) / 7;
-  const time =
-    weeks < 2 ? pluralize(daysBetween(today, race.date), 'day') : pluralize(Math.round(weeks), 'week');
-  const name = raceName(distanceM, units);
-  const longest = Math.max(longestRunM(plan), running.longestM);
-  const { leastLongM } = raceDemands(distanceM);
-  const isTimeBound =
-    memory.minutesPerSession !== undefined &&
-    plan.sessions.some(
-      ({ durationMin, type }) =>
-        type === 'run' && durationMin >= (memory.weekendMinutes ?? memory.minutesPerSession ?? 0) - 2,
-    );
-
-  const distanceWarning =
-    longest < leastLongM &&
-    (isTimeBound
-      ? `With the time you have, the longest run stops at ${roughDistance(longest, units)}, which makes running the whole ${name} unrealistic. One longer session a week would fix that.`
-      : `Running a whole ${name} in ${time} is unrealistic from ${running.source === 'assumed' ? 'the start I assumed' : 'where you are'}: building safely only gets the longest run to ${roughDistance(longest, units)}. ${longest < leastLongM / 2 ? 'Please pick' : 'Plan on walking parts of it, or pick'} a shorter or later race.`);
-  if (!goalSec) return sentences(distanceWarning);
-
-  const goal = formatClock(goalSec);
-  const needed = vdotOf(distanceM, goalSec);
-  const pace = `${goal} means ${formatPace((goalSec * 1_000) / distanceM, units)}`;
-  if (running.vdot === undefined) {
-    const isFar = needed > OUT_OF_REACH[memory.level] || (running.walks && weeks < 12 && needed > 36);
-    return sentences(
-      distanceWarning,
-      isFar
-        ? `${pace}, which is unrealistic in ${time} for almost anyone who isn't already close to it.`
-        : `${pace}.`,
-    );
-  }
-  const reachable = running.vdot + gainIn(weeks, running.vdot);
-  const [best, now] = [raceSeconds(reachable, distanceM), raceSeconds(running.vdot, distanceM)];
-  return sentences(
-    distanceWarning,
-    needed > reachable
-      ? `${goal} is unrealistic in ${time}. Your running points to about ${formatClock(now)} now, and ${formatClock(best)} would be an excellent result, so the paces are set for where you are.`
-      : `${pace}. Your running points to about ${formatClock(now)} now, so it is within reach${distanceM > 30_000 ? ' if the long runs go well' : ''}.`,
   );
 }
 

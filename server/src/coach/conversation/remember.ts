@@ -3,6 +3,7 @@ import { shiftDate, type LocalDate } from '@athlete/core/calendar';
 import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
 import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
 import type { Brief } from '../planning/brief';
+import { affectsRunning } from '../planning/limits';
 import type { Span } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
 import { rememberDays, rememberRace, type Update } from './rememberSchedule';
@@ -170,6 +171,7 @@ function rememberPassing(
 }
 
 function workoutKind({
+  text,
   activities: { wanted, runKind },
   runM,
   body,
@@ -177,7 +179,12 @@ function workoutKind({
   equipment,
 }: Wishes): NonNullable<CoachMemory['workout']>['kind'] {
   const asked = exercises.include.map((term) => findExercise(term));
-  if (wanted.includes('mobility')) return 'mobility';
+  const wantsToLoosen =
+    /\b(?:tight|stiff)\b/.test(text) &&
+    body.sore.length > 0 &&
+    body.focus.length + wanted.length === 0 &&
+    !equipment.have;
+  if (wanted.includes('mobility') || wantsToLoosen) return 'mobility';
   if (body.focus.some((focus) => focus !== 'full')) return 'strength';
   if (
     wanted.includes('circuit') ||
@@ -206,7 +213,7 @@ export function remember(wishes: Wishes, before: CoachMemory, situation: Situati
     const equipment = equipmentAfter(wishes, earlier?.equipment ?? memory.equipment);
     const kind = workoutKind(wishes);
     const stretchesSore = kind === 'mobility' ? body.sore.splice(0) : [];
-    const afterRun = /\brun\b/.test(wishes.text) || stretchesSore.includes('legs');
+    const afterRun = /\brun\b/.test(wishes.text) || affectsRunning(stretchesSore);
     const focus =
       body.focus.length > 0 ? body.focus : kind === 'mobility' && afterRun ? ['legs' as const] : undefined;
     const asked = {

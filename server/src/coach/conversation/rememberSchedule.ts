@@ -5,7 +5,7 @@ import type { Brief } from '../planning/brief';
 import { raceDemands } from '../planning/outline';
 import { comingDate } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
-import { dayList } from './phrases';
+import { dayList } from '../phrases';
 
 /** A memory being brought up to date with one message. */
 export interface Update {
@@ -119,7 +119,8 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
         ? (now.runsPerWeek ?? Math.ceil(now.daysPerWeek / 2))
         : 0;
   const liftsNow = now && now.activity !== 'run' ? now.daysPerWeek - runsNow : 0;
-  const keepsOthers = now !== undefined && !/\b(?:only|just|instead)\b/.test(wishes.text);
+  const keepsOthers =
+    now !== undefined && !wishes.race.distanceM && !/\b(?:only|just|instead)\b/.test(wishes.text);
 
   let { days, runs, lifts } = counts;
   if (

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { answerSchema, type Answer } from './answer';
 import { ModelUnavailableError } from './errors';
 import type { ChatMessage } from './prompt';
@@ -10,8 +11,16 @@ export interface ModelSettings {
   timeoutMs?: number;
 }
 
-const TIMEOUT_MS = 25_000;
+const TIMEOUT_MS = 35_000;
 const MAX_TOKENS = 350;
+// Servers that turn a schema into a grammar take few regular expressions, and the answer is validated here anyway.
+const ANSWER_FORMAT = {
+  type: 'json_schema',
+  json_schema: {
+    name: 'answer',
+    schema: z.toJSONSchema(answerSchema, { override: ({ jsonSchema }) => delete jsonSchema.pattern }),
+  },
+} as const;
 /** The model is up but will not take this request, so trying again would not help. */
 const REFUSED_STATUSES = [400, 413, 422];
 
@@ -36,7 +45,7 @@ export async function askModel(
       {
         model: settings.name,
         messages,
-        response_format: { type: 'json_object' },
+        response_format: ANSWER_FORMAT,
         max_completion_tokens: MAX_TOKENS,
       },
       // Unlike the library's own timeout, a signal also covers a body that never ends.

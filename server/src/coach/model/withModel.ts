@@ -1,5 +1,5 @@
 import { isStumped, replyTo } from '../builtIn';
-import { paragraphs } from '../conversation/phrases';
+import { paragraphs } from '../phrases';
 import { givesMedicalAdvice } from '../guard/modelOutput';
 import type { BrainReply, BrainRequest, Draft } from '../request';
 import { normalise } from '../understanding/normalise';

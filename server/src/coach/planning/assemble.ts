@@ -1,4 +1,5 @@
 import type { PlanSession } from '@athlete/core/api/coachPlan';
+import { daysBetween } from '@athlete/core/calendar';
 import type { Brief } from './brief';
 import { sessionFaults } from './checker';
 import { longRunCap, type DatedRun } from './fitness';
@@ -36,11 +37,32 @@ function sessionFor(slot: Slot, runs: DatedRun[], brief: Brief, isSingle: boolea
   }
 }
 
+const repeatsYesterday = (session: PlanSession, previous: PlanSession): boolean =>
+  session.type === 'strength' &&
+  session.title === previous.title &&
+  daysBetween(previous.date, session.date) === 1;
+
 /** Sessions are made in order, because each run is capped by those before it. */
 export function assemble(slots: Slot[], brief: Brief, isSingle = false): PlanSession[] {
   const runs = [...brief.running.recent];
+  let previous: PlanSession | undefined;
   return slots.flatMap((slot) => {
-    const session = sessionFor(slot, runs, brief, isSingle);
+    let session = sessionFor(slot, runs, brief, isSingle);
+    // Sparing one part can leave the same muscles for two days running.
+    if (
+      session &&
+      previous &&
+      repeatsYesterday(session, previous) &&
+      limitsOn(slot.date, brief.memory).spare.length > 0
+    ) {
+      session = sessionFor(
+        { ...slot, kind: 'mobility', focus: undefined, keep: undefined },
+        runs,
+        brief,
+        isSingle,
+      );
+    }
+    previous = session;
     if (session?.distanceM) runs.push({ date: session.date, distanceM: session.distanceM });
     return session ?? [];
   });

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PlanChange, PlanSession } from '@athlete/core/api/coachPlan';
 import { formatMinutes, type DistanceUnit } from '@athlete/core/units';
-import { roughDistance } from './runSession';
+import { roughDistance } from '../phrases';
 
 /** "Long run, 12 km" or "Legs, 45 min". */
 export function describeSession({ title, distanceM, durationMin }: PlanSession, units: DistanceUnit): string {

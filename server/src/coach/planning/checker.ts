@@ -4,7 +4,7 @@ import { findExercise } from '@athlete/core/exercises/names';
 import { weekdayOn } from '../understanding/dates';
 import type { Brief } from './brief';
 import { longRunCap, type DatedRun } from './fitness';
-import { limitsOn, permittedBy } from './limits';
+import { limitsOn, permittedExercises } from './limits';
 import { secondsFor } from './timing';
 
 /** From a record pace to a slow walk, in seconds a kilometre. */
@@ -14,7 +14,7 @@ const POSSIBLE_PACE = { fastest: 140, slowest: 1_500 };
 export function sessionFaults(session: PlanSession, runsBefore: DatedRun[], { memory }: Brief): string[] {
   const { date, durationMin, distanceM = 0, exercises = [] } = session;
   const limits = limitsOn(date, memory);
-  const isPermitted = permittedBy(limits);
+  const permitted = permittedExercises(limits);
   const isRun = session.type === 'run';
   const km = distanceM / 1_000;
   const checks: [broken: boolean, fault: string][] = [
@@ -41,7 +41,7 @@ export function sessionFaults(session: PlanSession, runsBefore: DatedRun[], { me
     ],
     [secondsFor(exercises) > durationMin * 60, 'holds more work than its time allows'],
     [
-      exercises.map(({ name }) => findExercise(name)).some((known) => !known || !isPermitted(known)),
+      exercises.map(({ name }) => findExercise(name)).some((known) => !known || !permitted.includes(known)),
       'has an exercise that was ruled out',
     ],
     [

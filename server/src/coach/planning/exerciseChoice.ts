@@ -1,10 +1,9 @@
 import type { Focus } from '@athlete/core/api/coachPlan';
-import { EXERCISES } from '@athlete/core/exercises/catalogue';
 import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
 import type { CatalogueExercise, Equipment, Muscle } from '@athlete/core/exercises/traits';
 import { wordsOf } from '@athlete/core/exercises/words';
 import type { Brief } from './brief';
-import { isCalled, permittedBy, type DayLimits } from './limits';
+import { isCalled, permittedExercises, type DayLimits } from './limits';
 
 type Test = (exercise: CatalogueExercise) => boolean;
 
@@ -132,26 +131,15 @@ export function exerciseCalled(term: string, permitted: CatalogueExercise[]): Ca
   return permitted.find((exercise) => isCalled(exercise, words));
 }
 
-export const permittedExercises = (limits: DayLimits): CatalogueExercise[] =>
-  EXERCISES.filter(permittedBy(limits));
-
 export interface Choice {
   exercises: CatalogueExercise[];
   /** False when the limits left too little of the focus, and other work took its place. */
   keptFocus: boolean;
 }
 
-/** More exercises than a session has time for, the most important first. */
-export function chooseExercises(
-  focus: Focus[],
-  turn: number,
-  include: string[],
-  isSingle: boolean,
-  limits: DayLimits,
-  brief: Brief,
-): Choice {
+function choose(focus: Focus[], turn: number, isSingle: boolean, limits: DayLimits, brief: Brief): Choice {
   const permitted = permittedExercises(limits);
-  const asked = include
+  const asked = (brief.memory.include ?? [])
     .flatMap((term) => exerciseCalled(term, permitted) ?? [])
     .filter(({ pattern }) => pattern !== 'mobility');
   const skill = skillOf(brief);
@@ -230,4 +218,23 @@ export function chooseExercises(
     .slice(0, 1)
     .filter((exercise) => exercise.compound && !promised.some(({ compound }) => compound));
   return { exercises: [...new Set([...lead, ...promised, ...chosen])], keptFocus };
+}
+
+// The sessions of a long plan repeat a few choices many times.
+const choices = new WeakMap<Brief, Map<string, Choice>>();
+const VARIATIONS = 6;
+
+/** More exercises than a session has time for, the most important first. */
+export function chooseExercises(
+  focus: Focus[],
+  turn: number,
+  isSingle: boolean,
+  limits: DayLimits,
+  brief: Brief,
+): Choice {
+  const known = choices.get(brief) ?? new Map<string, Choice>();
+  const key = JSON.stringify([focus, turn % VARIATIONS, isSingle, limits.equipment, limits.spare]);
+  const choice = known.get(key) ?? choose(focus, turn % VARIATIONS, isSingle, limits, brief);
+  choices.set(brief, known.set(key, choice));
+  return choice;
 }

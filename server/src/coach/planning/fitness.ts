@@ -34,9 +34,9 @@ const SHORTEST_COUNTED_M = 1_000;
 /** No training run may exceed 110% of the longest in the 30 days before it. */
 export function longRunCap(date: LocalDate, runs: DatedRun[]): number {
   const earliest = shiftDate(date, -CAP_WINDOW_DAYS);
-  const longest = Math.max(
+  const longest = runs.reduce(
+    (most, run) => (run.distanceM > most && run.date >= earliest && run.date < date ? run.distanceM : most),
     0,
-    ...runs.filter((run) => run.date >= earliest && run.date < date).map((run) => run.distanceM),
   );
   return longest > 0 ? longest * CAP_GROWTH : FIRST_RUN_M;
 }

@@ -1,8 +1,10 @@
 import type { BodyPart, CoachMemory } from '@athlete/core/api/coachPlan';
 import { weekdayOf, type LocalDate } from '@athlete/core/calendar';
+import { EXERCISES } from '@athlete/core/exercises/catalogue';
 import { spellingsOf } from '@athlete/core/exercises/names';
 import type { CatalogueExercise, Equipment, Joint, Muscle } from '@athlete/core/exercises/traits';
 import { wordsOf } from '@athlete/core/exercises/words';
+import { LRUCache } from 'lru-cache';
 
 /** What holds on one day, once passing circumstances are laid over the lasting ones. */
 export interface DayLimits {
@@ -74,6 +76,7 @@ const WIDER_TERMS: Record<string, (exercise: CatalogueExercise) => boolean> = {
     /^(?!Incline).*Push-Up|Bridge|Prone|Angel|Clamshell|Burpee|Climbers|Cat-Cow|Pose|Dog|Nordic|Skull|90|Figure|Rotation|Flexor|Greatest/.test(
       name,
     ),
+  row: ({ name }) => name === 'Rowing Machine',
   cycling: ({ name }) => name.includes('Bike'),
   pullup: ({ name }) => name === 'Chin-Up',
   'overhead press': pressesOverhead,
@@ -92,19 +95,29 @@ export function isCalled(exercise: CatalogueExercise, termWords: string[]): bool
   return spellings.some((words) => termWords.every((word) => words.includes(word)));
 }
 
-/** A test of exercises against a day's limits. */
-export function permittedBy({
-  equipment,
-  spare,
-  avoid,
-}: DayLimits): (exercise: CatalogueExercise) => boolean {
+function isAvoided(exercise: CatalogueExercise, termWords: string[]): boolean {
+  const term = termWords.join(' ');
+  return (
+    isCalled(exercise, termWords) ||
+    (Object.hasOwn(WIDER_TERMS, term) && Boolean(WIDER_TERMS[term]?.(exercise)))
+  );
+}
+
+// A long plan asks this for every session, nearly always with the same limits.
+const permitted = new LRUCache<string, CatalogueExercise[]>({ max: 200 });
+
+/** The catalogue, less what a day's limits rule out. */
+export function permittedExercises({ equipment, spare, avoid }: DayLimits): CatalogueExercise[] {
+  const key = JSON.stringify([equipment, spare, avoid]);
+  const known = permitted.get(key);
+  if (known) return known;
   const avoided = avoid.map(wordsOf);
-  return (exercise) =>
-    exercise.equipment.every((item) => equipment.includes(item)) &&
-    !spare.some((part) => loadsPart(exercise, part)) &&
-    !avoided.some(
-      (words) =>
-        isCalled(exercise, words) ||
-        (Object.hasOwn(WIDER_TERMS, words.join(' ')) && WIDER_TERMS[words.join(' ')]?.(exercise)),
-    );
+  const exercises = EXERCISES.filter(
+    (exercise) =>
+      exercise.equipment.every((item) => equipment.includes(item)) &&
+      !spare.some((part) => loadsPart(exercise, part)) &&
+      !avoided.some((words) => isAvoided(exercise, words)),
+  );
+  permitted.set(key, exercises);
+  return exercises;
 }

@@ -37,7 +37,8 @@ export function raceDemands(distanceM: number): {
 
 const WEEKLY_GROWTH = 1.1;
 const EASIER_WEEK = 0.75;
-const TAPER = { lastWeek: 0.45, weekBefore: 0.58 };
+/** Race week also goes without its long run, which brings it under half. */
+const TAPER = 0.57;
 /** The long run's usual share of the week, by runs a week. */
 const LONG_SHARE = [1, 1, 0.58, 0.45, 0.38, 0.33, 0.3, 0.28];
 
@@ -137,13 +138,11 @@ export function outlinePlan(brief: Brief, lastDate: LocalDate, usedBefore: Weekd
       });
     } else if (isRun(role)) {
       const { long, other } = runDistances(brief, runs, slot.stage, stageOf(buildWeeks));
-      const taper =
-        taperDays(brief) === 7 ? TAPER.weekBefore : daysToRace <= 7 ? TAPER.lastWeek : TAPER.weekBefore;
       const isLong = role === 'long' && daysToRace > 5;
       const usual = isLong ? long : other;
       const eased = Math.max(
         Math.min(usual * 0.8, 2_500),
-        usual * (tapering ? taper : isEasier(week) ? EASIER_WEEK : 1),
+        usual * (tapering ? TAPER : isEasier(week) ? EASIER_WEEK : 1),
       );
       const isHard =
         role === 'quality' &&
@@ -155,7 +154,7 @@ export function outlinePlan(brief: Brief, lastDate: LocalDate, usedBefore: Weekd
         ...slot,
         kind: 'run',
         runKind,
-        distanceM: daysToRace === 1 ? Math.min(eased, 3_000) : eased,
+        distanceM: daysToRace === 1 ? Math.min(eased, 4_000) : eased,
       });
     } else {
       slots.push({

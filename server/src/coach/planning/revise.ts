@@ -30,14 +30,20 @@ export function slotsOf(
   });
 }
 
-/** A session on a single day off goes to the next open day of its week, where there is one. */
+/** A session on a day off, or a key run on sore legs, goes to the next open day of its week if there is one. */
 export function aroundDaysOff(slots: Slot[], { today, memory, openDays }: Brief): Slot[] {
   const taken = new Set(slots.map(({ date }) => date));
-  const isOff = (date: LocalDate): boolean => limitsOn(date, memory).rest;
+  const runsInWeek = slots.filter(({ kind, date }) => kind === 'run' && daysBetween(today, date) < 7).length;
   return slots
     .map((slot) => {
+      const isKeyRun =
+        slot.kind === 'run' && slot.keep !== undefined && (slot.runKind === 'long' || runsInWeek === 1);
+      const isOff = (date: LocalDate): boolean => {
+        const { rest, canRun } = limitsOn(date, memory);
+        return rest || (isKeyRun && !canRun);
+      };
       if (!isOff(slot.date)) return slot;
-      const date = [1, 2]
+      const date = [1, 2, 3]
         .map((days) => shiftDate(slot.date, days))
         .find(
           (later) =>

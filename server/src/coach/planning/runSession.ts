@@ -1,14 +1,10 @@
 import type { PlanSession, RunKind } from '@athlete/core/api/coachPlan';
 import { formatPace, METRES_PER, type DistanceUnit } from '@athlete/core/units';
+import { roughDistance } from '../phrases';
 import type { Brief } from './brief';
 import type { DayLimits } from './limits';
 import type { Slot } from './outline';
 import { trainingPace } from './vdot';
-
-/** "6.5 km": a planned distance has no use for a second decimal. */
-export function roughDistance(distanceM: number, unit: DistanceUnit): string {
-  return `${Number((distanceM / METRES_PER[unit]).toFixed(1))} ${unit}`;
-}
 
 /** A tidy figure in the athlete's unit that stays within `mostM`. */
 function tidy(distanceM: number, mostM: number, unit: DistanceUnit): number {

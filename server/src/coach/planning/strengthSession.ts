@@ -1,6 +1,7 @@
 import type { Focus, PlannedExercise, PlannedSet, PlanSession } from '@athlete/core/api/coachPlan';
 import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
 import type { CatalogueExercise } from '@athlete/core/exercises/traits';
+import { listOf } from '../phrases';
 import type { Brief } from './brief';
 import { chooseExercises, skillOf } from './exerciseChoice';
 import type { DayLimits } from './limits';
@@ -8,7 +9,7 @@ import { loadable, nextTarget, nextWeight } from './loads';
 import type { Slot } from './outline';
 import { isOneSided, repeated, secondsFor, warmUpMinutes } from './timing';
 
-export const FOCUS_TITLES: Record<Focus, string> = {
+const FOCUS_TITLES: Record<Focus, string> = {
   full: 'Full body',
   upper: 'Upper body',
   legs: 'Legs',
@@ -24,7 +25,7 @@ export const FOCUS_TITLES: Record<Focus, string> = {
   core: 'Core',
 };
 
-export const USUAL_LIFTING_MINUTES = 45;
+const USUAL_MINUTES = { withEquipment: 50, without: 35 };
 /** A usual session leaves this much of its time in hand, which a harder one then uses. */
 const USUAL_FILL = 0.93;
 const HARD_BODYWEIGHT = /Pull-Up|Chin-Up|^Dip|Pike|Diamond|Pistol|Nordic|Hanging/;
@@ -126,7 +127,7 @@ function titleFor(
     work.length === 0 ? 'core' : lower === 0 ? 'upper' : lower === work.length ? 'legs' : 'full';
   const shown = keptFocus && !focus.includes('full') ? focus : [actual];
   const [first = '', ...others] = shown.map((each) => FOCUS_TITLES[each]);
-  return { title: [first, ...others.map((name) => name.toLowerCase())].join(' and '), focus: shown };
+  return { title: listOf([first, ...others.map((name) => name.toLowerCase())]), focus: shown };
 }
 
 export function strengthSession(
@@ -138,19 +139,12 @@ export function strengthSession(
   const { memory } = brief;
   const effort = memory.effort ?? 0;
   const minutes =
-    limits.minutes ?? (memory.equipment.length > 0 ? USUAL_LIFTING_MINUTES + 5 : USUAL_LIFTING_MINUTES - 10);
+    limits.minutes ?? (memory.equipment.length > 0 ? USUAL_MINUTES.withEquipment : USUAL_MINUTES.without);
   const warmUp = warmUpMinutes(minutes);
   const budgetSec = (minutes - warmUp) * 60;
   const focus = slot.focus ?? ['full'];
   const emphasis = focus.includes('full') && !isSingle ? (memory.emphasis ?? []) : [];
-  const choice = chooseExercises(
-    [...focus, ...emphasis],
-    slot.turn,
-    memory.include ?? [],
-    isSingle,
-    limits,
-    brief,
-  );
+  const choice = chooseExercises([...focus, ...emphasis], slot.turn, isSingle, limits, brief);
 
   const exercises: PlannedExercise[] = [];
   const used: CatalogueExercise[] = [];

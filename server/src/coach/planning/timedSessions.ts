@@ -1,8 +1,8 @@
 import type { Focus, PlannedExercise, PlanSession } from '@athlete/core/api/coachPlan';
 import type { CatalogueExercise, Muscle } from '@athlete/core/exercises/traits';
 import type { Brief } from './brief';
-import { exerciseCalled, permittedExercises, skillOf } from './exerciseChoice';
-import type { DayLimits } from './limits';
+import { exerciseCalled, skillOf } from './exerciseChoice';
+import { permittedExercises, type DayLimits } from './limits';
 import type { Slot } from './outline';
 import { isOneSided, repeated, secondsFor, warmUpMinutes } from './timing';
 

@@ -1,12 +1,14 @@
 import type { PlannedExercise, PlannedSet } from '@athlete/core/api/coachPlan';
+import { EXERCISES } from '@athlete/core/exercises/catalogue';
 
 const SECONDS_A_REP = 3;
 const CHANGEOVER_SEC = 30;
 const ONE_SIDED =
   /Single-Leg|Lunge|Split Squat|Step-Up|Side Plank|^Dumbbell Row|Kettlebell Row|Bird Dog|Clamshell|Pistol|Suitcase/;
+const oneSided = new Set(EXERCISES.map(({ name }) => name).filter((name) => ONE_SIDED.test(name)));
 
 /** Its sets are done once on each side. */
-export const isOneSided = (name: string): boolean => ONE_SIDED.test(name);
+export const isOneSided = (name: string): boolean => oneSided.has(name);
 
 /** Work, rests and setting up. An exercise with no stated rest is one unbroken block. */
 export function secondsFor(exercises: PlannedExercise[]): number {
@@ -24,4 +26,4 @@ export function secondsFor(exercises: PlannedExercise[]): number {
 export const warmUpMinutes = (minutes: number): number => (minutes >= 30 ? 5 : minutes >= 15 ? 3 : 1);
 
 export const repeated = (count: number, set: PlannedSet): PlannedSet[] =>
-  Array.from({ length: count }, () => ({ ...set }));
+  new Array<PlannedSet>(count).fill(set);

@@ -42,7 +42,7 @@ function enduranceDays({ memory, running, logs }: Brief): number {
   const logged = logs.workouts.length > 0 && running.source === 'logs' ? running.runsPerWeek : undefined;
   const share =
     race || goal === 'running' ? Math.max(Math.ceil(days * 0.6), Math.min(3, days)) : Math.floor(days / 2);
-  const wanted = runsPerWeek ?? (runDays?.length || logged) ?? share;
+  const wanted = runsPerWeek ?? (runDays?.length || Math.max(logged ?? 0, share));
   return Math.min(wanted, race && days <= 3 && !runsPerWeek ? days : days - 1);
 }
 

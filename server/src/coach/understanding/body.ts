@@ -11,7 +11,7 @@ export interface BodyReading {
 }
 
 const BACK = `(?<!\\b(?:get|getting|got|come|coming|came|go|going|im|am|cut|dial|ease|easing|bring|be|scale|it|them|pushed|are|is|step|bounce|way|just|now|build|jump|hold|day|back to|ease me|get me|back on|push|move|moved|put|add|pick it|welcome|drop|knock|put it) )
-  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down)\\b)|(?<=my )back|lats|spine|traps`;
+  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down)\\b)|(?<=my )backs?|lats|spine|traps`;
 const LEGS = 'legs?|lower body|quads?|hamstrings?|hammies|hams|thighs?|calf|calves';
 const GLUTES = 'glutes?|butt|bum|booty';
 
@@ -117,8 +117,10 @@ export function readBody(wording: Wording): BodyReading {
     const isComplaint = !led && !followed && DESCRIBED.test(after) && !WANTS_WORK.test(`${before} ${after}`);
     const stances = [led, followed, isComplaint && 'sore'];
     const stance = (['recovered', 'sore', 'spare'] as const).find((each) => stances.includes(each));
-    if (stance) reading[stance].push(...allMatches(text, PARTS));
-    else reading.focus.push(...allMatches(text, FOCUSES));
+    // Some parts are known only after "my", and these words are now known to name one.
+    const parts = `my ${text}`;
+    if (stance) reading[stance].push(...allMatches(parts, PARTS));
+    else reading.focus.push(...allMatches(parts, FOCUSES));
   }
   if (wording.has(anyOf('cant (?:walk|sit down)|barely (?:walk|sit)|stairs'))) reading.sore.push('legs');
   const isSore = wording.has(anyOf(`(?<!not |no |no longer |isnt )(?:sore|doms)`));

@@ -35,7 +35,7 @@ const HARDER =
   barely (?:broke a )?sweat|heavier|(?:increase|up|raise) the (?:intensity|difficulty|volume|load|ante)|more of a challenge|
   (?:was|is|felt|feels|thats|its|bit|pretty|quite|really|so|very) (?:\\w+ )?(?:easy|tame|soft|a breeze|a joke|a doddle)(?! on| run| pace| day| week)|
   (?:want|need|give me|ready for|like) (?:a (?:bigger |real )?challenge|more(?= [,.]|$))|not (?:being )?(?:challenged|pushed)|
-  (?:didnt|dont|hardly|barely) (?:even )?(?:feel|felt|break|broke)|unchallenging|beef it up|punish\\w*|savage|beast mode|no mercy|smoke me|go hard`);
+  (?:didnt|dont|hardly|barely) (?:even )?(?:feel|felt|break|broke)|unchallenging|(?:want|ready|time|like) to (?:progress|push|step up|go further)|beef it up|punish\\w*|savage|beast mode|no mercy|smoke me|go hard`);
 const TRAVELLING =
   anyOf(`travell?ing|travel|on the road|hotel|trip|vacation|holiday|out of town|(?:im|am|be|going) away|airbnb|
   abroad|camping|conference|suitcase|work trip|out of the country|overseas|on tour|offshore|staying (?:at|with)|in laws|(?:at|to) my (?:parents|mums|moms|dads|sisters|brothers)|visiting|cruise`);

@@ -3,7 +3,16 @@ import { EXERCISES } from '@athlete/core/exercises/catalogue';
 import { findExercise } from '@athlete/core/exercises/names';
 import { plainText } from '@athlete/core/exercises/words';
 import { KILOGRAMS_PER, type WeightUnit } from '@athlete/core/units';
-import { anyOf, endsWith, listReader, NEGATION, NUMBER, startsWith, type Wording } from './wording';
+import {
+  anyOf,
+  endsWith,
+  listReader,
+  NEGATION,
+  NUMBER,
+  startsWith,
+  type Cues,
+  type Wording,
+} from './wording';
 
 export interface ExerciseReading {
   avoid: string[];
@@ -46,36 +55,56 @@ const FAMILIES: Record<string, string> = {
   hills: '(?<=no |without |hate |skip |avoid )hills',
 };
 
-const spelled = (name: string): string =>
-  `${plainText(name).replace(/s$/, '').replaceAll(' ', ' ?')}(?:e?s)?`;
-const familyPatterns = Object.entries(FAMILIES).map(([term, pattern]) => ({ term, pattern }));
-const inFamily = (name: string): boolean =>
-  familyPatterns.some(({ pattern }) => new RegExp(`^(?:${pattern})$`).test(plainText(name)));
+interface Term {
+  term: string;
+  pattern: string;
+}
+
+const FAMILY_TERMS = Object.entries(FAMILIES).map(([term, pattern]) => ({
+  term,
+  pattern,
+  test: anyOf(pattern),
+}));
+const isFamily = (name: string): boolean => FAMILY_TERMS.some(({ test }) => test.exec(name)?.[0] === name);
 
 /** Longer names come first, so that "front squat" is not read as "squat". */
-const TERMS = [
-  ...EXERCISES.flatMap(({ name, aliases }) => [name, ...aliases])
-    .filter((name) => !inFamily(name) && !/^(?:bench|treadmill.*|bodyweight.*|walk.*k)$/i.test(name))
-    .sort((one, other) => other.length - one.length)
-    .map((name) => ({ term: name.toLowerCase(), pattern: spelled(name) })),
-  ...familyPatterns,
-];
-const IMPLEMENT = '(?:(barbell|dumbbell|kettlebell|cable|band|machine) )?';
-const ANY_EXERCISE = anyOf(`${IMPLEMENT}(?:${TERMS.map(({ pattern }) => `(${pattern})`).join('|')})`);
-const ITEM = `(?:(?:barbell|dumbbell|kettlebell|cable|band|machine|heavy|any) )?(?:${TERMS.map(({ pattern }) => pattern).join('|')})`;
-const EVERY_EXERCISE = new RegExp(ANY_EXERCISE, 'g');
+const CATALOGUE_TERMS = EXERCISES.flatMap(({ name, aliases }) => [name, ...aliases])
+  .filter((name) => !isFamily(plainText(name)) && !/^(?:bench$|treadmill|bodyweight|walk$)/i.test(name))
+  .sort((one, other) => other.length - one.length)
+  .map((name) => {
+    const words = plainText(name).replace(/s$/, '').split(' ');
+    return { term: name.toLowerCase(), pattern: `${words.join(' ?')}(?:e?s)?`, letters: words.join('') };
+  });
+
+/** The few terms that a text could hold. One pattern of them all would take a second to compile. */
+function termsFor(text: string): Term[] {
+  const letters = text.replaceAll(' ', '');
+  return [
+    ...CATALOGUE_TERMS.filter((term) => letters.includes(term.letters)),
+    ...FAMILY_TERMS.filter(({ test }) => test.test(text)),
+  ];
+}
+
+const IMPLEMENTS = 'barbell|dumbbell|kettlebell|cable|band|machine';
 
 /** The terms in `text`, which is matched in place because some are known only by the words around them. */
 function termsIn(text: string, before = '', after = ''): string[] {
-  return [...`${before} ${text} ${after}`.matchAll(EVERY_EXERCISE)]
+  const clause = `${before} ${text} ${after}`;
+  const terms = termsFor(clause);
+  if (terms.length === 0) return [];
+  const anyTerm = new RegExp(
+    `\\b(?:(${IMPLEMENTS}) )?(?:${terms.map(({ pattern }) => `(${pattern})`).join('|')})\\b`,
+    'g',
+  );
+  return [...clause.matchAll(anyTerm)]
     .filter(({ index }) => index > before.length && index <= before.length + text.length)
     .map(([, implement, ...hits]) => {
-      const term = TERMS[hits.findIndex((hit) => hit !== undefined)]?.term ?? '';
+      const term = terms[hits.findIndex((hit) => hit !== undefined)]?.term ?? '';
       return implement ? `${implement} ${term}` : term;
     });
 }
 
-const readLists = listReader<'avoid' | 'include' | 'aside'>(ITEM, {
+const CUES: Cues<'avoid' | 'include' | 'aside'> = {
   before: (words) => {
     if (
       endsWith('(?:from|after|did|doing|missed)(?: \\w+){0,2}').test(words) &&
@@ -107,7 +136,7 @@ const readLists = listReader<'avoid' | 'include' | 'aside'>(ITEM, {
       ? 'include'
       : undefined;
   },
-});
+};
 
 const LOAD = `(${NUMBER})(?: (kg|lb))?`;
 const SETS_THEN_LOAD = anyOf(`\\d+ (?:x|sets of) (\\d+)(?: reps)?(?: \\w+){0,3}? (?:at|with) ${LOAD}`);
@@ -164,7 +193,10 @@ export function readExercises(wording: Wording, weightUnit: WeightUnit): Exercis
     named: [],
     lifts: readLifts(wording, weightUnit),
   };
-  for (const { text, before, after, led, followed } of readLists(wording)) {
+  const patterns = termsFor(wording.unread).map(({ pattern }) => pattern);
+  const item = `(?:(?:${IMPLEMENTS}|heavy|any) )?(?:${patterns.join('|')})`;
+  const listings = patterns.length > 0 ? listReader(item, CUES)(wording) : [];
+  for (const { text, before, after, led, followed } of listings) {
     const terms = termsIn(text, before, after);
     reading.named.push(...terms);
     if (led === 'avoid' || followed === 'avoid') reading.avoid.push(...terms);

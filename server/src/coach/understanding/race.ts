@@ -70,8 +70,13 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
   });
   const [goal] = wording.take(GOAL, (mention) => {
     const [cue, time = ''] = mention.groups;
+    const isWished = /\b(?:want|like|get|to)(?: an?)?$/.test(mention.before) && !/ min$/.test(time);
     const isClear =
-      cue ?? (time.includes(':') || FOLLOWS_GOAL.test(mention.after) || LEADS_TO_GOAL.test(mention.before));
+      cue ??
+      (isWished ||
+        time.includes(':') ||
+        FOLLOWS_GOAL.test(mention.after) ||
+        LEADS_TO_GOAL.test(mention.before));
     return Boolean(isClear) && isRaceTime(time, mention);
   });
   return { resultSec: seconds(standing?.groups[0]), goalSec: seconds(goal?.groups[1]) };

@@ -10,6 +10,7 @@ import { readProfile, readSplit, type ProfileReading } from './profile';
 import { readRace, type RaceWish } from './race';
 import { readRunning } from './running';
 import { readCounts, readTime, type CountReading, type TimeReading } from './schedule';
+import { readWeightTarget, type WeightTarget } from './targets';
 import { readWeekdays, type WeekdayReading } from './weekdays';
 import { anyOf, Wording } from './wording';
 
@@ -23,6 +24,7 @@ export interface Wishes {
   facts: CoachMemory;
   race: RaceWish;
   runM?: number;
+  target?: WeightTarget;
   counts: CountReading;
   time: TimeReading;
   weekdays: WeekdayReading;
@@ -45,6 +47,7 @@ export function understand(request: BrainRequest): Wishes {
   const split = readSplit(wording);
   const running = readRunning(wording, units);
   const { race, result, runM } = readRace(wording, request, running.recentResult?.distanceM);
+  const target = readWeightTarget(wording);
   const exercises = readExercises(wording, weightUnit);
   const body = readBody(wording);
   const soreParts = body.sore.length + body.recovered.length;
@@ -65,6 +68,7 @@ export function understand(request: BrainRequest): Wishes {
     facts: { ...facts, ...(result && { recentResult: result }), ...running, ...(split && { split }) },
     race,
     runM,
+    target,
     counts,
     time,
     weekdays,

@@ -62,8 +62,8 @@ const LINKING =
   '(?:(?:is|are|i|im|its|now|also|both|all|always|really|just|actually|usually|kind of|a|my|as|be|will|must|should|has to|have to|needs? to|stays?|completely|totally|mornings?|evenings?|nights?) )*';
 const FOLLOWED_OFF =
   startsWith(`${LINKING}(?:off|out|rest|busy|bad|no go|no good|not|never|cant|dont|doesnt|wont|arent|
-  isnt|impossible|unavailable|taken|booked|blocked|full|hard|tough|tricky|difficult|sacred|gone|no longer|reserved|
-  no (?:training|running|workouts?|gym|time)|for (?!(?:the |my )?(?:run|lift|gym|train|\\d|an? |strength|weights|legs|cardio))\\w+)`);
+  isnt|impossible|unavailable|taken|booked|blocked|full|hard|tough|tricky|difficult|sacred|gone|no longer|reserved|for (?:rest|resting|family|recovery|the kids|the family)|
+  no (?:training|running|workouts?|gym|time)|(?<=\\b(?:is|are) )for (?!(?:the |my )?(?:run|lift|gym|train|\\d|an? |strength|weights|legs|cardio))\\w+)`);
 const FOLLOWED_FREED =
   startsWith(`${LINKING}(?:(?:fine|ok|okay|good|possible|available|open|free|works?|doable)\\b.*\\b(?:now|again|too|after all|as well)|
   (?<=now )(?:fine|ok|okay|good|free|open|available|works?)|back|fine|ok|okay|too|as well|again|now|opened up|freed up)`);

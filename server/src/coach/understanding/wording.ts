@@ -1,13 +1,22 @@
+// Keyed by patterns written in this folder, never by what an athlete typed.
+const patterns = new Map<string, RegExp>();
+
+function compiled(source: string): RegExp {
+  const pattern = patterns.get(source) ?? new RegExp(source.replace(/\s*\n\s*/g, ''));
+  patterns.set(source, pattern);
+  return pattern;
+}
+
 /** A pattern that matches any of the alternatives as whole words. Line breaks only lay the list out. */
 export function anyOf(alternatives: string): RegExp {
-  return new RegExp(`\\b(?:${alternatives.replace(/\s*\n\s*/g, '')})\\b`);
+  return compiled(`\\b(?:${alternatives})\\b`);
 }
 
 /** As `anyOf`, at the start of the text. */
-export const startsWith = (alternatives: string): RegExp => new RegExp(`^${anyOf(alternatives).source}`);
+export const startsWith = (alternatives: string): RegExp => compiled(`^(?:${alternatives})\\b`);
 
 /** As `anyOf`, at the end of the text. */
-export const endsWith = (alternatives: string): RegExp => new RegExp(`${anyOf(alternatives).source}$`);
+export const endsWith = (alternatives: string): RegExp => compiled(`\\b(?:${alternatives})$`);
 
 /** The first name whose pattern is found. */
 export function firstMatch<Name extends string>(
@@ -48,6 +57,8 @@ const CLAUSE_BREAK =
   /(?:^| )(?:[,.]|(?<!(?:day|thing|all|week) )but|however|though|because|since|so(?= i\b))(?: |$)/;
 const CONTEXT_LENGTH = 90;
 const READ = '#';
+// Holding on to these keeps their compiled code alive.
+const globalForms = new WeakMap<RegExp, RegExp>();
 
 /**
  * A normalised message that readers work through in turn. What one of them takes, the next cannot match,
@@ -68,7 +79,10 @@ export class Wording {
   /** Takes every match that `accepts` agrees to. */
   take(pattern: RegExp, accepts: (mention: Mention) => boolean = () => true): Mention[] {
     const taken: Mention[] = [];
-    const matches = [...this.unread.matchAll(new RegExp(pattern, 'g'))];
+    const everyMatch = globalForms.get(pattern) ?? new RegExp(pattern, 'g');
+    globalForms.set(pattern, everyMatch);
+    const matches: RegExpExecArray[] = [];
+    for (let match; (match = everyMatch.exec(this.unread));) matches.push(match);
     for (const { 0: text, index, ...groups } of matches) {
       const end = index + text.length;
       const before = this.whole.slice(Math.max(0, index - CONTEXT_LENGTH), index).split(CLAUSE_BREAK);
@@ -88,7 +102,7 @@ export class Wording {
   }
 }
 
-interface Cues<Stance> {
+export interface Cues<Stance> {
   before: (words: string) => Stance | undefined;
   after: (words: string) => Stance | undefined;
 }

@@ -1,8 +1,7 @@
 import type { Weekday } from '@athlete/core/api/coachPlan';
 import { EFFORT_DISTANCES_M } from '@athlete/core/api/runs';
 import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
-import type { DistanceUnit } from '@athlete/core/units';
-import { roughDistance } from '../planning/runSession';
+import { METRES_PER, type DistanceUnit } from '@athlete/core/units';
 
 const lists = new Intl.ListFormat('en-GB');
 
@@ -15,7 +14,7 @@ export const sentences = (...parts: (string | false | undefined)[]): string =>
 export const paragraphs = (...parts: (string | false | undefined)[]): string =>
   parts.filter(Boolean).join('\n\n');
 
-export const DAY_NAMES: Record<Weekday, string> = {
+const DAY_NAMES: Record<Weekday, string> = {
   mon: 'Monday',
   tue: 'Tuesday',
   wed: 'Wednesday',
@@ -46,6 +45,11 @@ export function equipmentPhrase(equipment: Equipment[]): string {
   if (missing.length === 0) return 'a full gym';
   const names = (items: Equipment[]): string => listOf(items.map((item) => EQUIPMENT_NAMES[item]));
   return missing.length <= 3 ? `a gym without ${names(missing)}` : names(equipment);
+}
+
+/** "6.5 km": a planned distance has no use for a second decimal. */
+export function roughDistance(distanceM: number, unit: DistanceUnit): string {
+  return `${Number((distanceM / METRES_PER[unit]).toFixed(1))} ${unit}`;
 }
 
 /** A race keeps its own name in either unit: nobody enters a 3.1 mi. */

@@ -1,0 +1,165 @@
+import { coachMemorySchema } from '@athlete/core/api/coachPlan';
+import { daysBetween } from '@athlete/core/calendar';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { ask, followUp } from '../../test/coach/conversation';
+import { findNote, NOTES } from './answers/findNote';
+import { givesMedicalAdvice } from './guard/modelOutput';
+import { normalise } from './understanding/normalise';
+
+const WEEK = 'Plan my week: 4 days, 45 min, dumbbells only';
+const HALF = 'half marathon on April 18, 4 runs a week, I run 25 km a week';
+
+describe('normalise', () => {
+  it.each([
+    ['Tue/Thu, an hr & a half', 'tuesday / thursday , 90 min'],
+    ["M/W/F 40'", 'monday / wednesday / friday 40 min'],
+    ['mon-fri 1h15', 'monday to friday 75 min'],
+    ['twenty-five mins 3x/wk', '25 min 3 x a week'],
+    ['beginer w/ dumbels', 'beginner with dumbbell'],
+    ['21,1km', '21.1 km'],
+    ['should my deadline overload a stroller', 'should my deadline overload a stroller'],
+  ])('writes %j as %j', (typed, plain) => {
+    expect(normalise(typed)).toBe(plain);
+  });
+});
+
+describe('adjusting a plan', () => {
+  it('changes only the days that soreness covers, and forgets it afterwards', () => {
+    const race = ask(HALF);
+    const sore = followUp(race, 'my legs are sore');
+    expect(sore.changes!.length).toBeGreaterThan(0);
+    expect(sore.changes!.every(({ date }) => date <= '2027-01-08')).toBe(true);
+    expect(followUp(sore, 'no Fridays', { today: '2027-01-12' }).memory.temporary).toBeUndefined();
+  });
+
+  it('goes back to the usual equipment after a trip', () => {
+    const away = followUp(ask(WEEK), 'travelling all week, no weights');
+    const home = followUp(away, 'Plan my week', { today: '2027-01-13' });
+    expect(home.plan!.sessions[0]!.exercises![0]!.equipment).toEqual(['dumbbell']);
+  });
+
+  it("limits only today's session when the time is short today", () => {
+    const { changes, memory, plan } = followUp(ask(WEEK), 'only have 20 minutes today');
+    expect(changes).toMatchObject([{ date: '2027-01-06', kind: 'changed' }]);
+    expect(plan!.sessions[0]!.durationMin).toBeLessThanOrEqual(20);
+    expect(memory.minutesPerSession).toBe(45);
+  });
+
+  it('swaps two days with their sessions intact', () => {
+    const week = ask(WEEK);
+    const [first, second] = week.plan!.sessions;
+    expect(followUp(week, 'swap today and tomorrow').plan!.sessions.slice(0, 2)).toEqual([
+      { ...second, date: first!.date },
+      { ...first, date: second!.date },
+    ]);
+  });
+
+  it('eases the next week after several missed sessions, without being told', () => {
+    const race = ask(HALF);
+    const today = '2027-01-20';
+    const missedDates = race
+      .plan!.sessions.map(({ date }) => date)
+      .filter((date) => date < today && date >= '2027-01-13');
+    const weekM = ({ plan }: typeof race) =>
+      plan!.sessions
+        .filter(({ date }) => date >= today && daysBetween(today, date) < 7)
+        .reduce((total, { distanceM = 0 }) => total + distanceM, 0);
+    expect(weekM(followUp(race, 'adjust my plan', { today, missedDates }))).toBeLessThan(weekM(race) * 0.7);
+  });
+
+  it('carries on from the weeks already run when replanning midway', () => {
+    const race = ask(HALF);
+    const today = '2027-03-03';
+    const { plan } = followUp(race, 'no Fridays', { today });
+    const nextLongM = ({ sessions }: NonNullable<typeof plan>) =>
+      sessions.find(({ date, runKind }) => date >= today && runKind === 'long')!.distanceM!;
+    expect(plan!.startDate).toBe(today);
+    expect(nextLongM(plan!)).toBeGreaterThan(nextLongM(race.plan!) * 0.85);
+  });
+
+  it("does not plan today again once today's session is done", () => {
+    const { plan } = followUp(ask(WEEK), 'make it 3 days', { doneDates: ['2027-01-06'] });
+    expect(plan!.sessions[0]!.date > '2027-01-06').toBe(true);
+  });
+
+  it('remembers nothing from a message that contradicts itself', () => {
+    const week = ask(WEEK);
+    expect(followUp(week, '5 days a week, weekends only')).toEqual({
+      text: expect.stringContaining('?'),
+      memory: week.memory,
+    });
+  });
+
+  it("does not take one workout's length for every session's", () => {
+    expect(followUp(ask(WEEK), '10 min stretch after my run').memory.minutesPerSession).toBe(45);
+  });
+});
+
+describe('race plans', () => {
+  it('builds for three weeks, eases for one, and tapers to about half for the last two', () => {
+    const { sessions, race } = ask('marathon on 28 April, 5 runs a week, 45 km a week now').plan!;
+    const weeks = Array.from({ length: 16 }, (_, week) =>
+      sessions
+        .filter(({ date }) => Math.ceil(daysBetween(date, race!.date) / 7) === 16 - week)
+        .reduce((total, { distanceM = 0 }) => total + distanceM, 0),
+    );
+    const peak = Math.max(...weeks);
+    expect(weeks[3]).toBeLessThan(weeks[2]! * 0.85);
+    expect(weeks[4]).toBeGreaterThan(weeks[2]!);
+    for (const tapered of weeks.slice(-2)) expect(Math.abs(tapered / peak - 0.48)).toBeLessThan(0.12);
+    expect(Math.max(...sessions.map(({ distanceM = 0 }) => distanceM))).toBeGreaterThanOrEqual(30_000);
+  });
+
+  it('keeps heavy leg work off the day before a key run', () => {
+    const { sessions } = ask('10k on 14 March, 4 runs and 2 gym days, 30 km a week').plan!;
+    const beforeKeyRuns = sessions.filter(({ type, date }, index) => {
+      const next = sessions[index + 1];
+      return (
+        type === 'strength' &&
+        next &&
+        daysBetween(date, next.date) === 1 &&
+        next.runKind !== 'easy' &&
+        next.type === 'run'
+      );
+    });
+    expect(beforeKeyRuns.filter(({ title }) => title !== 'Upper body')).toEqual([]);
+  });
+
+  it('speaks in miles to someone who runs in them', () => {
+    const { text, plan } = ask('3 runs a week, I do 15 miles a week at 9:30/mile', { units: 'mi' });
+    expect([text, ...plan!.sessions.map(({ note }) => note)].join(' ')).not.toMatch(/\bkm\b/);
+    expect(plan!.sessions.find(({ runKind }) => runKind === 'long')!.note).toContain('9:30 /mi');
+  });
+});
+
+describe('notes', () => {
+  it('finds each note by its first topic', () => {
+    for (const [topics, answer] of NOTES)
+      expect(findNote(normalise(`what about ${topics.split(', ')[0]}?`)), topics).toBe(answer);
+  });
+
+  it('gives no medical advice', () => {
+    expect(NOTES.filter(([, answer]) => givesMedicalAdvice(answer))).toEqual([]);
+  });
+});
+
+it('answers any jumble of training words with text and a memory that can be stored', () => {
+  const word = fc.constantFrom(
+    ...`no not only but and , . 0 1 3 7 45 999 99999999 2.5 1:45 0:00 x days runs a week weeks min hours km miles kg lb sub in for on by marathon half 5k race
+      feb 30th 2027-13-45 1/1/1 mon sun weekends today tomorrow until move swap to long run pace longest ran bench squat lunges gym dumbbells sore legs knees easier
+      harder missed travelling plan workout stretch hiit what next max constructor __proto__ 🏃`.split(/\s+/),
+  );
+  const message = fc.array(word, { minLength: 1, maxLength: 9 }).map((words) => words.join(' '));
+  fc.assert(
+    fc.property(message, message, (first, second) => {
+      const earlier = ask(first);
+      for (const { text, memory } of [earlier, followUp(earlier, second)]) {
+        expect(text).toMatch(/\w/);
+        expect(text).not.toMatch(/undefined|NaN|Infinity/);
+        coachMemorySchema.parse(memory);
+      }
+    }),
+    { seed: 7, numRuns: 200 },
+  );
+}, 60_000);
