@@ -28,7 +28,7 @@ export function engines(postgres: Postgres): [name: string, url: string | null][
   ];
 }
 
-export type StartServer = (env?: Environment, flags?: string[]) => Promise<ServerProcess>;
+type StartServer = (env?: Environment, flags?: string[]) => Promise<ServerProcess>;
 
 /** Gives `work` a way to start built servers on one empty database, and stops them all afterwards. */
 export async function withServers(

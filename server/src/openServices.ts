@@ -11,7 +11,7 @@ import type { AccountExport, Services } from './services';
 import type { Settings } from './settings';
 import { createWorkers } from './workers/workers';
 
-export type ServiceOverrides = Partial<Pick<Services, 'now' | 'log'>>;
+type ServiceOverrides = Partial<Pick<Services, 'now' | 'log'>>;
 
 export async function openServices(settings: Settings, overrides: ServiceOverrides = {}): Promise<Services> {
   const scratchDir = path.join(settings.DATA_DIR, 'scratch');

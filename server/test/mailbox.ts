@@ -1,10 +1,9 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function startMailbox(port = 0) {
+export async function startMailbox(port: number) {
   const mails: { to: string; raw: string }[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
@@ -18,10 +17,9 @@ export async function startMailbox(port = 0) {
     },
   });
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
-  const boundPort = (smtp.server.address() as AddressInfo).port;
   return {
-    port: boundPort,
-    url: `smtp://127.0.0.1:${boundPort}`,
+    port,
+    url: `smtp://127.0.0.1:${port}`,
     mails,
     lastCodeFor: (email: string) =>
       /code is (\d{6})/.exec(mails.findLast(({ to }) => to === email)!.raw)![1]!,

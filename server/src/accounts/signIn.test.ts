@@ -1,10 +1,11 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createClient } from '../../test/client';
+import { freePort } from '../../test/freePort';
 import { startMailbox } from '../../test/mailbox';
 import { serverForTests, startServer, type TestServer } from '../../test/server';
 
 const MINUTE = 60_000;
-let mailbox = await startMailbox();
+let mailbox = await startMailbox(await freePort());
 afterAll(() => mailbox.close());
 
 describe('with real codes', () => {

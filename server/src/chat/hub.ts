@@ -55,7 +55,7 @@ export class Connection {
   }
 }
 
-export interface Hub {
+interface Hub {
   add(connection: Connection): void;
 }
 

@@ -9,7 +9,7 @@ import type { Db } from './tables';
 type Row = Record<string, unknown>;
 type AnyDb = Kysely<Record<string, Row>>;
 /** Told after each batch how many rows of a table have been copied. */
-export type CopyProgress = (table: string, rows: number) => void;
+type CopyProgress = (table: string, rows: number) => void;
 
 const BATCH_ROWS = 200;
 

@@ -5,7 +5,7 @@ import { forbidden, unauthorized } from './errors';
 import type { App } from './routes';
 
 /** A participant is an athlete who has set up a profile and is not suspended. */
-export type Access = 'guest' | 'athlete' | 'participant' | 'moderator';
+type Access = 'guest' | 'athlete' | 'participant' | 'moderator';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { get } from 'node:http';
+import { get, request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { describe, expect, test } from 'vitest';
 import { serverForTests } from '../../test/server';
 
@@ -45,7 +46,6 @@ describe('under --local', () => {
     ['broken JSON', 'application/json', '{"email":', 400],
     ['another format', 'application/xml', '<email/>', 400],
     ['no body', 'application/json', '', 400],
-    ['too large a body', 'application/json', JSON.stringify({ email: 'a'.repeat(1_100_000) }), 413],
   ])('%s gets an error in the envelope', async (_name, type, body, status) => {
     const response = await fetch(`${server.url}/auth/request`, {
       method: 'POST',
@@ -58,7 +58,18 @@ describe('under --local', () => {
     });
   });
 
-  test('so do an unknown and a malformed address', async () => {
+  test('a body that is too large is refused before it is sent', async () => {
+    const headers = { 'content-type': 'application/json', 'content-length': 1_100_000 };
+    const sending = request(`${server.url}/auth/request`, { method: 'POST', headers }).on('error', () => {});
+    sending.flushHeaders();
+    const [response] = await once(sending, 'response');
+    expect([response.statusCode, await json(response)]).toMatchObject([
+      413,
+      { error: { code: 'too_large' } },
+    ]);
+  });
+
+  test('an unknown and a malformed address get errors in the envelope', async () => {
     expect((await server.guest.get('/nothing')).body.error.code).toBe('not_found');
     expect((await server.guest.get('/app/%E0%A4%A')).body.error.code).toBe('invalid');
   });
