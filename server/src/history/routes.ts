@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { cursorQuery, noContent, pageOf } from '@athlete/core/api/envelope';
@@ -17,13 +17,15 @@ import { describeBytes, IMPORT_LIMITS } from './limits';
 import { fitText } from './readers/text';
 import { runImport, type Upload } from './runImport';
 
+const QUICK_BYTES = 2_000_000;
+
 const noFile = (): Error => invalid('file', 'Send one multipart file named file.');
 const uploadTooLarge = (): Error =>
   tooLarge(
     `An upload can be at most ${describeBytes(IMPORT_LIMITS.uploadBytes)}. Zip it again without its photos.`,
   );
 
-async function receiveUpload(request: FastifyRequest, file: string): Promise<Upload> {
+async function receiveUpload(request: FastifyRequest, file: string): Promise<Omit<Upload, 'inLane'>> {
   if (Number(request.headers['content-length']) > IMPORT_LIMITS.uploadBytes) throw uploadTooLarge();
   const fields = new Map<string, unknown>();
   let fileName: string | undefined;
@@ -46,7 +48,22 @@ async function receiveUpload(request: FastifyRequest, file: string): Promise<Upl
   return { fileName, file, options };
 }
 
+/** Runs its work one at a time. */
+function createLane(): Upload['inLane'] {
+  let last: Promise<unknown> = Promise.resolve();
+  return (read) => {
+    const turn = last.then(read);
+    last = turn.then(
+      () => undefined,
+      () => undefined,
+    );
+    return turn;
+  };
+}
+
 export const historyRoutes: Routes = async (app, services) => {
+  // However many archives arrive, they take neither all the workers nor a single file's turn.
+  const [quickLane, slowLane] = [createLane(), createLane()];
   await app.register(multipart, {
     limits: { files: 1, fields: 10, fieldSize: 1_000, fileSize: IMPORT_LIMITS.uploadBytes },
   });
@@ -61,7 +78,8 @@ export const historyRoutes: Routes = async (app, services) => {
       const folder = await mkdtemp(path.join(services.scratchDir, 'import-'));
       try {
         const upload = await receiveUpload(request, path.join(folder, 'upload'));
-        return await runImport(services, athleteOf(request).id, upload);
+        const inLane = (await stat(upload.file)).size > QUICK_BYTES ? slowLane : quickLane;
+        return await runImport(services, athleteOf(request).id, { ...upload, inLane });
       } finally {
         await rm(folder, { recursive: true, force: true });
       }

@@ -12,6 +12,8 @@ export interface Upload {
   /** In a scratch folder of its own. */
   file: string;
   options: ImportOptions;
+  /** Starts the reading when a worker can be spared for it. */
+  inLane: (read: () => Promise<Plan>) => Promise<Plan>;
 }
 
 const planTask: WorkerTask<typeof planImport> = { file: 'history/plan', name: 'planImport' };
@@ -23,7 +25,7 @@ const READING = 0.9;
 async function plan(
   { db, now, workers }: Services,
   userId: string,
-  { fileName, file, options }: Upload,
+  { fileName, file, options, inLane }: Upload,
   channels: Pick<PlanRequest, 'routesFile' | 'progress'>,
 ): Promise<Plan> {
   const account = await db
@@ -40,7 +42,9 @@ async function plan(
     .execute();
   const { timeZone = account.timeZone, weightUnit } = options;
   const reading = { timeZone, weightUnit, distanceUnit: account.units };
-  return workers.run(planTask, { ...channels, fileName, file, stored, options: reading, now: now() });
+  return inLane(() =>
+    workers.run(planTask, { ...channels, fileName, file, stored, options: reading, now: now() }),
+  );
 }
 
 /** Reads the whole upload in a worker before writing any of it, and takes back what it wrote if it then fails. */

@@ -6,13 +6,16 @@ import type { NotNull, SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
-import { notFound } from '../http/errors';
+import { ApiError, notFound } from '../http/errors';
 import { decodeCursor, encodeCursor, toPage } from '../http/paging';
+import { currentRevision } from './revisions';
 import { findEntry, toRecord, type EntryKey, type Records } from './rows';
 
 const CHANGES_PER_PAGE = 200;
 const dateAndId = z.tuple([localDateField, idField]);
-const revisionOnly = z.tuple([z.int().min(0)]);
+const revisionAndTime = z.tuple([z.int().min(0), z.int()]);
+/** Between the clocks of processes that share a database. */
+const CLOCK_SKEW_MS = 60_000;
 
 type LiveRow = { id: string; rev: number; date: string; record: string };
 
@@ -66,25 +69,46 @@ export async function readEntry<Kind extends EntryKind>(
 const selectChanges = prepared((db, { userId, after }: { userId: string; after: number }) =>
   db
     .selectFrom('trainingEntries')
-    .select(['kind', 'id', 'rev', 'record'])
+    .select(['kind', 'id', 'rev', 'changedAt', 'record'])
     .where('userId', '=', userId)
     .where('rev', '>', after)
     .orderBy('rev')
     .limit(CHANGES_PER_PAGE + 1),
 );
 
+const selectLastSeen = prepared((db, { userId, after }: { userId: string; after: number }) =>
+  db
+    .selectFrom('trainingEntries')
+    .select('changedAt')
+    .where('userId', '=', userId)
+    .where('rev', '<=', after)
+    .orderBy('rev', 'desc')
+    .limit(1),
+);
+
+/** After a restore from backup, a cursor's revision is still to come or has been handed out a second time. */
+async function isRewound(db: Db, userId: string, after: number, seenAt: number): Promise<boolean> {
+  if (after > (await currentRevision(db, userId))) return true;
+  const [lastSeen] = await selectLastSeen(db, { userId, after });
+  return lastSeen !== undefined && lastSeen.changedAt > seenAt + CLOCK_SKEW_MS;
+}
+
 export async function listChanges(
   db: Db,
   userId: string,
   cursor: string | undefined,
 ): Promise<TrainingChanges> {
-  const [after] = decodeCursor(cursor, revisionOnly) ?? [0];
-  const page = toPage(
-    await selectChanges(db, { userId, after }),
-    CHANGES_PER_PAGE,
-    (row) => [row.rev],
+  const [after, seenAt] = decodeCursor(cursor, revisionAndTime) ?? [0, 0];
+  if (await isRewound(db, userId, after, seenAt)) {
+    throw new ApiError(410, 'rewound', 'The server was restored from a backup. Pull again without a cursor.');
+  }
+  const rows = await selectChanges(db, { userId, after });
+  const shown = rows.slice(0, CHANGES_PER_PAGE);
+  const last = shown.at(-1);
+  const reached = encodeCursor(last ? [last.rev, last.changedAt] : [after, seenAt]);
+  const items = shown.map(
     ({ kind, id, rev, record }) =>
       ({ kind, id, rev, record: record && toRecord({ id, rev, record }) }) as TrainingChange,
   );
-  return { ...page, cursor: encodeCursor([page.items.at(-1)?.rev ?? after]) };
+  return { items, nextCursor: rows.length > shown.length ? reached : null, cursor: reached };
 }

@@ -186,3 +186,55 @@ test('a long route is stored in chunks and survives a restart before it syncs', 
   await phone.sync();
   expect((await phone.server.fetchRun(id)).route).toEqual(route);
 });
+
+test.each([0, 3])(
+  'a phone gives a restored server what it lost, with %i saves made since',
+  async (savesSince) => {
+    const athlete = await server.signIn();
+    const phone = await Phone.start(athlete);
+    const [kept, lost] = [randomUUID(), randomUUID()];
+    await edits.saveWorkouts(phone.ledger, [{ id: kept, ...aWorkout() }]);
+    await edits.saveRun(phone.ledger, lost, aRun({ route: steadyRoute(20) }));
+    await phone.sync();
+
+    await server.db.deleteFrom('trainingEntries').where('id', '=', lost).execute();
+    await server.db.deleteFrom('runRoutes').where('runId', '=', lost).execute();
+    await server.db
+      .updateTable('trainingRevisions')
+      .set({ rev: 1 })
+      .where('userId', '=', athlete.id)
+      .execute();
+    server.clock.advance(3_600_000);
+    for (let save = 0; save < savesSince; save++) await athlete.put(`/workouts/${randomUUID()}`, aWorkout());
+
+    await phone.sync();
+    expect(phone.ledger.view.unsynced.size).toBe(0);
+    expect(phone.ledger.view.workouts).toHaveLength(1 + savesSince);
+    expect((await athlete.get(`/runs/${lost}`)).body.route).toEqual(steadyRoute(20));
+  },
+);
+
+test('a conflict goes away when the other phone comes to the same version', async () => {
+  const { first, second, save } = await oneWorkoutOnTwoPhones();
+  await save(first, 'Legs');
+  await save(second, 'Pull');
+  await first.sync();
+  await second.sync();
+  await save(first, 'Pull');
+  await first.sync();
+  await second.sync();
+  expect(second.ledger.view.unsynced.size).toBe(0);
+});
+
+test('Undo does not overwrite an entry that the other phone has brought back', async () => {
+  const { first, second, id, save, stored } = await oneWorkoutOnTwoPhones();
+  const undo = await edits.deleteEntry(first.ledger, id);
+  await first.sync();
+  await second.sync();
+  await save(second, 'Back again');
+  await second.sync();
+  await first.sync();
+  await undo();
+  await first.sync();
+  expect((await stored()).title).toBe('Back again');
+});

@@ -56,8 +56,8 @@ export class TrainingDisk {
     // iOS writes in order rather than at once, so each entry comes after those that it relies on.
     const entries: [string, unknown][] = [
       ...(route ? this.chunksOf(route.runId, route.fixes) : []),
-      ...synced.map((change): [string, unknown] => [`${this.root}synced/${change.id}`, change]),
       ...queued.map((item): [string, unknown] => [`${this.root}queued/${item.id}`, item]),
+      ...synced.map((change): [string, unknown] => [`${this.root}synced/${change.id}`, change]),
     ];
     if (mark) entries.push([`${this.root}mark`, mark]);
     return this.storage.setMany(entries);

@@ -52,12 +52,12 @@ export function deleteEntry(ledger: Ledger, id: string): Promise<Undo> {
     const fixes = await ledger.disk.readRoute(id);
     await ledger.commit({ queued: [enqueue(ledger, id, { kind: before.kind, record: null })] });
     return () =>
-      ledger.inTurn(() =>
-        ledger.commit({
-          queued: [enqueue(ledger, id, before, fixes !== undefined)],
-          route: fixes && { runId: id, fixes },
-        }),
-      );
+      ledger.inTurn(async () => {
+        // Another device has brought it back meanwhile, perhaps with edits.
+        if (ledger.current(id)?.record) return;
+        const queued = [enqueue(ledger, id, before, fixes !== undefined)];
+        await ledger.commit({ queued, route: fixes && { runId: id, fixes } });
+      });
   });
 }
 

@@ -47,6 +47,11 @@ export class Ledger {
     await this.lastTurn;
   }
 
+  /** Requests carry the token of whoever is signed in now, so a closed ledger must start none. */
+  assertOpen(): void {
+    if (this.isClosed) throw new Error('The account is signed out.');
+  }
+
   current(id: string): Version | undefined {
     const queued = this.queue.get(id);
     return queued ? latestEdit(queued) : this.synced.get(id);

@@ -47,3 +47,7 @@ export interface TrainingServer {
   deleteRecord(kind: EntryKind, id: string, baseRev: number): Promise<Tombstone>;
   fetchChanges(cursor: string | undefined): Promise<TrainingChanges>;
 }
+
+export function statusOf(error: unknown): number | undefined {
+  return (error as { status?: number } | undefined)?.status;
+}

@@ -1,13 +1,10 @@
 import type { TrainingChange } from '@athlete/core/api/training';
 import type { Ledger } from './ledger';
-import type { Obstacle, Queued, TrainingServer } from './records';
+import { pull } from './pull';
+import { statusOf, type Obstacle, type Queued, type TrainingServer } from './records';
 
 /** The server read the item and will never take it as it is. Any other failure is tried again later. */
 const REJECTIONS = [400, 413, 422];
-
-function statusOf(error: unknown): number | undefined {
-  return (error as { status?: number } | undefined)?.status;
-}
 
 /** Brings one account's ledger and the server into step. */
 export class Replay {
@@ -24,10 +21,12 @@ export class Replay {
       while (await this.pushNext());
     } catch (error) {
       const status = statusOf(error);
-      if (status !== 0 && status !== 401) await this.pull();
+      if (status !== 0 && status !== 401) await pull(this.ledger, this.server);
       throw error;
     }
-    await this.pull();
+    await pull(this.ledger, this.server);
+    // The pull may have reopened a conflict, or queued what a restored server lost.
+    while (await this.pushNext());
   }
 
   private async pushNext(): Promise<boolean> {
@@ -57,7 +56,7 @@ export class Replay {
   /** Resolves with the server's new state of the record, or with nothing when it has no such record. */
   private async send({ id, baseRev, first }: Queued): Promise<TrainingChange | undefined> {
     const route = first.withRoute ? await this.ledger.disk.readRoute(id) : undefined;
-    this.assertOpen();
+    this.ledger.assertOpen();
     if (first.kind === 'workout' && first.record) {
       const record = await this.server.putWorkout(id, { ...first.record, baseRev });
       return { kind: 'workout', id, rev: record.rev, record };
@@ -79,7 +78,7 @@ export class Replay {
     return this.ledger.inTurn(async () => {
       const item = this.ledger.queue.get(id);
       if (!item) return;
-      const synced = accepted && this.isNews(accepted) ? [accepted] : [];
+      const synced = accepted ? [accepted] : [];
       if (!item.next) return this.ledger.commit({ synced, dequeue: id });
       const baseRev = accepted?.rev ?? item.baseRev;
       return this.ledger.commit({ synced, queued: [{ id, order: item.order, baseRev, first: item.next }] });
@@ -90,7 +89,7 @@ export class Replay {
     const status = statusOf(error);
     if (status === 409) {
       // The athlete is shown both versions, so the other one has to be here first.
-      await this.pull();
+      await pull(this.ledger, this.server);
       return this.setAside(id, { type: 'conflict' });
     }
     if (status && REJECTIONS.includes(status)) {
@@ -111,40 +110,5 @@ export class Replay {
         : { ...rest, obstacle };
       await this.ledger.commit({ queued: [updated] });
     });
-  }
-
-  private async pull(): Promise<void> {
-    for (let more = true; more;) {
-      this.assertOpen();
-      const page = await this.server.fetchChanges(this.ledger.mark.cursor);
-      more = page.nextCursor !== null;
-      const mark = { cursor: page.cursor, complete: this.ledger.mark.complete || !more };
-      if (mark.cursor === this.ledger.mark.cursor && mark.complete === this.ledger.mark.complete) return;
-      await this.ledger.inTurn(async () => {
-        const synced = page.items.filter((change) => this.isNews(change));
-        await this.dropStaleRoutes(synced);
-        await this.ledger.commit({ synced, mark });
-      });
-    }
-  }
-
-  /** A run changed elsewhere may have a new route. One that is queued here keeps its own. */
-  private async dropStaleRoutes(changes: TrainingChange[]): Promise<void> {
-    const { synced, queue, disk } = this.ledger;
-    const stale = new Set(
-      changes
-        .filter(({ kind, id }) => kind === 'run' && synced.has(id) && !queue.has(id))
-        .map(({ id }) => id),
-    );
-    if (stale.size > 0) await disk.removeRoutes((id) => stale.has(id));
-  }
-
-  private isNews(change: TrainingChange): boolean {
-    return change.rev > (this.ledger.synced.get(change.id)?.rev ?? 0);
-  }
-
-  /** Requests carry the token of whoever is signed in now, so a closed ledger must start none. */
-  private assertOpen(): void {
-    if (this.ledger.isClosed) throw new Error('The account is signed out.');
   }
 }

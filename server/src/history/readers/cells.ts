@@ -19,10 +19,16 @@ export function decimalMarkOf(cells: string[]): DecimalMark | undefined {
   return marks.has('.') ? '.' : ',';
 }
 
+/** `55 kg` as its figure and its unit. */
+export function splitUnit(cell: string): [figure: string, unit?: string] {
+  const [, figure, unit] = /^(.*\d) ?([a-z]+)$/i.exec(cell) ?? [];
+  return figure ? [figure, unit] : [cell];
+}
+
 /** Undefined for an empty cell and for zero, which is how Strong writes "none". */
 export function readNumber(cell: string, what: string, mark: DecimalMark | undefined): number | undefined {
   if (NOTHING.test(cell)) return undefined;
-  let text = cell.replace(/(?<=\d)[\s'’](?=\d{3}(\D|$))/g, '');
+  let text = cell.normalize('NFKC').replace(/(?<=\d)[\s'’](?=\d{3}(\D|$))/g, '');
   if (!mark && EITHER_WAY.test(text) && text.includes(',')) {
     throw new BadRow(
       `The ${what} ${quote(cell)} could be ${text.replace(',', '.')} or ${text.replace(',', '')}.`,

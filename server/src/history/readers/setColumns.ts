@@ -56,7 +56,12 @@ export function findSetColumns(columns: string[]): SetColumns {
   };
 }
 
+export function missingColumns({ start, exercise, weight, reps }: SetColumns): string[] {
+  const needed = { Date: start, Exercise: exercise, Weight: weight.at, Reps: reps };
+  return Object.entries(needed).flatMap(([name, index]) => (index < 0 ? name : []));
+}
+
+/** One column short still counts, so that the athlete is told which. */
 export function isSetsHeader(columns: string[]): boolean {
-  const { start, exercise } = findSetColumns(columns);
-  return start >= 0 && exercise >= 0;
+  return missingColumns(findSetColumns(columns)).length <= 1;
 }

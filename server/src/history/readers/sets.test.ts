@@ -73,6 +73,7 @@ describe('a file saved again by a spreadsheet', () => {
   test.each(
     Object.entries({
       'semicolons and decimal commas': STRONG_CSV.replaceAll(',', ';').replace(/(\d)\.(\d)/g, '$1,$2'),
+      'units typed into cells': STRONG_CSV.replace('62.5', '62.5 kg').replace(',100,', ',１００,'),
       tabs: STRONG_CSV.replaceAll(',', '\t'),
       'a byte-order mark and CRLF': `\uFEFF${STRONG_CSV.replaceAll('\n', '\r\n')}`,
       'CR line ends': STRONG_CSV.replaceAll('\n', '\r'),
@@ -103,6 +104,7 @@ test.each([
   ],
   ['an open quotation', STRONG_CSV.replace('"Squat (Barbell)"', '"Squat'), /Line 6 has a quotation mark/],
   ['a missing column', STRONG_CSV.replace('Reps', 'Times'), /no Reps column/],
+  ['no dates', STRONG_CSV.replace('Date', 'When'), /no Date column/],
   ['another kind of table', 'Name,Amount\nRent,900', /Not a GPX/],
 ])('%s gets a message that names the cause', async (_, csv, message) => {
   expect((await readStrong(csv)).refusal).toMatch(message);

@@ -1,11 +1,12 @@
 import { TEXT_LIMITS } from '@athlete/core/api/limits';
 import { workoutContentSchema, workoutSetSchema, type WorkoutSet } from '@athlete/core/api/workouts';
+import { plainText } from '@athlete/core/exercises/words';
 import { KILOGRAMS_PER, METRES_PER } from '@athlete/core/units';
 import { UnusableFile } from '../limits';
-import { BadRow, decimalMarkOf, readNumber, readSeconds } from './cells';
+import { BadRow, decimalMarkOf, readNumber, readSeconds, splitUnit } from './cells';
 import { momentReader, type Moment } from './dates';
 import type { FileFindings, FoundWorkout, ReadOptions } from './findings';
-import { findSetColumns, UNITS, type Measure, type SetColumns } from './setColumns';
+import { findSetColumns, missingColumns, UNITS, type Measure, type SetColumns } from './setColumns';
 import type { Row, Table } from './table';
 import { fitText, quote } from './text';
 
@@ -18,7 +19,8 @@ interface Draft {
   start: Moment;
   title: string;
   seconds: number;
-  categories: Set<string>;
+  /** By their plain spelling. */
+  categories: Map<string, string>;
   notes: Set<string>;
   exercises: Map<string, WorkoutSet[]>;
 }
@@ -38,9 +40,8 @@ class SetRows {
     private readonly options: ReadOptions,
   ) {
     const at = (this.at = findSetColumns(table.columns));
-    if (at.weight.at < 0 || at.reps < 0) {
-      throw new UnusableFile(`The file has no ${at.reps < 0 ? 'Reps' : 'Weight'} column.`);
-    }
+    const [missing] = missingColumns(at);
+    if (missing) throw new UnusableFile(`The file has no ${missing} column.`);
     const cellsOf = (...indexes: number[]): string[] =>
       table.rows.flatMap((row) => indexes.map((index) => cellOf(row, index)));
     this.mark = decimalMarkOf(cellsOf(at.weight.at, at.distance.at, at.reps, at.seconds));
@@ -63,7 +64,8 @@ class SetRows {
     }
     const exerciseNotes = cellOf(row, at.exerciseNotes);
     draft.notes.add(cellOf(row, at.workoutNotes)).add(exerciseNotes && `${name}: ${exerciseNotes}`);
-    draft.categories.add(cellOf(row, at.category));
+    const category = cellOf(row, at.category);
+    if (category) draft.categories.set(plainText(category), category);
   }
 
   private draftOf(row: Row): Draft {
@@ -83,7 +85,7 @@ class SetRows {
       start,
       title,
       seconds: Math.max(seconds || 0, 0),
-      categories: new Set(),
+      categories: new Map(),
       notes: new Set(),
       exercises: new Map(),
     };
@@ -109,10 +111,11 @@ class SetRows {
 
   private measureOf(row: Row, measure: Measure): number | undefined {
     const column = this.at[measure];
-    const amount = readNumber(cellOf(row, column.at), measure, this.mark);
+    const [figure, typedUnit] = splitUnit(cellOf(row, column.at));
+    const amount = readNumber(figure, measure, this.mark);
     if (amount === undefined) return undefined;
-    const unit = cellOf(row, this.at[`${measure}Unit`]);
-    const stated = column.factor ?? UNITS[measure].get(unit.toLowerCase().replace(/\.$/, ''));
+    const unit = typedUnit ?? cellOf(row, this.at[`${measure}Unit`]);
+    const stated = unit ? UNITS[measure].get(unit.toLowerCase().replace(/\.$/, '')) : column.factor;
     if (stated) return amount * stated;
     if (unit) throw new BadRow(`${quote(unit)} is not a unit of ${measure}.`);
     if (measure === 'distance') return amount * METRES_PER[this.options.distanceUnit];
@@ -127,7 +130,7 @@ function finish({ start, title, seconds, categories, notes, exercises }: Draft):
   const workout = workoutContentSchema.safeParse({
     date: start.date,
     startedAt: start.epochMs === undefined ? undefined : new Date(start.epochMs).toISOString(),
-    title: fitText(title || [...categories].filter(Boolean).join(', '), TEXT_LIMITS.title) ?? 'Workout',
+    title: fitText(title || [...categories.values()].join(', '), TEXT_LIMITS.title) ?? 'Workout',
     type: isCardio ? 'cardio' : 'strength',
     durationMin: Math.min(Math.round(seconds / 60), LONGEST_WORKOUT_MIN),
     notes: fitText([...notes].filter(Boolean).join('\n'), TEXT_LIMITS.notes),

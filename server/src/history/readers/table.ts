@@ -20,6 +20,7 @@ const LONGEST_HEADER = 10_000;
 
 const columnName = (cell: string): string =>
   cell
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s_()"]+/g, ' ')
     .trim();
