@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, test, vi } from 'vitest';
 import type { Json, TestAthlete } from '../../test/client';
@@ -174,6 +174,15 @@ describe('export', () => {
     expect(tracks).toHaveLength(3);
     const { runs } = await importFile(tracks.find((text) => text.includes('trkpt'))!);
     expect(runs).toMatchObject([{ title: 'A <b> &', pauses, movingSec: 1_440 }]);
+  });
+
+  // The file stands for exports that athletes keep. Never make it anew: add one for each later version.
+  test('an export of version 1 still imports', async () => {
+    const athlete = await server.signIn();
+    const zip = await readFile(path.join(import.meta.dirname, '../../test/stored/export-v1.zip'));
+    expect((await athlete.post('/imports', uploadOf(zip))).body).toMatchObject({ workouts: 2, sets: 2, runs: 1, skipped: [] });
+    const [run] = (await athlete.get('/runs')).body.items;
+    expect((await athlete.get(`/runs/${run.id}`)).body).toMatchObject({ title: 'Strides', route: steadyRoute(5) });
   });
 
   test('no cell of the CSV is a formula', async () => {
