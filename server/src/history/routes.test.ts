@@ -180,9 +180,17 @@ describe('export', () => {
   test('an export of version 1 still imports', async () => {
     const athlete = await server.signIn();
     const zip = await readFile(path.join(import.meta.dirname, '../../test/stored/export-v1.zip'));
-    expect((await athlete.post('/imports', uploadOf(zip))).body).toMatchObject({ workouts: 2, sets: 2, runs: 1, skipped: [] });
+    expect((await athlete.post('/imports', uploadOf(zip))).body).toMatchObject({
+      workouts: 2,
+      sets: 2,
+      runs: 1,
+      skipped: [],
+    });
     const [run] = (await athlete.get('/runs')).body.items;
-    expect((await athlete.get(`/runs/${run.id}`)).body).toMatchObject({ title: 'Strides', route: steadyRoute(5) });
+    expect((await athlete.get(`/runs/${run.id}`)).body).toMatchObject({
+      title: 'Strides',
+      route: steadyRoute(5),
+    });
   });
 
   test('no cell of the CSV is a formula', async () => {

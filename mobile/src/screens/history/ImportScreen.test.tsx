@@ -10,7 +10,9 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
-  File: Object.assign(jest.fn(), { downloadFileAsync: jest.fn(async () => ({ uri: 'file:///cache/export.zip' })) }),
+  File: Object.assign(jest.fn(), {
+    downloadFileAsync: jest.fn(async () => ({ uri: 'file:///cache/export.zip' })),
+  }),
 }));
 
 async function openSettings() {

@@ -11,7 +11,9 @@ const RUN_ID = '00000000-0000-4000-8000-000000000003';
 async function launchOnStoredTraining() {
   const account = await signInNewAthlete();
   await storage.set('format', 1);
-  await storage.setMany(Object.entries(formatOne).map(([key, value]) => [accountKey(account.id, key), value]));
+  await storage.setMany(
+    Object.entries(formatOne).map(([key, value]) => [accountKey(account.id, key), value]),
+  );
   launchApp();
   await press('Train', 'tab');
   await act(training.syncNow);
