@@ -14,7 +14,6 @@ export const newReport = z.object({
   details: textField(TEXT_LIMITS.reportDetails).nullish(),
 });
 export type NewReport = z.infer<typeof newReport>;
-export type ReportTargetType = NewReport['targetType'];
 
 export const reportSchema = newReport.extend({
   id: idField,
@@ -27,14 +26,13 @@ export const reportSchema = newReport.extend({
 export type Report = z.infer<typeof reportSchema>;
 
 /** The reported thing as it was at the time of the report, whatever was edited or deleted since. */
-export const reportedContentSchema = z.object({
+const reportedContentSchema = z.object({
   author: personSchema,
   /** A post's caption, a comment's text or an athlete's sport. */
   text: z.string(),
   /** A post's media or an athlete's avatar. While the report is open, these addresses need no token. */
   media: mediaSchema.nullable(),
 });
-export type ReportedContent = z.infer<typeof reportedContentSchema>;
 
 /** A report as moderators see it. */
 export const queuedReportSchema = reportSchema.extend({

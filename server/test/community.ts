@@ -1,7 +1,7 @@
 // Seeds a community in SQL, because a million rows through the API would take an hour.
 import { sql, type RawBuilder } from 'kysely';
-import { isPostgres } from '../../server/src/db/engine';
-import type { Db } from '../../server/src/db/tables';
+import { isPostgres } from '../src/db/engine';
+import type { Db } from '../src/db/tables';
 
 /** The seeded athlete whose view is timed. */
 export const READER = 'athlete0';
