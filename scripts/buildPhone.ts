@@ -16,6 +16,8 @@ expo([
   'android',
   '--output-dir',
   output,
+  // As in Android's release build, the line tables go into a source map and not into the bytecode.
+  '--source-maps',
   ...(bytecode ? [] : ['--no-bytecode']),
 ]);
 
@@ -24,7 +26,7 @@ export const bundleBytes = Object.fromEntries(
     const folder = path.join(output, '_expo/static/js', platform);
     return [
       platform,
-      readdirSync(folder).reduce((bytes, file) => bytes + statSync(path.join(folder, file)).size, 0),
+      readdirSync(folder).filter((file) => !file.endsWith('.map')).reduce((bytes, file) => bytes + statSync(path.join(folder, file)).size, 0),
     ];
   }),
 );

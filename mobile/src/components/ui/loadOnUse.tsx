@@ -1,4 +1,5 @@
 import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { loadSharedScript } from '@/device/sharedScript';
 
 /**
  * A component whose script is fetched when it first renders. React's own `lazy` holds its placeholder for
@@ -10,6 +11,7 @@ export function loadOnUse<Props extends object>(
 ): ComponentType<Props> {
   const loaded: { Component?: ComponentType<Props> } = {};
   const fetchOnce = async (): Promise<void> => {
+    await loadSharedScript();
     loaded.Component ??= await load();
   };
 
