@@ -13,7 +13,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (platform === 'web' && name === '@shopify/flash-list')
     return context.resolveRequest(context, `${name}/src`, platform);
   // Its resolvers require it and the app imports it, which would bundle both of its builds.
-  if (name === 'react-hook-form') return context.resolveRequest({ ...context, isESMImport: true }, name, platform);
+  if (name === 'react-hook-form')
+    return context.resolveRequest({ ...context, isESMImport: true }, name, platform);
   return context.resolveRequest(context, name, platform);
 };
 

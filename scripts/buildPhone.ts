@@ -26,7 +26,9 @@ export const bundleBytes = Object.fromEntries(
     const folder = path.join(output, '_expo/static/js', platform);
     return [
       platform,
-      readdirSync(folder).filter((file) => !file.endsWith('.map')).reduce((bytes, file) => bytes + statSync(path.join(folder, file)).size, 0),
+      readdirSync(folder)
+        .filter((file) => !file.endsWith('.map'))
+        .reduce((bytes, file) => bytes + statSync(path.join(folder, file)).size, 0),
     ];
   }),
 );
