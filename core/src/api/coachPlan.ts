@@ -30,7 +30,7 @@ export const COACH_SPLITS = ['full_body', 'upper_lower', 'push_pull_legs', 'body
 export const RUN_KINDS = ['easy', 'run_walk', 'long', 'tempo', 'intervals', 'hills'] as const;
 export type RunKind = (typeof RUN_KINDS)[number];
 
-export const SESSION_FOCUSES = [
+const SESSION_FOCUSES = [
   'full',
   'upper',
   'legs',
@@ -66,7 +66,7 @@ const plannedExerciseSchema = z.object({
 export type PlannedExercise = z.infer<typeof plannedExerciseSchema>;
 
 /** A plan holds at most one session a day, so its date identifies it. */
-export const planSessionSchema = z.object({
+const planSessionSchema = z.object({
   date: localDateField,
   type: z.enum(['run', 'strength', 'cardio', 'mobility']),
   title: z.string(),
@@ -157,6 +157,7 @@ export const coachMemorySchema = z
     emphasis: focusList,
     runsPerWeek: daysInWeek,
     runDays: z.array(z.enum(WEEKDAYS)).max(7),
+    liftDays: z.array(z.enum(WEEKDAYS)).max(7),
     longRunDay: z.enum(WEEKDAYS),
     /** The longest run that the athlete wants planned. */
     maxRunM: z.number().min(500).max(100_000),

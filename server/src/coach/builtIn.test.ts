@@ -96,6 +96,11 @@ describe('adjusting a plan', () => {
   });
 });
 
+it('gives one run, not a race plan, for a distance asked for today', () => {
+  const { plan } = ask('I run 30 km a week. Give me an easy 5 km run for today');
+  expect(plan).toMatchObject({ sessions: [{ type: 'run', distanceM: 5_000 }] });
+});
+
 describe('race plans', () => {
   it('builds for three weeks, eases for one, and tapers to about half for the last two', () => {
     const { sessions, race } = ask('marathon on 28 April, 5 runs a week, 45 km a week now').plan!;

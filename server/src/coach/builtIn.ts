@@ -9,7 +9,7 @@ import { briefFor } from './planning/brief';
 import { describeSession } from './planning/changes';
 import type { BrainRequest, Draft } from './request';
 import { understand, type Wishes } from './understanding/understand';
-import { anyOf, startsWith } from './understanding/wording';
+import { anyOf } from './understanding/wording';
 
 const OFFER =
   'I can plan a workout, a week or a race from 5 km to the marathon, adjust a plan when something comes up, give next steps from your logs and explain training terms. Try "3 days a week, 30 minutes, dumbbells" or "10k in 8 weeks".';
@@ -68,7 +68,10 @@ export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanI
       (date ?? impossible ?? wishes.counts.days ?? wishes.counts.runs) !== undefined);
   const hasNews = next !== undefined && (wishes.condition.missed || wishes.condition.tired);
   const wantsWorkout =
-    intent === 'workout' && !asks && (wishes.time.minutes !== undefined || wishes.body.focus.length > 0);
+    intent === 'workout' &&
+    (asks
+      ? /\b(?:session|workout) today\b/.test(text)
+      : wishes.time.minutes !== undefined || wishes.body.focus.length > 0);
   if (!wantsPlan && !hasNews && !wantsWorkout) {
     const brief = briefFor(request, { ...memory, ...wishes.facts });
     const answer =
@@ -80,7 +83,7 @@ export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanI
     next !== undefined &&
     /\b(?:can|could)\b|\bplan\b/.test(text) &&
     (setsLimits(wishes) || shapesAWeek(wishes));
-  const note = (asks && !editsPlan) || intent === 'other' ? findNote(text) : undefined;
+  const note = (asks && !editsPlan && !wantsWorkout) || intent === 'other' ? findNote(text) : undefined;
   if (note) return { text: note, memory };
   if (
     intent === 'other' ||

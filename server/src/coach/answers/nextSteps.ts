@@ -112,7 +112,7 @@ function longRunStep({ running, today, units, afterBreak }: Brief): string {
 
 const longRunAnswer: Answerer = ({ text }, brief) => {
   if (
-    !/\bhow (?:far|long|many (?:km|mile))\b.*\b(?:run|go)\b|\blong run\b.*\bhow (?:far|long)\b|\bnext long run\b|\b(?:add|increase|up|more|build) (?:my |the )?(?:distance|mileage)\b|\b(?:run|go) (?:further|farther|longer)\b.*\b(?:yet|now)\b|\b(?:distance|length)\b.*\blong run\b|\blong run (?:distance|length)\b/.test(
+    !/\bhow (?:far|long|many (?:km|mile))\b.*\b(?:run|go)\b|\blong run\b.*\bhow (?:far|long)\b|\bnext long run\b|\b(?:add|increase|up|more|build) (?:my |the )?(?:distance|mileage)\b|\b(?:can|should|am) i\b.*\b(?:run|go) (?:further|farther|longer)\b|\b(?:distance|length)\b.*\blong run\b|\blong run (?:distance|length)\b/.test(
       text,
     ) ||
     /\b(?:take|before|after|rest|until|wait)\b/.test(text)

@@ -10,6 +10,10 @@ export function contradictionIn(wishes: Wishes): string | undefined {
   if (time.minutes && time.leastMinutes && time.leastMinutes > time.minutes) {
     return `Sessions can't both fit in ${formatMinutes(time.minutes)} and last at least ${formatMinutes(time.leastMinutes)}. Which should it be?`;
   }
+  const sessions = counts.days ?? (counts.runs ?? 0) + (counts.lifts ?? 0);
+  if (sessions > (counts.mostDays ?? Infinity)) {
+    return `I plan one session a day, so ${sessions} sessions don't fit in ${counts.mostDays} days. Shall I plan ${counts.mostDays}?`;
+  }
   if (activities.unwanted.includes('run') && (race.distanceM ?? counts.runs) && !wishes.span) {
     return 'You asked for a running plan and also for no running. Which should it be?';
   }

@@ -101,11 +101,16 @@ export function isQuestion(wishes: Wishes, typed: string): boolean {
   const { text, race, counts, weekdays, body, time, equipment } = wishes;
   if (ASKS_FOR_ADVICE.test(text) && !race.date && !counts.days) return true;
   if (ASKS_FOR_WORK.test(text) || STARTS_OVER.test(text)) return false;
+  const reportsMissing = wishes.condition.missed && !/\b(?:a|if i|if you|when i) miss/.test(text);
   const asksForChange =
     /\b(?:can|could) i\b.*\b(?:instead|swap|move|switch|drop|skip|add|make|change|replace)\b|\b(?:how|what) about\b|\bwhat if\b/.test(
       text,
     );
-  if (asksForChange || some(race.date, race.impossible, weekdays.move, weekdays.off, body.sore)) return false;
+  if (
+    asksForChange ||
+    some(race.date, race.impossible, weekdays.move, weekdays.off, body.sore, reportsMissing)
+  )
+    return false;
   // "Is 20 minutes enough?" is a question. With two limits or a change in it, it is a request.
   const limits = [counts.days ?? counts.runs ?? counts.lifts, time.minutes, equipment.have, weekdays.on[0]];
   if (limits.filter(Boolean).length > 1 || some(time.step, counts.step)) return false;
@@ -122,7 +127,7 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   const { text, body, activities, runM, condition, time, facts } = wishes;
   const forWeeks =
     shapesAWeek(wishes) ||
-    SEVERAL_SESSIONS.test(text.replace(/\b(?:last|next|this|all|per|a|for \d+) weeks?\b/g, ''));
+    SEVERAL_SESSIONS.test(text.replace(/\b(?:last|next|this|all|per|a|for \d+) weeks?\b|\b(?:km|mile) weekly\b/g, ''));
   const namesWork = some(body.focus, activities.wanted, activities.runKind, runM, wishes.exercises.include);
   const hasContent =
     shapesAWeek(wishes) || reportsChange(wishes) || setsLimits(wishes) || describesTraining(wishes);

@@ -6,23 +6,22 @@ import { briefFor, type Brief } from '../planning/brief';
 import { changesBetween } from '../planning/changes';
 import { planFaults } from '../planning/checker';
 import { limitsOn } from '../planning/limits';
-import { outlinePlan, type Slot } from '../planning/outline';
+import { outlinePlan } from '../planning/outline';
 import { aroundDaysOff, datesOfMove, exchangeDays, slotsOf } from '../planning/revise';
 import type { BrainRequest, Draft } from '../request';
-import { comingDate, weekdayOn } from '../understanding/dates';
+import { weekdayOn } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
 import { contradictionIn } from './contradictions';
 import { shapesAWeek, type PlanIntent } from './intent';
+import { makeWorkout } from './makeWorkout';
 import { raceOutlook, weightOutlook } from './outlook';
 import { paragraphs, raceName, sentences } from '../phrases';
-import { adjustment, assumptions, evidence, overview } from './planText';
+import { NOTHING_FITS, adjustment, assumptions, evidence, overview } from './planText';
 import { remember } from './remember';
 
 const MOST_WEEKS = 26;
 /** This many missed sessions in a fortnight count as time off. */
 const MISSED_AS_BREAK = 3;
-const NOTHING_FITS =
-  "I couldn't fit a session into all of those limits, so rest is the plan. Ease one of them and I'll try again.";
 
 /** What is left of the latest plan. */
 export function sessionsAhead({ plan, today, doneDates = [] }: BrainRequest): PlanSession[] {
@@ -55,97 +54,6 @@ function planOf(sessions: PlanSession[], { memory, today, units }: Brief): Plan 
     ...(race && { race }),
     sessions,
   };
-}
-
-/** The memory as it applies to one workout, which may fall on any day. */
-function forOneWorkout({
-  workout = {},
-  race,
-  freeDays,
-  weekendMinutes,
-  temporary = [],
-  ...memory
-}: CoachMemory): CoachMemory {
-  const { minutes, equipment, include, effort, kind } = workout;
-  return {
-    ...memory,
-    ...(minutes && { minutesPerSession: minutes }),
-    ...(equipment && { equipment }),
-    ...(kind === 'mobility' && { activity: 'mobility' }),
-    workout,
-    include,
-    effort,
-    avoid: kind === 'run' ? memory.avoid?.filter((term) => term !== 'running') : memory.avoid,
-    temporary: temporary.map(({ from, until, spare, lighter, ...passing }) => ({
-      from,
-      until,
-      spare,
-      lighter,
-      equipment: equipment ? undefined : passing.equipment,
-    })),
-  };
-}
-
-function workoutSlot(date: LocalDate, { memory, running, logs }: Brief): Slot {
-  const { kind, focus, runKind, distanceM, minutes, equipment, effort = 0 } = memory.workout ?? {};
-  const runs = memory.activity === 'run' && !equipment;
-  const usualM =
-    runKind === 'long'
-      ? running.longestM * 1.05
-      : Math.min(running.longestM, Math.max(running.longestM * 0.7, 5_000));
-  const wantedM = distanceM ?? (minutes ? ((minutes * 60) / running.easyPace) * 1_000 : usualM);
-  return {
-    date,
-    kind: kind ?? (runs ? 'run' : 'strength'),
-    turn: logs.workouts.length,
-    stage: 0,
-    focus,
-    runKind: runKind ?? (effort > 0 ? 'tempo' : 'easy'),
-    distanceM: wantedM * (distanceM ? 1 : 1 + 0.15 * effort),
-  };
-}
-
-function makeWorkout(request: BrainRequest, wishes: Wishes, ahead?: PlanSession): Draft {
-  const { today, units } = request;
-  const now = ahead && briefFor(request, forOneWorkout(request.memory)).memory;
-  const { memory } = remember(wishes, request.memory, {
-    today,
-    isSingle: true,
-    now,
-    nowMinutes: ahead?.durationMin,
-  });
-  const asked = forOneWorkout(memory);
-  // Someone who names a distance to run is taken at their word, unless their logs say otherwise.
-  const brief = briefFor(request, {
-    ...asked,
-    longestRunM: asked.longestRunM ?? (asked.level === 'beginner' ? undefined : memory.workout?.distanceM),
-  });
-  const [weekday] = wishes.weekdays.on;
-  const date = weekday
-    ? comingDate(weekday, today)
-    : wishes.span?.from === shiftDate(today, 1)
-      ? wishes.span.from
-      : (ahead?.date ?? today);
-  const sessions = assemble([workoutSlot(date, brief)], brief, true);
-  const [session] = sessions;
-  const plan: Plan = { title: session?.title ?? '', startDate: today, sessions };
-  if (!session || planFaults(plan, brief).length > 0) return { text: NOTHING_FITS, memory };
-
-  const changes = ahead && changesBetween([ahead], sessions, units);
-  const wasCut =
-    (memory.workout?.distanceM ?? 0) > (session.distanceM ?? Infinity) * 1.05 &&
-    !limitsOn(date, brief.memory).lighter;
-  const text = paragraphs(
-    sentences(
-      overview(plan, brief, true),
-      adjustment(wishes, changes, brief),
-      wasCut &&
-        'That is shorter than you asked for, to fit your time and to stay within 10% of your longest recent run.',
-    ),
-    session.type !== 'mobility' && brief.running.source !== 'stated' && evidence(plan, brief),
-    !ahead && assumptions(plan, brief, true),
-  );
-  return { text, plan, memory, ...(changes && { changes }) };
 }
 
 /** Changes that leave the shape of a plan alone, so that only the sessions they touch are remade. */

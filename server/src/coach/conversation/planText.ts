@@ -11,6 +11,9 @@ import { weekdayOn } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
 import { dayList, equipmentPhrase, listOf, raceName, sentences, roughDistance } from '../phrases';
 
+export const NOTHING_FITS =
+  "I couldn't fit a session into all of those limits, so rest is the plan. Ease one of them and I'll try again.";
+
 const hasRuns = ({ sessions }: Plan): boolean => sessions.some(({ type }) => type === 'run');
 const hasLifting = ({ sessions }: Plan): boolean =>
   sessions.some(({ type, title }) => type === 'strength' || title === 'Circuit');

@@ -1,11 +1,11 @@
-import { coachMemorySchema, SESSION_MINUTES, type CoachMemory } from '@athlete/core/api/coachPlan';
+import { coachMemorySchema, type CoachMemory } from '@athlete/core/api/coachPlan';
 import { shiftDate, type LocalDate } from '@athlete/core/calendar';
 import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
-import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
 import type { Brief } from '../planning/brief';
 import { affectsRunning } from '../planning/limits';
 import type { Span } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
+import { activityAfter, equipmentAfter, minutesAfter, union, workoutKind } from './afterMessage';
 import { rememberDays, rememberRace, type Update } from './rememberSchedule';
 
 export interface Situation {
@@ -19,8 +19,6 @@ export interface Situation {
 }
 
 const SORE_DAYS = 3;
-const union = <Item>(old: Item[] = [], added: Item[], removed: Item[] = []): Item[] =>
-  [...new Set([...old, ...added])].filter((item) => !removed.includes(item)).slice(-40);
 
 /** The memory without what has run out. */
 export function stillTrue({ race, temporary, ...lasting }: CoachMemory, today: LocalDate): CoachMemory {
@@ -30,64 +28,6 @@ export function stillTrue({ race, temporary, ...lasting }: CoachMemory, today: L
     ...(race && race.date > today && { race }),
     ...(current.length > 0 && { temporary: current }),
   };
-}
-
-function equipmentAfter(
-  { equipment, exercises, condition }: Wishes,
-  known: Equipment[] | undefined,
-): Equipment[] | undefined {
-  const { have, lack, adds, awayFromGym } = equipment;
-  const hasGym = (known?.length ?? 0) > 5;
-  // "Kettlebell swings" shows that there is a kettlebell.
-  const implied = exercises.include.flatMap((term) =>
-    EQUIPMENT.filter((item) => term.startsWith(`${item.replace('_', ' ')} `) && item !== 'bench'),
-  );
-  let items: Equipment[] | undefined;
-  if (have) items = adds ? union(known, have) : have;
-  else if (condition.travelling || (awayFromGym && (hasGym || !known))) items = [];
-  else if (lack.length > 0)
-    items = known ?? (lack.some((item) => /barbell|rack|machine|cable/.test(item)) ? [...EQUIPMENT] : []);
-  else if (implied.length > 0) items = known ?? [];
-  return (
-    items &&
-    EQUIPMENT.filter((item) => (items.includes(item) || implied.includes(item)) && !lack.includes(item))
-  );
-}
-
-function minutesAfter({ time }: Wishes, days: number, nowMinutes?: number): number | undefined {
-  const { minutes, weeklyMinutes, step, scale } = time;
-  const relative =
-    nowMinutes && (step ? nowMinutes + step : scale && Math.round((nowMinutes * scale) / 5) * 5);
-  const wanted = minutes ?? (weeklyMinutes ? Math.floor(weeklyMinutes / days) : relative);
-  return wanted ? Math.max(SESSION_MINUTES.min, Math.min(SESSION_MINUTES.max, wanted)) : undefined;
-}
-
-function activityAfter(
-  { activities: { wanted, unwanted, runKind }, exercises, facts, text }: Wishes,
-  now?: CoachMemory['activity'],
-): CoachMemory['activity'] {
-  const runs = wanted.includes('run') || runKind !== undefined;
-  const lifts = wanted.includes('lift') || facts.split !== undefined;
-  const cardio =
-    wanted.includes('cardio') ||
-    wanted.includes('circuit') ||
-    exercises.include.some((term) => findExercise(term)?.pattern === 'cardio' && term !== 'burpee');
-  const adds =
-    now !== undefined && /\b(?:add|also|too|as well|some|more|throw in|mix in|include)\b/.test(text);
-  if (lifts && (runs || cardio)) return 'both';
-  if (lifts) return adds && now !== 'lift' ? 'both' : 'lift';
-  if (runs || cardio) {
-    if (facts.goal === 'muscle' || facts.goal === 'strength' || (adds && (now === 'lift' || now === 'both')))
-      return 'both';
-    return runs ? 'run' : 'cardio';
-  }
-  if (wanted.includes('mobility')) return adds ? undefined : 'mobility';
-  if (unwanted.includes('lift')) return 'run';
-  return unwanted.includes('cardio') || (unwanted.includes('run') && now === 'run')
-    ? unwanted.includes('cardio')
-      ? 'lift'
-      : 'cardio'
-    : undefined;
 }
 
 function rememberLasting(wishes: Wishes, { isSingle }: Situation, memory: CoachMemory): void {
@@ -168,34 +108,6 @@ function rememberPassing(
   });
   if (kept.length + added.length > 0) memory.temporary = [...kept, ...added].slice(-20);
   else delete memory.temporary;
-}
-
-function workoutKind({
-  text,
-  activities: { wanted, runKind },
-  runM,
-  body,
-  exercises,
-  equipment,
-}: Wishes): NonNullable<CoachMemory['workout']>['kind'] {
-  const asked = exercises.include.map((term) => findExercise(term));
-  const wantsToLoosen =
-    /\b(?:tight|stiff)\b/.test(text) &&
-    body.sore.length > 0 &&
-    body.focus.length + wanted.length === 0 &&
-    !equipment.have;
-  if (wanted.includes('mobility') || wantsToLoosen) return 'mobility';
-  if (body.focus.some((focus) => focus !== 'full')) return 'strength';
-  if (
-    wanted.includes('circuit') ||
-    asked.some((exercise) => /Sprints|Rope|Burpee|Jacks/.test(exercise?.name ?? ''))
-  )
-    return 'circuit';
-  if (asked.some((exercise) => exercise?.pattern === 'cardio') && body.focus.length === 0) return 'cardio';
-  if (runM || (body.focus.length === 0 && !wanted.includes('lift') && (runKind || wanted.includes('run'))))
-    return 'run';
-  if (wanted.includes('cardio') || equipment.have?.join() === 'medicine_ball') return 'circuit';
-  return wanted.includes('lift') || body.focus.length > 0 || asked.length > 0 ? 'strength' : undefined;
 }
 
 const stepEffort = (effort = 0, step: number): number => Math.max(-2, Math.min(2, effort + step));

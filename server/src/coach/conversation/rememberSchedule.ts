@@ -102,7 +102,10 @@ function rememberFreeDays({ weekdays, text }: Wishes, asked: number | undefined,
   if (longRunDay) memory.longRunDay = longRunDay;
   if (memory.longRunDay && freeDays.includes(memory.longRunDay)) delete memory.longRunDay;
   if (listsAllDays) delete memory.runDays;
-  if (runDays.length > 0 && runDays.length < on.length) {
+  if (!listsAllDays && weekdays.liftDays.length > 0)
+    memory.liftDays = WEEKDAYS.filter((day) => weekdays.liftDays.includes(day));
+  else if (listsAllDays) delete memory.liftDays;
+  if (runDays.length > 0 && runDays.length < (asked ?? on.length)) {
     memory.runDays = WEEKDAYS.filter((day) => runDays.includes(day));
     memory.runsPerWeek = memory.runDays.length;
   }
@@ -123,6 +126,10 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
     now !== undefined && !wishes.race.distanceM && !/\b(?:only|just|instead)\b/.test(wishes.text);
 
   let { days, runs, lifts } = counts;
+  // "I lift on Tuesdays and Fridays and want two runs" counts one kind by its days.
+  const { runDays, liftDays } = wishes.weekdays;
+  if (runs && liftDays.length > 0) lifts ??= liftDays.length;
+  if (lifts && runDays.length > 0) runs ??= runDays.length;
   if (
     runs !== undefined &&
     lifts === undefined &&

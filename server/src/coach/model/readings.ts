@@ -9,6 +9,10 @@ const MOST_QUOTED_WORDS = 10;
 const FILLER =
   /\b(?:plan|my|me|i|a|an|the|week|workout|session|training|please|give|make|it|for|to|and|of|want|need|adjust|today|this|only|just|with|no|can|you)\b|[,./]/g;
 
+/** A model that invents a quote cannot be trusted with the rest of its answer. */
+export const quotesTruly = (readings: Reading[], { text }: Wishes): boolean =>
+  readings.every(({ quote }) => text.includes(normalise(quote)));
+
 /** A reading counts only if it quotes a few telling words of the message that code made nothing of. */
 function isGrounded({ quote }: Reading, { unread }: Wishes): boolean {
   const words = normalise(quote);

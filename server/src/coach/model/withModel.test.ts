@@ -121,7 +121,6 @@ describe('a model that does not', () => {
   it.each([
     ['contradicts the message', { field: 'daysPerWeek', value: 7, quote: 'love of everything' }],
     ['quotes what code has read', { field: 'freeDays', value: ['wed'], quote: '4 days' }],
-    ['quotes what was never said', { field: 'level', value: 'advanced', quote: 'I am a champion' }],
     ['quotes nothing telling', { field: 'spare', value: ['legs'], quote: 'Plan my week' }],
     [
       'leaves too few days',
@@ -143,6 +142,10 @@ describe('a model that does not', () => {
     ['a number of its own', answers('plan', 'Squat 200 kg on each of the days.')],
     ['a number in words', answers('plan', 'Run twenty miles to warm up.')],
     ['medical advice', answers('plan', 'Take ibuprofen before you train.')],
+    [
+      'an invented quote',
+      answers('plan', LEAD_IN, [{ field: 'level', value: 'advanced', quote: 'I am a champion' }]),
+    ],
     ['a link', answers('plan', 'See https://example.com for more.')],
     ['the wrong kind', answers('question', 'That depends on many things.')],
   ])('falls back on %s', async (_, script) => {

@@ -7,7 +7,7 @@ import { understand, type Wishes } from '../understanding/understand';
 import type { Answer } from './answer';
 import { askModel, type ModelSettings } from './client';
 import { promptFor } from './prompt';
-import { keepsConstraints, withReadings } from './readings';
+import { keepsConstraints, quotesTruly, withReadings } from './readings';
 
 const LONGEST_LEAD_IN = 240;
 const MARKUP_OR_LINK = /[*#`{}<>|]|\]\(|https?:|www\.|^\s*-\s/m;
@@ -52,6 +52,7 @@ export async function replyWithModel(request: BrainRequest, settings: ModelSetti
 
   const answer = await askModel(settings, promptFor(request, !isStumped(base)));
   if (!answer || answer.kind === 'off_topic' || !isFitToShow(answer.reply, wishes)) return fallback;
+  if (!quotesTruly(answer.readings, wishes)) return fallback;
   const draft = refine(request, wishes, base, answer);
   // A model that takes a plan for a question, or promises a plan that there isn't, has not followed.
   if ((answer.kind !== 'question') !== (draft.plan !== undefined)) return fallback;

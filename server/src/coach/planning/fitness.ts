@@ -25,7 +25,7 @@ export interface RunFitness {
   walks: boolean;
 }
 
-export const CAP_WINDOW_DAYS = 30;
+const CAP_WINDOW_DAYS = 30;
 const CAP_GROWTH = 1.1;
 /** The cap for someone with no run in the window. */
 const FIRST_RUN_M = 3_000;

@@ -63,12 +63,16 @@ export function shapeWeek(brief: Brief, usedBefore: Weekday[]): WeekShape {
   const endurance = enduranceDays(brief);
   const choseRunning =
     stated.activity === 'run' || memory.race !== undefined || stated.runsPerWeek !== undefined;
+  const prefersOtherCardio = memory.include?.some((term) =>
+    /walk$|cycling|swimming|rowing|elliptical/.test(term),
+  );
   const runs =
     memory.activity !== 'cardio' &&
     limitsOn(today, { ...memory, temporary: [] }).canRun &&
-    (choseRunning || !(affectsRunning(memory.spare) || memory.avoid?.includes('jump')));
+    (choseRunning || !(prefersOtherCardio || affectsRunning(memory.spare) || memory.avoid?.includes('jump')));
   const longDay = memory.longRunDay && indexOf(memory.longRunDay);
   const pinned = (memory.runDays ?? []).map(indexOf);
+  const pinnedLifts = (memory.liftDays ?? []).map(indexOf);
   const hasLongRun = runs && endurance >= 2;
 
   const days =
@@ -77,7 +81,7 @@ export function shapeWeek(brief: Brief, usedBefore: Weekday[]): WeekShape {
       const kept = usedBefore.filter((day) => has(indexOf(day))).length;
       const long = hasLongRun ? Math.max(has(5), has(6)) * 6 : 0;
       return (
-        20 * (has(longDay) + pinned.filter(has).length) +
+        20 * (has(longDay) + [...pinned, ...pinnedLifts].filter(has).length) +
         long +
         1.5 * kept +
         5 * has(weekdayOf(today)) -
@@ -96,7 +100,8 @@ export function shapeWeek(brief: Brief, usedBefore: Weekday[]): WeekShape {
       const placed =
         (long === longDay ? 20 : 0) +
         (hasLongRun && long >= 5 ? 6 : 0) +
-        20 * pinned.filter((day) => option.includes(day)).length;
+        20 * pinned.filter((day) => option.includes(day)).length +
+        20 * pinnedLifts.filter((day) => lifting.includes(day)).length;
       return (
         placed -
         2 * crowding(lifting) -

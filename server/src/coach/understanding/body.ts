@@ -49,7 +49,7 @@ const MEASURE =
   '(?:(?:is|are|was|were|feel|feels|feeling|felt|still|so|really|super|very|pretty|a|bit|little|kinda|kind of|totally|completely|absolutely|quite|crazy|too|all|both|got|get|gets|been|have|has|r|just|way|mad|hella|muscles?|now|much|proper|properly|extremely|insanely|rather) )*';
 
 const DESCRIBED = startsWith(
-  'is|are|r|was|were|feel|feels|feeling|felt|like|have|has|still|took|got|wont|dont|doesnt|arent|isnt|never|hurt|hurts|keep|keeps',
+  'is|are|r|was|were|feel|feels|feeling|felt|like|have|has|still|took|got|wont|dont|doesnt|arent|isnt|never|hurt|hurts|keep|keeps|would|prefer|object|protest',
 );
 const WANTS_WORK = anyOf(
   'weak|small|skinny|lagging|tiny|flabby|priority|focus|goal|grow|growing|needs? (?:more )?work|favou?rite|main|ok|okay',
@@ -122,6 +122,12 @@ export function readBody(wording: Wording): BodyReading {
     if (stance) reading[stance].push(...allMatches(parts, PARTS));
     else reading.focus.push(...allMatches(parts, FOCUSES));
   }
+  if (
+    anyOf('upper body only|only upper body').test(wording.whole) &&
+    !/\b(?:today|tomorrow|workout|session)\b/.test(wording.whole) &&
+    reading.sore.length === 0
+  )
+    reading.spare.push('legs');
   if (wording.has(anyOf('cant (?:walk|sit down)|barely (?:walk|sit)|stairs'))) reading.sore.push('legs');
   const isSore = wording.has(anyOf(`(?<!not |no |no longer |isnt )(?:sore|doms)`));
   if (

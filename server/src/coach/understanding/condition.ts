@@ -30,7 +30,7 @@ const EASIER =
   simpler|minimal|bare minimum|maintenance|(?:busy|hectic|crazy|stressful|mad) week|swamped|slammed|milder|softer|chill|mellow|relaxed|less (?:hard|tough|demanding|brutal)|go lighter|slow (?:it )?down|have mercy|cut the volume|halve|ease me|a bit much|kicking my|killing me|lighten|gentle|nothing (?:too )?(?:hard|crazy|intense|heavy)`);
 const HARDER =
   anyOf(`harder|tougher|too (?:easy|light|soft|little|basic)|more (?:challenging|intense|volume|intensity|difficult|sets|mileage)|
-  challenge me|push me|(?:step|ramp|crank|turn|kick|amp|bump|dial|spice) (?:it|things|this) up|level up|not (?:hard|challenging|tough) enough|
+  challenge me|push me|(?:step|ramp|crank|turn|kick|amp|bump|dial|spice) (?:it|things|this) up|level up|not (?:hard|tough) enough|not (?:very |that |really )?challenging|
   isnt (?:hard|challenging)|not enough|killer|brutal|hardest|destroy me|wreck me|smash me|breez\\w+|piece of cake|can (?:do|handle|take) more|
   barely (?:broke a )?sweat|heavier|(?:increase|up|raise) the (?:intensity|difficulty|volume|load|ante)|more of a challenge|
   (?:was|is|felt|feels|thats|its|bit|pretty|quite|really|so|very) (?:\\w+ )?(?:easy|tame|soft|a breeze|a joke|a doddle)(?! on| run| pace| day| week)|

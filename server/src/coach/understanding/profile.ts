@@ -9,7 +9,7 @@ const LEVELS: Named<'level'> = {
   ),
   beginner:
     anyOf(`beginners?|newbie|noob|novice|rookie|(?:new|brand new) to|im new|couch|(?:just|only) (?:starting|started|getting started|began)|
-    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|no (?:idea|clue) (?:what|where|how)|clueless|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
+    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|no (?:idea|clue) (?:what|where|how)|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
     never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|done (?:any|this|sport)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
     (?:havent|not) (?:\\w+ ){1,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working)|
     (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
@@ -43,7 +43,7 @@ const SPLITS: Named<'split'> = {
 const RUN_KINDS: Partial<Record<RunKind, RegExp>> = {
   hills: anyOf('hills?|uphill'),
   intervals: anyOf(
-    'intervals?|speed ?work|speed (?:session|workout)|track|repeats|fartlek|vo ?2|sprints?|[48]00 (?:s|m)',
+    'intervals?|speed ?work|speed (?:session|workout)|(?<!\\bon |keep )track|repeats|fartlek|vo ?2|sprints?|[48]00 (?:s|m)|x (?:[2468]00|1000)',
   ),
   tempo: anyOf('tempo|threshold'),
   long: anyOf('long run'),
@@ -77,7 +77,7 @@ export interface ProfileReading {
 const OUTRIGHT =
   /^(?:$|(?:and|or|nor|at all|please|any ?more|this|for (?:now|a|the|me)|today|tomorrow|just|only|with|though|ever|whatsoever|either|involved|thanks|stuff|in it|right now|until)\b)/;
 const NEVER_RUN = anyOf(
-  'never (?:really |ever )?(?:ran|run|jogged)|couch|non runner|not a runner|dont run|cant run|from (?:0|scratch)',
+  'never (?:really |ever )?(?:ran|run|jogged)|couch|first (?:ever )?5 km|(?:0|no) running (?:background|experience|history)|non runner|not a runner|dont run|cant run|from (?:0|scratch)',
 );
 const YEARS_TRAINED = anyOf(
   `(?:lifting|running|training|lifted|trained)(?: \\w+){0,3}? (${NUMBER}|a) years?|(${NUMBER}) years? (?:of )?(?:lifting|running|training|experience)`,

@@ -34,7 +34,7 @@ const RACE_SHIFT = anyOf(
 const NEAR_RACE_DAY = endsWith(`(?:${DISTANCE}|race|event)(?: is| was| coming up)?`);
 
 const LEADS_ELSEWHERE =
-  endsWith(`(?:not|instead of|rather than|from|after|ran|did|done|finished|since|raced)(?: an?| the| my)?(?: \\d| last| first)?|
+  endsWith(`(?:not|instead of|rather than|(?<!out |away |weeks |days |months )from|after|ran|did|done|finished|since|raced)(?: an?| the| my)?(?: \\d| last| first)?|
   (?:warm ?up|cool ?down|stretch\\w*) (?:\\w+ ){0,2}(?:for|before|after)(?: an?| the| my)?`);
 const FOLLOWS_ELSEWHERE = startsWith('pace|repeats|reps|splits?|yesterday|last');
 const ONE_RUN_NOW = anyOf('today|tomorrow|easy|tempo|recovery|steady|workout|session|long run');
@@ -94,10 +94,8 @@ export function readRace(wording: Wording, request: BrainRequest, resultM?: numb
   const named = wording.has(RACE_WORD) && (mention !== undefined || distances.length === 0);
   const race: RaceWish = { cancelled, named, distanceM: mention && metresOf(mention.text) };
 
-  const isOneRun =
-    mention &&
-    (ONE_RUN_NOW.test(`${mention.before} ${mention.after}`) || /^(?:run|jog)\b/.test(mention.after));
-  if (isOneRun && !BUILDS_UP.test(wording.whole)) return { race: { cancelled, named }, runM: race.distanceM };
+  const isOneRun = mention && (ONE_RUN_NOW.test(wording.whole) || /^(?:run|jog)\b/.test(mention.after));
+  if (isOneRun && !BUILDS_UP.test(`${wording.unread} ${mention.text}`)) return { race: { cancelled, named }, runM: race.distanceM };
 
   const distanceM = race.distanceM ?? known?.distanceM ?? resultM;
   const { goalSec, resultSec } = distanceM ? readTimes(wording, distanceM) : {};
@@ -105,7 +103,12 @@ export function readRace(wording: Wording, request: BrainRequest, resultM?: numb
   const result = distanceM && resultSec ? { distanceM, seconds: resultSec } : undefined;
 
   const correctsDate =
-    known !== undefined && wording.has(anyOf('date|moved|its|actually|sorry|meant|postponed|make it|pushed'));
+    known !== undefined &&
+    wording.has(
+      anyOf(
+        'date|moved|its|actually|sorry|meant|postponed|make it|pushed|instead|signed up|entered|changed|now on|rescheduled',
+      ),
+    );
   if (!named && !race.distanceM && !correctsDate) return { race, result };
   const [shift] = wording.take(RACE_SHIFT);
   if (shift) {

@@ -12,6 +12,8 @@ export interface CountReading {
   step?: number;
   everyDay: boolean;
   restDays?: number;
+  /** "But I only have 3 days." */
+  mostDays?: number;
   /** The length of the plan. */
   weeks?: number;
 }
@@ -32,10 +34,10 @@ const RUN_WORD = anyOf('runs?|running|jogs?');
 const LIFT_WORD = anyOf(
   'lifts?|lifting|strength|gym|weights?|resistance|full body|bodyweight|dumbbell|kettlebell',
 );
-const KIND = `(?:easy|short|quick|hard|good|more|extra|training|workout|running|run|gym|lifting|lift|strength|weights?|
+const KIND = `(?:easy|free|spare|available|short|quick|hard|good|more|extra|training|workout|running|run|gym|lifting|lift|strength|weights?|
   full body|cardio|home|total|light|solid|bodyweight|dumbbell|kettlebell|band|upper body|mobility|yoga|hiit|weekly|#+)`;
 const COUNT =
-  anyOf(`(?<![.:/\\d])(?:x (\\d)(?! x)|(\\d\\d?)(?:(?:-|/| to | or | , maybe | maybe )(\\d))?(?: x)?(?: ${KIND}){0,3}[ ]
+  anyOf(`(?<![.:/\\d])(?:(?<!\\d )x (\\d)(?! x)|(\\d\\d?)(?:(?:-|/| to | or | , maybe | maybe )(\\d))?(?: x)?(?: ${KIND}){0,3}[ ]
   (?:days?|x(?! \\d+(?! min|\\d))|times|sessions?|workouts?|runs?|jogs?|lifts?|mornings|evenings|nights|lunchtimes|walks|visits|slots|outings|trips|classes|goes|afternoons|trainings?|
   (?=a week\\b|weekly\\b)|(?<=\\d )(?:###|strength|lifting|weights|running)(?= [,.]| and| a week|$)))(?: ?(?:a week|weekly))?`);
 const NOT_A_COUNT_BEFORE =
@@ -58,13 +60,15 @@ const COUNT_ALONE = anyOf(
 const EVERY_DAY = anyOf('every ?day|daily|each day|every single day|every morning|every evening|every night');
 const PLAN_LENGTH = anyOf(`(?:(?<=for |over |next |plan |me )|(?=\\d))${PERIOD}(?! ago| off| old)`);
 
-function kindOf({ original: text, before, after }: Mention): 'runs' | 'lifts' | 'days' {
+/** In "4 days gym 2 days running" the kind comes after each count, as the first of them shows. */
+function kindOf({ original: text, before, after }: Mention, kindsFollow: boolean): 'runs' | 'lifts' | 'days' {
   const kindIn = (words: string): 'runs' | 'lifts' | undefined => {
     const [runs, lifts] = [RUN_WORD.test(words), LIFT_WORD.test(words)];
     return runs === lifts ? undefined : runs ? 'runs' : 'lifts';
   };
   const leading = (before.split(/\d (?:x|days?|times)|\bweek\b/).at(-1) ?? '').split(' ').slice(-4).join(' ');
   const trailing = /^(?:of |in the |at the |for )?\w+/.exec(after)?.[0] ?? '';
+  if (kindsFollow) return kindIn(text) ?? kindIn(trailing) ?? 'days';
   if (RUN_WORD.test(leading) && LIFT_WORD.test(leading)) return kindIn(text) ?? 'days';
   return kindIn(text) ?? kindIn(leading) ?? kindIn(trailing) ?? 'days';
 }
@@ -96,7 +100,17 @@ export function readCounts(wording: Wording): CountReading {
   const wanted = counts.filter(({ before }) => !HABIT.test(before));
   for (const count of wanted.length > 0 ? wanted : counts) {
     const [afterX, low, high] = count.groups;
-    reading[kindOf(count)] = Number(afterX ?? (/\bfrom$/.test(count.before) ? high : low));
+    const kind = kindOf(
+      count,
+      counts.length > 1 && counts[0]?.before === '' && kindOf(counts[0], true) !== 'days',
+    );
+    const isAllThereIs =
+      /\bonly (?:have|got)$|\bonly$/.test(count.before) &&
+      /\b(?:want|need|like)\b/.test(counts[0]?.before ?? '') &&
+      count !== counts[0];
+    reading[kind === 'days' && isAllThereIs ? 'mostDays' : kind] = Number(
+      afterX ?? (/\bfrom$/.test(count.before) ? high : low),
+    );
     reading.extra ||= anyOf('add|adding|also|extra|more|on top|as well|throw in').test(
       `${count.before} ${count.text} ${count.after}`,
     );
@@ -185,7 +199,7 @@ export function readTime(wording: Wording): TimeReading {
   }
   const [bare] = wording.take(
     BARE_MINUTES,
-    ({ before }) => lengths.length === 0 && !NOT_MINUTES.test(before),
+    ({ before, after }) => lengths.length === 0 && !NOT_MINUTES.test(before) && !OTHER_TIME_AFTER.test(after),
   );
   if (bare) reading.minutes = Number(bare.groups[0]);
   if (lengths.length === 0 && !bare) {

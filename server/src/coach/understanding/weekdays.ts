@@ -30,6 +30,7 @@ export interface WeekdayReading {
   /** Days given back: "Mondays are fine now". */
   freed: Weekday[];
   runDays: Weekday[];
+  liftDays: Weekday[];
   longRunDay?: Weekday;
   move?: Move;
 }
@@ -120,7 +121,7 @@ function stanceOf({ led, followed, before, after }: Listing<Stance>): Stance {
     /^(?:\w+ )?(?:free|clear|open|empty)\b/.test(after)
   )
     return 'off';
-  const stance = followed ?? led;
+  const stance = /\b(?:only|just)\b/.test(before) && led === 'on' ? led : (followed ?? led);
   if (stance) return stance;
   // A day that comes with talk of something else is taken: "Sunday is for my grandmother".
   const others = `${before} ${after}`.replace(/\b(?:on|and|every|the|i|a|oh|also|then|of|for)\b/g, '').trim();
@@ -160,6 +161,9 @@ const LIFTS_OR_RUNS = anyOf('run|runs|lift|gym|train|only|workout');
 const OTHER_PURSUIT = endsWith(
   '(?:i|ive|we) (?:already |also |usually )?(?:do|have|got|have got|go|go to|take|attend) (?!(?:time|it|them|only|just|on|the gym|gym|free|access|my|an?|to|more|about)\\b)[a-z]+(?: [a-z]+)??(?: on| every)?',
 );
+const THOSE_ARE_FOR_TRAINING = anyOf(
+  '(?:are|is) (?:my |the )?(?:only )?(?:training|gym|workout|running|run|lifting) days?|(?:thats|those are) when i (?:can|train)',
+);
 const RECALLS = anyOf('did|ran|was|were|had|went|trained|raced|lifted|played');
 
 /** "Or Thursdays" carries on from "no Mondays". */
@@ -170,7 +174,15 @@ function continuesExclusion(text: string, previous?: string): boolean {
 
 /** `previous` is the athlete's last message, as typed. */
 export function readWeekdays(wording: Wording, previous?: string): WeekdayReading {
-  const reading: WeekdayReading = { on: [], exclusive: false, each: false, off: [], freed: [], runDays: [] };
+  const reading: WeekdayReading = {
+    on: [],
+    exclusive: false,
+    each: false,
+    off: [],
+    freed: [],
+    runDays: [],
+    liftDays: [],
+  };
 
   if (/\blong (?:runs?|1|ones?)\b/.test(wording.unread))
     wording.take(anyOf(`(?:than|instead of|not on|from) ${DAY}`));
@@ -207,7 +219,7 @@ export function readWeekdays(wording: Wording, previous?: string): WeekdayReadin
         OTHER_DAYS.test(wording.whole) &&
         !LIFTS_OR_RUNS.test(listing.before) &&
         !listing.followed);
-    const stance = isTaken ? 'off' : stanceOf(listing);
+    const stance = THOSE_ARE_FOR_TRAINING.test(listing.after) ? 'on' : isTaken ? 'off' : stanceOf(listing);
     if (
       stance === 'on' &&
       RECALLS.test(listing.before) &&
@@ -219,6 +231,8 @@ export function readWeekdays(wording: Wording, previous?: string): WeekdayReadin
     const clause = `${listing.before} ${listing.after}`;
     reading.exclusive ||= anyOf('only|just|except').test(clause);
     reading.each ||= !/weekday|during| or /.test(listing.text) || /\b(?:every|each)$/.test(listing.before);
+    if (endsWith('(?:lift|lifting|gym|weights)(?: on| days| are)*').test(listing.before))
+      reading.liftDays.push(...days);
     if (endsWith('(?:run|runs|running)(?: on| days| are)*').test(listing.before))
       reading.runDays.push(...days);
   }

@@ -119,7 +119,7 @@ export function listReader<Stance>(
   cues: Cues<Stance>,
 ): (wording: Wording) => Listing<Stance>[] {
   const one = `\\b(?:${item})\\b`;
-  const joint = '(?: (?:[,/]|and|or|nor|plus|a|an|the|my|some|on|also))* ';
+  const joint = '(?: (?:[,/]|and|or|nor|plus|a|an|the|my|some|on|also|any|all|anything|everything))* ';
   const list = new RegExp(`${one}(?:${joint}${one})*`);
   const anItem = new RegExp(one);
 

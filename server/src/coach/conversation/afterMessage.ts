@@ -1,0 +1,95 @@
+import { SESSION_MINUTES, type CoachMemory } from '@athlete/core/api/coachPlan';
+import { findExercise } from '@athlete/core/exercises/names';
+import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
+import type { Wishes } from '../understanding/understand';
+
+// What one setting becomes once a message is laid over it. Undefined means that the message leaves it alone.
+
+export const union = <Item>(old: Item[] = [], added: Item[], removed: Item[] = []): Item[] =>
+  [...new Set([...old, ...added])].filter((item) => !removed.includes(item)).slice(-40);
+
+export function equipmentAfter(
+  { equipment, exercises, condition }: Wishes,
+  known: Equipment[] | undefined,
+): Equipment[] | undefined {
+  const { have, lack, adds, awayFromGym } = equipment;
+  const hasGym = (known?.length ?? 0) > 5;
+  // "Kettlebell swings" shows that there is a kettlebell.
+  const implied = exercises.include.flatMap((term) =>
+    EQUIPMENT.filter((item) => term.startsWith(`${item.replace('_', ' ')} `) && item !== 'bench'),
+  );
+  let items: Equipment[] | undefined;
+  if (have) items = adds ? union(known, have) : have;
+  else if (condition.travelling || (awayFromGym && (hasGym || !known))) items = [];
+  else if (lack.length > 0)
+    items = known ?? (lack.some((item) => /barbell|rack|machine|cable/.test(item)) ? [...EQUIPMENT] : []);
+  else if (implied.length > 0) items = known ?? [];
+  return (
+    items &&
+    EQUIPMENT.filter((item) => (items.includes(item) || implied.includes(item)) && !lack.includes(item))
+  );
+}
+
+export function minutesAfter({ time }: Wishes, days: number, nowMinutes?: number): number | undefined {
+  const { minutes, weeklyMinutes, step, scale } = time;
+  const relative =
+    nowMinutes && (step ? nowMinutes + step : scale && Math.round((nowMinutes * scale) / 5) * 5);
+  const wanted = minutes ?? (weeklyMinutes ? Math.floor(weeklyMinutes / days) : relative);
+  return wanted ? Math.max(SESSION_MINUTES.min, Math.min(SESSION_MINUTES.max, wanted)) : undefined;
+}
+
+export function activityAfter(
+  { activities: { wanted, unwanted, runKind }, exercises, facts, text }: Wishes,
+  now?: CoachMemory['activity'],
+): CoachMemory['activity'] {
+  const runs = wanted.includes('run') || runKind !== undefined;
+  const lifts = wanted.includes('lift') || facts.split !== undefined;
+  const cardio =
+    wanted.includes('cardio') ||
+    wanted.includes('circuit') ||
+    exercises.include.some((term) => findExercise(term)?.pattern === 'cardio' && term !== 'burpee');
+  const adds =
+    now !== undefined && /\b(?:add|also|too|as well|some|more|throw in|mix in|include)\b/.test(text);
+  if (lifts && (runs || cardio)) return 'both';
+  if (lifts) return adds && now !== 'lift' ? 'both' : 'lift';
+  if (runs || cardio) {
+    if (facts.goal === 'muscle' || facts.goal === 'strength' || (adds && (now === 'lift' || now === 'both')))
+      return 'both';
+    return runs ? 'run' : 'cardio';
+  }
+  if (wanted.includes('mobility')) return adds ? undefined : 'mobility';
+  if (unwanted.includes('lift')) return 'run';
+  return unwanted.includes('cardio') || (unwanted.includes('run') && now === 'run')
+    ? unwanted.includes('cardio')
+      ? 'lift'
+      : 'cardio'
+    : undefined;
+}
+
+export function workoutKind({
+  text,
+  activities: { wanted, runKind },
+  runM,
+  body,
+  exercises,
+  equipment,
+}: Wishes): NonNullable<CoachMemory['workout']>['kind'] {
+  const asked = exercises.include.map((term) => findExercise(term));
+  const wantsToLoosen =
+    /\b(?:tight|stiff)\b/.test(text) &&
+    body.sore.length > 0 &&
+    body.focus.length + wanted.length === 0 &&
+    !equipment.have;
+  if (wanted.includes('mobility') || wantsToLoosen) return 'mobility';
+  if (body.focus.some((focus) => focus !== 'full')) return 'strength';
+  if (
+    wanted.includes('circuit') ||
+    asked.some((exercise) => /Sprints|Rope|Burpee|Jacks/.test(exercise?.name ?? ''))
+  )
+    return 'circuit';
+  if (asked.some((exercise) => exercise?.pattern === 'cardio') && body.focus.length === 0) return 'cardio';
+  if (runM || (body.focus.length === 0 && !wanted.includes('lift') && (runKind || wanted.includes('run'))))
+    return 'run';
+  if (wanted.includes('cardio') || equipment.have?.join() === 'medicine_ball') return 'circuit';
+  return wanted.includes('lift') || body.focus.length > 0 || asked.length > 0 ? 'strength' : undefined;
+}
