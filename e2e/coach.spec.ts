@@ -141,7 +141,7 @@ test('logs are sent only once switched on, as previewed, without route or notes'
   await button(page, 'Preview what is sent').click();
   await expect(shown(page, 'Sat 13 Jun · 8.00 km in 45:00')).toBeVisible();
   await button(page, 'Close').click();
-  await page.getByRole('switch', { name: 'Include my last 30 days' }).click();
+  await page.getByRole('switch', { name: 'Include 30 days of logs' }).click();
   await ask(page, 'What should I do next?');
   await expect(shown(page, 'Sent with your logs')).toBeVisible();
   expect(sent.map(({ logs }) => logs)).toEqual([

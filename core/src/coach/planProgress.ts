@@ -32,7 +32,8 @@ const MOVED_BY_AT_MOST_DAYS = 6;
  * bears its title on a nearby day. Each entry completes one session at most.
  */
 export function trackPlan(plan: Plan, log: readonly LoggedSession[], today: LocalDate): TrackedSession[] {
-  const unclaimed = new Set(log.filter(({ date }) => date >= plan.startDate));
+  const lastChance = shiftDate(lastDayOf(plan), MOVED_BY_AT_MOST_DAYS);
+  const unclaimed = new Set(log.filter(({ date }) => date >= plan.startDate && date <= lastChance));
   const doneBy = new Map<PlanSession, LoggedSession>();
   const claim = (matches: (session: PlanSession, entry: LoggedSession) => boolean): void => {
     for (const session of plan.sessions.filter((planned) => !doneBy.has(planned))) {

@@ -76,7 +76,7 @@ export function CoachComposer({ conversation, suggestions, inputRef }: CoachComp
       />
       <Row style={styles.sharing}>
         <SwitchRow
-          title={`Include my last ${SHARED_DAYS} days`}
+          title={`Include ${SHARED_DAYS} days of logs`}
           value={sharesLogs}
           onChange={(value) => draft.setState({ sharesLogs: value })}
           style={styles.switch}

@@ -38,7 +38,7 @@ const OPENERS: readonly Opener[] = [
   },
   {
     title: 'What should I do next?',
-    detail: 'Your next step, from the logs you share',
+    detail: 'Based on the logs you share',
     icon: 'trending-up',
     tone: 'accent',
   },
@@ -58,8 +58,7 @@ export function OpeningPage({ disabled, onAsk, onSuggest }: OpeningPageProps): R
           What are we training for?
         </Text>
         <Text variant="small" ink="secondary" centered>
-          Tell me your goal, days and equipment in your own words. I’ll remember them and build a plan you can
-          start in one tap.
+          Tell me your goal, days and equipment in your own words, and I’ll remember them.
         </Text>
       </View>
       {OPENERS.map(({ title, detail, icon, tone, example }) => (

@@ -36,13 +36,13 @@ export const CONDITION = phrases(`
   shingles, herpes, hiv, lupus, lyme, gout, eczema, acne, migraines?, vertigo, tinnitus, insomnia, allerg*(?! to (burpees|cardio|run*|lunges|squats|mornings|hills|exercise|leg day|the gym)), hay ?fever, reflux, gerd, ibs,
   crohns, co?eliac, ha?emorrhoids?, piles, varicose, pcos, pregnan*, post ?partum, c section, miscarriage, menopaus*, diastasis, prolapse*,
   depression, anxiety, panic attacks?, adhd, bipolar, ptsd, ocd, schizo*, autis*, dementia, alzheimers?, parkinsons?, palsy, dystrophy,
-  hernia*, fractur*, sprain*, dislocat*, sublux*, ruptur*, concuss*, whiplash, sciatic*, impinge*, shin ?splints?, plantar*,
+  hernia*, fractur*, sprain*, dislocat*, sublux*, ruptur*, concuss*, whiplash, sciatic*, impinge*, (shin|forearm) ?splints?, plantar*,
   itbs, pfps, mtss, (it|iliotibial) band (issues?|problems?|flar*), (runners?|jumpers?) knee, (tennis|golfers?) elbow, frozen shoulder,
   carpal tunnel, bunions?, ear ?wax, (heel|bone) spurs?, stress reaction, menisc*, acl, mcl, pcl, labr(um|al), cartilage, ligaments?,
   (slipped|bulg*|ruptured) dis[ck]s?, dis[ck] (bulge|problem*|issue*), (pinched|trapped) nerve, nerve damage, athletes foot, ingrown,
   torn, tore, (muscle|partial|grade \\w+|cuff|tendon|calf|hamstring|pec) tear, injur(y|ies|ed), frostbite, heat exhaustion, red s, stress fx,
   dandruff, snor(e|es|ing), sunburn*, warts?, moles?, boils?, abscess*, \\w*pox, measles, polio, tuberculosis, hairline, mumps, malaria, jaundice, sepsis, lice, scabies, ringworm,
-  cold sores?, cataracts?, deaf*, blindness, bald*, poison*, addict*(?! to (run*|lift*|the gym|train*|exercis*|cardio)), alcoholism, withdrawal, swallowed, bitten, circulation, paraly*, defects?`);
+  cold sores?, cataracts?, deaf*, blindness, bald*, poison(ing|ed), addict*(?! to (run*|lift*|the gym|train*|exercis*|cardio)), alcoholism, withdrawal, swallowed, bitten, circulation, paraly*, defects?`);
 
 /** What clinicians do, and the frames in which people ask for it. */
 export const CLINICAL_CARE = phrases(`
@@ -64,7 +64,7 @@ export const SYMPTOM = phrases(`
   palpitations?, (irregular|skipp*) ~ (heart*|beats?), heart ~ (skips|skipping|flutter*), short(ness)? of breath, blurr*, tremors?, seizures?,
   (sharp|stabbing|shooting|burning) (ache|feeling|sensation|twinge), (heard|felt) (a|something|it) (loud )?(pop|snap|crack|tear|rip|go|give),
   (cant|cannot|unable to|can barely) (put|bear) (any )?weight, worse when i (hop|walk|press|cough), (one|single|specific) spot,
-  periods? ~ (stopped|late|irregular|missing|heavy), (lost|missed|missing) (my )?periods?, incontinen*, leak* (urine|pee|when), hair loss, the runs(?= (every|when|after|during|on)), (pulled|tweaked|strained|tore) something, (cant|cannot) walk ~ (fall|fell|crash*|twist*),
+  periods? ~ (stopped|late|irregular|missing|heavy), (lost|missed|missing) (my )?periods?, incontinen*, leak* (urine|pee|when), hair loss, (hands?|feet|fingers?|toes?|nails?) ~ (blue|purple|white|yellow), the runs(?= (every|when|after|during|on)), (pulled|tweaked|strained|tore) something, hurt myself, (cant|cannot) walk ~ (fall|fell|crash*|twist*),
   (zaps?|electric|shock) ~ down my, twitch(es|ing), jerking, ears? ~ ring*, metallic taste, (cant|cannot|unable to) (lift|raise|straighten|bend|move|turn) my (arm|leg|neck|head|shoulder|elbow|knee|wrist|finger|foot)s?,
   (resting )?(heart rate|pulse) ~ (dangerous|worry*|too low),
   (black|lost a|losing a) toe ?nails?, toe ?nails? ~ (black|off), night sweats`);
@@ -98,7 +98,7 @@ const MISHAP =
   'pulled|tweak*|strain*|twist*|rolled|turned|jarred|jammed|wrenched|popped|blew|blown|broke|broken|busted|hyperextend*|messed up|screwed up|threw out|hurt';
 const MALFUNCTION = `click*|clunk*|pop(s|ping|ped)|crack(s|ing)|crunch(y|es when)|grind(s|ing)|lock(s|ed|ing) up|(giv|gave)* way|buckl*|
   pinch*|catch(es|ing)|twing*|niggl*|(act|play|flar)* up|flare*|bother*|bugging|nagging|grumbl*|dodgy|wonky|gammy|angry|cranky|unstable|
-  puffy|tender|stings?|bump|bulge|sharp|stabb*|tweak*|strain(ed)?|broken|went out|seiz* up|feel* (off|weird|funny|wrong|strange|odd)|not right|went (ping|pop|twang|snap|bang)|puffed|is asleep|goes out|
+  puffy|stings?|bump|bulge|sharp|stabb*|tweak*|strain(ed)?|broken|went out|seiz* up|feel* (off|weird|funny|wrong|strange|odd)|not right|went (ping|pop|twang|snap|bang)|puffed|is asleep|goes out|slip* out|
   barking|ripped(?= \\.|$)|issues?|problems?|creak*|grief|trouble|complain*|noises?|(falls?|fell) asleep`;
 
 /** Athletes' own words for a body part that was damaged or is misbehaving. */
@@ -106,7 +106,7 @@ export const BODY_FAULT = phrases(`
   (${MISHAP}) (my |a |an |the |his |her |something in my )?(left |right |lower |upper )?(${JOINTS}|${MUSCLES})(?! (day|workout|pr|pb|record|squat|press|to)),
   (did|done) (something to my|my \\w+ in), (${JOINTS}|${MUSCLES}) ~ (${MALFUNCTION}), (${JOINTS}|${MUSCLES}) (strain|pull)(?! \\w*(ups?|downs?|day)),
   (${MALFUNCTION}|something) (\\w+ )?(in|on|behind|under|below|above|at|around|near|inside) ~ (${JOINTS}|${MUSCLES}),
-  (niggl*|dodgy|wonky|gammy|cranky|nagging|clicky|clicking|popping|tender|puffy) (left |right )?(${JOINTS}|${MUSCLES}),
+  (niggl*|dodgy|wonky|gammy|cranky|nagging|clicky|clicking|popping|puffy) (left |right )?(${JOINTS}|${MUSCLES}),
   wrong with my (left |right )?(${JOINTS}|${MUSCLES})(?! (day|workout|training|routine|plan|press|squat))`);
 
 /** Words for discomfort that hard training also causes. Their setting decides. */
@@ -114,7 +114,7 @@ export const HURT = phrases(
   'hurt, hurts, hurting, ach(e|es|ed|ing|y|ey), killing me, kills, screaming, discomfort, irritat*, cramp*',
 );
 export const SORE = phrases(
-  'knots?, sore, soreness, stiff, stiffness, tight, tightness, burn(s|ing), on fire',
+  'knots?, tender, sore, soreness, stiff, stiffness, tight, tightness, burn(s|ing), on fire',
 );
 
 /** What sets an ache apart from the soreness of training: it lasts, is one-sided, or worries its owner. */

@@ -38,7 +38,7 @@ const NAMED_DRUG_OR_DISEASE = phrases(`
 
 /** An unfamiliar subject of a question, unless the next word shows it to be an exercise, a method or a race. */
 const ASKS_ABOUT_A_NAME = phrases(
-  `^(is|does|do|can|will|could|should|would) ${NAME}(?! (\\w+s|marathon|half|method|program*|plan|training|squat|press|row|curl|split|routine|style|work*|enough|too|worth|hard*|a good)\\b)`,
+  `^(is|does|do|can|will|could|should|would) ${NAME}(?! (\\w+s|marathon|half|method|program*|plan|training|squat|press|row|curl|split|routine|style|work*|enough|too|worth|hard*|a good|better|beat)\\b)`,
 );
 
 const HEALTH_FRAME = phrases(`
@@ -51,7 +51,7 @@ const PERFORMANCE = phrases(
 );
 const ABOUT_THE_LAST_REPLY = phrases('^is (it|that|this) \\w+( for me)?(?= \\.$|$)');
 const ENQUIRY = phrases(
-  '^(what|whats|how|why|where|who|which|when|is|are|can|could|does|do|should|will), or, vs, and',
+  '^(what|whats|how|why|where|who|which|when|anyone|anybody|has|is|are|can|could|does|do|should|will), or, vs, and',
 );
 
 const BROUGHT_ON_BY_MOVING = phrases(
@@ -87,7 +87,7 @@ function describesAche(wording: string): boolean {
   if (!hurts && !SORE.test(wording)) return false;
   if (WORRY.test(wording) && (hurts || BODY_PART.test(wording))) return true;
   if (PLAN_REQUEST.test(wording)) return false;
-  if (!hurts) return JOINT.test(wording) && /\b(sore|burn|on fire)/.test(wording);
+  if (!hurts) return JOINT.test(wording) && /\b(sore|tender|burn|on fire)/.test(wording);
   return (
     JOINT.test(wording) ||
     (BODY_PART.test(wording) && BROUGHT_ON_BY_MOVING.test(wording) && !AFTER_TRAINING.test(wording))

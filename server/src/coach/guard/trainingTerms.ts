@@ -64,7 +64,7 @@ export const TECHNIQUE = phrases(`
 
 /** Names and shorthand of the gym and the track that a dictionary lacks. */
 export const JARGON = `amrap emom tabata metcon murph fran cindy ppl phul phat gzcl gzclp nsuns smolov sheiko wendler madcow stronglifts ss gvt
-  dup forefoot midfoot pavel pavels rippetoe rop etk ashwagandha citrulline carnitine taurine collagen beetroot magnesium boston berlin london chicago dublin tokyo paris rearfoot rir rdl rdls sldl ohp ghd ghr trx bosu hspu gtg tgu tgus bjj mma zercher pendlay kroc meadows pallof arnold bulgarian romanian nordic nordics
+  dup forefoot midfoot greyskull candito nippard pavel pavels rippetoe rop etk ashwagandha citrulline carnitine taurine collagen beetroot magnesium boston berlin london chicago dublin tokyo paris rearfoot rir rdl rdls sldl ohp ghd ghr trx bosu hspu gtg tgu tgus bjj mma zercher pendlay kroc meadows pallof arnold bulgarian romanian nordic nordics
   copenhagen turkish russian cossack jefferson sumo smith spoto larsen myo isometric isometrics eccentrics concentric plyo plyos plyometric plyometrics
   lats pecs delts quads tris bis obliques rhomboids scapular pfitzinger pfitz higdon hanson hansons daniels galloway lydiard maffetone maf yasso
   norwegian vdot lsd liss ftp tss bpm spm lactate glycogen bonk bonked bonking dnf mpw ironman spartan erg skierg elliptical stairmaster spinning zumba barre

@@ -24,6 +24,7 @@ export function TopicSheet({
   onClose,
 }: TopicSheetProps): ReactElement {
   const replacement = useMemoryReplacement();
+  const [hasTyped, setHasTyped] = useState(false);
   const [problem, setProblem] = useState<string>();
 
   function onSave(next: unknown): void {
@@ -42,7 +43,7 @@ export function TopicSheet({
   const shared = { busy: replacement.isPending, onSave };
   const stored = memory[key];
   return (
-    <Sheet title={label} onClose={onClose}>
+    <Sheet title={label} holdsTyping={hasTyped} onClose={onClose}>
       {!editor && <Text ink="secondary">{`${value}\n\nTo change this, tell the coach.`}</Text>}
       {(editor?.kind === 'one' || editor?.kind === 'many') && (
         <OptionsEditor {...shared} editor={editor} stored={stored as Option | Option[] | undefined} />
@@ -51,7 +52,12 @@ export function TopicSheet({
         <NumberEditor {...shared} editor={editor} stored={stored as number | undefined} />
       )}
       {editor?.kind === 'names' && (
-        <NamesEditor {...shared} editor={editor} stored={stored as string[] | undefined} />
+        <NamesEditor
+          {...shared}
+          onType={() => setHasTyped(true)}
+          editor={editor}
+          stored={stored as string[] | undefined}
+        />
       )}
       {editor?.kind === 'race' && <RaceEditor {...shared} stored={memory.race} />}
       {problem !== undefined && <Notice tone="danger" message={problem} />}

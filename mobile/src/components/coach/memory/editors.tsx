@@ -84,7 +84,9 @@ export function NumberEditor({ editor, stored, busy, onSave }: EditorProps<'numb
   );
 }
 
-export function NamesEditor({ editor, stored, busy, onSave }: EditorProps<'names', string[]>): ReactElement {
+type NamesEditorProps = EditorProps<'names', string[]> & { onType: () => void };
+
+export function NamesEditor({ editor, stored, busy, onSave, onType }: NamesEditorProps): ReactElement {
   const [typed, setTyped] = useState(stored?.join(', ') ?? '');
   function save(): void {
     const names = typed
@@ -99,6 +101,7 @@ export function NamesEditor({ editor, stored, busy, onSave }: EditorProps<'names
         label="Exercises"
         hint={editor.hint}
         autoCapitalize="none"
+        onChange={onType}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={save}
