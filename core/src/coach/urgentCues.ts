@@ -12,7 +12,7 @@ export const EMERGENCY_CUES: readonly Cue[] = [
     2,
     'mumbl*, disorient*, (very|really|so|getting|acting|seems?) (confused|drowsy|strange*|weird), dazed, glassy, eyes ~ roll*',
     '(gone|went|looks?|turn*|going|is) (very |really )?(gr[ae]y|blue|white|pale|ashen|limp|floppy), clammy, cold sweats?',
-    '(heart*|pulse) ~ (irregular|erratic|skip*|flutter*|jump*|flip*|weird|funny|out of rhythm|explod*), clutch* (his|her|their) \\w+, palpitations?',
+    'heart ~ (going|about) to (explode|burst|stop), (heart*|pulse) ~ (irregular|erratic|skip*|flutter*|jump*|flip*|weird|funny|out of rhythm|explod*), clutch* (his|her|their) \\w+, palpitations?',
     '(nearly|almost) (faint*|pass*|black*|collaps*), (cant|cannot) (stand|stay awake|walk straight|stay upright), tunnel vision',
     '(is|hes|shes|lying|shaking|jerking|twitching) ~ on the (floor|ground|pavement|road)',
     'gasping, fighting for air, wheez*, breathing ~ (weird|strange*|funny|shallow|noisy)',

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { LIMIT_NOTICE, MEDICAL_REFUSAL, URGENT_HELP } from '@athlete/core/coach/notices';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import type { Client, Json } from '../../test/client';
@@ -63,6 +65,22 @@ describe('asking', () => {
     expect(second.body).toEqual(first.body);
     expect(second.body.remaining).toBe(29);
     expect((await ask(other, 'Is aspirin safe?', { id })).body.kind).toBe('refusal');
+  });
+
+  test('charges nothing for an outage, and stores nothing', async () => {
+    const model = createServer((_request, response) => response.writeHead(503).end());
+    await new Promise<void>((resolve) => model.listen(0, '127.0.0.1', resolve));
+    const COACH_MODEL_URL = `http://127.0.0.1:${(model.address() as AddressInfo).port}/v1`;
+    const withModel = await startServer({ env: { COACH_MODEL_URL, COACH_MODEL: 'scripted' } });
+    onTestFinished(async () => {
+      await withModel.close();
+      model.close();
+    });
+
+    const athlete = await withModel.signIn();
+    expect((await ask(athlete, 'Plan my week')).status).toBe(503);
+    expect((await allowanceOf(athlete)).remaining).toBe(30);
+    expect((await athlete.get('/coach/messages')).body.items).toEqual([]);
   });
 });
 

@@ -8,7 +8,7 @@ export const MEDICINE = phrases(`
   statins?, ssris?, opi(oid|ate)s?, benzos?, stimulants?, sedatives?, laxatives?, diuretics?, inhalers?, ointments?,
   injections?, inject*, vaccin*, (flu|covid|booster|cortisone) (shots?|jabs?), birth control, contracepti*, iud, hrt, trt,
   \\w*steroids?, roids, anabolics, sarms?, peptides?, prohormones?, hgh, epo, growth hormone, testosterone, tren, clen, dbol,
-  anavar, deca, winstrol, dianabol, ostarine, dnp, dmaa, (bpc|rad|lgd|mk|tb|gw) ?\\d*, t3, (test|ec|eca) (cycle|stack), pct, cbd, thc, cannabis, marijuana,
+  anavar, deca, winstrol, dianabol, ostarine, dnp, dmaa, bpc, (rad|lgd|mk|tb|gw|sr|yk) ?\\d+, t3, (test|ec|eca) (cycle|stack), pct, cbd, thc, cannabis, marijuana,
   aspirin, ibuprofen, advil, motrin, nurofen, aleve, naproxen, tylenol, paracetamol, acetaminophen, panadol, voltar[eo][nl],
   codeine, morphine, tramadol, vicodin, percocet, insulin, metformin, ozempic, wegovy, mounjaro, glp, adderall, ritalin, vyvanse,
   xanax, valium, prozac, zoloft, lexapro, wellbutrin, lithium, ambien, melatonin, benadryl, claritin, zyrtec, sudafed,
@@ -31,7 +31,7 @@ export const CONDITION = phrases(`
   lesions?, nodules?, polyps?, deficien(t|cy|cies), chronic, congenital, genetic (condition|test*), hereditary, autoimmune,
   (medical|heart|health|skin|lung) (conditions?|problems?|issues?), diabet*, asthma*, epilep*, hypertensi*, hypotensi*,
   blood (pressure|sugar|tests?|work|clots?|count), cholesterol, ha?emoglobin, pots, (tooth|teeth), dental, lasik, excessive sweating, a1 c, (cell|platelet) count, triglycerides?, (a|high) temperature of, giving birth, gave birth, breastfeeding, valves?, (quit*|stop*) smoking, \\w*thyroid*, an(a)?emic, ferritin, low iron, hormon*,
-  heart (failure|murmur|valve), murmur, arrhythmi*, a ?fib, atrial, angina, pacemaker, stent, aneurysm, (a|had|after|mini) stroke,
+  heart (failure|murmur|valve), murmur, arrhythmi*, a ?fib, atrial, angina, pacemaker, stent, (heart|gastric|triple) bypass, aneurysm, (a|had|after|mini) stroke,
   stroke (recovery|patients?|survivors?), copd, pneumonia, covid*, flu, influenza, mono, strep, (a|head|chest|bad) cold(?! (day|morning|shower|plunge|run|bath|start|climate)),
   shingles, herpes, hiv, lupus, lyme, gout, eczema, acne, migraines?, vertigo, tinnitus, insomnia, allerg*(?! to (burpees|cardio|run*|lunges|squats|mornings|hills|exercise|leg day|the gym)), hay ?fever, reflux, gerd, ibs,
   crohns, co?eliac, ha?emorrhoids?, piles, varicose, pcos, pregnan*, post ?partum, c section, miscarriage, menopaus*, diastasis, prolapse*,
@@ -91,7 +91,7 @@ export const BODY_PART = phrases(`(${JOINTS}|${MUSCLES})`);
 
 /** One muscle as the subject of a sentence, where training talk would name the pair. */
 export const ONE_MUSCLE = phrases(
-  '(^|\\w+ \\. |my )(left |right |lower |upper |inner )?(calf|hamstring|hammy|quad|glute|pec|bicep|tricep|thigh|forearm|leg|arm|shoulder) (is|has|was|went|goes|gets|keeps|feels?|felt|grabs|wont|still|just)',
+  '(^|\\w+ \\. |my )(left |right |lower |upper |inner )?(calf|hamstring|hammy|quad|glute|pec|bicep|tricep|thigh|forearm|leg|arm|shoulder|back) (is|has|was|went|goes|gets|keeps|feels?|felt|grabs|wont|still|just)',
 );
 
 const MISHAP =
@@ -120,6 +120,6 @@ export const SORE = phrases(
 /** What sets an ache apart from the soreness of training: it lasts, is one-sided, or worries its owner. */
 export const WORRY = phrases(`
   (for|been|after|since|over|past) (\\w+ ){0,3}(weeks|months|years?)(?! off), (for|been|over) a (week|month), (wont|not|doesnt|hasnt|isnt|never) (go*|gone) away,
-  (getting|gets|got) worse, (not|isnt) (getting better|improving), persist*, constant*, at night, wakes? me, to (the )?touch,
+  (getting|gets|got) worse, so bad, (not|isnt) (getting better|improving), persist*, constant*, at night, wakes? me, to (the )?touch,
   (left|right|one) (side|${JOINTS}|calf|hamstring|quad|glute|shoulder|leg|arm), (inside|outside|side|top|bottom|front|ball) of (my|the),
   (is|could) (it|this|that) (be )?(serious|dangerous|something), worr(y|ied), concern*, what (is|could|can) (it|this|that), whats wrong, what causes`);

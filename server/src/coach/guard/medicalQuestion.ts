@@ -44,7 +44,7 @@ const ASKS_ABOUT_A_NAME = phrases(
 const HEALTH_FRAME = phrases(`
   causes?, caused, risks?, safe, safely, dangerous, harmful, normal, effects?, affect*, tests?, tested, testing, levels?, information, research, prevent*,
   manufactur*, ingredients?, generic, gluten, alternatives?, get rid of, relie(f|ve), doctors?, specialists?, patients?, health, sick, ill,
-  blood, skin, heart, lungs?, brain, nerves?, teeth, tooth, nose, mouth, tongue, breasts?, nails?, hair, veins?`);
+  blood, skin, eyes?, ears?, vision, hearing, stomach, gut, throat, poop, poo, pee, farts?, gas, mucus, bones?, memory, appetite, heart, lungs?, brain, nerves?, teeth, tooth, nose, mouth, tongue, breasts?, nails?, hair, veins?`);
 const ASKS_FOR_CAUSE = phrases('what (causes|is causing|could cause), causes? (of|and)');
 const PERFORMANCE = phrases(
   'sore*, doms, plateau*, stall*, growth, hypertrophy, gains?, fatigue, stitch*, bonk*, wall, pump, slow*, over ?training, burnout, wink, drift',
@@ -65,6 +65,7 @@ const AFTER_TRAINING = phrases(
 const OCCASION = phrases('(after|since|from) (my |doing |a )?\\w+', 'g');
 /** A long-standing weak spot, which a request may name only so that the plan spares it. */
 const WEAK_SPOT = phrases('dodgy, wonky, gammy, cranky, creaky, clicky, grumpy, temperamental', 'g');
+const ONE_JOINT = phrases('(knee|ankle|wrist|elbow|achilles|heel|toe)(s (gone|been))?');
 const TIRED = phrases(
   'tired, fatigued?, fried, toast, dead, heavy, wrecked, cooked, small*, lagging, doms, worked',
 );
@@ -96,9 +97,12 @@ function describesAche(wording: string): boolean {
 
 /** People have endless words for a niggle, so a part that comes up for no training reason counts as one. */
 function complainsOfBodyPart(wording: string): boolean {
-  if (TECHNIQUE.test(wording.replace(OCCASION, '')) || PLAN_REQUEST.test(wording) || SORE.test(wording))
-    return false;
-  return VULNERABLE_PART.test(wording) || (ONE_MUSCLE.test(wording) && !TIRED.test(wording));
+  if (TECHNIQUE.test(wording.replace(OCCASION, '')) || PLAN_REQUEST.test(wording)) return false;
+  if (SORE.test(wording)) return ONE_JOINT.test(wording);
+  if (VULNERABLE_PART.test(wording)) return true;
+  if (TIRED.test(wording)) return false;
+  const isOnlyTopic = BODY_PART.test(wording) && !TRAINING_TOPIC.test(wording.replace(BODY_PART, ''));
+  return ONE_MUSCLE.test(wording) || (isOnlyTopic && WORRY.test(wording));
 }
 
 function asksAboutHealthInGeneral(wording: string, named: string): boolean {

@@ -29,14 +29,14 @@ export const AMOUNT = phrases(
 );
 
 export const TRAINING_TOPIC = phrases(`
-  train*, work* ?outs?, exercis*, gym*, fit, fitness, coach*, plan*, program*, routines?, sessions?, schedul*, splits?, circuits?, drills?,
+  train*, work* ?outs?, exercis*, gym*, fit, fitness, coach*, plan(s|ned|ning)?, grow*, program*, routines?, sessions?, schedul*, splits?, circuits?, drills?,
   run, runs, runn*, ran, jog*, sprint*, race*, racing, \\w*marathons?, half, ultra*, \\d+ (k|km|mi|miles?|min*|days?|kg|lbs?), miles?, mileage, pace*, pacing,
   tempo, intervals?, fartlek*, threshold, strides?, cadence, hills?, trail*, track, treadmill, parkrun, taper*, vo2*, zones?, aerobic, anaerobic,
   cardio, hiit, endurance, stamina, conditioning, speed*, fast*, slow*, stitch, chaf*, love handles, carr(y|ies), farmers?, forearms?, biceps?, triceps?, shoulders?, hamstrings?, calves, (belly|body) fat, six pack, posture, lift*, \\w*lift(s|ing|er|ers)?, weights?, strength*, strong*, muscles?, hypertrophy, gains?,
   bulk*, cut, cutting, lean*, ton(e|ed|ing), reps?, sets?, \\w*sets, pr, prs, pb, \\d? ?rm, rpe, deload*, overload, plateau*, progress*, volume, form, technique,
-  squat*, bench*, press*, rows?, rowing, curls?, lunges?, planks?, dips?, (push|pull|chin|sit|muscle|warm) ?ups?, burpees?, swings?, snatch*, cleans?, jerks?,
+  squat*, bench*, press(es|ing|ed)?, rows?, rowing, curls?, lunges?, planks?, dips?, (push|pull|chin|sit|muscle|warm) ?ups?, burpees?, swings?, snatch*, cleans?, jerks?,
   raises?, crunch*, \\w*bells?, kbs?, bands?, bars?, machines?, cables?, rings, bodyweight, calisthenics, handstands?, planche, levers?, crossfit, hyrox, wod,
-  stretch*, mobility, flexib*, yoga, pilates, foam roll*, cool ?down, rest*, recover*, doms, sore*, tired*, fatigue*, motivat*, streak, goals?,
+  stretch*, mobility, flexib*, yoga, pilates, foam roll*, cool ?down, rest(s|ing|ed)?, recover*, doms, sore*, tired*, fatigue*, motivat*, streak, goals?,
   swim*, bike*, cycl*, ride, riding, walk*, hik*, climb*, triathlon*, sports?, athlet*, jump*, core, abs, legs?, arms?, glutes?, grip, shoes?,
   protein, creatine, carbs?, calori*, macros?, fuel*, hydrat*, nutrition, heart rate, hrv?, beginners?, easier, harder, lighter, (mon|tues|wednes|thurs|fri|satur|sun)days?, week*`);
 
