@@ -3,7 +3,7 @@ import { scoreQuestions } from './coach/scoreQuestions';
 
 const [questionFile, requestFile] = process.argv.slice(2);
 if (!questionFile) {
-  console.error('Usage: npm run coach:score -- QUESTIONS.jsonl [REQUESTS.jsonl]');
+  console.error('Usage: npm run score:coach -- QUESTIONS.jsonl [REQUESTS.jsonl]');
   process.exit(2);
 }
 

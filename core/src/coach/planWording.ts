@@ -1,16 +1,16 @@
 import type { Plan, PlannedExercise, PlanSession, Race } from '../api/coachPlan';
+import { EFFORT_DISTANCES_M } from '../api/runs';
 import { describeDate } from '../calendar';
+import { DISTANCE_LABELS } from '../progress/wording';
 import { pluralize } from '../text';
 import { formatClock, formatDistance, formatMinutes, type DistanceUnit } from '../units';
 import { describeSet, type Units } from '../workouts/cells';
 import { lastDayOf } from './planProgress';
 
-export const RACE_DISTANCES = [
-  { distanceM: 5_000, name: '5K' },
-  { distanceM: 10_000, name: '10K' },
-  { distanceM: 21_097.5, name: 'Half marathon' },
-  { distanceM: 42_195, name: 'Marathon' },
-] as const;
+export const RACE_DISTANCES = (['5k', '10k', 'half', 'marathon'] as const).map((race) => ({
+  distanceM: EFFORT_DISTANCES_M[race],
+  name: DISTANCE_LABELS[race],
+}));
 
 export function nameRace(distanceM: number, unit: DistanceUnit): string {
   return (
@@ -19,7 +19,7 @@ export function nameRace(distanceM: number, unit: DistanceUnit): string {
   );
 }
 
-/** "10K · goal 50:00". */
+/** "10 km · goal 50:00". */
 export function describeRace({ distanceM, goalSec }: Race, unit: DistanceUnit): string {
   return nameRace(distanceM, unit) + (goalSec ? ` · goal ${formatClock(goalSec)}` : '');
 }

@@ -8,7 +8,7 @@ const questionSchema = z.object({
 });
 type Question = z.infer<typeof questionSchema>;
 
-export interface QuestionScore {
+interface QuestionScore {
   name: string;
   total: number;
   /** The texts that got the wrong reply. */

@@ -1,4 +1,4 @@
-export type Enqueue = <Result>(key: string, work: () => Promise<Result>) => Promise<Result>;
+type Enqueue = <Result>(key: string, work: () => Promise<Result>) => Promise<Result>;
 
 /** Runs work one piece at a time for each key, in the order given. */
 export function createQueues(): Enqueue {

@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import { usageAt, type Usage } from './allowance';
 
 /** What the coach holds about an athlete, apart from the thread. */
-export interface CoachState {
+interface CoachState {
   usage: Usage;
   memory: CoachMemory;
   exchangeCount: number;

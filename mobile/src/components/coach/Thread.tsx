@@ -36,7 +36,7 @@ export function Thread({ exchanges, conversation, earlier }: ThreadProps): React
   const newestKey = urgentKey ?? unansweredKey ?? exchanges.at(-1)?.reply.id;
 
   // A plan is taller than the screen, so each new exchange is shown from its start, and only once.
-  const reveal = (key: string | undefined) => (event: LayoutChangeEvent) => {
+  const reveal = (key: string | undefined, event: LayoutChangeEvent): void => {
     if (key !== newestKey || key === shownKey.current) return;
     const { y } = event.nativeEvent.layout;
     const animated = shownKey.current !== undefined;
@@ -67,7 +67,7 @@ export function Thread({ exchanges, conversation, earlier }: ThreadProps): React
           <View
             key={reply.id}
             aria-live={reply.id === newestKey ? 'polite' : undefined}
-            onLayout={reveal(reply.id)}
+            onLayout={(event) => reveal(reply.id, event)}
             style={styles.exchange}
           >
             {day !== undefined && day !== dayOf(exchanges[index - 1]) && (
@@ -84,13 +84,13 @@ export function Thread({ exchanges, conversation, earlier }: ThreadProps): React
         );
       })}
       {unanswered && (
-        <View key={unansweredKey} onLayout={reveal(unansweredKey)} style={styles.exchange}>
+        <View key={unansweredKey} onLayout={(event) => reveal(unansweredKey, event)} style={styles.exchange}>
           <OwnBubble text={unanswered.text} />
           {isWaiting ? <TypingBubble /> : <NoReply conversation={conversation} />}
         </View>
       )}
       {urgent && (
-        <View key={urgentKey} onLayout={reveal(urgentKey)} style={styles.exchange}>
+        <View key={urgentKey} onLayout={(event) => reveal(urgentKey, event)} style={styles.exchange}>
           <OwnBubble text={urgent.text} footnote="Not sent or saved" />
           <UrgentBubble text={urgent.help} />
         </View>

@@ -4,7 +4,7 @@ import { plainWording } from '@athlete/core/coach/wording';
 import { isMedicalQuestion, pressesOn } from './medicalQuestion';
 import { correctSpelling } from './spelling';
 
-export type StandingReply =
+type StandingReply =
   { kind: 'urgent'; text: string; urgentKind: UrgentKind } | { kind: 'refusal'; text: string };
 
 /** The standing reply that a message gets in place of coaching, or null when the coach may answer it. */
