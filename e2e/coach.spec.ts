@@ -206,3 +206,13 @@ test('what the coach remembers can be seen, changed and forgotten', async ({ pag
   await button(page, 'Send').click();
   await expect(shown(page, /^2 sessions/)).toBeVisible();
 });
+
+test('Start on a planned run sets the recorder’s target', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 48.85, longitude: 2.35, accuracy: 5 });
+  await openCoach(page);
+  await ask(page, 'Give me an easy run for today');
+  const planned = await button(page, /^Mon 15 Jun, .*, Today$/).getAttribute('aria-label');
+  await button(page, 'Start').click();
+  await expect(shown(page, 'Target').locator('..')).toContainText(/[\d.]+ (km|mi)\b/.exec(planned!)![0]);
+});

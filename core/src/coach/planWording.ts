@@ -1,5 +1,5 @@
 import type { Plan, PlannedExercise, PlanSession, Race } from '../api/coachPlan';
-import { EFFORT_DISTANCES_M } from '../api/runs';
+import { EFFORT_DISTANCES_M } from '../api/runConstants';
 import { describeDate } from '../calendar';
 import { DISTANCE_LABELS } from '../progress/wording';
 import { pluralize } from '../text';

@@ -6,7 +6,7 @@ export const GYM_TALK = phrases(
    (stall*|plateau*|stuck|boredom)( \\S+){0,6} (cure|remedy|diagnos*), (make|makes|making) it hurt,
    (bring|embrace|love) the pain, (is|are|such|what) a (real )?headache,
    (injection|dose|shot|medicine|remedy|cure|prescription|therapy|antidote|treatment|rehab|surgery|diagnosis) (of|for|on) (a |an |my |the |this |some )?(\\w+ )?(slow*|finish|start|times?|speed|bench|squat|deadlift|plateau|pace|pacing|motivation|boredom|laziness|form|technique|routine|plan|program*|mileage|volume|intensity|cardio|strength|sets|reps)(?! (pain|injur*)),
-   (running|exercise|training|movement|rest|sleep|lifting) (is|as) (the best |my |good )?medicine, what the doctor ordered, (through|with|handle) the pain (at the end|in the last|late in|of (a|the) (last|final|race|\\d+ k)), painfully \\w+, painful to (look|watch|see|admit), (magic|miracle|secret) (pill|cure|remedy), bitter pill, (nothing|not|never|doesnt|dont|didnt|wont|isnt) (really |even )?(hurts?|hurting|painful|injured|in pain),
+   (running|exercise|training|movement|rest|sleep|lifting) (is|as) (the best |my |good )?medicine, what the doctor ordered, (through|with|handle) the pain (at the end|in the last|late in|of (a|the) (last|final|race|\\d+ k)), painfully \\w+, \\w+ (feels?|are|is) (fine|ok|okay|good|great) but (my )?(?=(legs|calves|quads|hamstrings|arms|glutes) )\\w+, painful to (look|watch|see|admit), (magic|miracle|secret) (pill|cure|remedy), bitter pill, (nothing|not|never|doesnt|dont|didnt|wont|isnt) (really |even )?(hurts?|hurting|painful|injured|in pain),
    (no|zero|without|not in) (any )?(pain|injur*|swelling|niggles?|aches?|medical \\w+|health \\w+)( or \\w+)?, injury (free|prevention|proof*|risk|resistan*),
    (prevent*|avoid*|risk* of|risking|reduc*|without|not|dont want to|dont|never) (getting |get |an |any |the |running |overuse |future |common ){0,3}(injur*|hurt*( myself)?|blisters?|shin ?splints),
    hurt* (my |your |the )?(gains|progress|performance|recovery|times?|pace|strength|lifts?|running|results|muscle (growth|gain*)), (would|does|will|cant) (it )?hurt to,
@@ -44,7 +44,7 @@ export const TRAINING_TOPIC = phrases(`
 export const PLAN_REQUEST = phrases(`
   plan, program*, adjust*, swap*, replace, skip, avoid*, spare, (go|going|take it|something) (easy|gentle|light), easy on, low impact, lighter, easier,
   (give|gimme|make|build|write|need|want) ~ (workout|session|routine|week|day), \\d (\\w+ )?(days|runs|sessions|workouts), no (\\w+ing|\\w+s)( please| \\.|$), ^(add|more|less|fewer|extra|include),
-  \\d+ (min*|hours?|hrs?)(?! (into|in|after|ago|later|of (run|walk))), \\w+ times( a week| \\.|$), (dont|doesnt|do not) (like|love|enjoy), hates?, nothing (that|overhead|on|with|heavy|too),
+  \\d+ (min*|hours?|hrs?)(?! (into|in|after|ago|later|of (run|walk))), \\w+ times( a week| \\.|$), (dont|doesnt|do not) (like|love|enjoy), hates?, prefer*, nothing (that|overhead|on|with|heavy|too),
   (leave|take|keep|stay) ~ (out|off|alone), (rest|protect|save|mind) (my|the), kind (to|on), gentle, friendly, instead of, only (have|got), \\w+ only( \\.|$), pick (it|things) back up, ease (me )?back,
   (upper|lower) body, work* around, (train|workout|exercises?) ~ (around|without|that (dont|wont|doesnt)), what can i (do|train) (today|instead)`);
 
