@@ -14,6 +14,7 @@ export const IMPORT_LIMITS = {
   csvLines: 500_000,
   xmlDepth: 50,
   entries: 30_000,
+  readingMinutes: 15,
 } as const;
 
 export function describeBytes(bytes: number): string {

@@ -62,9 +62,9 @@ describe('import', () => {
   test('an import is undone as a whole, by its owner alone, and can be done again', async () => {
     const [athlete, other] = [await server.signIn(), await server.signIn()];
     const own = (await athlete.put(`/workouts/${randomUUID()}`, aWorkout())).body;
-    const { id } = (await athlete.post('/imports', uploadOf(archive, kg, 'mine.zip'))).body;
+    const { id } = (await athlete.post('/imports', uploadOf(archive, kg, 'mine%20%C3%BC 100%.zip'))).body;
     expect((await athlete.get('/imports')).body.items).toMatchObject([
-      { id, fileName: 'mine.zip', status: 'done', runs: 1 },
+      { id, fileName: 'mine ü 100%.zip', status: 'done', runs: 1 },
     ]);
     const { cursor } = (await athlete.get('/training/changes')).body;
 

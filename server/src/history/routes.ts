@@ -1,6 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { mkdtemp, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { unescape } from 'node:querystring';
 import { pipeline } from 'node:stream/promises';
 import { cursorQuery, noContent, pageOf } from '@athlete/core/api/envelope';
 import { idParams } from '@athlete/core/api/fields';
@@ -34,7 +35,9 @@ async function receiveUpload(request: FastifyRequest, file: string): Promise<Omi
       if (part.type === 'field') fields.set(part.fieldname, part.value || undefined);
       else {
         await pipeline(part.file, createWriteStream(file));
-        if (part.fieldname === 'file') fileName = fitText(part.filename, TEXT_LIMITS.title) ?? 'The file';
+        // React Native percent-encodes the name.
+        if (part.fieldname === 'file')
+          fileName = fitText(unescape(part.filename ?? ''), TEXT_LIMITS.title) ?? 'The file';
       }
     }
   } catch (error) {

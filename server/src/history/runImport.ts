@@ -4,6 +4,7 @@ import { tooLarge, unusableFile } from '../http/errors';
 import type { Services } from '../services';
 import type { WorkerTask } from '../workers/workers';
 import { beginImport, undoImport } from './imports';
+import { IMPORT_LIMITS } from './limits';
 import type { Plan, planImport, PlanRequest } from './plan.worker';
 import { updateRunningImport, writeEntries } from './writeEntries';
 
@@ -42,9 +43,15 @@ async function plan(
     .execute();
   const { timeZone = account.timeZone, weightUnit } = options;
   const reading = { timeZone, weightUnit, distanceUnit: account.units };
-  return inLane(() =>
-    workers.run(planTask, { ...channels, fileName, file, stored, options: reading, now: now() }),
-  );
+  const request = { ...channels, fileName, file, stored, options: reading, now: now() };
+  return inLane(() => {
+    const { readingMinutes } = IMPORT_LIMITS;
+    const deadline = AbortSignal.timeout(readingMinutes * 60_000);
+    return workers.run(planTask, request, deadline).catch((error: unknown) => {
+      if (!deadline.aborted) throw error;
+      throw tooLarge(`Reading it took over ${readingMinutes} minutes. Import it in smaller parts.`);
+    });
+  });
 }
 
 /** Reads the whole upload in a worker before writing any of it, and takes back what it wrote if it then fails. */
