@@ -130,7 +130,3 @@ export function useRun(id: string | undefined): RunEntry | undefined {
 export function useSyncState(id: string): SyncState {
   return useTrainingStore(({ unsynced }) => unsynced.get(id) ?? 'synced');
 }
-
-export function useUnsyncedCount(): number {
-  return useTrainingStore(({ unsynced }) => unsynced.size);
-}
