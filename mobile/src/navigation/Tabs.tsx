@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useIsAthlete } from '@/hooks/account';
 import type { TabRoutes } from '@/routes';
 import { FeedTab } from '@/screens/feed/FeedTab';
@@ -13,10 +13,19 @@ const TrainTab = lazyScreen(async () => (await import('@/screens/train/TrainTab'
 const CoachTab = lazyScreen(async () => (await import('@/screens/coach/CoachTab')).CoachTab);
 const MessagesTab = lazyScreen(async () => (await import('@/screens/chat/MessagesTab')).MessagesTab);
 
+/** Feed goes first. Then Train is made ready, since most athletes open it next. */
+const PRELOAD_TRAIN_AFTER_MS = 300;
+
 export function Tabs(): ReactElement {
   const isAthlete = useIsAthlete();
   // The tabs lie at the bottom of the stack for as long as the app runs.
   useSignUpJourney();
+  useEffect(() => {
+    if (!isAthlete) return;
+    const timer = setTimeout(TrainTab.preload, PRELOAD_TRAIN_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isAthlete]);
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,11 +1,11 @@
 import type { ComponentType, ReactElement } from 'react';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
-import { loadOnUse } from '@/components/ui/loadOnUse';
+import { loadOnUse, type LoadedOnUse } from '@/components/ui/loadOnUse';
 import { Skeleton } from '@/components/ui/Skeleton';
 
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
+): LoadedOnUse<Props> {
   return loadOnUse(load, <Skeleton />);
 }
 
