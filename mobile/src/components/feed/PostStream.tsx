@@ -39,6 +39,9 @@ export function PostStream({ segment, lead, empty }: PostStreamProps): ReactElem
     setPlayingId(viewableItems.find(({ item }) => item?.mediaType === 'video')?.item?.id);
   }, []);
 
+  // FlashList redraws every row when this changes, and a like should redraw one.
+  const renderPost = useCallback(({ item }: { item: Post }) => <PostEntry post={item} inView={item.id === playingId} />, [playingId]);
+
   const [returnTo, setReturnTo] = useState(interruptedPostId);
   const returnIndex = pages.items?.findIndex(({ id }) => id === returnTo) ?? -1;
   const signingUp = useGateStore((gate) => gate.waiting !== null);
@@ -54,7 +57,7 @@ export function PostStream({ segment, lead, empty }: PostStreamProps): ReactElem
     <PagedList
       ref={list}
       pages={pages}
-      renderItem={({ item }) => <PostEntry post={item} inView={item.id === playingId} />}
+      renderItem={renderPost}
       getItemType={(post) => post.mediaType}
       viewabilityConfig={MOSTLY_IN_VIEW}
       onViewableItemsChanged={pickVideo}

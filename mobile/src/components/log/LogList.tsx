@@ -22,6 +22,8 @@ import { NothingLogged } from './NothingLogged';
 
 // The list lays out every row that it is given, so a long history is handed over a page at a time.
 const PAGE_ENTRIES = 100;
+// FlashList would draw and measure the first rows two at a time.
+const FIRST_SCREENFUL = { initialDrawBatchSize: 5 };
 const NO_FILTER: LogFilter = { kind: 'all', query: '' };
 const KINDS = [
   { kind: 'all', label: 'All', tone: 'accent' },
@@ -111,6 +113,7 @@ export function LogList(): ReactElement {
       }
       onEndReached={() => entries.length === limit && setLimit(limit + PAGE_ENTRIES)}
       drawDistance={250}
+      overrideProps={FIRST_SCREENFUL}
       onEndReachedThreshold={3}
       refreshing={refreshing}
       onRefresh={refresh}
