@@ -40,7 +40,10 @@ export function PostStream({ segment, lead, empty }: PostStreamProps): ReactElem
   }, []);
 
   // FlashList redraws every row when this changes, and a like should redraw one.
-  const renderPost = useCallback(({ item }: { item: Post }) => <PostEntry post={item} inView={item.id === playingId} />, [playingId]);
+  const renderPost = useCallback(
+    ({ item }: { item: Post }) => <PostEntry post={item} inView={item.id === playingId} />,
+    [playingId],
+  );
 
   const [returnTo, setReturnTo] = useState(interruptedPostId);
   const returnIndex = pages.items?.findIndex(({ id }) => id === returnTo) ?? -1;
