@@ -50,6 +50,20 @@ export default defineConfig(
     },
   },
   {
+    // These pass in Node and Chromium, and in the type libraries that phones share, but Hermes may lack them.
+    files: ['{core,mobile}/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.*', ...tests],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'toReversed', 'toSpliced', 'with'].map((property) => ({ property })),
+        ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+          (property) => ({ object: 'Intl', property }),
+        ),
+      ],
+    },
+  },
+  {
     files: tests,
     extends: [typescript.configs.disableTypeChecked],
     rules: {

@@ -45,13 +45,19 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     // Splits are spoken while the screen is off.
     infoPlist: { UIBackgroundModes: ['audio'] },
-    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    // Even an empty list asks for a capability that a free Apple account cannot sign.
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
   },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PAGE_COLOR },
-    // The task manager schedules persisted jobs without declaring the first; the rest timer needs the second.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      // The task manager schedules persisted jobs without declaring this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // The rest timer is late without them. Android 12 grants the first by itself, and later versions the second.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_EXACT_ALARM',
+    ],
     intentFilters: linkHost
       ? [
           {
@@ -90,7 +96,10 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
-    'expo-localization',
+    // The app is in English, and a mirrored layout would part a chart's labels from its drawing.
+    ['expo-localization', { supportsRTL: false }],
+    // Android shows only an icon's outline, also on the notice of a run being recorded.
+    ['expo-notifications', { icon: './assets/mark.png' }],
     'expo-video',
     'react-native-compressor',
   ],

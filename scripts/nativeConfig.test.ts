@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { expo } from './expo';
 
-const config = JSON.parse(
-  expo(['config', '--type', 'introspect', '--json'], { ATHLETE_SERVER_URL: 'https://club.example' }),
-);
-const { ios, android } = config._internal.modResults;
+const builtFor = (serverUrl: string) =>
+  JSON.parse(expo(['config', '--type', 'introspect', '--json'], { ATHLETE_SERVER_URL: serverUrl }))._internal
+    .modResults;
+const { ios, android } = builtFor('https://club.example');
+const development = builtFor('http://192.168.1.20:3000');
 
 test('iOS may record in the background, and says why it asks for each permission', () => {
   expect(ios.infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['location', 'audio']));
@@ -21,6 +22,10 @@ test('iOS asks for no push entitlement, since notifications are local only', () 
   expect(ios.entitlements).not.toHaveProperty('aps-environment');
 });
 
+test('a development build asks for no entitlement, so a free Apple account can sign it', () => {
+  expect(development.ios.entitlements).toEqual({});
+});
+
 test('Android may record in the background and has room for years of routes', () => {
   const permissions = android.manifest.manifest['uses-permission'].map(
     ({ $ }: { $: Record<string, string> }) => $['android:name']!.replace('android.permission.', ''),
@@ -32,6 +37,7 @@ test('Android may record in the background and has room for years of routes', ()
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'RECEIVE_BOOT_COMPLETED',
+      'USE_EXACT_ALARM',
     ]),
   );
   expect(android.gradleProperties).toContainEqual({

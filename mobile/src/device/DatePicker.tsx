@@ -25,6 +25,7 @@ export function DatePicker({ label, value, onChange }: DatePickerProps): ReactEl
     <Pressable
       role="button"
       aria-label={label}
+      aria-valuetext={describeDate(value, 'full')}
       style={styles.button}
       onPress={() => DateTimePickerAndroid.open(picker)}
     >

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface OverlayProps {
@@ -11,6 +11,11 @@ interface OverlayProps {
 
 /** Lies over the whole app. iOS presents one Modal at a time, and a dialog may follow a sheet, so it gets a window. */
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
+  // A phone's keyboard would stay in front of it, typing into a field behind it.
+  useEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal

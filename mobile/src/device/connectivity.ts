@@ -1,12 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
-import { serverUrl } from './serverAddress';
+import { AppState } from 'react-native';
 
 export function watchConnection(onChange: (online: boolean) => void): () => void {
-  // By default NetInfo polls a Google host.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
+  // By default NetInfo polls a Google host, but a club's server may sit on a network that has no way out.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const stop = NetInfo.addEventListener((state) => onChange(state.isConnected !== false));
+  // iOS reports no change that came while the app was suspended.
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
   });
-  // Not `isInternetReachable`: a club's server may sit on a network that has no way out.
-  return NetInfo.addEventListener((state) => onChange(state.isConnected !== false));
+  return () => {
+    stop();
+    foreground.remove();
+  };
 }

@@ -13,7 +13,7 @@ export const mediaFiles = {
   uri: (name: string): Promise<string> => Promise.resolve(fileNamed(name).uri),
   formPart: (name: string): Promise<Blob> => {
     const { uri, type } = fileNamed(name);
-    // React Native streams a form part of this shape from disk.
+    // React Native reads a form part of this shape from disk.
     return Promise.resolve({ uri, name, type } as unknown as Blob);
   },
   remove: (name: string): Promise<void> => {

@@ -67,6 +67,8 @@ export async function pickMedia(source: MediaSource): Promise<PickedMedia | null
     return keepPick(
       await ImagePicker.launchImageLibraryAsync({
         mediaTypes: source === 'library' ? ['images', 'videos'] : 'images',
+        // Otherwise iOS fails on a video that is only in iCloud.
+        shouldDownloadFromNetwork: true,
       }),
     );
   }

@@ -3,8 +3,14 @@ export interface DeviceStorage {
   get<Value>(key: string): Promise<Value | undefined>;
   getMany<Value>(keys: readonly string[]): Promise<(Value | undefined)[]>;
   set(key: string, value: unknown): Promise<void>;
-  /** One transaction on Android and the web. iOS writes the entries in order. */
-  setMany(entries: readonly (readonly [key: string, value: unknown])[]): Promise<void>;
+  /**
+   * One transaction on Android and the web. iOS writes the entries in order.
+   * `often` is for keys that are rewritten every second, whose cost must not grow with all else that is stored.
+   */
+  setMany(
+    entries: readonly (readonly [key: string, value: unknown])[],
+    options?: { often?: boolean },
+  ): Promise<void>;
   remove(keys: readonly string[]): Promise<void>;
   keys(prefix: string): Promise<string[]>;
 }

@@ -13,14 +13,18 @@ export function signalRestOver(): void {
   Vibration.vibrate();
 }
 
+let hasAsked = false;
+
 async function mayNotify(): Promise<boolean> {
   // Android shows its permission prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync(REST_ALARM, {
     name: 'Rest timer',
     importance: Notifications.AndroidImportance.HIGH,
   });
-  const current = await Notifications.getPermissionsAsync();
-  if (current.status !== Notifications.PermissionStatus.UNDETERMINED) return current.granted;
+  // Not `status`, which on Android is "denied" before anyone has been asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || hasAsked) return granted;
+  hasAsked = true;
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 

@@ -8,6 +8,9 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+// From iOS 26 a swipe anywhere goes back, which would take the drags meant for sliders and charts.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SignIn = lazyScreen(async () => (await import('@/screens/account/SignIn')).SignIn);
 const ProfileSetup = lazyScreen(async () => (await import('@/screens/account/ProfileSetup')).ProfileSetup);
 
@@ -18,7 +21,7 @@ export function RootStack(): ReactElement {
     access === 'guest' || access === stage || stage === 'moderator';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {stackedScreens
         .filter(({ access }) => isAllowed(access))

@@ -38,7 +38,7 @@ export function Plot({
   onTap,
 }: PlotProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const touch = useRef({ startX: 0, slid: false });
+  const touch = useRef({ startX: 0, leftEdge: 0, slid: false });
   const { ticks, spots, tickYs, marks } = useMemo(() => {
     const values = points.map(({ y }) => y);
     const ticks = axisTicks(form === 'bars' ? 0 : Math.min(...values), Math.max(...values), axis);
@@ -49,7 +49,7 @@ export function Plot({
   const bandWidth = form === 'line' ? 2 : Math.min(Math.max(width / points.length, 3), 40);
   const tickWidth = TICK_WIDTHS[(points.at(-1)?.tick.length ?? 0) > 6 ? 'long' : 'short'];
   const indexAt = ({ nativeEvent }: GestureResponderEvent): number =>
-    nearestSpot(spots, nativeEvent.locationX);
+    nearestSpot(spots, nativeEvent.pageX - touch.current.leftEdge);
 
   return (
     <View
@@ -59,8 +59,8 @@ export function Plot({
       style={styles.plot}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.floor(layout.width))}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={({ nativeEvent }) => {
-        touch.current = { startX: nativeEvent.pageX, slid: false };
+      onResponderGrant={({ nativeEvent: { pageX, locationX } }) => {
+        touch.current = { startX: pageX, leftEdge: pageX - locationX, slid: false };
       }}
       onResponderMove={(event) => {
         touch.current.slid ||= Math.abs(event.nativeEvent.pageX - touch.current.startX) > TAP_SLOP;

@@ -1,5 +1,5 @@
 import { formatClock } from '@athlete/core/units';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Fill, Row } from '@/components/ui/Row';
@@ -19,9 +19,11 @@ interface CutSliderProps {
 /** Chooses how much to cut from one end of a run: by dragging, or finely with the buttons. */
 export function CutSlider({ end, seconds, wholeSec, onChange }: CutSliderProps): ReactElement {
   const [width, setWidth] = useState(0);
+  // Android measures `locationX` from whichever view the finger has strayed onto.
+  const leftEdge = useRef(0);
   const isStart = end === 'start';
   const slide = ({ nativeEvent }: GestureResponderEvent): void => {
-    const share = (nativeEvent.locationX - THUMB / 2) / (width - THUMB);
+    const share = (nativeEvent.pageX - leftEdge.current - THUMB / 2) / (width - THUMB);
     onChange(Math.round((isStart ? share : 1 - share) * wholeSec));
   };
 
@@ -52,7 +54,12 @@ export function CutSlider({ end, seconds, wholeSec, onChange }: CutSliderProps):
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={slide}
+        onResponderGrant={(event) => {
+          leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+          slide(event);
+          // Keeps Android's scroll view from taking the drag.
+          return true;
+        }}
         onResponderMove={slide}
       >
         <View style={[styles.parts, { flexDirection: isStart ? 'row' : 'row-reverse' }]}>

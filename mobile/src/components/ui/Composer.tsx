@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_TARGET, type Tone } from '@/theme';
 import { CharacterCounter, isOverLimit } from './CharacterCounter';
 import { IconButton } from './IconButton';
@@ -29,7 +29,8 @@ export function Composer({
   const [contentHeight, setContentHeight] = useState(0);
   const text = input.value.trim();
   const tooLong = isOverLimit(text, limit);
-  const height = input.value === '' ? TOUCH_TARGET : Math.min(contentHeight, MAX_HEIGHT);
+  // Only a browser needs telling. Given a height, iOS stops reporting that of the text, and the box never grows.
+  const fitted = Platform.OS === 'web' && { height: input.value === '' ? TOUCH_TARGET : contentHeight };
   return (
     <View style={styles.composer}>
       <CharacterCounter text={text} limit={limit} />
@@ -40,7 +41,7 @@ export function Composer({
           multiline
           invalid={tooLong}
           onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
-          style={[styles.input, { height }]}
+          style={[styles.input, fitted]}
         />
         <IconButton
           icon="arrow-up"
@@ -57,5 +58,5 @@ export function Composer({
 const styles = StyleSheet.create({
   composer: { gap: space.xs },
   row: { alignItems: 'flex-end' },
-  input: { flex: 1, borderRadius: radius.log, paddingHorizontal: space.lg },
+  input: { flex: 1, maxHeight: MAX_HEIGHT, borderRadius: radius.log, paddingHorizontal: space.lg },
 });

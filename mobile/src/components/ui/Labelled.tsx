@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/announcement';
 import { space } from '@/theme';
 import { Text } from './Text';
 
@@ -16,6 +17,7 @@ export function Labelled({
   error,
   children,
 }: LabelledProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label" ink="secondary">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/hooks/announcement';
 import { useIsOnline } from '@/hooks/online';
 import { radius, space, tones, type Tone } from '@/theme';
 import { Button } from './Button';
@@ -20,6 +21,7 @@ interface NoticeProps {
 /** A message in the page: information, a warning, or a failure with its way out. */
 export function Notice({ title, message, tone = 'info', icon, action, banner }: NoticeProps): ReactElement {
   const alarming = tone === 'danger' || tone === 'warning';
+  useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}

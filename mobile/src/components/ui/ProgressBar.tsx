@@ -13,6 +13,7 @@ export function ProgressBar({ label, share, tone = 'accent' }: ProgressBarProps)
   const percent = Math.round(Math.min(Math.max(share, 0), 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

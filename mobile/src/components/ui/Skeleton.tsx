@@ -12,7 +12,7 @@ export function Bone(
 /** Stands in for content that is loading: three cards, or the Bones that it is given. */
 export function Skeleton({ children }: { children?: ReactNode }): ReactElement {
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
       {children ?? [0, 1, 2].map((card) => <Bone key={card} height={72} borderRadius={radius.card} />)}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OnKeyboard } from '@/device/keyboard';
 import { hideToast, useToastStore } from '@/stores/toast';
 import { colors, radius, space, tones } from '@/theme';
 import { Button } from './Button';
@@ -26,38 +27,33 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, failed, action } = toast;
   return (
-    <Row
-      role={failed ? 'alert' : 'status'}
-      style={[
-        styles.toast,
-        failed && styles.failed,
-        !action && styles.untouchable,
-        { bottom: bottom + LIFT },
-      ]}
+    <OnKeyboard
+      homeInset={bottom}
+      style={[styles.place, !action && styles.untouchable, { bottom: bottom + LIFT }]}
     >
-      <Text variant="small" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Button
-          label={action.label}
-          look="plain"
-          size="compact"
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        />
-      )}
-    </Row>
+      <Row role={failed ? 'alert' : 'status'} style={[styles.toast, failed && styles.failed]}>
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            look="plain"
+            size="compact"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
+    </OnKeyboard>
   );
 }
 
 const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.lg, right: space.lg },
   toast: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
     paddingLeft: space.lg,
     paddingRight: space.xs,
     borderRadius: radius.tile,

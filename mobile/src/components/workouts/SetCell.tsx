@@ -1,7 +1,7 @@
 import { cellText, scaleOf, type Cell, type SetField } from '@athlete/core/workouts/cells';
 import { followersOf, tidyTimes, typeInSets } from '@athlete/core/workouts/edits';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useUnits } from '@/hooks/account';
 import { editExercise, type ExercisePlace } from '@/hooks/workoutDrafts';
 import { draftIn } from '@/stores/workoutDrafts';
@@ -16,6 +16,10 @@ const KEYPADS = {
   reps: { inputMode: 'numeric' },
   seconds: { keyboardType: 'numbers-and-punctuation' },
 } as const;
+
+// On Android, a drag that begins on a centred single-line box does not scroll the page.
+const LETS_PAGE_SCROLL =
+  Platform.OS === 'android' && ({ multiline: true, submitBehavior: 'blurAndSubmit' } as const);
 
 interface SetCellProps extends ExercisePlace {
   setId: number;
@@ -62,6 +66,7 @@ export function SetCell({
     <Input
       label={`${setName} ${columnName(field, units)}`}
       {...KEYPADS[field]}
+      {...LETS_PAGE_SCROLL}
       value={cellText(field, cell, scale)}
       placeholder={field === 'seconds' ? (scale === 1 ? 'sec' : 'min') : '–'}
       invalid={invalid}

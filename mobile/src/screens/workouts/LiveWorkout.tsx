@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { EditorScroll } from '@/components/workouts/EditorScroll';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
 import { LiveFigures } from '@/components/workouts/LiveFigures';
 import { RestBar } from '@/components/workouts/RestBar';
@@ -49,9 +48,10 @@ export function LiveWorkout({ navigation }: ScreenProps<'LiveWorkout'>): ReactEl
         </Screen>
       ) : (
         <Screen
-          scroll={false}
+          tight
           title={title}
           underHeader={<LiveFigures />}
+          dock={<RestBar />}
           actions={
             <Button
               label="Finish"
@@ -63,12 +63,9 @@ export function LiveWorkout({ navigation }: ScreenProps<'LiveWorkout'>): ReactEl
             />
           }
         >
-          <EditorScroll>
-            <ExerciseList slot={LIVE_SLOT} />
-            <WorkoutDetails slot={LIVE_SLOT} />
-            <Button label="Discard workout" tone="danger" look="plain" onPress={() => void discard()} />
-          </EditorScroll>
-          <RestBar />
+          <ExerciseList slot={LIVE_SLOT} />
+          <WorkoutDetails slot={LIVE_SLOT} />
+          <Button label="Discard workout" tone="danger" look="plain" onPress={() => void discard()} />
         </Screen>
       )}
     </WhenLoaded>

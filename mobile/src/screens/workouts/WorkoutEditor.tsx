@@ -4,7 +4,6 @@ import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { EditorScroll } from '@/components/workouts/EditorScroll';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
 import { MissingWorkout } from '@/components/workouts/MissingWorkout';
 import { WhenLoaded } from '@/components/workouts/WhenLoaded';
@@ -60,7 +59,7 @@ function Editor({
 
   return (
     <Screen
-      scroll={false}
+      tight
       title={title}
       actions={<Button label="Save" tone="success" size="compact" busy={saving} onPress={save} />}
       banner={
@@ -73,10 +72,8 @@ function Editor({
         )
       }
     >
-      <EditorScroll>
-        <WorkoutDetails slot={slot} />
-        <ExerciseList slot={slot} />
-      </EditorScroll>
+      <WorkoutDetails slot={slot} />
+      <ExerciseList slot={slot} />
     </Screen>
   );
 }

@@ -83,7 +83,7 @@ export class RunJournal {
         fixes.slice(chunk * CHUNK_FIXES, (chunk + 1) * CHUNK_FIXES),
       ]);
     }
-    await this.storage.setMany([...entries, [this.key(`${run.id}/alive`), aliveMs]]);
+    await this.storage.setMany([...entries, [this.key(`${run.id}/alive`), aliveMs]], { often: true });
     this.writtenRun = run;
     this.writtenFixes = count;
   }
