@@ -83,6 +83,16 @@ describe('adjusting a plan', () => {
     expect(plan!.sessions[0]!.date > '2027-01-06').toBe(true);
   });
 
+  it('applies an edited memory when asked to update the plan', () => {
+    const week = ask(WEEK);
+    const { plan } = followUp({ ...week, memory: { ...week.memory, daysPerWeek: 5 } }, 'Update my plan');
+    expect(plan!.sessions).toHaveLength(5);
+  });
+
+  it('names the next session when asked what is next', () => {
+    expect(followUp(ask(WEEK), 'What should I do next?').text).toContain('Next up today: Upper body');
+  });
+
   it('remembers nothing from a message that contradicts itself', () => {
     const week = ask(WEEK);
     expect(followUp(week, '5 days a week, weekends only')).toEqual({

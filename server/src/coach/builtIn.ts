@@ -28,6 +28,7 @@ const ABOUT_TRAINING = anyOf(
 const FORGET = anyOf(
   'forget (?:everything|it all|all of that|what i (?:said|told you))|(?:reset|clear|wipe) (?:your|my|the) (?:memory|preferences)',
 );
+const WHAT_NEXT = /^whats? (?:should i do )?(?:next|now)[ .]*$/;
 const TODAYS_SESSION =
   /^whats? (?:is |should i do |do i do |am i doing |do i have )?(?:on |up |my |the |planned |for |workout |session |plan )*(?:today(?: workout| session| run)?|next (?:workout|session|run))(?: \.)?$/;
 
@@ -49,7 +50,8 @@ export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanI
 
   const ahead = sessionsAhead(request);
   const [next] = ahead;
-  if (plan && next && TODAYS_SESSION.test(text)) {
+  // With no logs to go on, the next step is the plan's next session.
+  if (plan && next && (TODAYS_SESSION.test(text) || (!request.logs && WHAT_NEXT.test(text)))) {
     const rest = next.date === today ? '' : 'Today is for rest. ';
     return {
       text: `${rest}Next up ${onDay(next.date, today)}: ${describeSession(next, units)}. ${next.note ?? ''}`.trim(),

@@ -127,7 +127,9 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   const { text, body, activities, runM, condition, time, facts } = wishes;
   const forWeeks =
     shapesAWeek(wishes) ||
-    SEVERAL_SESSIONS.test(text.replace(/\b(?:last|next|this|all|per|a|for \d+) weeks?\b|\b(?:km|mile) weekly\b/g, ''));
+    SEVERAL_SESSIONS.test(
+      text.replace(/\b(?:last|next|this|all|per|a|for \d+) weeks?\b|\b(?:km|mile) weekly\b/g, ''),
+    );
   const namesWork = some(body.focus, activities.wanted, activities.runKind, runM, wishes.exercises.include);
   const hasContent =
     shapesAWeek(wishes) || reportsChange(wishes) || setsLimits(wishes) || describesTraining(wishes);

@@ -163,7 +163,7 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
       !wishes.counts.weeks &&
       revisedSessions(
         ahead,
-        wishes,
+        said,
         briefFor(request, { ...request.memory, race: brief.memory.race && request.memory.race }),
         brief,
       ),

@@ -95,7 +95,8 @@ export function readRace(wording: Wording, request: BrainRequest, resultM?: numb
   const race: RaceWish = { cancelled, named, distanceM: mention && metresOf(mention.text) };
 
   const isOneRun = mention && (ONE_RUN_NOW.test(wording.whole) || /^(?:run|jog)\b/.test(mention.after));
-  if (isOneRun && !BUILDS_UP.test(`${wording.unread} ${mention.text}`)) return { race: { cancelled, named }, runM: race.distanceM };
+  if (isOneRun && !BUILDS_UP.test(`${wording.unread} ${mention.text}`))
+    return { race: { cancelled, named }, runM: race.distanceM };
 
   const distanceM = race.distanceM ?? known?.distanceM ?? resultM;
   const { goalSec, resultSec } = distanceM ? readTimes(wording, distanceM) : {};
