@@ -13,7 +13,7 @@ import { useSaveDraft } from '@/hooks/useSaveDraft';
 import { useDraft } from '@/hooks/workoutDrafts';
 import type { ScreenProps } from '@/routes';
 import { ask } from '@/stores/dialog';
-import { useTrainingStore, useWorkout } from '@/stores/training/store';
+import { useTrainingStore, useLoggedWorkout } from '@/stores/training/store';
 import { draftIn, PAST_SLOT, putDraft } from '@/stores/workoutDrafts';
 
 function openDraft(slot: string): void {
@@ -82,7 +82,7 @@ function Editor({
 export function WorkoutEditor({ route, navigation }: ScreenProps<'WorkoutEditor'>): ReactElement {
   const slot = route.params?.workoutId ?? PAST_SLOT;
   const title = slot === PAST_SLOT ? 'Past workout' : 'Edit workout';
-  const saved = useWorkout(slot);
+  const saved = useLoggedWorkout(slot);
   // Changes outlive a deletion on another phone: saving them brings the workout back.
   const isEdited = useDraft(slot, ({ edited }) => edited);
   return (

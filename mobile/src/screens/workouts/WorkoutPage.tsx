@@ -12,12 +12,12 @@ import { WorkoutHeadline } from '@/components/workouts/WorkoutHeadline';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import type { ScreenProps } from '@/routes';
 import { showFailure, showToast } from '@/stores/toast';
-import { training, useWorkout } from '@/stores/training/store';
+import { training, useLoggedWorkout } from '@/stores/training/store';
 
 /** A saved workout. Straight after Finish it is also the summary. */
 export function WorkoutPage({ route, navigation }: ScreenProps<'Workout'>): ReactElement {
   const { workoutId, justFinished } = route.params;
-  const workout = useWorkout(workoutId);
+  const workout = useLoggedWorkout(workoutId);
   const startWorkout = useStartWorkout();
   if (!workout) {
     return (

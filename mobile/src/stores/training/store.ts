@@ -119,7 +119,7 @@ export function startTrainingSync(): () => void {
   };
 }
 
-export function useWorkout(id: string | undefined): WorkoutEntry | undefined {
+export function useLoggedWorkout(id: string | undefined): WorkoutEntry | undefined {
   return useTrainingStore(({ workouts }) => workouts.find((workout) => workout.id === id));
 }
 
