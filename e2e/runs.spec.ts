@@ -33,11 +33,6 @@ async function openSavedRun(page: Page, athlete: TestAthlete, run: object): Prom
   return id;
 }
 
-async function chooseOption(page: Page, name: string): Promise<void> {
-  await button(page, 'Run options').click();
-  await button(page, name).click();
-}
-
 /** The app is killed only once the disk has caught up, which in real time takes a moment and not a kilometre. */
 async function reloadOnceWritten(page: Page, text: string): Promise<void> {
   const readDisk = () =>
@@ -99,7 +94,7 @@ test('acceptance check 5: with location denied, Start run explains and takes a t
   const athlete = await signIn(page);
   await openRecorder(page);
   await expect(shown(page, 'Location access is denied')).toBeVisible();
-  await button(page, 'Enter a run manually').click();
+  await button(page, 'Enter a run by hand').click();
 
   await page.getByRole('radio', { name: 'Treadmill' }).click();
   await page.getByLabel('Distance (km)').fill('12,5');
@@ -214,16 +209,16 @@ test("a run's page hides its ends, trims off a ride, edits, and undoes a delete"
   await expect(shown(page, 'Start and end are showing')).toBeVisible();
   await expect(figure(page, 'Pace')).toBeVisible();
 
-  await chooseOption(page, 'Trim');
+  await button(page, 'Trim run').click();
   await button(page, 'Cut it').click();
   await button(page, 'Save trim').click();
   await expect(shown(page, 'Best efforts')).toBeVisible();
   await expect(figure(page, 'Average pace: 5:00 /km')).toBeVisible();
 
-  await chooseOption(page, 'Edit');
+  await button(page, 'Edit run').click();
   await page.getByLabel('Notes').fill('Got a lift home');
   await button(page, 'Save run').click();
-  await chooseOption(page, 'Delete');
+  await button(page, 'Delete run').click();
   await syncedRuns(athlete, 0);
   await button(page, 'Undo').click();
   await syncedRuns(athlete, 1);

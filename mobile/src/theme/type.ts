@@ -17,3 +17,16 @@ export const typeScale = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typeScale;
+
+/**
+ * How far the phone's text size may enlarge a text. As in the system's own type, what is large already grows
+ * least. `tight` is for bars, tables and chips, whose room is fixed. Running text has no limit.
+ */
+export const TEXT_GROWTH: Partial<Record<TextVariant, number>> & { tight: number } = {
+  hero: 1.2,
+  display: 1.3,
+  figure: 1.5,
+  title: 1.4,
+  section: 1.6,
+  tight: 1.3,
+};

@@ -23,7 +23,7 @@ export function WelcomeFrame({ title, message, withMark, children }: WelcomeFram
       contentContainerStyle={[styles.page, { paddingTop: top + space.xl, paddingBottom: bottom + space.xl }]}
     >
       <View style={styles.greeting}>
-        {withMark && <Image source={mark} alt="" style={styles.mark} />}
+        {withMark && <Image source={mark} accessibilityLabel="" style={styles.mark} />}
         <Text role="heading" aria-level={1} variant={withMark ? 'display' : 'title'} centered>
           {title}
         </Text>
@@ -38,6 +38,6 @@ export function WelcomeFrame({ title, message, withMark, children }: WelcomeFram
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xl, gap: space.lg },
-  greeting: { alignItems: 'center', gap: space.sm, marginBottom: space.sm },
-  mark: { width: 160, height: 160, marginVertical: -space.xl },
+  greeting: { gap: space.sm, marginBottom: space.sm },
+  mark: { alignSelf: 'center', width: 160, height: 160, marginVertical: -space.xl },
 });

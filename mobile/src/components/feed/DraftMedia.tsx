@@ -30,7 +30,7 @@ export function DraftMedia({ media, locked, onChange }: DraftMediaProps): ReactE
         <Image
           source={preview}
           contentFit="contain"
-          alt={media.poster ? 'Your video' : 'Your photo'}
+          accessibilityLabel={media.poster ? 'Your video' : 'Your photo'}
           style={styles.preview}
         />
         <IconButton

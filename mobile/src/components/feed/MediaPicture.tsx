@@ -12,7 +12,7 @@ export function MediaPicture({ url, blurhash }: { url: string; blurhash: string 
       recyclingKey={url}
       placeholder={{ blurhash }}
       placeholderContentFit="cover"
-      alt=""
+      accessibilityLabel=""
       style={styles.picture}
     />
   );

@@ -12,6 +12,14 @@ interface AvatarProps {
   size?: number;
 }
 
+const GROUNDS = [tones.accent, tones.workout, tones.run, tones.plan, tones.info, tones.warning];
+
+/** A name always gets the same colour, which tells people apart in a list. */
+function groundFor(name: string | null | undefined): string {
+  const sum = [...(name ?? '')].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return (name ? GROUNDS[sum % GROUNDS.length]?.fill : undefined) ?? colors.input;
+}
+
 /** A ringed picture, or the first letter of the name. */
 export function Avatar({ person, size = 44 }: AvatarProps): ReactElement {
   const [initial] = person?.displayName?.toUpperCase() ?? '';
@@ -21,11 +29,11 @@ export function Avatar({ person, size = 44 }: AvatarProps): ReactElement {
         <Image
           source={absoluteUrl(person.avatarUrl)}
           recyclingKey={person.avatarUrl}
-          alt=""
+          accessibilityLabel=""
           style={styles.face}
         />
       ) : (
-        <View style={styles.face}>
+        <View style={[styles.face, { backgroundColor: groundFor(person?.displayName) }]}>
           {initial ? (
             <Text
               variant="strong"

@@ -39,7 +39,7 @@ export function Byline({ author, createdAt, small }: BylineProps): ReactElement 
           <Text variant="caption" ink="muted" numberOfLines={1} style={styles.shrinks}>
             @{author.handle}
           </Text>
-          <Text variant="caption" ink="muted">
+          <Text variant="caption" ink="muted" numberOfLines={1} style={styles.age}>
             · {age}
           </Text>
         </Row>
@@ -50,5 +50,6 @@ export function Byline({ author, createdAt, small }: BylineProps): ReactElement 
 
 const styles = StyleSheet.create({
   byline: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  age: { flexShrink: 0 },
   shrinks: { flexShrink: 1 },
 });

@@ -14,6 +14,7 @@ export function PersonRow({ person, trailing, onPress }: PersonRowProps): ReactE
   return (
     <ListRow
       leading={<Avatar person={person} />}
+      lines={1}
       title={person.displayName}
       detail={`@${person.handle}`}
       trailing={trailing ?? (person.isSample ? <Chip label="Sample" tone="neutral" /> : undefined)}

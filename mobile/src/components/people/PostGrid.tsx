@@ -4,23 +4,37 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaPicture } from '@/components/feed/MediaPicture';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/PagedList';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAccount } from '@/hooks/account';
 import { usePostsBy } from '@/hooks/posts';
 import { colors, radius, space } from '@/theme';
 import { ProfileSummary } from './ProfileSummary';
 
 /** A profile's summary above its posts. */
 export function PostGrid({ profile }: { profile: Profile }): ReactElement {
+  const navigation = useNavigation();
+  const isOwn = useAccount()?.id === profile.id;
   return (
     <PagedList
       pages={usePostsBy(profile.id)}
       numColumns={3}
       ListHeaderComponent={<ProfileSummary profile={profile} />}
       renderItem={({ item }) => <PostTile post={item} />}
-      empty={<EmptyState icon="images-outline" tone="neutral" title="No posts yet" />}
+      empty={
+        <EmptyState icon="images-outline" tone="neutral" title="No posts yet">
+          {isOwn && (
+            <Button
+              label="Share your first post"
+              look="tinted"
+              onPress={() => navigation.navigate('CreatePost')}
+            />
+          )}
+        </EmptyState>
+      }
     />
   );
 }

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useUnits } from '@/hooks/account';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
+import { TEXT_GROWTH } from '@/theme';
 
 export interface RecordGroupProps {
   title: string;
@@ -28,7 +29,7 @@ export function RecordGroup({ title, records }: RecordGroupProps): ReactElement 
               title={describeCategory(record)}
               detail={describeDate(record.date, 'dayMonthYear')}
               trailing={
-                <Text variant="section" ink={kind}>
+                <Text variant="section" ink={kind} maxFontSizeMultiplier={TEXT_GROWTH.tight}>
                   {formatMeasure(record.measure, record.value, choice)}
                 </Text>
               }

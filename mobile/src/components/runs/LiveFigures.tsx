@@ -17,6 +17,7 @@ import { useNow } from '@/hooks/clock';
 import type { LiveRun } from '@/stores/liveRun/journal';
 import { useLiveRunStore } from '@/stores/liveRun/store';
 import type { Ink } from '@/theme';
+import { TEXT_GROWTH } from '@/theme';
 import { RaceCard } from './RaceCard';
 
 const UNIT_NAMES: Record<DistanceUnit, string> = { km: 'Kilometres', mi: 'Miles' };
@@ -72,10 +73,10 @@ function Figure({
 }): ReactElement {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant={hero ? 'hero' : 'display'} ink={ink} centered maxFontSizeMultiplier={1.3}>
+      <Text variant={hero ? 'hero' : 'display'} ink={ink} centered>
         {value}
       </Text>
-      <Text variant="label" ink="run" centered>
+      <Text variant="label" ink="run" centered maxFontSizeMultiplier={TEXT_GROWTH.tight}>
         {label}
       </Text>
     </View>

@@ -109,7 +109,14 @@ export function RunForm({ run, onDone }: { run?: RunEntry; onDone: () => void })
         placeholder={usualTitle || 'Run'}
         limit={TEXT_LIMITS.title}
       />
-      <FormField control={control} name="notes" label="Notes" multiline limit={TEXT_LIMITS.notes} />
+      <FormField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="How did it feel?"
+        multiline
+        limit={TEXT_LIMITS.notes}
+      />
     </Screen>
   );
 }

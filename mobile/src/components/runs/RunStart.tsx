@@ -54,7 +54,7 @@ export function RunStart({ title, targetM, raceRunId }: RunStartProps): ReactEle
         />
       )}
       <Button
-        label="Enter a run manually"
+        label="Enter a run by hand"
         icon="create-outline"
         tone="run"
         look={isReady ? 'plain' : 'solid'}

@@ -18,7 +18,7 @@ import { FinishedMap } from './FinishedMap';
 import { RaceCard } from './RaceCard';
 import { WriteWarning } from './RecordingWarnings';
 import { RouteAnalysis } from './RouteAnalysis';
-import { RunTotals } from './RunTotals';
+import { RunHeadline } from './RunTotals';
 
 /** With less of the time measured than this, the distance is in doubt. */
 const TRUSTED_SHARE = 0.75;
@@ -78,7 +78,7 @@ export function RunSummary({ run, unit, onClosed }: RunSummaryProps): ReactEleme
           message="The app closed, and kept what it had recorded. Resume the run, with the time since as a pause, or save it."
         />
       )}
-      <RunTotals totals={entry} unit={unit} />
+      <RunHeadline run={{ ...entry, title: draft.title.trim() || undefined }} unit={unit} />
       {isInDoubt && (
         <>
           <Notice

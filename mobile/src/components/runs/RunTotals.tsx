@@ -1,3 +1,6 @@
+import type { RunEntry } from '@athlete/core/api/training';
+import { describeDate } from '@athlete/core/calendar';
+import { titleOf } from '@athlete/core/progress/log';
 import type { Mark } from '@athlete/core/track/timeline';
 import {
   formatClock,
@@ -7,19 +10,41 @@ import {
   type DistanceUnit,
 } from '@athlete/core/units';
 import type { ReactElement } from 'react';
+import { EntryHeadline } from '@/components/log/EntryHeadline';
 import { StatTile, TileRow } from '@/components/ui/StatTile';
 
+const SOURCES: Record<RunEntry['source'], string> = {
+  gps: 'GPS',
+  manual: 'Entered by hand',
+  import: 'Imported',
+};
+
+function figuresOf({ distanceM, movingSec }: Mark, unit: DistanceUnit): Record<string, string> {
+  return {
+    Distance: formatDistance(distanceM, unit),
+    'Moving time': formatClock(movingSec),
+    'Average pace': formatPace(paceSecPerKm(distanceM, movingSec), unit),
+  };
+}
+
+export function RunHeadline({ run, unit }: { run: RunEntry; unit: DistanceUnit }): ReactElement {
+  return (
+    <EntryHeadline
+      kind="run"
+      title={titleOf(run)}
+      subtitle={`${describeDate(run.date, 'full')} · ${SOURCES[run.source]}`}
+      figures={figuresOf(run, unit)}
+    />
+  );
+}
+
+/** The headline's figures in one row, where the room is needed for controls. */
 export function RunTotals({ totals, unit }: { totals: Mark; unit: DistanceUnit }): ReactElement {
-  const { distanceM, movingSec } = totals;
   return (
     <TileRow>
-      <StatTile tone="run" label="Distance" value={formatDistance(distanceM, unit)} />
-      <StatTile tone="run" label="Moving time" value={formatClock(movingSec)} />
-      <StatTile
-        tone="run"
-        label="Average pace"
-        value={formatPace(paceSecPerKm(distanceM, movingSec), unit)}
-      />
+      {Object.entries(figuresOf(totals, unit)).map(([label, value]) => (
+        <StatTile key={label} tone="run" label={label} value={value} />
+      ))}
     </TileRow>
   );
 }

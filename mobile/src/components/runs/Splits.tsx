@@ -27,8 +27,10 @@ export function Splits({
     <Section title={unit === 'km' ? 'Splits per kilometre' : 'Splits per mile'}>
       <Card>
         {shown.map(({ number, distanceM, secPerKm }) => {
-          const isWhole = distanceM === METRES_PER[unit];
-          const name = isWhole ? String(number) : distanceFigure(distanceM, unit);
+          // A last part a few steps short of a whole one would read “1.00”.
+          const length = distanceFigure(distanceM, unit);
+          const isWhole = length === distanceFigure(METRES_PER[unit], unit);
+          const name = isWhole ? String(number) : length;
           const spoken = `${isWhole ? `Split ${name}` : `Last ${name} ${unit}`}: ${formatPace(secPerKm, unit)}`;
           // Cubed, so that a few seconds show.
           const width = `${Math.max(4, 100 * (fastest / secPerKm) ** 3)}%` as const;

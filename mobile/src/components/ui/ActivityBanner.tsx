@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, tones, type Tone } from '@/theme';
+import { colors, radius, space, TEXT_GROWTH, tones, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
@@ -29,15 +29,17 @@ export function ActivityBanner({
     <Touchable onPress={onPress} style={[styles.banner, { backgroundColor: tones[tone].fill }]}>
       <Icon name={icon} size={24} />
       <Fill>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH.tight}>
           {title}
         </Text>
-        <Text variant="small" ink="onFill" numberOfLines={1}>
+        <Text variant="small" ink="onFill" numberOfLines={1} maxFontSizeMultiplier={TEXT_GROWTH.tight}>
           {detail}
         </Text>
       </Fill>
       <Row gap="xs" style={styles.action}>
-        <Text variant="label">{actionLabel}</Text>
+        <Text variant="label" maxFontSizeMultiplier={TEXT_GROWTH.tight}>
+          {actionLabel}
+        </Text>
         <Icon name="chevron-forward" size={14} />
       </Row>
     </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, inkColor, radius, space, tones, type Ink, type Tone } from '@/theme';
+import { colors, inkColor, radius, space, TEXT_GROWTH, tones, type Ink, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -39,7 +39,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} ink={ink} />
       )}
-      <Text variant={LABEL_VARIANTS[size]} ink={ink} centered style={styles.label}>
+      <Text
+        variant={LABEL_VARIANTS[size]}
+        ink={ink}
+        centered
+        maxFontSizeMultiplier={size === 'compact' ? TEXT_GROWTH.tight : TEXT_GROWTH.section}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, space, tones, type Tone } from '@/theme';
+import { radius, space, TEXT_GROWTH, tones, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -17,7 +17,13 @@ export function Chip({ label, tone = 'accent', icon }: ChipProps): ReactElement 
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: tones[tone].tint }]}>
       {icon && <Icon name={icon} size={12} ink={tone} />}
-      <Text variant="caption" ink={tone} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="caption"
+        ink={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={TEXT_GROWTH.tight}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

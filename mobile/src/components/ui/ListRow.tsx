@@ -15,6 +15,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode;
   /** Stands in for the chevron of a row that can be pressed; null shows nothing. */
   trailing?: ReactNode;
+  /** Shortens the title and detail to this many lines each, as for names that people chose. */
+  lines?: number;
 }
 
 export function ListRow({
@@ -24,6 +26,7 @@ export function ListRow({
   ink,
   leading,
   trailing,
+  lines,
   style,
   ...press
 }: ListRowProps): ReactElement {
@@ -32,11 +35,11 @@ export function ListRow({
     <>
       {leading ?? (icon && <Icon name={icon} ink={ink ?? 'secondary'} />)}
       <Fill>
-        <Text variant="strong" ink={ink}>
+        <Text variant="strong" ink={ink} numberOfLines={lines}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="small" ink="muted">
+          <Text variant="small" ink="muted" numberOfLines={lines}>
             {detail}
           </Text>
         ) : null}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, tones, space, type Tone } from '@/theme';
+import { colors, radius, space, TEXT_GROWTH, tones, type Tone } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,7 +40,12 @@ export function Segments<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, styles[look], chosen && chosenLook]}
           >
-            <Text variant={tabs ? 'strong' : 'label'} ink={chosen ? 'text' : 'muted'} centered>
+            <Text
+              variant={tabs ? 'strong' : 'label'}
+              ink={chosen ? 'text' : 'muted'}
+              centered
+              maxFontSizeMultiplier={TEXT_GROWTH.tight}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { inkColor, typeScale, type Ink, type TextVariant } from '@/theme';
+import { inkColor, TEXT_GROWTH, typeScale, type Ink, type TextVariant } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,6 +11,7 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', ink = 'text', centered, style, ...rest }: TextProps): ReactElement {
   return (
     <NativeText
+      maxFontSizeMultiplier={TEXT_GROWTH[variant]}
       {...rest}
       style={[variants[variant], { color: inkColor(ink) }, centered && styles.centered, style]}
     />

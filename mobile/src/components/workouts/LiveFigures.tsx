@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUnits } from '@/hooks/account';
 import { useDraft } from '@/hooks/workoutDrafts';
 import { LIVE_SLOT } from '@/stores/workoutDrafts';
-import { space, type Ink } from '@/theme';
+import { space, TEXT_GROWTH, type Ink } from '@/theme';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -16,10 +16,10 @@ import { Elapsed } from './Clocks';
 function Figure({ label, ink, children }: { label: string; ink?: Ink; children: ReactNode }): ReactElement {
   return (
     <View accessible style={styles.figure}>
-      <Text variant="caption" ink="muted" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" ink="muted" maxFontSizeMultiplier={TEXT_GROWTH.tight}>
         {label}
       </Text>
-      <Text variant="section" ink={ink} maxFontSizeMultiplier={1.3} style={styles.digits}>
+      <Text variant="section" ink={ink} maxFontSizeMultiplier={TEXT_GROWTH.tight} style={styles.digits}>
         {children}
       </Text>
     </View>

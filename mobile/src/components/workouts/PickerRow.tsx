@@ -34,7 +34,7 @@ export function PickerRow({ name, past, isInWorkout, onPick, onAdd }: PickerRowP
   const units = useUnits();
   const lastSet = past?.lastSets.at(-1);
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, isInWorkout && styles.added]}>
       <Touchable aria-label={name} onPress={onPick} style={styles.words}>
         <Text variant="strong">{name}</Text>
         <Text variant="small" ink={lastSet ? 'workout' : 'muted'}>
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  added: { paddingRight: space.lg },
   words: { flex: 1, paddingVertical: space.sm },
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraft } from '@/hooks/workoutDrafts';
 import { changeDraft, LIVE_SLOT } from '@/stores/workoutDrafts';
-import { colors, radius, space, tones } from '@/theme';
+import { colors, radius, space, TEXT_GROWTH, tones } from '@/theme';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Fill, Row } from '../ui/Row';
@@ -26,10 +26,10 @@ export function RestBar(): ReactElement | null {
     <View style={styles.bar}>
       <Row>
         <Fill>
-          <Text variant="caption" ink="accent">
+          <Text variant="caption" ink="accent" maxFontSizeMultiplier={TEXT_GROWTH.tight}>
             Rest
           </Text>
-          <Text role="timer" variant="figure" maxFontSizeMultiplier={1.3}>
+          <Text role="timer" variant="figure" maxFontSizeMultiplier={TEXT_GROWTH.tight}>
             <RestLeft rest={rest} />
           </Text>
         </Fill>

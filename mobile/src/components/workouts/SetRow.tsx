@@ -11,7 +11,7 @@ import { signalSetDone } from '@/device/workoutSignals';
 import { useUnits } from '@/hooks/account';
 import { editExercise, restSecFor, useDraftExercise, type ExercisePlace } from '@/hooks/workoutDrafts';
 import { changeDraft, LIVE_SLOT } from '@/stores/workoutDrafts';
-import { colors, radius, space, tones } from '@/theme';
+import { colors, radius, space, TEXT_GROWTH, tones } from '@/theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -79,7 +79,11 @@ export const SetRow = memo(function SetRow({
       <Row style={setTable.row}>
         <Touchable aria-label={`${setName} options`} onPress={() => setMenuOpen(true)} style={setTable.edge}>
           <View style={styles.mark}>
-            <Text variant="label" ink={set.warmup ? 'warning' : 'text'} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="label"
+              ink={set.warmup ? 'warning' : 'text'}
+              maxFontSizeMultiplier={TEXT_GROWTH.tight}
+            >
               {mark}
             </Text>
           </View>
@@ -101,7 +105,7 @@ export const SetRow = memo(function SetRow({
               variant="small"
               ink={done ? 'secondary' : 'muted'}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={TEXT_GROWTH.tight}
             >
               {describeSet(lastTime, units, 'short')}
             </Text>

@@ -3,7 +3,7 @@ import { WORKOUT_TYPES } from '@athlete/core/api/workouts';
 import { detailProblems } from '@athlete/core/workouts/finish';
 import { suggestTitle, TYPE_LABELS } from '@athlete/core/workouts/titles';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDraft } from '@/hooks/workoutDrafts';
 import { changeDraft, LIVE_SLOT } from '@/stores/workoutDrafts';
 import { space } from '@/theme';
@@ -12,7 +12,7 @@ import { ChoiceChip } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
 import { Field } from '../ui/Field';
 import { Labelled } from '../ui/Labelled';
-import { Fill, Row } from '../ui/Row';
+import { Row } from '../ui/Row';
 
 export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null {
   const problems = useDraft(slot, detailProblems);
@@ -36,16 +36,16 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
         error={problems.title}
         onChangeText={(title) => changeDraft(slot, { title })}
       />
-      <Row gap="md" style={styles.pair}>
-        <Fill style={styles.date}>
+      <Row gap="md" wrap style={styles.pair}>
+        <View style={styles.date}>
           <DateField
             label="Date"
             value={details.date}
             error={problems.date}
             onChange={(date) => changeDraft(slot, { date })}
           />
-        </Fill>
-        <Fill>
+        </View>
+        <View style={styles.minutes}>
           <Field
             label="Minutes"
             inputMode="numeric"
@@ -54,7 +54,7 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
             error={problems.durationMin}
             onChangeText={(duration) => changeDraft(slot, { duration })}
           />
-        </Fill>
+        </View>
       </Row>
       <Labelled label="Type">
         <ScrollView
@@ -90,7 +90,8 @@ export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null 
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  date: { flex: 2 },
+  date: { flexGrow: 2 },
+  minutes: { flexGrow: 1, flexBasis: 72 },
   toCardEdges: { marginHorizontal: -space.lg },
   types: { gap: space.xs, paddingHorizontal: space.lg },
 });

@@ -5,12 +5,8 @@ import { formatRoundedWeight } from '@athlete/core/progress/wording';
 import { formatMinutes } from '@athlete/core/units';
 import { TYPE_LABELS } from '@athlete/core/workouts/titles';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useUnits } from '@/hooks/account';
-import { colors, radius, space } from '@/theme';
-import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { EntryHeadline } from '../log/EntryHeadline';
 
 /** A workout's title and its four figures. */
 export function WorkoutHeadline({ workout }: { workout: WorkoutEntry }): ReactElement {
@@ -28,37 +24,6 @@ export function WorkoutHeadline({ workout }: { workout: WorkoutEntry }): ReactEl
     Sets: String(sets.length),
   };
 
-  return (
-    <Card fill="workout">
-      <View>
-        <Text role="heading" aria-level={2} variant="title">
-          {title}
-        </Text>
-        <Text variant="small" ink="onFill">
-          {describeDate(date, 'full')} · {TYPE_LABELS[type]}
-        </Text>
-      </View>
-      <Row wrap>
-        {Object.entries(figures).map(([label, value]) => (
-          <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
-            <Text variant="caption" ink="onFill">
-              {label}
-            </Text>
-            <Text variant="figure">{value}</Text>
-          </View>
-        ))}
-      </Row>
-    </Card>
-  );
+  const subtitle = `${describeDate(date, 'full')} · ${TYPE_LABELS[type]}`;
+  return <EntryHeadline kind="workout" title={title} subtitle={subtitle} figures={figures} />;
 }
-
-const styles = StyleSheet.create({
-  figure: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.tile,
-    backgroundColor: colors.shade,
-  },
-});

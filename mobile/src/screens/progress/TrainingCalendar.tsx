@@ -2,10 +2,11 @@ import { describeDay, type LocalDate } from '@athlete/core/calendar';
 import { entriesBetween } from '@athlete/core/progress/log';
 import { pluralize } from '@athlete/core/text';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { EntryCard } from '@/components/log/EntryCard';
 import { KindLegend } from '@/components/progress/KindLegend';
 import { MonthCalendar } from '@/components/progress/MonthCalendar';
-import { Fill, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -30,12 +31,10 @@ export function TrainingCalendar(): ReactElement {
         onChoose={setChosen}
         onTurn={setMonth}
       />
-      <Row>
-        <Fill>
-          <Text variant="small" ink="secondary">
-            {pluralize(entries.length, 'session')} in the month
-          </Text>
-        </Fill>
+      <Row wrap style={styles.tally}>
+        <Text variant="small" ink="secondary">
+          {pluralize(entries.length, 'session')} in the month
+        </Text>
         <KindLegend />
       </Row>
       {chosen.startsWith(month) && (
@@ -51,3 +50,5 @@ export function TrainingCalendar(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tally: { justifyContent: 'space-between' } });

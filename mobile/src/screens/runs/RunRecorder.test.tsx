@@ -50,7 +50,7 @@ it.each([
   jest.spyOn(Linking, 'sendIntent').mockImplementation(opened);
   await openRecorder(changes);
   await screen.findByText(title);
-  expect(screen.getByRole('button', { name: 'Enter a run manually' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Enter a run by hand' })).toBeEnabled();
   expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
   await press('Open settings');
   expect(opened).toHaveBeenCalledTimes(1);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { EntryActions } from '@/components/log/EntryActions';
 import { BrokenRecords } from '@/components/progress/BrokenRecords';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { DoneExercise } from '@/components/workouts/DoneExercise';
@@ -11,8 +11,7 @@ import { WhenLoaded } from '@/components/workouts/WhenLoaded';
 import { WorkoutHeadline } from '@/components/workouts/WorkoutHeadline';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
 import type { ScreenProps } from '@/routes';
-import { showFailure, showToast } from '@/stores/toast';
-import { training, useLoggedWorkout } from '@/stores/training/store';
+import { useLoggedWorkout } from '@/stores/training/store';
 
 /** A saved workout. Straight after Finish it is also the summary. */
 export function WorkoutPage({ route, navigation }: ScreenProps<'Workout'>): ReactElement {
@@ -28,28 +27,11 @@ export function WorkoutPage({ route, navigation }: ScreenProps<'Workout'>): Reac
   }
 
   const edit = (): void => navigation.navigate('WorkoutEditor', { workoutId });
-  const remove = async (): Promise<void> => {
-    navigation.goBack();
-    const undo = await training.deleteEntry(workoutId);
-    showToast({
-      message: 'Workout deleted',
-      action: { label: 'Undo', onPress: () => void undo().catch(showFailure) },
-    });
-  };
 
   return (
     <Screen
       title={justFinished ? 'Workout saved' : 'Workout'}
-      actions={
-        <>
-          <IconButton icon="create-outline" label="Edit workout" onPress={edit} />
-          <IconButton
-            icon="trash-outline"
-            label="Delete workout"
-            onPress={() => void remove().catch(showFailure)}
-          />
-        </>
-      }
+      actions={<EntryActions kind="workout" id={workoutId} onEdit={edit} />}
       footer={
         justFinished ? (
           <Button
@@ -57,7 +39,7 @@ export function WorkoutPage({ route, navigation }: ScreenProps<'Workout'>): Reac
             onPress={() => navigation.popTo('Tabs', { screen: 'Train', params: { segment: 'log' } })}
           />
         ) : (
-          <Button label="Repeat workout" icon="repeat" onPress={() => startWorkout(workout)} />
+          <Button label="Repeat workout" icon="repeat" tone="workout" onPress={() => startWorkout(workout)} />
         )
       }
     >
