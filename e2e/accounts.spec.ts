@@ -8,6 +8,7 @@ import {
   tab,
 } from './support/athletes';
 import { expect, test } from './support/fixtures';
+import { enterFlightMode } from './support/network';
 
 test('a newcomer signs in, sets up a profile and stays signed in', async ({ page }) => {
   await createAthlete(page.request, 'Taken');
@@ -27,6 +28,23 @@ test('a newcomer signs in, sets up a profile and stays signed in', async ({ page
   await page.reload();
   await button(page, 'Your profile').click();
   await expect(shown(page, '@newcomer')).toBeVisible();
+});
+
+test('the own profile follows a change of handle, and leads to Settings without a network', async ({
+  page,
+}) => {
+  await signIn(page);
+  await button(page, 'Your profile').click();
+  await button(page, 'Edit profile').click();
+  await page.getByLabel('Handle').fill('renamed');
+  await button(page, 'Save').click();
+  await expect(shown(page, '@renamed')).toBeVisible();
+  await expect(button(page, 'Edit profile')).toBeVisible();
+
+  await enterFlightMode(page);
+  await page.reload();
+  await button(page, 'Settings').click();
+  await expect(button(page, /^Sign out/)).toBeVisible();
 });
 
 test('a refused or unreachable request keeps the typed e-mail', async ({ page }) => {

@@ -5,9 +5,20 @@ import { PROGRESS_RANGES, progressSchema } from '../api/progress';
 import { localDateOf, mondayOf } from '../calendar';
 import { bandOf } from './bands';
 import { currentStreak, longestStreak } from './streak';
-import { rangeStart, summarizeProgress } from './summary';
+import { openingRange, rangeStart, summarizeProgress } from './summary';
 
 afterEach(() => vi.unstubAllEnvs());
+
+it.each([
+  ['2027-01-05', '12'],
+  ['2026-10-19', '12'],
+  ['2026-10-18', '52'],
+  ['2025-09-02', 'all'],
+])('opens a history that ends on %s at the range %s', (date, range) => {
+  expect(openingRange({ workouts: [workoutOn('2020-01-01')], runs: [runOn(date)] }, '2027-01-06')).toBe(
+    range,
+  );
+});
 
 describe('weeks', () => {
   it('gives week 53 of 2026 its own place, and empty weeks as zeros', () => {

@@ -21,6 +21,15 @@ export function rangeStart(range: ProgressRange, today: LocalDate): LocalDate {
   return shiftDate(mondayOf(today), -7 * ((range === 'all' ? MAX_WEEKS : Number(range)) - 1));
 }
 
+/** Twelve weeks, or as much more as it takes to show a session, as after importing an old history. */
+export function openingRange({ workouts, runs }: CountedHistory, today: LocalDate): ProgressRange {
+  const holdsSession = (range: ProgressRange): boolean => {
+    const from = rangeStart(range, today);
+    return [workouts, runs].some((entries) => entries.some(({ date }) => date >= from));
+  };
+  return (['12', '52'] as const).find(holdsSession) ?? 'all';
+}
+
 /** Everything that Progress charts. Entries count by the local date stored with them, up to this Sunday. */
 export function summarizeProgress(history: CountedHistory, range: ProgressRange, today: LocalDate): Progress {
   const thisMonday = mondayOf(today);

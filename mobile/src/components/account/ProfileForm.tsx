@@ -16,7 +16,7 @@ interface ProfileFormProps {
   submitLabel: string;
   /** Saved together with the profile. */
   alsoSave?: AccountChanges;
-  onSaved?: () => void;
+  onSaved?: (handle: string) => void;
 }
 
 export function ProfileForm({ submitLabel, alsoSave, onSaved }: ProfileFormProps): ReactElement {
@@ -37,7 +37,7 @@ export function ProfileForm({ submitLabel, alsoSave, onSaved }: ProfileFormProps
     change.mutate(
       { ...alsoSave, ...profile, sport: profile.sport || null, avatarUrl },
       {
-        onSuccess: onSaved,
+        onSuccess: () => onSaved?.(profile.handle),
         onError: (error) =>
           setError(error instanceof ApiError && error.status === 409 ? 'handle' : 'root', {
             message: error.message,

@@ -41,22 +41,13 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
 function OwnActions(): ReactElement {
   const navigation = useNavigation();
   return (
-    <>
-      <Button
-        label="Edit profile"
-        icon="create-outline"
-        tone="neutral"
-        style={styles.action}
-        onPress={() => navigation.navigate('EditProfile')}
-      />
-      <Button
-        label="Settings"
-        icon="settings-outline"
-        tone="neutral"
-        style={styles.action}
-        onPress={() => navigation.navigate('Settings')}
-      />
-    </>
+    <Button
+      label="Edit profile"
+      icon="create-outline"
+      tone="neutral"
+      style={styles.action}
+      onPress={() => navigation.navigate('EditProfile')}
+    />
   );
 }
 

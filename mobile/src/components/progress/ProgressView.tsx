@@ -1,5 +1,5 @@
 import type { ProgressRange } from '@athlete/core/api/progress';
-import { summarizeProgress } from '@athlete/core/progress/summary';
+import { openingRange, summarizeProgress } from '@athlete/core/progress/summary';
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -24,7 +24,8 @@ const RANGE_OPTIONS: { value: ProgressRange; label: string }[] = [
 export function ProgressView(): ReactElement {
   const log = useTrainingLog();
   const today = useToday();
-  const [range, setRange] = useState<ProgressRange>('12');
+  const [chosenRange, setRange] = useState<ProgressRange>();
+  const range = useMemo(() => chosenRange ?? openingRange(log, today), [chosenRange, log, today]);
   const { weeks, streakWeeks, bestPaces, exercises } = useMemo(
     () => summarizeProgress(log, range, today),
     [log, range, today],

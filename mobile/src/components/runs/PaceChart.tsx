@@ -4,6 +4,9 @@ import { formatDistance, formatPace, METRES_PER, type DistanceUnit } from '@athl
 import { useMemo, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/Chart';
 
+/** Times the median pace. A wait at a crossing would otherwise flatten the rest of the line. */
+const SLOWEST_DRAWN = 2;
+
 export function PaceChart({
   timeline,
   unit,
@@ -11,16 +14,17 @@ export function PaceChart({
   timeline: readonly Mark[];
   unit: DistanceUnit;
 }): ReactElement | null {
-  const points = useMemo(
-    () =>
-      paceProfile(timeline).map(({ distanceM, secPerKm }) => ({
-        x: distanceM,
-        y: Math.round((secPerKm * METRES_PER[unit]) / METRES_PER.km),
-        tick: formatDistance(distanceM, unit),
-        label: `At ${formatDistance(distanceM, unit)}`,
-        reading: formatPace(secPerKm, unit),
-      })),
-    [timeline, unit],
-  );
+  const points = useMemo(() => {
+    const profile = paceProfile(timeline);
+    const paces = profile.map(({ secPerKm }) => secPerKm).sort((a, b) => a - b);
+    const slowestDrawn = SLOWEST_DRAWN * (paces[Math.floor(paces.length / 2)] ?? 0);
+    return profile.map(({ distanceM, secPerKm }) => ({
+      x: distanceM,
+      y: Math.round((Math.min(secPerKm, slowestDrawn) * METRES_PER[unit]) / METRES_PER.km),
+      tick: formatDistance(distanceM, unit),
+      label: `At ${formatDistance(distanceM, unit)}`,
+      reading: formatPace(secPerKm, unit),
+    }));
+  }, [timeline, unit]);
   return points.length < 2 ? null : <Chart title="Pace" form="line" tone="run" axis="pace" points={points} />;
 }

@@ -13,7 +13,7 @@ export function WhenLoaded({ title, children }: { title: string; children: React
   const failed = [useDraftStore((state) => state.loadFailed), useTrainingStore((state) => state.loadFailed)];
   if (loaded.every(Boolean)) return <>{children}</>;
   return (
-    <Screen title={title}>
+    <Screen title={title} scroll={failed.some(Boolean)}>
       {failed.some(Boolean) ? (
         <ErrorState error={UNREADABLE} onRetry={() => Promise.all([loadDrafts(), training.syncNow()])} />
       ) : (

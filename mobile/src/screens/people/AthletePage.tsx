@@ -11,14 +11,27 @@ import { useAthleteProfile } from '@/hooks/people';
 import { sharePage } from '@/hooks/sharing';
 import type { ScreenProps } from '@/routes';
 
-export function AthletePage({ route }: ScreenProps<'Profile'>): ReactElement {
+export function AthletePage({ route, navigation }: ScreenProps<'Profile'>): ReactElement {
   const query = useAthleteProfile(route.params.handle);
   const profile = query.isError ? undefined : query.data;
+  // Settings must be within reach when the profile cannot be fetched.
+  const isOwn = useAccount()?.handle?.toLowerCase() === (profile ?? route.params).handle.toLowerCase();
   return (
     <Screen
       scroll={false}
       title={`@${profile?.handle ?? route.params.handle}`}
-      actions={profile && <ProfileActions profile={profile} />}
+      actions={
+        <>
+          {profile && <ProfileActions profile={profile} />}
+          {isOwn && (
+            <IconButton
+              icon="settings-outline"
+              label="Settings"
+              onPress={() => navigation.navigate('Settings')}
+            />
+          )}
+        </>
+      }
     >
       <Loaded query={query} whenMissing="This profile isn’t available">
         {(loaded) => <PostGrid profile={loaded} />}

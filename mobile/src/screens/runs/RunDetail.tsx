@@ -4,7 +4,7 @@ import { EntryActions } from '@/components/log/EntryActions';
 import { BrokenRecords } from '@/components/progress/BrokenRecords';
 import { BestEfforts } from '@/components/runs/BestEfforts';
 import { FinishedMap } from '@/components/runs/FinishedMap';
-import { MissingRun } from '@/components/runs/MissingRun';
+import { MissingEntry } from '@/components/log/MissingEntry';
 import { RouteAnalysis } from '@/components/runs/RouteAnalysis';
 import { MAP_HEIGHT } from '@/components/runs/RouteMap';
 import { RunHeadline } from '@/components/runs/RunTotals';
@@ -26,7 +26,7 @@ export function RunDetail({ navigation, route }: ScreenProps<'RunDetail'>): Reac
   const run = useRun(runId);
   const { units } = useUnits();
   const { data, isError, refetch } = useRunRoute(run);
-  if (!run) return <MissingRun />;
+  if (!run) return <MissingEntry kind="run" />;
 
   const actions = (
     <>

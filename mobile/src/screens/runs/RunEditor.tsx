@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { MissingRun } from '@/components/runs/MissingRun';
+import { MissingEntry } from '@/components/log/MissingEntry';
 import { RunForm } from '@/components/runs/RunForm';
 import type { ScreenProps } from '@/routes';
 import { useRun } from '@/stores/training/store';
@@ -12,5 +12,5 @@ export function RunEditor({ navigation, route }: ScreenProps<'RunEditor'>): Reac
       runId ? navigation.goBack() : navigation.popTo('Tabs', { screen: 'Train', params: { segment: 'log' } }),
     [navigation, runId],
   );
-  return runId && !run ? <MissingRun /> : <RunForm run={run} onDone={leave} />;
+  return runId && !run ? <MissingEntry kind="run" /> : <RunForm run={run} onDone={leave} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MissingRun } from '@/components/runs/MissingRun';
+import { MissingEntry } from '@/components/log/MissingEntry';
 import { TrimForm } from '@/components/runs/TrimForm';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +11,7 @@ import { useRun } from '@/stores/training/store';
 export function RunTrim({ navigation, route }: ScreenProps<'RunTrim'>): ReactElement {
   const run = useRun(route.params.runId);
   const { data, error, refetch } = useRunRoute(run);
-  if (!run?.hasRoute) return <MissingRun />;
+  if (!run?.hasRoute) return <MissingEntry kind="run" />;
   if (data) return <TrimForm run={run} {...data} onDone={() => navigation.goBack()} />;
   return (
     <Screen title="Trim run">{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}</Screen>

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
-import { MissingWorkout } from '@/components/workouts/MissingWorkout';
+import { MissingEntry } from '@/components/log/MissingEntry';
 import { WhenLoaded } from '@/components/workouts/WhenLoaded';
 import { WorkoutDetails } from '@/components/workouts/WorkoutDetails';
 import { newId } from '@/device/ids';
@@ -90,7 +90,7 @@ export function WorkoutEditor({ route, navigation }: ScreenProps<'WorkoutEditor'
       {slot === PAST_SLOT || saved || isEdited ? (
         <Editor slot={slot} title={title} navigation={navigation} />
       ) : (
-        <MissingWorkout />
+        <MissingEntry kind="workout" />
       )}
     </WhenLoaded>
   );

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { DoneExercise } from '@/components/workouts/DoneExercise';
-import { MissingWorkout } from '@/components/workouts/MissingWorkout';
+import { MissingEntry } from '@/components/log/MissingEntry';
 import { WhenLoaded } from '@/components/workouts/WhenLoaded';
 import { WorkoutHeadline } from '@/components/workouts/WorkoutHeadline';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
@@ -21,7 +21,7 @@ export function WorkoutPage({ route, navigation }: ScreenProps<'Workout'>): Reac
   if (!workout) {
     return (
       <WhenLoaded title="Workout">
-        <MissingWorkout />
+        <MissingEntry kind="workout" />
       </WhenLoaded>
     );
   }
