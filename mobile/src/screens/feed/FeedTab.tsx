@@ -25,6 +25,12 @@ export function FeedTab(): ReactElement {
   const account = useAccount();
   const followsSomeone = (account?.followingCount ?? 0) > 0;
   const [segment, setSegment] = useState<FeedSegment>(followsSomeone ? 'following' : 'explore');
+  // Signing out must not leave a guest on a Following that can only be empty.
+  const [hadAccount, setHadAccount] = useState(account !== null);
+  if (hadAccount !== (account !== null)) {
+    setHadAccount(!hadAccount);
+    if (hadAccount) setSegment('explore');
+  }
 
   const explore = <Button label="Go to Explore" onPress={() => setSegment('explore')} />;
   const followNobody = (
