@@ -139,3 +139,10 @@ test('only moderators see the queue, and a report needs a real target of someone
   expect(await statusOf('post', moderator.id)).toBe(404);
   expect(await statusOf('user', critics[0]!.id, 'x'.repeat(501))).toBe(400);
 });
+
+test('a block does not shield an athlete from a report', async () => {
+  const [bully, victim] = [await server.signIn(), await server.signIn()];
+  await bully.put(`/users/${victim.id}/block`);
+  await report(victim, 'user', bully.id);
+  expect(await queuedFor(bully.id)).toMatchObject([{ reporterId: victim.id, status: 'open' }]);
+});

@@ -3,6 +3,7 @@ import type { Person } from '@athlete/core/api/people';
 import type { Db } from '../db/tables';
 import { uploadIdOf } from '../media/addresses';
 import { readProfile } from '../people/profiles';
+import { GUEST } from '../people/visibility';
 import { readComment, setCommentStatus } from '../posts/comments';
 import { readPost } from '../posts/postRows';
 import { setPostStatus } from '../posts/publishing';
@@ -15,7 +16,7 @@ interface Snapshot {
   mediaId: string | null;
 }
 
-/** A thing as this viewer sees it now. What they cannot see is a 404. */
+/** A thing as this viewer sees it now. A post or comment that they cannot see is a 404. */
 export async function snapshotOf(
   trx: Db,
   viewerId: string,
@@ -29,7 +30,8 @@ export async function snapshotOf(
     const { author, text } = await readComment(trx, viewerId, targetId);
     return { author, text, mediaId: null };
   }
-  const { id, handle, displayName, avatarUrl, isSample, sport } = await readProfile(trx, viewerId, targetId);
+  // As a guest, so that blocking someone is no way to escape their report.
+  const { id, handle, displayName, avatarUrl, isSample, sport } = await readProfile(trx, GUEST, targetId);
   return {
     author: { id, handle, displayName, avatarUrl, isSample },
     text: sport ?? '',
