@@ -8,11 +8,11 @@ import { coachMemorySchema } from '@athlete/core/api/coachPlan';
 import { cursorQuery, noContent, pageOf } from '@athlete/core/api/envelope';
 import { athleteOf } from '../http/access';
 import type { Routes } from '../http/routes';
+import { createQueues } from '../queues';
 import { toAllowance } from './allowance';
 import { createBrain } from './brain';
 import { askCoach } from './conversation';
 import { clearThread, listMessages } from './exchanges';
-import { createQueues } from './queues';
 import { readState, withState, writeState } from './state';
 
 const config = { access: 'athlete' } as const;

@@ -1,15 +1,16 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import type { Settings } from '../settings';
 import { overLimit } from './errors';
 import type { App } from './routes';
 
 /** The caller's address. An IPv6 subscriber owns a whole /64, so that counts as one. */
 export function addressOf({ ip }: FastifyRequest): string {
-  if (!ip.includes(':') || ip.includes('.')) return ip.replace('::ffff:', '');
-  const [head = [], tail = []] = ip.split('::').map((half) => (half ? half.split(':') : []));
-  const zeros = Array<string>(Math.max(0, 8 - head.length - tail.length)).fill('0');
-  return [...head, ...zeros, ...tail].slice(0, 4).join(':');
+  // Behind a proxy it is a header's text.
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 /**

@@ -1,43 +1,15 @@
-import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, mediaSchema } from '@athlete/core/api/media';
-import multipart from '@fastify/multipart';
-import type { FastifyRequest } from 'fastify';
 import { athleteOf, checkAccess } from '../http/access';
-import { invalid, tooLarge, type ApiError } from '../http/errors';
+import { acceptForms } from '../http/forms';
 import type { Routes } from '../http/routes';
 import { processUpload } from './processing';
 import { saveUpload } from './uploads';
 
-const overSize = (): ApiError => tooLarge(`A file can be ${MAX_VIDEO_BYTES / 2 ** 20} MB at most.`);
-const misshapen = (): ApiError =>
-  invalid('file', 'Send one multipart file named file, and at most one named poster.');
-
-/** Streams the files into `folder`, and gives their paths. */
-async function receiveFiles(
-  request: FastifyRequest,
-  folder: string,
-): Promise<{ file: string; poster?: string }> {
-  const paths: { file?: string; poster?: string } = {};
-  try {
-    for await (const { fieldname, file } of request.files()) {
-      if ((fieldname !== 'file' && fieldname !== 'poster') || paths[fieldname]) throw misshapen();
-      file.once('limit', () => file.destroy(overSize()));
-      await pipeline(file, createWriteStream((paths[fieldname] = path.join(folder, fieldname))));
-    }
-  } catch (error) {
-    // The parser's own errors, for a body that is cut short or is not multipart, carry no status.
-    throw error instanceof Error && ('status' in error || 'syscall' in error) ? error : misshapen();
-  }
-  if (!paths.file) throw misshapen();
-  return { file: paths.file, poster: paths.poster };
-}
-
 export const uploadRoutes: Routes = async (app, services) => {
-  await app.register(multipart, {
-    limits: { fileSize: MAX_VIDEO_BYTES, files: 2, fields: 10, fieldSize: 1_000 },
+  const withForm = await acceptForms(app, services.scratchDir, {
+    maxFileBytes: MAX_VIDEO_BYTES,
+    whenTooLarge: `A file can be ${MAX_VIDEO_BYTES / 2 ** 20} MB at most.`,
+    extra: { field: 'poster', maxBytes: MAX_PHOTO_BYTES },
   });
 
   app.post(
@@ -53,20 +25,10 @@ export const uploadRoutes: Routes = async (app, services) => {
       const athlete = athleteOf(request);
       // An avatar is uploaded during Profile setup, before there is a handle.
       if (athlete.handle) checkAccess(athlete, 'participant');
-      if (Number(request.headers['content-length']) > MAX_VIDEO_BYTES + MAX_PHOTO_BYTES) throw overSize();
-      const folder = await mkdtemp(path.join(services.scratchDir, 'upload-'));
-      try {
-        const { file, poster } = await receiveFiles(request, folder);
-        const upload = await saveUpload(
-          services,
-          athlete.id,
-          await processUpload(services.workers, file, poster),
-        );
-        reply.code(201);
-        return upload;
-      } finally {
-        await rm(folder, { recursive: true, force: true });
-      }
+      const upload = await withForm(request, async ({ file, extra: poster }) =>
+        saveUpload(services, athlete.id, await processUpload(services.workers, file.path, poster?.path)),
+      );
+      return reply.code(201).send(upload);
     },
   );
 };
