@@ -28,7 +28,7 @@ export class Phone {
 
   readonly server: TrainingServer = {
     putWorkout: (id, workout) => this.call('PUT', `/workouts/${id}`, workout),
-    putRun: (id, run) => this.call('PUT', `/runs/${id}`, run),
+    putRun: (id, run) => this.call('PUT', `/runs/${id}?route=false`, run),
     fetchRun: (id) => this.call('GET', `/runs/${id}`),
     deleteRecord: (kind, id, baseRev) => this.call('DELETE', `/${kind}s/${id}?baseRev=${baseRev}`),
     fetchChanges: (cursor = '') => this.call('GET', `/training/changes?cursor=${cursor}`),

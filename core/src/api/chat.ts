@@ -37,7 +37,11 @@ export const newConversation = z.object({ userId: idField });
  * A page is always oldest first. With `after`, a message's id, it starts past that message and its cursor
  * leads to newer ones. Without, it holds the latest messages and its cursor leads to older ones.
  */
-export const messagesQuery = cursorQuery.extend({ after: idField.or(z.literal('')).optional() });
+export const messagesQuery = cursorQuery.extend({
+  after: z
+    .union([idField, instantField, z.literal('')], 'Give the id of a message, or an instant.')
+    .optional(),
+});
 
 export const clientFrame = z.discriminatedUnion('type', [
   z.object({

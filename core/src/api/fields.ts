@@ -21,7 +21,7 @@ export function requiredTextField(max: number, whenEmpty: string): z.ZodString {
   return textField(max).min(1, whenEmpty);
 }
 
-export const idField = z.uuid().toLowerCase();
+export const idField = z.guid('Use a UUID.').toLowerCase();
 export const instantField = z.iso.datetime({ offset: true });
 export const localDateField = z.iso.date('Enter a real date, as YYYY-MM-DD.');
 export const idParams = z.object({ id: idField });

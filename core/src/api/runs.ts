@@ -11,9 +11,11 @@ export const fixSchema = z.object({
   /** Epoch milliseconds. */
   t: z.number(),
   /** Metres, or null where the device gave none. */
-  acc: z.number().nullable(),
+  acc: z.number().nullable().default(null),
 });
 export type Fix = z.infer<typeof fixSchema>;
+
+export const MAX_PAUSES = 10_000;
 
 export const pauseSchema = z.object({ from: z.number(), to: z.number() });
 export type Pause = z.infer<typeof pauseSchema>;
@@ -34,7 +36,7 @@ export const runContentSchema = z.object({
   title: textField(TEXT_LIMITS.title).optional(),
   notes: textField(TEXT_LIMITS.notes).optional(),
   route: z.array(fixSchema).max(MAX_ROUTE_FIXES).optional(),
-  pauses: z.array(pauseSchema).max(10_000).optional(),
+  pauses: z.array(pauseSchema).max(MAX_PAUSES).optional(),
   distanceM: z.number().min(0).max(MAX_RUN.distanceM).optional(),
   movingSec: z.int().min(0).max(MAX_RUN.movingSec).optional(),
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { pageOf } from './envelope';
-import { idField } from './fields';
-import { runContentSchema, runSummarySchema, type RunSummary } from './runs';
+import { idField, instantField } from './fields';
+import { MAX_PAUSES, runContentSchema, runSummarySchema, type RunSummary } from './runs';
 import { workoutContentSchema, workoutSchema, type WorkoutContent } from './workouts';
 
 /** A workout or run as the log shows it, whether or not the server has seen it. */
@@ -16,8 +16,20 @@ const baseRev = z.int().min(0).nullish();
 export const workoutSave = workoutContentSchema.extend({ baseRev });
 export type WorkoutSave = z.infer<typeof workoutSave>;
 
-export const runSave = runContentSchema.extend({ baseRev });
+/** Epoch milliseconds, as in a route, or an instant, as in the rest of a run. */
+const moment = z.number().or(instantField.transform(Date.parse));
+
+export const runSave = runContentSchema.extend({
+  baseRev,
+  pauses: z
+    .array(z.object({ from: moment, to: moment }))
+    .max(MAX_PAUSES)
+    .optional(),
+});
 export type RunSave = z.infer<typeof runSave>;
+
+/** `route=false` spares a phone the download of what it has just sent. */
+export const runSaveQuery = z.object({ route: z.stringbool().default(true) });
 
 export const deletionQuery = z.object({ baseRev: z.coerce.number().int().min(0).optional() });
 

@@ -12,7 +12,7 @@ export function putWorkout(id: string, workout: WorkoutSave): Promise<Workout> {
 
 export function putRun(id: string, run: RunSave): Promise<RunSummary> {
   const options = run.route && { timeout: TRANSFER_TIMEOUT_MS };
-  return bodyOf(http.put<RunSummary>(`/runs/${id}`, run, options));
+  return bodyOf(http.put<RunSummary>(`/runs/${id}?route=false`, run, options));
 }
 
 export function fetchRun(id: string): Promise<Run> {

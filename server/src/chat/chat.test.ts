@@ -234,3 +234,14 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     await other.close();
   },
 );
+
+test('missed messages can be asked for by the time of the last one seen', async () => {
+  const { id, ben, adaSocket } = await startChat();
+  const { message } = await adaSocket.say(id, 'Seen');
+  server.clock.advance(1_000);
+  await adaSocket.say(id, 'Missed');
+  const after = async (instant: string) =>
+    textsOf((await ben.get(`/conversations/${id}/messages?after=${instant}`)).body);
+  expect(await after(message.createdAt)).toEqual(['Missed']);
+  expect(await after('1970-01-01T00:00:00Z')).toEqual(['Seen', 'Missed']);
+});

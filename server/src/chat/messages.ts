@@ -1,5 +1,6 @@
 import type { Message } from '@athlete/core/api/chat';
 import type { Page } from '@athlete/core/api/envelope';
+import { idField } from '@athlete/core/api/fields';
 import * as z from 'zod';
 import { isUniqueViolation } from '../db/errors';
 import { toInstant } from '../db/instants';
@@ -120,6 +121,21 @@ export async function markRead(
     await notifications.publish(messageRead, { conversationId, messageId, userId, otherId: other.id });
 }
 
+/** `after` is a message's id, an instant, or empty for the start. */
+async function seqAt(db: Db, conversationId: string, after: string): Promise<number> {
+  if (!after) return 0;
+  if (idField.safeParse(after).success) return seqOf(db, conversationId, after);
+  const last = await db
+    .selectFrom('messages')
+    .select('seq')
+    .where('conversationId', '=', conversationId)
+    .where('createdAt', '<=', Date.parse(after))
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.seq ?? 0;
+}
+
 export async function listMessages(
   db: Db,
   userId: string,
@@ -129,9 +145,7 @@ export async function listMessages(
   await otherMember(db, userId, conversationId);
   const [direction, from] =
     decodeCursor(cursor, messagePosition) ??
-    (after === undefined
-      ? ['older', 2 ** 31 - 1]
-      : ['newer', after ? await seqOf(db, conversationId, after) : 0]);
+    (after === undefined ? ['older', 2 ** 31 - 1] : ['newer', await seqAt(db, conversationId, after)]);
   const rows = await db
     .selectFrom('messages')
     .selectAll()

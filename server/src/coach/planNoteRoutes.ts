@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { newPlanNoteSchema, planNoteSchema } from '@athlete/core/api/coach';
 import { cursorQuery, noContent, pageOf } from '@athlete/core/api/envelope';
 import { idParams } from '@athlete/core/api/fields';
@@ -19,8 +20,8 @@ export const planNoteRoutes: Routes = (app, services) => {
 
   app.post(
     '/plan-notes',
-    { config, schema: { body: newPlanNoteSchema, response: { 200: planNoteSchema } } },
-    (request) => savePlanNote(services, athleteOf(request).id, request.body),
+    { config, schema: { body: newPlanNoteSchema.partial({ id: true }), response: { 200: planNoteSchema } } },
+    (request) => savePlanNote(services, athleteOf(request).id, { id: randomUUID(), ...request.body }),
   );
 
   app.get(

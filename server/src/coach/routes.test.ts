@@ -209,3 +209,9 @@ test('the export holds the coach’s records, and the purge removes them', async
     );
   }
 });
+
+test('a plan note sent without an id is given one', async () => {
+  const athlete = await server.signIn();
+  const { body } = await athlete.post('/plan-notes', { text: 'Easy week' });
+  expect((await athlete.get(`/plan-notes/${body.id}`)).body.text).toBe('Easy week');
+});

@@ -1,12 +1,13 @@
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifySerializerCompiler } from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import type { Services } from '../services';
 import { enforceAccess } from './access';
 import { sendError } from './errorHandler';
 import { notFound } from './errors';
 import { guardRequests } from './guards';
+import { readInput } from './input';
 import { describeApi } from './openApi';
 import { limitRates } from './rateLimits';
 import type { App, Routes } from './routes';
@@ -51,7 +52,7 @@ export async function createApp(services: Services, routes: Routes[], options: A
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
+  readInput(app);
   app.setSerializerCompiler(options.serializer ?? (() => (body) => JSON.stringify(body)));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));

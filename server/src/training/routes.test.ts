@@ -87,7 +87,7 @@ describe('runs', () => {
     expect(body.bestEfforts.map(({ name }: { name: string }) => name)).toEqual(['1k', 'mile', '5k']);
     expect((await athlete.put(path, run)).body).toEqual(body);
     expect((await athlete.get(path)).body).toEqual({ ...body, route });
-    expect((await athlete.get('/runs')).body.items).toEqual([body]);
+    expect((await athlete.get('/runs')).body.items).toEqual([{ ...body, route: undefined }]);
   });
 
   test('an edit without a route keeps the route, totals and efforts', async () => {
@@ -168,4 +168,27 @@ test('the purge leaves none of an athlete’s training', async () => {
       await server.db.selectFrom(table).select('userId').where('userId', '=', athlete.id).execute(),
     ).toEqual([]);
   }
+});
+
+test('saving a run replies with its route, unless asked not to', async () => {
+  const athlete = await server.signIn();
+  const [path, route] = [`/runs/${randomUUID()}`, steadyRoute(60)];
+  const { body } = await athlete.put(path, aRun({ route }));
+  expect(body.route).toEqual(route);
+  expect((await athlete.get(path)).body).toEqual(body);
+  expect((await athlete.put(`${path}?route=false`, aRun({ route }))).body).toEqual({
+    ...body,
+    route: undefined,
+  });
+});
+
+test('fixes may lack an accuracy, and pauses may be instants', async () => {
+  const athlete = await server.signIn();
+  const { body } = await athlete.put(`/runs/${randomUUID()}`, {
+    ...aRun(),
+    route: steadyRoute(1_500).map(({ lat, lng, t }) => ({ lat, lng, t })),
+    pauses: [{ from: '2026-06-15T07:05:00Z', to: '2026-06-15T07:10:00Z' }],
+  });
+  expect(body).toMatchObject({ movingSec: 1_200, distanceM: expect.closeTo(4_000, 0) });
+  expect(body.route[0].acc).toBeNull();
 });

@@ -1,9 +1,10 @@
 import { cursorQuery, pageOf } from '@athlete/core/api/envelope';
 import { idParams } from '@athlete/core/api/fields';
-import { runSchema, runSummarySchema } from '@athlete/core/api/runs';
+import { runSchema, runSummarySchema, type Run, type RunSummary } from '@athlete/core/api/runs';
 import {
   deletionQuery,
   runSave,
+  runSaveQuery,
   tombstoneSchema,
   trainingChangesSchema,
   workoutSave,
@@ -29,6 +30,11 @@ const keyOf = (request: Pick<FastifyRequest, 'viewer'> & { params: { id: string 
 
 export const trainingRoutes: Routes = (app, services) => {
   const { db } = services;
+
+  async function withRoute(key: EntryKey, summary: RunSummary): Promise<Run> {
+    const packed = await findPackedRoute(db, key);
+    return { ...summary, route: packed ? unpackRoute(packed) : [] };
+  }
 
   app.get(
     '/workouts',
@@ -57,11 +63,7 @@ export const trainingRoutes: Routes = (app, services) => {
   app.get(
     '/runs/:id',
     { config, schema: { params: idParams, response: { 200: runSchema } } },
-    async (request) => {
-      const summary = await readEntry(db, keyOf(request), 'run');
-      const packed = await findPackedRoute(db, keyOf(request));
-      return { ...summary, route: packed ? unpackRoute(packed) : [] };
-    },
+    async (request) => withRoute(keyOf(request), await readEntry(db, keyOf(request), 'run')),
   );
 
   app.put(
@@ -69,9 +71,17 @@ export const trainingRoutes: Routes = (app, services) => {
     {
       config,
       bodyLimit: RUN_BODY_BYTES,
-      schema: { params: idParams, body: runSave, response: { 200: runSummarySchema } },
+      schema: {
+        params: idParams,
+        querystring: runSaveQuery,
+        body: runSave,
+        response: { 200: runSchema.partial({ route: true }) },
+      },
     },
-    (request) => saveRun(services, keyOf(request), request.body),
+    async (request) => {
+      const summary = await saveRun(services, keyOf(request), request.body);
+      return request.query.route ? withRoute(keyOf(request), summary) : summary;
+    },
   );
 
   for (const kind of ['workout', 'run'] as const) {
