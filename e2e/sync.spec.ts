@@ -134,3 +134,29 @@ test('when two phones edit one workout, the athlete sees both versions and can k
   await expect(logCard(page, 'From the second')).toBeVisible();
   expect(await titlesOnServer(athlete)).toEqual(['From the first', 'From the second']);
 });
+
+const editors = [
+  { kind: 'workout', content: aWorkout() },
+  { kind: 'run', content: aRun({ title: 'Push', distanceM: 5_000, movingSec: 1_500 }) },
+];
+for (const { kind, content } of editors) {
+  test(`the ${kind} editor asks before it saves over another phone’s change`, async ({ page }) => {
+    const id = randomUUID();
+    const athlete = await createAthlete(page.request, 'tester');
+    const { rev } = await athlete.call<Workout>('PUT', `/${kind}s/${id}`, content);
+    await signIn(page);
+    await page.goto(`/app/${kind}/edit/${id}`);
+    await page.getByRole('textbox', { name: 'Title', exact: true }).fill('Mine');
+
+    const land = await enterFlightMode(page);
+    await athlete.call('PUT', `/${kind}s/${id}`, { ...content, title: 'Theirs', baseRev: rev });
+    await land();
+    await expect
+      .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+      .toContain('Theirs');
+    await button(page, /^Save/).click();
+    await expect(shown(page, 'Changed since you began editing')).toBeVisible();
+    await button(page, 'Save anyway').click();
+    await expect.poll(() => athlete.call('GET', `/${kind}s/${id}`)).toMatchObject({ title: 'Mine' });
+  });
+}

@@ -14,6 +14,7 @@ import { showFailure, showToast } from '@/stores/toast';
 import { training, useTrainingStore } from '@/stores/training/store';
 import { changeDraft, draftIn, putDraft } from '@/stores/workoutDrafts';
 import { useUnits } from './account';
+import { confirmReplacing, saveAnyway } from './savingQuestions';
 
 async function askAboutUnticked(draft: Draft): Promise<'done' | 'skipped' | null> {
   const count = countUnticked(draft);
@@ -28,11 +29,6 @@ async function askAboutUnticked(draft: Draft): Promise<'done' | 'skipped' | null
     ],
     cancelLabel: 'Keep going',
   });
-}
-
-async function saveAnyway(title: string, message: string): Promise<boolean> {
-  const choices = [{ answer: 'save', label: 'Save anyway' }];
-  return (await ask({ title, message, choices, cancelLabel: 'Go back' })) !== null;
 }
 
 const contentOf = (workout: WorkoutEntry): string => JSON.stringify(workoutContentSchema.parse(workout));
@@ -51,7 +47,7 @@ async function isMeant(workout: WorkoutContent, { id, original }: Draft, units: 
 
   const stored = workouts.find((other) => other.id === id);
   if (!original || !stored || contentOf(stored) === contentOf(original)) return true;
-  return saveAnyway('Changed since you began editing', 'Saving replaces the newer version of this workout.');
+  return confirmReplacing('workout');
 }
 
 /** Checks the draft, saves it and empties its slot. After any refusal or failure the draft is still there. */

@@ -5,6 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { shallow } from 'zustand/shallow';
 import { explainFailure } from '@/api/client';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
@@ -16,6 +17,7 @@ import { newId } from '@/device/ids';
 import { useUnits } from '@/hooks/account';
 import { useToday } from '@/hooks/clock';
 import { askIfShort } from '@/hooks/runSummary';
+import { confirmReplacing } from '@/hooks/savingQuestions';
 import { confirmDanger } from '@/stores/dialog';
 import { showToast } from '@/stores/toast';
 import { training } from '@/stores/training/store';
@@ -34,11 +36,11 @@ export function RunForm({ run, onDone }: { run?: RunEntry; onDone: () => void })
   const [id] = useState(() => run?.id ?? newId());
   const [usualTitle, setUsualTitle] = useState('');
   const [isDone, setIsDone] = useState(false);
+  const stored = run && typedFrom(run, units);
+  const [opened] = useState(stored);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(typedRunSchema(units, Date.now, run)),
-    defaultValues: run
-      ? typedFrom(run, units)
-      : { date: today, title: '', notes: '', distance: '', time: '' },
+    defaultValues: opened ?? { date: today, title: '', notes: '', distance: '', time: '' },
   });
 
   usePreventRemove(formState.isDirty && !isDone, ({ data }) => {
@@ -52,6 +54,7 @@ export function RunForm({ run, onDone }: { run?: RunEntry; onDone: () => void })
   }, [isDone, onDone]);
 
   const save = handleSubmit(async (content) => {
+    if (!shallow(opened, stored) && !(await confirmReplacing('run'))) return;
     const answer = run ? 'keep' : await askIfShort(content);
     try {
       if (answer === 'keep') {

@@ -1,4 +1,0 @@
-export type CoachRoutes = {
-  PlanNote: { noteId: string };
-  CoachMemory: undefined;
-};
