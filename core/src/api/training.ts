@@ -21,6 +21,7 @@ const moment = z.number().or(instantField.transform(Date.parse));
 
 export const runSave = runContentSchema.extend({
   baseRev,
+  movingSec: z.number().overwrite(Math.round).pipe(runContentSchema.shape.movingSec.unwrap()).optional(),
   pauses: z
     .array(z.object({ from: moment, to: moment }))
     .max(MAX_PAUSES)

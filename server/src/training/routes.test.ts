@@ -182,6 +182,21 @@ test('saving a run replies with its route, unless asked not to', async () => {
   });
 });
 
+test('a moving time with a fraction is rounded', async () => {
+  const athlete = await server.signIn();
+  const { body } = await athlete.put(`/runs/${randomUUID()}`, aRun({ distanceM: 5_000, movingSec: 1_499.6 }));
+  expect(body).toMatchObject({ movingSec: 1_500, avgPaceSecPerKm: 300 });
+});
+
+test('an edit that moves a run away from the route it sends is refused, not stripped of it', async () => {
+  const athlete = await server.signIn();
+  const [path, route] = [`/runs/${randomUUID()}`, steadyRoute(60)];
+  const { body } = await athlete.put(path, aRun({ route }));
+  const moved = { startedAt: '2026-06-15T08:00:00Z', endedAt: '2026-06-15T08:25:00Z', baseRev: body.rev };
+  expect((await athlete.put(path, { ...body, ...moved })).body.error.field).toBe('route');
+  expect((await athlete.get(path)).body.route).toEqual(route);
+});
+
 test('fixes may lack an accuracy, and pauses may be instants', async () => {
   const athlete = await server.signIn();
   const { body } = await athlete.put(`/runs/${randomUUID()}`, {

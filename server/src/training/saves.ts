@@ -103,6 +103,12 @@ export async function saveRun(
     const newRoute = route && packRoute(route);
     if (before && isReplay(stored, record) && (!newRoute || oldRoute?.equals(newRoute))) return before;
     if (stored && stored.rev !== baseRev) throw stale('run');
+    if (before?.hasRoute && content.route?.length && !summary.hasRoute) {
+      throw invalid(
+        'route',
+        'No usable fix lies between startedAt and endedAt. Leave it out to keep the stored route.',
+      );
+    }
 
     const saved = await changeTraining(db, key.userId, async (trx) => {
       if ((await findEntry(trx, key))?.rev !== stored?.rev) return undefined;
