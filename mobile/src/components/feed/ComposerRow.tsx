@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -8,7 +8,7 @@ import { useAttempt } from '@/hooks/gate';
 import { useIsOnline } from '@/hooks/online';
 import { colors, radius, space } from '@/theme';
 
-export function ComposerRow(): ReactElement {
+export const ComposerRow = memo(function ComposerRow(): ReactElement {
   const attempt = useAttempt();
   return (
     <Row style={styles.row}>
@@ -24,7 +24,7 @@ export function ComposerRow(): ReactElement {
       </Touchable>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: colors.surface },

@@ -1,7 +1,7 @@
 import type { Person } from '@athlete/core/api/people';
 import { describeAge } from '@athlete/core/age';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Fill, Row } from '@/components/ui/Row';
@@ -18,7 +18,7 @@ interface BylineProps {
 }
 
 /** Who wrote something and when. It opens their profile. */
-export function Byline({ author, createdAt, small }: BylineProps): ReactElement {
+export const Byline = memo(function Byline({ author, createdAt, small }: BylineProps): ReactElement {
   const navigation = useNavigation();
   const age = describeAge(createdAt, useMinute());
   return (
@@ -46,7 +46,7 @@ export function Byline({ author, createdAt, small }: BylineProps): ReactElement 
       </Fill>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   byline: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -1,6 +1,6 @@
 import type { Rest } from '@athlete/core/workouts/draft';
 import { shiftRest } from '@athlete/core/workouts/rest';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraft } from '@/hooks/workoutDrafts';
 import { changeDraft, LIVE_SLOT } from '@/stores/workoutDrafts';
@@ -17,11 +17,41 @@ function DrainingBar({ rest }: { rest: Rest }): ReactElement {
   return <ProgressBar label="Rest left" share={useRestLeftMs(rest) / (rest.endsAt - rest.startedAt)} />;
 }
 
+function shift(seconds: number): void {
+  changeDraft(LIVE_SLOT, ({ rest }) => ({ rest: rest && shiftRest(rest, seconds, Date.now()) }));
+}
+
+/** Apart, so that ticking a set does not redraw them. */
+const RestButtons = memo(function RestButtons(): ReactElement {
+  return (
+    <>
+      <Button
+        label={`−${STEP_SEC}`}
+        aria-label={`Rest ${STEP_SEC} seconds less`}
+        tone="neutral"
+        size="compact"
+        onPress={() => shift(-STEP_SEC)}
+      />
+      <Button
+        label={`+${STEP_SEC}`}
+        aria-label={`Rest ${STEP_SEC} seconds more`}
+        tone="neutral"
+        size="compact"
+        onPress={() => shift(STEP_SEC)}
+      />
+      <Button
+        label="Skip"
+        aria-label="Skip rest"
+        size="compact"
+        onPress={() => changeDraft(LIVE_SLOT, { rest: undefined })}
+      />
+    </>
+  );
+});
+
 export function RestBar(): ReactElement | null {
   const rest = useDraft(LIVE_SLOT, (draft) => draft.rest);
   if (!rest) return null;
-  const shift = (seconds: number): void =>
-    changeDraft(LIVE_SLOT, { rest: shiftRest(rest, seconds, Date.now()) });
   return (
     <View style={styles.bar}>
       <Row>
@@ -33,26 +63,7 @@ export function RestBar(): ReactElement | null {
             <RestLeft rest={rest} />
           </Text>
         </Fill>
-        <Button
-          label={`−${STEP_SEC}`}
-          aria-label={`Rest ${STEP_SEC} seconds less`}
-          tone="neutral"
-          size="compact"
-          onPress={() => shift(-STEP_SEC)}
-        />
-        <Button
-          label={`+${STEP_SEC}`}
-          aria-label={`Rest ${STEP_SEC} seconds more`}
-          tone="neutral"
-          size="compact"
-          onPress={() => shift(STEP_SEC)}
-        />
-        <Button
-          label="Skip"
-          aria-label="Skip rest"
-          size="compact"
-          onPress={() => changeDraft(LIVE_SLOT, { rest: undefined })}
-        />
+        <RestButtons />
       </Row>
       <DrainingBar rest={rest} />
     </View>
