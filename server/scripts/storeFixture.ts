@@ -8,6 +8,9 @@ import { readAll, useEverything } from '../test/club';
 import { runCommand, FROM_SOURCE, startProcess } from '../test/process';
 import { createStorage } from '../test/storage';
 
+/** Cursors are opaque, so a later version may spell them differently. */
+const withoutCursors = (name: string, value: unknown): unknown => (/cursor$/i.test(name) ? undefined : value);
+
 const folder = path.join(import.meta.dirname, '../test/stored', version);
 const { env, remove } = await createStorage(null);
 const server = await startProcess(env, { program: FROM_SOURCE });
@@ -19,7 +22,10 @@ try {
   if (code !== 0) throw new Error(output);
   // Nearly every page is empty, so small ones keep the file small.
   new Sqlite(sqliteFile(folder)).exec('pragma page_size = 512; vacuum').close();
-  await writeFile(path.join(folder, 'replies.json'), `${JSON.stringify({ token: ada.token, replies })}\n`);
+  await writeFile(
+    path.join(folder, 'replies.json'),
+    `${JSON.stringify({ token: ada.token, replies }, withoutCursors)}\n`,
+  );
   console.log(`Stored ${path.relative('.', folder)}`);
 } finally {
   await server.stop();

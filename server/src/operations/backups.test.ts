@@ -88,7 +88,9 @@ test.runIf(process.env.TEST_DATABASE_URL)(
   },
 );
 
-test.each(await readdir(STORED))('the data stored by version %s still opens', async (version) => {
+const versions = (await readdir(STORED)).filter((name) => /^\d/.test(name));
+
+test.each(versions)('the data stored by version %s still opens', async (version) => {
   const { token, replies } = JSON.parse(await readFile(path.join(STORED, version, 'replies.json'), 'utf8'));
   const current = await anotherServer();
   await restore(current.services, path.join(STORED, version), quietly);
