@@ -26,7 +26,13 @@ export type BodyPart = (typeof BODY_PARTS)[number];
 export const COACH_GOALS = ['fitness', 'running', 'strength', 'muscle', 'weight_loss', 'mobility'] as const;
 export const COACH_ACTIVITIES = ['run', 'lift', 'both', 'cardio', 'mobility'] as const;
 export const COACH_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
-export const COACH_SPLITS = ['full_body', 'upper_lower', 'push_pull_legs', 'body_part'] as const;
+export const COACH_SPLITS = [
+  'full_body',
+  'upper_lower',
+  'push_pull_legs',
+  'body_part',
+  'five_by_five',
+] as const;
 export const RUN_KINDS = ['easy', 'run_walk', 'long', 'tempo', 'intervals', 'hills'] as const;
 export type RunKind = (typeof RUN_KINDS)[number];
 
@@ -180,6 +186,7 @@ export const coachMemorySchema = z
       .object({
         kind: z.enum(['strength', 'run', 'cardio', 'circuit', 'mobility']),
         focus: focusList,
+        warmUp: z.boolean(),
         runKind: z.enum(RUN_KINDS),
         distanceM: z.number().min(500).max(100_000),
         minutes: sessionMinutes,

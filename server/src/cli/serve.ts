@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { areas } from '../areas';
+import { warmUpCoach } from '../coach/warmUp';
 import { checkMode } from '../db/open';
 import { createApp } from '../http/app';
 import { startJobs } from '../jobs/runner';
@@ -40,6 +41,7 @@ export async function serve(settings: Settings, withSamples: boolean): Promise<v
       services,
       areas.flatMap((area) => area.jobs ?? []),
     );
+    warmUpCoach().catch((error: unknown) => services.log.error(error, 'The coach could not warm up'));
 
     const { port } = app.server.address() as AddressInfo;
     const host = settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST;

@@ -1,7 +1,7 @@
 import type { Weekday } from '@athlete/core/api/coachPlan';
 import { EFFORT_DISTANCES_M } from '@athlete/core/api/runs';
 import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
-import { METRES_PER, type DistanceUnit } from '@athlete/core/units';
+import { formatWeight, METRES_PER, weightIn, type DistanceUnit, type WeightUnit } from '@athlete/core/units';
 
 const lists = new Intl.ListFormat('en-GB');
 
@@ -50,6 +50,13 @@ export function equipmentPhrase(equipment: Equipment[]): string {
 /** "6.5 km": a planned distance has no use for a second decimal. */
 export function roughDistance(distanceM: number, unit: DistanceUnit): string {
   return `${Number((distanceM / METRES_PER[unit]).toFixed(1))} ${unit}`;
+}
+
+/** A weight at hand, in the unit that is written on it: 25 lb dumbbells are not called 11.34 kg. */
+export function statedWeight(weightKg: number, unit: WeightUnit): string {
+  const isRound = (each: WeightUnit): boolean => Math.round(weightIn(weightKg, each) * 100) % 25 === 0;
+  const other = unit === 'kg' ? 'lb' : 'kg';
+  return formatWeight(weightKg, !isRound(unit) && isRound(other) ? other : unit);
 }
 
 /** A race keeps its own name in either unit: nobody enters a 3.1 mi. */

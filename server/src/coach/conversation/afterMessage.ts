@@ -39,11 +39,12 @@ export function minutesAfter({ time }: Wishes, days: number, nowMinutes?: number
 }
 
 export function activityAfter(
-  { activities: { wanted, unwanted, runKind }, exercises, facts, text }: Wishes,
+  { activities: { wanted, unwanted, runKind }, exercises, equipment, facts, text }: Wishes,
   now?: CoachMemory['activity'],
 ): CoachMemory['activity'] {
   const runs = wanted.includes('run') || runKind !== undefined;
-  const lifts = wanted.includes('lift') || facts.split !== undefined;
+  const namesWeights = Boolean(equipment.have?.length) && /\band (?:\w+ )?weights\b|\btreadmill\b/.test(text);
+  const lifts = wanted.includes('lift') || facts.split !== undefined || namesWeights;
   const cardio =
     wanted.includes('cardio') ||
     wanted.includes('circuit') ||

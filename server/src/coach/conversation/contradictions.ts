@@ -17,6 +17,9 @@ export function contradictionIn(wishes: Wishes): string | undefined {
   if (activities.unwanted.includes('run') && (race.distanceM ?? counts.runs) && !wishes.span) {
     return 'You asked for a running plan and also for no running. Which should it be?';
   }
+  if (equipment.wantedWithout.length > 0) {
+    return `That needs ${equipmentPhrase(equipment.wantedWithout)}, but you said that you have no equipment. Shall I plan with body weight, or can you get to a gym?`;
+  }
   for (const term of exercises.include) {
     const exercise = findExercise(term);
     if (exercises.avoid.includes(term))

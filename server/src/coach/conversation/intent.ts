@@ -4,7 +4,7 @@ import { anyOf, startsWith } from '../understanding/wording';
 export type PlanIntent = 'plan' | 'workout' | 'adjust';
 
 const QUESTION =
-  /(?:^|[.,] )(?:(?:so|ok|hey|hi|and|but|also|coach) )*(?:whats?|why|hows?|is|are|should|shouldnt|does|do (?:i|you|we|\w+s)|did|can (?=i\b)|could i|when|which|will|would(?! like| love| you)|am i|explain|define|tell me (?:about|what|why|how)|any (?:tips|advice|way|guidelines)|tips|advice|benefits|ok to|difference)\b|\bvs\b/;
+  /(?:^|[.,] )(?:(?:so|ok|hey|hi|and|but|also|coach) )*(?:whats?|why|hows?|is|are|should|shouldnt|does|do (?:i|you|we|\w+s)|did|can (?=i\b)|could i|when|which|will|would(?! like| love| you)|am i|explain|define|convert|tell me (?:about|what|why|how)|any (?:tips|advice|way|guidelines)|tips|advice|benefits|ok to|difference)\b|\bvs\b/;
 const ASKS_FOR_WORK =
   anyOf(`what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:do|train|run|lift|hit|work)(?! (?:about|if|when|before|between|during|on rest|with my))|what to (?:do|train)|
   (?:good|best|some|any|which|what) (?:\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves)|

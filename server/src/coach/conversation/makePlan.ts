@@ -113,6 +113,7 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
     isSingle: false,
     now: isEdit ? before.memory : undefined,
     nowMinutes,
+    hasLoggedLifts: before.lifts.size > 0,
   });
   if (question) return { text: question, memory: request.memory };
 

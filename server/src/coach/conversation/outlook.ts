@@ -37,7 +37,7 @@ export function raceOutlook(plan: Plan, { running, today, units, memory }: Brief
   const distanceWarning =
     longest < leastLongM &&
     (isTimeBound
-      ? `With the time you have, the longest run stops at ${roughDistance(longest, units)}, which makes running the whole ${name} unrealistic. One longer session a week would fix that.`
+      ? `With the time you have, the longest run stops at ${roughDistance(longestRunM(plan), units)}, which makes running the whole ${name} unrealistic. One longer session a week would fix that.`
       : `Running a whole ${name} in ${time} is unrealistic from ${running.source === 'assumed' ? 'the start I assumed' : 'where you are'}: building safely only gets the longest run to ${roughDistance(longest, units)}. ${longest < leastLongM / 2 ? 'Please pick' : 'Plan on walking parts of it, or pick'} a shorter or later race.`);
   if (!goalSec) return sentences(distanceWarning);
 
@@ -58,8 +58,8 @@ export function raceOutlook(plan: Plan, { running, today, units, memory }: Brief
   return sentences(
     distanceWarning,
     needed > reachable
-      ? `${goal} is unrealistic in ${time}. Your running points to about ${formatClock(now)} now, and ${formatClock(best)} would be an excellent result, so the paces are set for where you are.`
-      : `${pace}. Your running points to about ${formatClock(now)} now, so it is within reach${distanceM > 30_000 ? ' if the long runs go well' : ''}.`,
+      ? `${goal} is unrealistic in ${time}. Today you could run about ${formatClock(now)}, and ${formatClock(best)} would be an excellent result, so the paces are set for where you are.`
+      : `${pace}. Today you could run about ${formatClock(now)}, so it is within reach${distanceM > 30_000 ? ' if the long runs go well' : ''}.`,
   );
 }
 

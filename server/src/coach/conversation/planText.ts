@@ -9,7 +9,15 @@ import { affectsRunning } from '../planning/limits';
 import { taperDays } from '../planning/outline';
 import { weekdayOn } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
-import { dayList, equipmentPhrase, listOf, raceName, sentences, roughDistance } from '../phrases';
+import {
+  dayList,
+  equipmentPhrase,
+  listOf,
+  raceName,
+  sentences,
+  roughDistance,
+  statedWeight,
+} from '../phrases';
 
 export const NOTHING_FITS =
   "I couldn't fit a session into all of those limits, so rest is the plan. Ease one of them and I'll try again.";
@@ -52,7 +60,7 @@ export function overview(plan: Plan, brief: Brief, isSingle: boolean): string {
   const kit =
     hasLifting(plan) &&
     stated.equipment &&
-    `It uses ${equipmentPhrase(stated.equipment)}${stated.maxLoadKg && stated.equipment.length > 0 ? `, up to ${formatWeight(stated.maxLoadKg, weightUnit)}` : ''}.`;
+    `It uses ${equipmentPhrase(stated.equipment)}${stated.maxLoadKg && stated.equipment.length > 0 ? `, up to ${statedWeight(stated.maxLoadKg, weightUnit)}` : ''}.`;
   const leftOut = stated.avoid && `It leaves out ${termList(stated.avoid)}.`;
   const spared =
     stated.spare &&
@@ -111,7 +119,7 @@ export function evidence(
     .slice(-3);
   const liftList = listOf(
     known.map(
-      ({ name, weightKg, reps }) => `${name} ${formatWeight(weightKg, weightUnit)} × ${reps.join(', ')}`,
+      ({ name, weightKg, reps }) => `${name} (${formatWeight(weightKg, weightUnit)} × ${reps.join(', ')})`,
     ),
   );
   const { recentResult } = stated;

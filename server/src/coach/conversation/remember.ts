@@ -1,6 +1,7 @@
 import { coachMemorySchema, type CoachMemory } from '@athlete/core/api/coachPlan';
 import { shiftDate, type LocalDate } from '@athlete/core/calendar';
 import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
+import { EQUIPMENT } from '@athlete/core/exercises/traits';
 import type { Brief } from '../planning/brief';
 import { affectsRunning } from '../planning/limits';
 import type { Span } from '../understanding/dates';
@@ -16,9 +17,12 @@ export interface Situation {
   now?: Brief['memory'];
   /** The length of the next session of that plan. */
   nowMinutes?: number;
+  hasLoggedLifts?: boolean;
 }
 
 const SORE_DAYS = 3;
+const NO_GYM = /\b(?:home|house|garage|garden|flat|room|own|afford|nothing)\b/;
+const LIFTING = /\b(?:lift|lifts|lifting|powerlifting|bodybuilding)\b/;
 
 /** The memory without what has run out. */
 export function stillTrue({ race, temporary, ...lasting }: CoachMemory, today: LocalDate): CoachMemory {
@@ -130,6 +134,7 @@ export function remember(wishes: Wishes, before: CoachMemory, situation: Situati
       body.focus.length > 0 ? body.focus : kind === 'mobility' && afterRun ? ['legs' as const] : undefined;
     const asked = {
       kind,
+      warmUp: kind === 'mobility' && /\bwarm ?up\b/.test(wishes.text) ? true : undefined,
       focus,
       equipment,
       runKind: activities.runKind,
@@ -180,7 +185,15 @@ export function remember(wishes: Wishes, before: CoachMemory, situation: Situati
     memory.effort = stepEffort(now && memory.effort, condition.effort);
   else if (condition.effort === 1) memory.effort = stepEffort(memory.effort, 1);
 
-  const equipment = equipmentAfter(wishes, memory.equipment ?? now?.equipment);
+  const known = memory.equipment ?? now?.equipment;
+  // Someone who asks for lifting does not mean push-ups. Logged lifts show better what is at hand.
+  const impliesGym =
+    !known &&
+    !situation.hasLoggedLifts &&
+    activities.wanted.includes('lift') &&
+    LIFTING.test(wishes.text) &&
+    !NO_GYM.test(wishes.text);
+  const equipment = equipmentAfter(wishes, known) ?? (impliesGym ? [...EQUIPMENT] : undefined);
   const minutes = minutesAfter(
     wishes,
     memory.daysPerWeek ?? now?.daysPerWeek ?? 3,

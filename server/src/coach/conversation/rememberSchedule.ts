@@ -174,8 +174,12 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
 
   if (runs && days && runs < days) Object.assign(memory, { activity: 'both', runsPerWeek: runs });
   else if (runs || lifts) {
+    // "Two strength sessions to support my running" leaves the running to the athlete.
+    const onlySupports =
+      !runs &&
+      /\b(?:support|complement|alongside|help|improve) (?:my )?running|\brunners?\b/.test(wishes.text);
     const alsoOther =
-      activities.wanted.includes(runs ? 'lift' : 'run') ||
+      (activities.wanted.includes(runs ? 'lift' : 'run') && !onlySupports) ||
       activities.wanted.includes('cardio') ||
       (!runs && memory.race !== undefined && wishes.race.distanceM !== undefined);
     memory.activity = alsoOther ? 'both' : runs ? 'run' : 'lift';

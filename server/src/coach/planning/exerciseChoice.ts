@@ -120,6 +120,9 @@ const FOR_THE_REST: (Equipment | undefined)[] = [
   'medicine_ball',
 ];
 
+/** Done for many minutes at a time, so never as a set among others. */
+export const isSteadyCardio = (name: string): boolean => ['Brisk Walk', 'Cycling', 'Swimming'].includes(name);
+
 export const skillOf = ({ memory, stated }: Brief): number =>
   memory.level === 'advanced' ? 3 : stated.level === 'beginner' ? 1 : 2;
 
@@ -141,7 +144,7 @@ function choose(focus: Focus[], turn: number, isSingle: boolean, limits: DayLimi
   const permitted = permittedExercises(limits);
   const asked = (brief.memory.include ?? [])
     .flatMap((term) => exerciseCalled(term, permitted) ?? [])
-    .filter(({ pattern }) => pattern !== 'mobility');
+    .filter(({ pattern, name }) => pattern !== 'mobility' && !isSteadyCardio(name));
   const skill = skillOf(brief);
   const chosen: CatalogueExercise[] = [];
 
@@ -204,9 +207,9 @@ function choose(focus: Focus[], turn: number, isSingle: boolean, limits: DayLimi
   const keptFocus = onFocus >= 2 || (isSingle && onFocus > 0);
   const wanted = keptFocus ? FEWEST_EXERCISES : FEWEST_EXERCISES + 3;
   if (!keptFocus) chosen.length = 0;
-  for (const place of keptFocus
-    ? [...places.slice(0, 2), 'press' as const, 'core' as const, ...ANYTHING]
-    : ANYTHING) {
+  const pulls = focus.every((each) => each === 'back' || each === 'pull');
+  const nearest: Place[] = [...places.slice(0, 2), pulls ? 'bridge' : 'press', 'core'];
+  for (const place of keptFocus ? [...nearest, ...ANYTHING] : ANYTHING) {
     if (chosen.length < wanted) fill(place);
   }
 

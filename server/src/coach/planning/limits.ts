@@ -54,7 +54,9 @@ const LOADED_BY: Record<BodyPart, { muscles: Muscle[]; joints: Joint[] }> = {
   wrists: { muscles: ['forearms'], joints: ['wrist'] },
 };
 
-export function loadsPart({ muscles, stresses }: CatalogueExercise, part: BodyPart): boolean {
+export function loadsPart({ name, muscles, stresses }: CatalogueExercise, part: BodyPart): boolean {
+  // Every push-up and dip works the chest, whichever muscle leads.
+  if (part === 'chest' && /Push-Up|\bDip/.test(name)) return true;
   const { muscles: loaded, joints } = LOADED_BY[part];
   return (
     muscles.some((muscle) => loaded.includes(muscle)) || stresses.some((joint) => joints.includes(joint))

@@ -100,3 +100,10 @@ export function nextTarget(last: LastLift, unit: WeightUnit, afterBreak: boolean
     return { weightKg: nextWeight(last.weightKg, unit, implement), reps: low, move: 'heavier' };
   return { weightKg: loadable(last.weightKg, unit, implement), reps: fewest + 1, move: 'more_reps' };
 }
+
+/** The same effort as a target of more reps, in sets of five. */
+export function inFives(target: Target, unit: WeightUnit, implement?: Equipment): Target {
+  const maxAt = (reps: number): number => estimateOneRepMax(target.weightKg, reps) ?? target.weightKg;
+  const weightKg = (target.weightKg * maxAt(Math.min(target.reps, 10))) / maxAt(5);
+  return { ...target, weightKg: loadable(weightKg, unit, implement), reps: 5 };
+}

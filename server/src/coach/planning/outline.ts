@@ -103,7 +103,10 @@ export function outlinePlan(brief: Brief, lastDate: LocalDate, usedBefore: Weekd
   const runs = [...shape.values()].filter(isRun).length;
 
   const length = daysBetween(today, lastDate) + 1;
-  const buildWeeks = Math.max(1, Math.round((length - taperDays(brief)) / 7));
+  // A week builds if its long run comes before the taper, so the last of those runs is the peak.
+  const longDay = [...shape].find(([, role]) => role === 'long')?.[0];
+  const daysToLongRun = longDay === undefined ? 3 : (longDay - weekdayOf(today) + 7) % 7;
+  const buildWeeks = Math.max(1, Math.ceil((length - taperDays(brief) - daysToLongRun) / 7));
   const isEasier = (week: number): boolean => week % 4 === 3 && (memory.race ? week < buildWeeks - 1 : true);
   const stageOf = (week: number): number =>
     Array.from({ length: Math.min(week, buildWeeks - 1) }).filter((_, earlier) => !isEasier(earlier + 1))
@@ -146,7 +149,7 @@ export function outlinePlan(brief: Brief, lastDate: LocalDate, usedBefore: Weekd
       );
       const isHard =
         role === 'quality' &&
-        daysToRace > 2 &&
+        daysToRace > 3 &&
         (tapering || !isEasier(week)) &&
         !(brief.afterBreak && week === 0);
       const runKind = isLong ? 'long' : isHard ? (turn % 2 === 0 ? 'tempo' : 'intervals') : 'easy';

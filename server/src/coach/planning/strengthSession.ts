@@ -5,7 +5,7 @@ import { listOf } from '../phrases';
 import type { Brief } from './brief';
 import { chooseExercises, skillOf } from './exerciseChoice';
 import type { DayLimits } from './limits';
-import { loadable, nextTarget, nextWeight } from './loads';
+import { inFives, loadable, nextTarget, nextWeight } from './loads';
 import type { Slot } from './outline';
 import { isOneSided, repeated, secondsFor, warmUpMinutes } from './timing';
 
@@ -25,7 +25,7 @@ const FOCUS_TITLES: Record<Focus, string> = {
   core: 'Core',
 };
 
-const USUAL_MINUTES = { withEquipment: 50, without: 35 };
+const USUAL_MINUTES = { fiveByFive: 65, withEquipment: 50, without: 35 };
 /** A usual session leaves this much of its time in hand, which a harder one then uses. */
 const USUAL_FILL = 0.93;
 const HARD_BODYWEIGHT = /Pull-Up|Chin-Up|^Dip|Pike|Diamond|Pistol|Nordic|Hanging/;
@@ -80,7 +80,10 @@ function loadedSet(
       ? { ...set, weightKg: maxLoadKg }
       : set;
   }
-  const target = nextTarget(last, weightUnit, afterBreak);
+  const usual = nextTarget(last, weightUnit, afterBreak);
+  const wantsFives =
+    set.reps === 5 && brief.memory.goal === 'strength' && usual.weightKg > 0 && usual.reps > 7;
+  const target = wantsFives ? inFives(usual, weightUnit, implement) : usual;
   if (target.weightKg === 0) return { reps: Math.min(target.reps, 30) };
   let { weightKg } = target;
   for (let stage = 2; stage <= Math.min(slot.stage, 8); stage += 2) {
@@ -90,6 +93,31 @@ function loadedSet(
   if (limits.lighter || slot.easing || (brief.memory.effort ?? 0) < 0)
     weightKg = loadable(weightKg * 0.9, weightUnit, implement);
   return { reps: Math.min(target.reps, 30), weightKg: Math.min(weightKg, maxLoadKg) };
+}
+
+function setCount(
+  exercise: CatalogueExercise,
+  set: PlannedSet,
+  isMain: boolean,
+  minutes: number,
+  brief: Brief,
+): number {
+  // Five sets of deadlifts is more than anyone recovers from beside squats.
+  if (brief.memory.split === 'five_by_five' && set.reps === 5 && exercise.name !== 'Deadlift') return 5;
+  const isBeginner = skillOf(brief) === 1;
+  if (minutes <= (isBeginner ? 30 : 20)) return 2;
+  const hasTime = minutes >= (isMain ? 60 : 75);
+  return hasTime && exercise.compound && !isBeginner ? 4 : 3;
+}
+
+/** In seconds. Short sessions cannot afford full rests. */
+function restAfter({ name, measure, compound }: CatalogueExercise, set: PlannedSet, minutes: number): number {
+  const isHeavy = measure === 'weight' && (set.reps ?? 10) <= 6;
+  if (minutes <= 20) return 30;
+  if (minutes <= 35) return isHeavy ? 120 : 45;
+  if (isHeavy) return 180;
+  if (!compound || (measure !== 'weight' && !HARD_BODYWEIGHT.test(name))) return 60;
+  return minutes >= 60 ? 120 : 90;
 }
 
 /** Shortens rests, then drops sets from the end, until the work fits. */
@@ -138,8 +166,13 @@ export function strengthSession(
 ): PlanSession | undefined {
   const { memory } = brief;
   const effort = memory.effort ?? 0;
-  const minutes =
-    limits.minutes ?? (memory.equipment.length > 0 ? USUAL_MINUTES.withEquipment : USUAL_MINUTES.without);
+  const style =
+    memory.equipment.length === 0
+      ? 'without'
+      : memory.split === 'five_by_five'
+        ? 'fiveByFive'
+        : 'withEquipment';
+  const minutes = limits.minutes ?? USUAL_MINUTES[style];
   const warmUp = warmUpMinutes(minutes);
   const budgetSec = (minutes - warmUp) * 60;
   const focus = slot.focus ?? ['full'];
@@ -151,27 +184,11 @@ export function strengthSession(
   for (const exercise of choice.exercises.slice(0, skillOf(brief) === 1 ? 6 : 8)) {
     const isMain = exercise.compound && exercises.length < (memory.goal === 'strength' ? 3 : 2);
     const set = loadedSet(exercise, usualSet(exercise, isMain, slot, brief, effort), slot, limits, brief);
-    const isHeavy = exercise.measure === 'weight' && (set.reps ?? 10) <= 6;
-    const usualRest = isHeavy
-      ? 180
-      : exercise.compound && (exercise.measure === 'weight' || HARD_BODYWEIGHT.test(exercise.name))
-        ? minutes >= 60
-          ? 120
-          : 90
-        : 60;
-    const restSec = minutes <= 20 ? 30 : minutes <= 35 ? (isHeavy ? 120 : 45) : usualRest;
-    const isLong = minutes >= 75 || (minutes >= 60 && isMain);
-    const sets =
-      minutes <= 20 || (skillOf(brief) === 1 && minutes <= 30)
-        ? 2
-        : isLong && skillOf(brief) > 1 && exercise.compound
-          ? 4
-          : 3;
     const planned = {
       name: exercise.name,
       equipment: exercise.equipment,
-      sets: repeated(sets, set),
-      restSec,
+      sets: repeated(setCount(exercise, set, isMain, minutes, brief), set),
+      restSec: restAfter(exercise, set, minutes),
     };
     if (exercises.length >= 3 && secondsFor([...exercises, planned]) > budgetSec * USUAL_FILL) continue;
     exercises.push(planned);

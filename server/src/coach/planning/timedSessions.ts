@@ -1,7 +1,7 @@
 import type { Focus, PlannedExercise, PlanSession } from '@athlete/core/api/coachPlan';
 import type { CatalogueExercise, Muscle } from '@athlete/core/exercises/traits';
 import type { Brief } from './brief';
-import { exerciseCalled, skillOf } from './exerciseChoice';
+import { exerciseCalled, isSteadyCardio, skillOf } from './exerciseChoice';
 import { permittedExercises, type DayLimits } from './limits';
 import type { Slot } from './outline';
 import { isOneSided, repeated, secondsFor, warmUpMinutes } from './timing';
@@ -67,7 +67,7 @@ export function circuitSession(slot: Slot, limits: DayLimits, brief: Brief): Pla
   const work = Math.max(20, Math.min(45, (skillOf(brief) === 1 ? 30 : 40) + 5 * (brief.memory.effort ?? 0)));
   const stations = [
     ...new Set([
-      ...askedFor(brief, permitted),
+      ...askedFor(brief, permitted).filter(({ name }) => !isSteadyCardio(name)),
       ...STATIONS.flatMap((names) => pick(names, skilled).slice(0, 1)),
     ]),
   ];
@@ -107,6 +107,11 @@ const STRETCH_ORDER = [
   'Cat-Cow', 'Hip Flexor Stretch', 'Hamstring Stretch', 'Thoracic Rotation', 'Calf Stretch', 'Figure-Four Stretch', 'Doorway Chest Stretch',
   'Quad Stretch', "Child's Pose", 'Downward Dog', 'Wall Slide', 'Leg Swings', '90/90 Hip Switch', 'Arm Circles', 'Ankle Circles',
 ];
+// A warm-up keeps moving: long holds are for afterwards.
+// prettier-ignore
+const WARM_UP_ORDER = [
+  'Marching in Place', 'Leg Swings', 'Arm Circles', "World's Greatest Stretch", 'Ankle Circles', 'High Knees', 'Thoracic Rotation', 'Cat-Cow',
+];
 const HOLD_SEC = 45;
 const SWITCH_SEC = 15;
 
@@ -114,7 +119,8 @@ export function mobilitySession(slot: Slot, limits: DayLimits, brief: Brief): Pl
   const wanted = (slot.focus ?? []).flatMap((focus) => (focus === 'full' ? [] : (STRETCHED[focus] ?? UPPER)));
   const isWanted = ({ muscles: [main] }: CatalogueExercise): number =>
     main && wanted.includes(main) ? 1 : 0;
-  const stretches = pick(STRETCH_ORDER, permittedExercises(limits)).sort(
+  const warmsUp = brief.memory.workout?.warmUp === true;
+  const stretches = pick(warmsUp ? WARM_UP_ORDER : STRETCH_ORDER, permittedExercises(limits)).sort(
     (one, other) => isWanted(other) - isWanted(one),
   );
   const minutes = minutesFor(limits, slot, 15, brief.memory.activity === 'mobility' ? 45 : 20, brief);
@@ -129,9 +135,11 @@ export function mobilitySession(slot: Slot, limits: DayLimits, brief: Brief): Pl
   return {
     date: slot.date,
     type: 'mobility',
-    title: 'Mobility',
+    title: warmsUp ? 'Warm-up' : 'Mobility',
     durationMin: Math.ceil(secondsFor(exercises) / 60),
-    note: 'Change sides between sets. Breathe slowly, and go only as far as a mild stretch.',
+    note: warmsUp
+      ? 'Start gently and keep moving, a little quicker on each second set.'
+      : 'Change sides between sets. Breathe slowly, and go only as far as a mild stretch.',
     exercises,
   };
 }

@@ -150,6 +150,7 @@ export function shapeWeek(brief: Brief, usedBefore: Weekday[]): WeekShape {
 
 const ROTATIONS: Record<NonNullable<Brief['memory']['split']>, Focus[]> = {
   full_body: ['full'],
+  five_by_five: ['full'],
   upper_lower: ['upper', 'legs'],
   push_pull_legs: ['push', 'pull', 'legs'],
   body_part: ['chest', 'back', 'legs', 'shoulders', 'arms', 'core'],

@@ -101,7 +101,7 @@ const readLists = listReader<Stance>(
         return 'sore';
       if (
         startsWith(
-          `${MEASURE}(?:${FRAGILE}|friendly|safe|sparing|issues?|problems?|trouble|not great|not the best|arent great|isnt great|dont like|doesnt like|hates?|cant|alone|out of it|off limits|plays? up|acts? up|acting up|playing up|a (?:rest|break)|complains?)`,
+          `${MEASURE}(?:${FRAGILE}|friendly|safe|sparing|issues?|problems?|trouble|not great|not the best|arent great|isnt great|dont like|doesnt like|hates?|cant|alone|out of it|off limits|plays? up|acts? up|acting up|playing up|a (?:rest|break|day off|breather)|complains?)`,
         ).test(words)
       )
         return 'spare';

@@ -23,6 +23,18 @@ const DAY_LETTERS: Record<string, string> = {
 const DAY_LETTER = `(?:${Object.keys(DAY_LETTERS).join('|')}|sat|sun)`;
 export const DAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 
+const HOLIDAYS: Record<string, string> = {
+  'new years day': 'january 1',
+  'valentines day': 'february 14',
+  'st patricks day': 'march 17',
+  halloween: 'october 31',
+  'christmas day': 'december 25',
+  'boxing day': 'december 26',
+  'new years eve': 'december 31',
+};
+/** Marathons that runners call by their city alone. */
+const MAJORS = '(?:boston|london|berlin|chicago|new york|nyc|tokyo)';
+
 const minutes = (hours: string, extra = '0'): number => Math.round(Number(hours) * 60 + Number(extra));
 
 const SYMBOLS: Rewrite[] = [
@@ -32,6 +44,15 @@ const SYMBOLS: Rewrite[] = [
   [/(\d)'(?![\d\w])/g, '$1 min'],
   [/\b(i|we)'ll\b/g, '$1 will'],
   [/'/g, ''],
+  // Requests laid out as a form: "Off: Mon, Fri", "freq=4".
+  [
+    /(?<=^|[.,;|\n] ?)(?:(?:days? )?off(?: days?)?|rest(?: days?)?|unavailable|busy|avoid|exclude|cant(?: do)?) ?[:=]/g,
+    ' no ',
+  ],
+  [
+    /\b(?:freq(?:uency)?|(?:days|sessions)(?: ?(?:\/|per|a) ?(?:week|wk))?) ?[:=] ?([1-7])\b(?! ?(?:x|days|times|[-/:.]\d))/g,
+    '$1 days a week',
+  ],
   [/\bw\/o\b/g, 'without'],
   [/\bm-f\b/g, 'monday to friday'],
   [
@@ -66,6 +87,7 @@ const PHRASES: Rewrite[] = [
   [/(?<!\d)-|-(?!\d)/g, ' '],
   [/ +/g, ' '],
   [/\bfourty\b/g, 'forty'],
+  [/\b(a|per|each|every|this) weak\b(?= [,.]|$| and| for| with| no)/g, '$1 week'],
   [
     new RegExp(`\\b(${TENS.join('|')})(?: (${SMALL_NUMBERS.slice(1, 10).join('|')}))?\\b`, 'g'),
     (_, tens, ones) => String(20 + TENS.indexOf(tens) * 10 + Math.max(0, SMALL_NUMBERS.indexOf(ones))),
@@ -83,16 +105,30 @@ const PHRASES: Rewrite[] = [
   [/\b(do|does|have|is|are|did) not\b/g, '$1nt'],
   [/\bthis (?:morning|afternoon|evening)\b/g, 'today'],
   [/ \/ (week|day|session)\b/g, ' a $1'],
-  [/\b(?:per|each|every|in a|in the|of the) week\b/g, 'a week'],
+  [
+    /\b(?:per|each|every|in a|in the|of the|(?<=(?:times?|days?|x|sessions|trainings?) )(?:in|by|for)) week\b/g,
+    'a week',
+  ],
   [/\b(\d) d(?= a week)/g, '$1 days'],
   [/\b(\d+) mpw\b/g, '$1 mile a week'],
   [/\b(\d+) kpw\b/g, '$1 km a week'],
   [/\b(5|10|15)000 (?:m|meters|metres)\b/g, '$1 km'],
+  [new RegExp(`\\b(?:${Object.keys(HOLIDAYS).join('|')})\\b`, 'g'), (name) => HOLIDAYS[name] ?? name],
+  [
+    new RegExp(
+      `(?<=\\b(?:training for|got into|qualified for) )${MAJORS}(?= [,.]| on| in|$)|\\b${MAJORS}(?= is (?:on |in )?\\w+ \\d)`,
+      'g',
+    ),
+    'marathon',
+  ],
   // From here on, every length of time is in minutes.
   [/\b(?:3 quarters|3\/4) (?:of )?(?:an )?hour\b/g, '45 min'],
   [/\b(?:a )?quarter (?:of )?(?:an )?hour\b/g, '15 min'],
   [/\b(?:(\d) |an )?hour and (?:a )?half\b/g, (_, hours = '1') => `${minutes(hours, '30')} min`],
-  [/\b(\d) (?:and )?(?:a )?half hour\b/g, (_, hours) => `${minutes(hours, '30')} min`],
+  [
+    /\b(\d) (?:and (?:a )?half hour|(?:a )?half hour(?! (?:sessions|workouts|runs|slots|blocks)))\b/g,
+    (_, hours) => `${minutes(hours, '30')} min`,
+  ],
   [/\b(?:a )?half (?:an |a )?hour\b/g, '30 min'],
   [/\b(\d):(\d\d) hour\b/g, (_, hours, extra) => `${minutes(hours, extra)} min`],
   [

@@ -36,6 +36,7 @@ const GOALS: Named<'goal'> = {
 
 const SPLITS: Named<'split'> = {
   push_pull_legs: anyOf('ppl|push (?:[,/] )?pull (?:[,/] |and )?legs?'),
+  five_by_five: anyOf('5 x 5|strong ?lifts'),
   upper_lower: anyOf('upper (?:[,/] |and )?lower'),
   body_part: anyOf('bro split|body ?part split|1 (?:muscle|body ?part)(?: group)? (?:a|per) day'),
 };

@@ -29,15 +29,16 @@ const NO_RACE =
   (?:race|marathon|half|km|event)s? (?:is |was |got |has been |been )?(?:cancell?ed|off|called off)|
   (?:forget|cancel|drop|dropping|scrap|skip|skipping|not doing|not running|pulled out of|pulling out of|no longer doing|bailing on)(?: about)? (?:the|my) (?:race|${DISTANCE})`);
 const RACE_SHIFT = anyOf(
-  `(?:postponed|delayed|pushed(?: back)?|moved(?: back| up| forward)?|brought forward)(?: by)? ${PERIOD}|${PERIOD} (?:later|earlier|sooner)`,
+  `(?:postponed?|delay(?:ed)?|push(?:ed)?|moved?|shift(?:ed)?|bring|brought)(?: it| the race| back| up| forward| by)* ${PERIOD}|${PERIOD} (?:later|earlier|sooner)`,
 );
 const NEAR_RACE_DAY = endsWith(`(?:${DISTANCE}|race|event)(?: is| was| coming up)?`);
 
 const LEADS_ELSEWHERE =
   endsWith(`(?:not|instead of|rather than|(?<!out |away |weeks |days |months )from|after|ran|did|done|finished|since|raced)(?: an?| the| my)?(?: \\d| last| first)?|
   (?:warm ?up|cool ?down|stretch\\w*) (?:\\w+ ){0,2}(?:for|before|after)(?: an?| the| my)?`);
-const FOLLOWS_ELSEWHERE = startsWith('pace|repeats|reps|splits?|yesterday|last');
+const FOLLOWS_ELSEWHERE = startsWith('runners?|marathoners?|pace|repeats|reps|splits?|yesterday|last');
 const ONE_RUN_NOW = anyOf('today|tomorrow|easy|tempo|recovery|steady|workout|session|long run');
+const ONE_SESSION_NOW = anyOf('(?:workout|session)(?! plan)');
 const BUILDS_UP =
   anyOf(`race|event|signed up|entered|registered|train|training|prepare|prep|ready|couch|first|
   goal|plan (?:for|to)|program|programme|sub|break|faster|improve|pb|pr|weeks|months?|finish|marathon|half|a week`);
@@ -91,7 +92,9 @@ export function readRace(wording: Wording, request: BrainRequest, resultM?: numb
   const [mention] = distances
     .filter(({ before, after }) => !LEADS_ELSEWHERE.test(before) && !FOLLOWS_ELSEWHERE.test(after))
     .sort((one, other) => metresOf(other.text) - metresOf(one.text));
-  const named = wording.has(RACE_WORD) && (mention !== undefined || distances.length === 0);
+  // "Gym session, I race on Sunday" asks for the session.
+  const isAside = !mention && !known && wording.has(ONE_SESSION_NOW);
+  const named = wording.has(RACE_WORD) && !isAside && (mention !== undefined || distances.length === 0);
   const race: RaceWish = { cancelled, named, distanceM: mention && metresOf(mention.text) };
 
   const isOneRun = mention && (ONE_RUN_NOW.test(wording.whole) || /^(?:run|jog)\b/.test(mention.after));
@@ -110,7 +113,8 @@ export function readRace(wording: Wording, request: BrainRequest, resultM?: numb
         'date|moved|its|actually|sorry|meant|postponed|make it|pushed|instead|signed up|entered|changed|now on|rescheduled',
       ),
     );
-  if (!named && !race.distanceM && !correctsDate) return { race, result };
+  const shiftsDate = known !== undefined && wording.has(RACE_SHIFT);
+  if (!named && !race.distanceM && !correctsDate && !shiftsDate) return { race, result };
   const [shift] = wording.take(RACE_SHIFT);
   if (shift) {
     const days = daysIn(shift.groups[0] ? shift.groups : shift.groups.slice(2));

@@ -15,7 +15,7 @@ const WEEKLY = [
 ];
 
 const AMBITION = `want|goal|aim|aiming|target|targeting|hope|hoping|break|breaking|sub|under|get|like|love|need|trying|
-  going for|shooting|chasing|train|training|beat|crack|build|work up|reach|plan|help|dream|able to(?<=be able to)`;
+  give me|going for|shooting|chasing|train|training|beat|crack|build|work up|reach|plan|help|dream|able to(?<=be able to)`;
 const HAS_AMBITION = anyOf(AMBITION);
 const LEADS_TO_GOAL = endsWith(`(?:${AMBITION})(?: to)?(?: run| do| finish)?(?: an?| my| the)?`);
 export const ACHIEVEMENT = `ran|did|done|finished|pb|pr|best|current|currently|recent|recently|last|latest|clocked|took|

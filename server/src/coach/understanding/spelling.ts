@@ -41,6 +41,7 @@ const SPELLINGS = `
   only: onyl olny ony
   sore: soar soreness
   legs: lges
+  you: u
   please: pls plz
   and: n nd
   cant: cannot cnt

@@ -17,14 +17,24 @@ const DEADLINE = anyOf(
   `(?:in|within|over|by next|by the end of the) (?:just |only |the next )?(?:${PERIOD}|(month))`,
 );
 
+const FROM_TO = anyOf(`from (${NUMBER})(?: kg| lb)? (?:up |down )?to (${NUMBER}) (kg|lb|stone)`);
+
+const kilogramsOf = (figure: number, unit?: string): number =>
+  figure * (unit === 'stone' ? STONE_KG : KILOGRAMS_PER[unit === 'lb' ? 'lb' : 'kg']);
+
 export function readWeightTarget(wording: Wording): WeightTarget | undefined {
+  const [range] = wording.take(FROM_TO, () => !/dumbbell|kettlebell|adjustable/.test(wording.whole));
   const [target] = wording.take(TARGET);
   const deadline = DEADLINE.exec(wording.whole);
-  if (!target || !deadline) return undefined;
+  if (!deadline) return undefined;
+  const weeks = daysIn([deadline[1], deadline[2] ?? deadline[3]]) / 7;
+  if (range) {
+    const [from, to, unit] = range.groups;
+    const gain = Number(to) - Number(from);
+    return { change: gain < 0 ? 'lose' : 'add', weightKg: kilogramsOf(Math.abs(gain), unit), weeks };
+  }
+  if (!target) return undefined;
   const [verb = '', figure, unit] = target.groups;
-  return {
-    change: /lose|drop|shed|cut/.test(verb) ? 'lose' : /add|gain|put on/.test(verb) ? 'add' : 'reach',
-    weightKg: Number(figure) * (unit === 'stone' ? STONE_KG : KILOGRAMS_PER[unit === 'lb' ? 'lb' : 'kg']),
-    weeks: daysIn([deadline[1], deadline[2] ?? deadline[3]]) / 7,
-  };
+  const change = /lose|drop|shed|cut/.test(verb) ? 'lose' : /add|gain|put on/.test(verb) ? 'add' : 'reach';
+  return { change, weightKg: kilogramsOf(Number(figure), unit), weeks };
 }

@@ -43,6 +43,11 @@ export const NEGATION =
   lose|scrap|cut out|take out|leave out|rid of|instead of|rather than|hate|dislike|sick of|tired of|bored of|0|
   cut the|stop|havent|lost|sold|despise|loathe|refuse|ban|nix|axe|omit|fed up with|enough of|enough with`);
 
+/** What follows a thing that the athlete would rather be without: "planks bore me". */
+export const DISLIKED =
+  startsWith(`(?:(?!and )\\w+ ){0,2}(?:scare|intimidate|terrif(?:y|ie)|frighten|bore|annoy|wreck|ruin|irritate|freak)s? m[ey]|
+  and (?:me|i) (?:dont|arent|are not|never)`);
+
 /** A match, with the rest of its clause on either side. */
 export interface Mention {
   text: string;
@@ -119,7 +124,7 @@ export function listReader<Stance>(
   cues: Cues<Stance>,
 ): (wording: Wording) => Listing<Stance>[] {
   const one = `\\b(?:${item})\\b`;
-  const joint = '(?: (?:[,/]|and|or|nor|plus|a|an|the|my|some|on|also|any|all|anything|everything))* ';
+  const joint = '(?: (?:[,/]|and|or|nor|plus|a|an|the|my|some|on|in|also|any|all|anything|everything))* ';
   const list = new RegExp(`${one}(?:${joint}${one})*`);
   const anItem = new RegExp(one);
 
