@@ -47,7 +47,6 @@ const setBestsSchema = z.object({
 export type SetBests = z.infer<typeof setBestsSchema>;
 
 const exercisePointSchema = setBestsSchema.extend({ date: z.string(), workoutId: idField });
-export type ExercisePoint = z.infer<typeof exercisePointSchema>;
 
 const exerciseTrendSchema = z.object({
   name: z.string(),
