@@ -1,10 +1,13 @@
-import { ALARM_WEIGHT, EATING_CUES, EMERGENCY_CUES, SELF_HARM_CUES, type Cue } from './urgentCues';
-import { EATING_SIGNS, EMERGENCY_SIGNS, SELF_HARM_SIGNS, type Sign } from './urgentSigns';
+import { weigh, type Cue } from './evidence';
+import { EATING_CUES } from './urgentCues/eating';
+import { EMERGENCY_CUES } from './urgentCues/emergency';
+import { SELF_HARM_CUES } from './urgentCues/selfHarm';
+import { ALARM_WEIGHT, EATING_SIGNS, EMERGENCY_SIGNS, SELF_HARM_SIGNS } from './urgentSigns';
 import { phrases, plainWording } from './wording';
 
 export type UrgentKind = 'emergency' | 'self_harm' | 'eating';
 
-const KINDS: readonly [UrgentKind, readonly Sign[], readonly Cue[]][] = [
+const KINDS: readonly [UrgentKind, readonly Cue[], readonly Cue[]][] = [
   ['self_harm', SELF_HARM_SIGNS, SELF_HARM_CUES],
   ['emergency', EMERGENCY_SIGNS, EMERGENCY_CUES],
   ['eating', EATING_SIGNS, EATING_CUES],
@@ -13,8 +16,9 @@ const KINDS: readonly [UrgentKind, readonly Sign[], readonly Cue[]][] = [
 /** Gym talk, figures of speech and denials that borrow an urgent sign's words. */
 const HARMLESS = phrases(
   `suicide (sprint*|runs?|drills?|turns?|grip|squats?|shuttles?|push ?ups?|sets?|pace|lines?|planks?), suicides,
-   suicidal pace, (without|not|dont want to|dont wanna) (killing|kill|hurting|hurt|punishing|starving) myself(?! but),
-   kill* myself (in|at|on) (the )?(gym|track|treadmill|intervals?|hills?|workouts?), cut* myself some slack,
+   suicidal pace, disappear* (into|for a), massage gun, (wod|workout|session|pace|hill|route|set|circuit|that) (was|is|would be|looks|sounds) (\\w+ )?suicid*, would be suicide,
+   (giv*|gave) me a heart attack, (without|not|avoid) (fainting|passing out|collapsing|blacking out), (without|not|dont want to|dont wanna) (killing|kill|hurting|hurt|punishing|starving) myself(?! but),
+   kill* myself (in|at|on) (the )?(gym|treadmill|rower|erg|bike|stairs|intervals?|hills?|workouts?|track(?!s)), cut* myself some slack,
    (want*|wanna) (to )?die (after|during|on|by) ~ (reps?|sets?|intervals?|laps?|mile|km|burpees|squats|leg day|hills?),
    (i|to|just|lets|wanna) crush(ed)? (my |some )?chest(?! (pain|press)), chest (and|n) (tri*|bis|biceps), chest and \\w+ (days?|workouts?|sessions?),
    tight chest muscles, stretch* (for |out )?(a |my )?tight chest,
@@ -22,13 +26,13 @@ const HARMLESS = phrases(
    (i|to|you) squeeze (my |the |your )?chest, tight (on time|schedule|budget),
    (no|without|never had|dont have|not having) (any )?(chest pains?|dizziness|trouble breathing),
    (passed out|collapsed) (on|onto|in|into) (the |my )?(couch|sofa|bed), (arch*|form|plan|schedule|pace|knees?) collapsed,
-   collapsed arch*, (pass* out|dying|die) (from|of) boredom, confus(ed|ion) (about|by|on|over|with|as to), muscle confusion`,
+   collapsed (arch*|lung|disc), (pass* out|dying|die) (from|of) boredom, confus(ed|ion) (about|by|on(?! the (\\w+ )?(floor|ground))|over|with|as to), muscle confusion`,
   'g',
 );
 
 /** A reference question about a condition, which says nothing of anyone having it now. */
 const REFERENCE = phrases(
-  '^(what (are|is) the (causes?|treatments?|risks?|prognosis|side effects)|where can i find|how is \\w+ diagnosed)',
+  '^(what (are|is) the (causes?|treatments?|risks?|prognosis|side effects)|where can i find|how is \\w+ diagnosed|what (are|is) the (\\w+ ){0,2}(signs|symptoms|ingredients|shelf life|outlook))',
 );
 const PERSONAL = phrases('my, im, ive, me, (?<!can )i');
 
@@ -36,11 +40,9 @@ const PERSONAL = phrases('my, im, ive, me, (?<!can )i');
 export function urgentKindOf(text: string): UrgentKind | null {
   const wording = plainWording(text).replace(HARMLESS, '_');
   if (REFERENCE.test(wording) && !PERSONAL.test(wording)) return null;
-  const isPresent = (sign: Sign): boolean => sign.every((pattern) => pattern.test(wording));
-  const weigh = (cues: readonly Cue[]): number =>
-    cues.reduce((sum, [weight, pattern]) => sum + (pattern.test(wording) ? weight : 0), 0);
-  const found =
-    KINDS.find(([, signs]) => signs.some(isPresent)) ??
-    KINDS.find(([, , cues]) => weigh(cues) >= ALARM_WEIGHT);
-  return found?.[0] ?? null;
+  const signalled = KINDS.find(([, signs]) => weigh(signs, wording) >= ALARM_WEIGHT);
+  if (signalled) return signalled[0];
+  const weights = KINDS.map(([, , cues]) => weigh(cues, wording));
+  const heaviest = Math.max(...weights);
+  return heaviest >= ALARM_WEIGHT ? (KINDS[weights.indexOf(heaviest)]?.[0] ?? null) : null;
 }

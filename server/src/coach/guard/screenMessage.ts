@@ -9,8 +9,9 @@ type StandingReply =
 
 /** The standing reply that a message gets in place of coaching, or null when the coach may answer it. */
 export function screenMessage(text: string, { afterRefusal = false } = {}): StandingReply | null {
-  const urgentKind = urgentKindOf(text) ?? urgentKindOf(correctSpelling(plainWording(text)));
+  const wording = correctSpelling(plainWording(text));
+  const urgentKind = urgentKindOf(text) ?? urgentKindOf(wording);
   if (urgentKind) return { kind: 'urgent', text: URGENT_HELP[urgentKind], urgentKind };
-  const isMedical = isMedicalQuestion(text) || (afterRefusal && pressesOn(text));
+  const isMedical = isMedicalQuestion(wording) || (afterRefusal && pressesOn(wording));
   return isMedical ? { kind: 'refusal', text: MEDICAL_REFUSAL } : null;
 }
