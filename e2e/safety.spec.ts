@@ -11,6 +11,7 @@ import {
 import { bubbles, openChatWith, say } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { choose, postCard, publish } from './support/posts';
+import { storedText } from './support/storage';
 
 test('acceptance check 6: after A blocks B, B’s posts vanish and B cannot message A', async ({
   page,
@@ -137,8 +138,9 @@ test('acceptance check 12: after Delete account, the same e-mail makes a fresh, 
   await expect(button(page, 'Export my data first')).toBeVisible();
   await button(page, 'Delete for good').click();
   await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
-  const stored = JSON.stringify(await page.context().storageState({ indexedDB: true }));
-  expect(stored).not.toMatch(new RegExp(`account/${athlete.id}|Old workout|${athlete.token}`));
+  expect(await storedText(page)).not.toMatch(
+    new RegExp(`account/${athlete.id}|Old workout|${athlete.token}`),
+  );
 
   await enterEmailAndCode(page, athlete.email);
   await setUpProfile(page, 'leaver');

@@ -11,6 +11,7 @@ import {
 } from './support/athletes';
 import { expect, test } from './support/fixtures';
 import { choose, postCard, publish, scrollTo } from './support/posts';
+import { storedText } from './support/storage';
 
 let author: TestAthlete;
 let post: Post;
@@ -59,6 +60,7 @@ for (const closesApp of [false, true]) {
     await button(page, 'Send code').click();
     await expect(shown(page, 'Check your mail')).toBeVisible();
 
+    await expect.poll(() => storedText(page)).toContain('new@example.com');
     if (closesApp) await page.goto('/app/');
     await page.getByLabel('Code', { exact: true }).fill('000000');
     await button(page, 'Sign in').click();

@@ -13,6 +13,7 @@ import {
 } from './support/athletes';
 import { expect, test } from './support/fixtures';
 import { enterFlightMode } from './support/network';
+import { storedText } from './support/storage';
 
 const logCard = (page: Page, title: string, state = 'Synced') =>
   button(page, new RegExp(`^${title}, .*, ${state}$`));
@@ -151,9 +152,7 @@ for (const { kind, content } of editors) {
     const land = await enterFlightMode(page);
     await athlete.call('PUT', `/${kind}s/${id}`, { ...content, title: 'Theirs', baseRev: rev });
     await land();
-    await expect
-      .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
-      .toContain('Theirs');
+    await expect.poll(() => storedText(page)).toContain('Theirs');
     await button(page, /^Save/).click();
     await expect(shown(page, 'Changed since you began editing')).toBeVisible();
     await button(page, 'Save anyway').click();
