@@ -3,17 +3,11 @@ import { DISCLAIMER, LIMIT_NOTICE, MEDICAL_REFUSAL, URGENT_HELP } from '@athlete
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { button, enterEmailAndCode, setUpProfile, shown, signIn, tab } from './support/athletes';
+import { ask, coachBox } from './support/coach';
 import { expect, test } from './support/fixtures';
 import { enterFlightMode } from './support/network';
 
 const MONDAY = '2026-06-15';
-
-const box = (page: Page) => page.getByRole('textbox', { name: 'Ask the coach' });
-
-async function ask(page: Page, text: string) {
-  await box(page).fill(text);
-  await button(page, 'Send').click();
-}
 
 async function openCoach(page: Page) {
   const athlete = await signIn(page);
@@ -56,7 +50,7 @@ test('acceptance check 10: after 30 requests the limit notice shows and nothing 
 
   await ask(page, 'Plan my week');
   await expect(shown(page, LIMIT_NOTICE)).toBeVisible();
-  await expect(box(page)).toHaveValue('Plan my week');
+  await expect(coachBox(page)).toHaveValue('Plan my week');
 
   await ask(page, 'my chest hurts and I feel faint');
   await expect(shown(page, URGENT_HELP.emergency)).toBeInViewport();
@@ -170,7 +164,7 @@ test('a lost reply offers Retry at no cost, and offline nothing can be sent', as
   await expect(shown(page, '29 left today')).toBeVisible();
 
   await enterFlightMode(page);
-  await box(page).fill('Plan my week');
+  await coachBox(page).fill('Plan my week');
   await expect(shown(page, /^The coach needs a connection/)).toBeVisible();
   await expect(button(page, 'Send')).toBeDisabled();
 });
@@ -215,4 +209,23 @@ test('Start on a planned run sets the recorder’s target', async ({ page, conte
   const planned = await button(page, /^Mon 15 Jun, .*, Today$/).getAttribute('aria-label');
   await button(page, 'Start').click();
   await expect(shown(page, 'Target').locator('..')).toContainText(/[\d.]+ (km|mi)\b/.exec(planned!)![0]);
+});
+
+test('a race and exercises to avoid are typed into the memory', async ({ page }) => {
+  const athlete = await openCoach(page);
+  await button(page, 'What the coach remembers').click();
+  await button(page, 'Race: not set').click();
+  await page.getByRole('checkbox', { name: 'Half marathon' }).click();
+  await page.getByLabel('Race date').fill('2026-09-13');
+  await page.getByLabel('Goal time (optional)').fill('1:55:00');
+  await button(page, 'Save').click();
+  await button(page, 'Exercises to avoid: not set').click();
+  await page.getByRole('textbox', { name: 'Exercises' }).fill('Burpee, Deadlift');
+  await button(page, 'Save').click();
+
+  await expect(button(page, /^Exercises to avoid: burpee, deadlift$/i)).toBeVisible();
+  await expect(button(page, /^Race: Half marathon · goal 1:55:00/)).toBeVisible();
+  expect(await athlete.call('GET', '/coach/memory')).toMatchObject({
+    race: { date: '2026-09-13', goalSec: 6_900 },
+  });
 });

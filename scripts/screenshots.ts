@@ -10,15 +10,18 @@ import { startTrialServer } from './trialServer';
 
 const OUTPUT = 'docs/screens.png';
 const PHONE = { width: 390, height: 844 };
+/** Where a phone has its status bar and home indicator. */
+const INSETS = { top: 16, bottom: 10 };
 const GAP = 20;
 const CORNER = 28;
 const SETTLE_MS = 800;
 
 async function photograph(page: Page): Promise<Buffer> {
   await page.waitForTimeout(SETTLE_MS);
-  const corners = `<svg width="${PHONE.width}" height="${PHONE.height}"><rect width="100%" height="100%" rx="${CORNER}"/></svg>`;
+  const corners = `<svg width="${PHONE.width}" height="${PHONE.height + INSETS.top + INSETS.bottom}"><rect width="100%" height="100%" rx="${CORNER}"/></svg>`;
   return sharp(await page.screenshot())
     .resize(PHONE)
+    .extend({ ...INSETS, extendWith: 'copy' })
     .composite([{ input: Buffer.from(corners), blend: 'dest-in' }])
     .toBuffer();
 }
@@ -39,7 +42,7 @@ async function visitScreens(page: Page): Promise<Buffer[]> {
   await ask(page, 'Plan my week: lift on wed and sat, run on thu and sun, 60 min, full gym');
   await button(page, 'Save as plan note').click();
   await button(page, 'Saved · Open plan').click();
-  await button(page, /^Thu 12 Mar/)
+  await button(page, /^Wed 11 Mar/)
     .last()
     .click();
   await page.getByRole('status').waitFor({ state: 'hidden' });

@@ -137,7 +137,7 @@ const running: Tour = async (page, look) => {
   await look('Run', shown(page, 'Best efforts'));
   await button(page, 'Trim run').click();
   await look('Trim a run', button(page, 'Save trim'));
-  await page.goto('/app/edit-run');
+  await page.goto('/app/run/edit');
   await look('Run by hand', button(page, 'Save run'));
   await button(page, 'Back').click();
   await openRecorder(page);

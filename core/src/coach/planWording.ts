@@ -3,7 +3,7 @@ import { EFFORT_DISTANCES_M } from '../api/runConstants';
 import { describeDate } from '../calendar';
 import { DISTANCE_LABELS } from '../progress/wording';
 import { pluralize } from '../text';
-import { formatClock, formatDistance, formatMinutes, type DistanceUnit } from '../units';
+import { formatClock, formatDistance, formatMinutes, METRES_PER, type DistanceUnit } from '../units';
 import { describeSet, type Units } from '../workouts/cells';
 import { lastDayOf } from './planProgress';
 
@@ -35,13 +35,13 @@ export function describeSession(
   return [amount, formatMinutes(durationMin)].filter(Boolean).join(' · ');
 }
 
-/** "4 sessions · 22.00 km · 2 h 30 min". */
+/** "4 sessions · 22.5 km · 2 h 30 min". */
 export function describeTotals(sessions: readonly PlanSession[], unit: DistanceUnit): string {
   const distanceM = sessions.reduce((sum, session) => sum + (session.distanceM ?? 0), 0);
   const minutes = sessions.reduce((sum, session) => sum + session.durationMin, 0);
   return [
     pluralize(sessions.length, 'session'),
-    distanceM > 0 && formatDistance(distanceM, unit),
+    distanceM > 0 && `${Number((distanceM / METRES_PER[unit]).toFixed(1))} ${unit}`,
     formatMinutes(minutes),
   ]
     .filter(Boolean)

@@ -15,7 +15,7 @@ import type { Conversation } from '@/hooks/coachConversation';
 import { useIsOnline } from '@/hooks/online';
 import { usePlanNotes } from '@/hooks/planNotes';
 import { useCoachDraftStore } from '@/stores/coachDraft';
-import { space, TOUCH_TARGET } from '@/theme';
+import { space, TEXT_GROWTH, TOUCH_TARGET } from '@/theme';
 import { LogPreview } from './LogPreview';
 
 interface CoachComposerProps {
@@ -77,6 +77,7 @@ export function CoachComposer({ conversation, suggestions, inputRef }: CoachComp
       <Row style={styles.sharing}>
         <SwitchRow
           title={`Include ${SHARED_DAYS} days of logs`}
+          growth={TEXT_GROWTH.tight}
           value={sharesLogs}
           onChange={(value) => draft.setState({ sharesLogs: value })}
           style={styles.switch}

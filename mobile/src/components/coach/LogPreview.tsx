@@ -33,7 +33,7 @@ export function LogPreview({ onClose }: { onClose: () => void }): ReactElement {
               key={index}
               heading={`${describeDate(date, 'weekday')} · ${formatDistance(distanceM, units.units)} in ${formatClock(movingSec)}`}
               lines={bestEfforts.map(
-                ({ name, seconds }) => `Best ${DISTANCE_LABELS[name]}: ${formatClock(seconds)}`,
+                ({ name, seconds }) => `Best ${DISTANCE_LABELS[name].toLowerCase()}: ${formatClock(seconds)}`,
               )}
             />
           ))}

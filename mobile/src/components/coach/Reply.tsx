@@ -42,8 +42,8 @@ export function Reply({
           onPress={() => setChosenOpen(!open)}
         />
       )}
-      {plan && open && <PlanWeeks plan={plan} isSaved={false} />}
       {(!plan || open) && <SaveButton message={message} />}
+      {plan && open && <PlanWeeks plan={plan} isSaved={false} />}
     </>
   );
 }

@@ -75,7 +75,7 @@ export function TodaySessionCard(): ReactElement | null {
           <Text variant="small">{detail}</Text>
         </Touchable>
         {toStart ? (
-          <Button label="Start" icon="play" tone="neutral" onPress={() => start(toStart)} />
+          <Button label="Start" icon="play" tone="neutral" size="compact" onPress={() => start(toStart)} />
         ) : (
           <Icon name={isDone ? 'checkmark-circle' : 'moon'} size={28} />
         )}

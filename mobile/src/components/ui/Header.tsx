@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space } from '@/theme';
+import { colors, space, TEXT_GROWTH } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -33,7 +33,7 @@ export function Header({ title, isTab = false, onBack, actions, underHeader }: H
           aria-level={1}
           variant={isTab ? 'title' : 'section'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={TEXT_GROWTH.tight}
           style={styles.title}
         >
           {title}

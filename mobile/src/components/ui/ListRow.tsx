@@ -17,6 +17,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   trailing?: ReactNode;
   /** Shortens the title and detail to this many lines each, as for names that people chose. */
   lines?: number;
+  /** Limits how far large text enlarges the title, for a row that does not scroll. */
+  growth?: number;
 }
 
 export function ListRow({
@@ -27,6 +29,7 @@ export function ListRow({
   leading,
   trailing,
   lines,
+  growth,
   style,
   ...press
 }: ListRowProps): ReactElement {
@@ -35,7 +38,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <Icon name={icon} ink={ink ?? 'secondary'} />)}
       <Fill>
-        <Text variant="strong" ink={ink} numberOfLines={lines}>
+        <Text variant="strong" ink={ink} numberOfLines={lines} maxFontSizeMultiplier={growth}>
           {title}
         </Text>
         {detail ? (
@@ -56,7 +59,7 @@ export function ListRow({
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'disabled' | 'style'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'growth' | 'disabled' | 'style'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

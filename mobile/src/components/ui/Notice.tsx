@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '@/hooks/announcement';
 import { useIsOnline } from '@/hooks/online';
-import { radius, space, tones, type Tone } from '@/theme';
+import { radius, space, TEXT_GROWTH, tones, type Tone } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Fill, Row } from './Row';
@@ -22,6 +22,8 @@ interface NoticeProps {
 export function Notice({ title, message, tone = 'info', icon, action, banner }: NoticeProps): ReactElement {
   const alarming = tone === 'danger' || tone === 'warning';
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
+  // A banner does not scroll, so it must leave room for the page.
+  const growth = banner ? { maxFontSizeMultiplier: TEXT_GROWTH.tight } : {};
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -31,11 +33,13 @@ export function Notice({ title, message, tone = 'info', icon, action, banner }: 
       <Icon name={icon ?? (alarming ? 'alert-circle' : 'information-circle')} size={20} ink={tone} />
       <Fill style={styles.words}>
         {title !== undefined && (
-          <Text variant="label" ink={tone}>
+          <Text variant="label" ink={tone} {...growth}>
             {title}
           </Text>
         )}
-        <Text variant="small">{message}</Text>
+        <Text variant="small" {...growth}>
+          {message}
+        </Text>
       </Fill>
       {action && <Button {...action} tone={tone} look="plain" size="compact" />}
     </Row>

@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useUnits } from '@/hooks/account';
 import { editExercise, type ExercisePlace } from '@/hooks/workoutDrafts';
 import { draftIn } from '@/stores/workoutDrafts';
-import { colors, space } from '@/theme';
+import { colors, space, TEXT_GROWTH } from '@/theme';
 import { Input } from '../ui/Input';
 import { columnName, setTable } from './setTable';
 
@@ -73,7 +73,7 @@ export function SetCell({
       selectTextOnFocus
       autoCorrect={false}
       enterKeyHint="done"
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={TEXT_GROWTH.tight}
       onChangeText={type}
       onFocus={() => onTyping(true)}
       onBlur={leave}

@@ -35,6 +35,7 @@ export function MemoryPage({ navigation }: ScreenProps<'CoachMemory'>): ReactEle
   return (
     <Screen
       title="What the coach remembers"
+      scroll={Boolean(memory ?? error)}
       banner={<OfflineBanner message="Changes need a connection." />}
       footer={
         hasChanged && <Button label="Ask for an updated plan" icon="sparkles" tone="plan" onPress={replan} />

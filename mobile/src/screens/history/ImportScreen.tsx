@@ -14,6 +14,7 @@ import { pickDocument } from '@/device/documents';
 import { useUnits } from '@/hooks/account';
 import { useImport, useImports } from '@/hooks/history';
 import { useIsOnline } from '@/hooks/online';
+import type { ScreenProps } from '@/routes';
 import { showFailure, showToast } from '@/stores/toast';
 
 const WEIGHT_UNITS = [
@@ -21,7 +22,7 @@ const WEIGHT_UNITS = [
   { value: 'lb', label: 'Pounds' },
 ] as const;
 
-export function ImportScreen(): ReactElement {
+export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const isOnline = useIsOnline();
   const preview = useImport();
   const adding = useImport();
@@ -48,7 +49,13 @@ export function ImportScreen(): ReactElement {
       dryRun: false,
       weightUnit,
     });
-    showToast({ message: `Added ${describeCounts(report) || 'nothing new'} to your log` });
+    showToast({
+      message: `Added ${describeCounts(report) || 'nothing new'} to your log`,
+      action: {
+        label: 'View',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Train', params: { segment: 'log' } }),
+      },
+    });
     preview.reset();
   }
 
