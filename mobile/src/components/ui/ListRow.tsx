@@ -59,7 +59,10 @@ export function ListRow({
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'growth' | 'disabled' | 'style'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'detail' | 'icon' | 'growth' | 'disabled' | 'style'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
