@@ -24,6 +24,41 @@ describe('normalise', () => {
   });
 });
 
+describe('what a coach would expect', () => {
+  const exercisesOf = (text: string) =>
+    ask(text).plan?.sessions.flatMap(({ exercises = [] }) => exercises) ?? [];
+
+  it('peaks with the last long run before the taper', () => {
+    const longRuns = ask('half marathon on April 18, 4 runs a week, never mondays').plan?.sessions.filter(
+      ({ runKind, date }) => runKind === 'long' && daysBetween(date, '2027-04-18') > 14,
+    );
+    const distances = longRuns?.map(({ distanceM = 0 }) => distanceM) ?? [];
+    expect(distances.at(-1)).toBe(Math.max(...distances));
+  });
+
+  it('gives five sets of five for 5x5', () => {
+    const [squat] = exercisesOf('5x5 three times a week');
+    expect(squat?.sets).toEqual(Array(5).fill({ reps: 5 }));
+  });
+
+  it('warms up with movement rather than held stretches', () => {
+    const names = exercisesOf('warm up before my 5k, 10 minutes').map(({ name }) => name);
+    expect(names).toContain('Leg Swings');
+    expect(names).not.toContain('Hamstring Stretch');
+  });
+
+  it('gives an older walker whole walks and no jumps', () => {
+    const exercises = exercisesOf("i'm 62. walking and light weights, three times weekly");
+    expect(exercises.filter(({ name }) => /Walk|Jump|Climbers/.test(name))).toMatchObject([
+      { name: 'Brisk Walk', sets: [{ seconds: 1_800 }] },
+    ]);
+  });
+
+  it('names a weight in the unit that is written on it', () => {
+    expect(ask('arm workout, i have 25lb dumbbells').text).toContain('up to 25 lb');
+  });
+});
+
 describe('adjusting a plan', () => {
   it('changes only the days that soreness covers, and forgets it afterwards', () => {
     const race = ask(HALF);

@@ -13,7 +13,8 @@ import { anyOf } from './understanding/wording';
 
 const OFFER =
   'I can plan a workout, a week or a race from 5 km to the marathon, adjust a plan when something comes up, give next steps from your logs and explain training terms. Try "3 days a week, 30 minutes, dumbbells" or "10k in 8 weeks".';
-const CANNOT_ANSWER = `I can't help with that one. ${OFFER}`;
+// The guard misses some hinted cries for help, and they mostly end here.
+const CANNOT_ANSWER = `I can't help with that one. ${OFFER}\n\nFor anything about your health, please ask a doctor. If you are in danger or thinking of harming yourself, call your local emergency number now.`;
 
 const NO_CHANGE_FOUND =
   'I didn\'t catch a change to the plan there. What would you like different? I understand things like "make it 3 days", "no Fridays", "30 minutes", "easier" and "swap the lunges".';

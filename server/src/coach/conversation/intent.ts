@@ -128,7 +128,7 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   const forWeeks =
     shapesAWeek(wishes) ||
     SEVERAL_SESSIONS.test(
-      text.replace(/\b(?:last|next|this|all|per|a|for \d+) weeks?\b|\b(?:km|mile) weekly\b/g, ''),
+      text.replace(/\b(?:last|next|this|all|per|a|for \d+) weeks?\b|\b(?:km|mile) week(?:ly|s)?\b/g, ''),
     );
   const namesWork = some(body.focus, activities.wanted, activities.runKind, runM, wishes.exercises.include);
   const hasContent =

@@ -93,7 +93,11 @@ export function runSession(slot: Slot, limits: DayLimits, capM: number, brief: B
   const timeM = limits.minutes ? ((limits.minutes * 60) / running.easyPace) * 1_000 : Infinity;
   const mostM = Math.min(capM, timeM, memory.maxRunM ?? Infinity);
   const fitted = Math.min(slot.distanceM ?? running.longestM * 0.7, mostM);
-  const distanceM = tidy(fitted * (limits.lighter ? LIGHTER_RUN : 1), mostM, units);
+  // A distance asked for in the other unit is tidy as it stands.
+  const isAsAsked = fitted === memory.workout?.distanceM && !limits.lighter;
+  const distanceM = isAsAsked
+    ? Math.floor(fitted)
+    : tidy(fitted * (limits.lighter ? LIGHTER_RUN : 1), mostM, units);
 
   const wanted = slot.runKind ?? 'easy';
   const isHard = wanted === 'tempo' || wanted === 'intervals' || wanted === 'hills';

@@ -24,7 +24,7 @@ const TIRED =
 const EASIER =
   anyOf(`easier|lighter|gentler|too (?:hard|much|tough|intense|heavy|difficult|demanding|brutal|ambitious|aggressive|advanced|far)|
   (?:go|take it|something|keep it|make it|nice and) (?:easy|light|gentle)(?! on (?:my|the))|(?:tone|dial|scale|turn) (?:\\w+ ){0,2}(?:down|back)|
-  ease (?:up|off)|back off|cut back|less (?:intense|volume|intensity|hard|work|mileage|running)|reduce|lower the|fewer sets|
+  ease (?:up|off)|back off|cut back|less (?:intense|volume|intensity|hard|work|mileage|running)|reduce(?! (?:it )?to \\d)|lower the|fewer sets|
   cant keep up|struggl\\w+|overwhelm\\w+|cant (?:finish|cope|handle|recover|get through)|couldnt (?:finish|get through)|beyond me|over my head|
   (?:was|is|thats|its|bit|pretty|quite|really|so|very) (?:\\w+ )?(?:brutal|a lot|hard|tough|intense|much|exhausting|rough)(?! to| on| more)|
   simpler|minimal|bare minimum|maintenance|(?:busy|hectic|crazy|stressful|mad) week|swamped|slammed|milder|softer|chill|mellow|relaxed|less (?:hard|tough|demanding|brutal)|go lighter|slow (?:it )?down|have mercy|cut the volume|halve|ease me|a bit much|kicking my|killing me|lighten|gentle|nothing (?:too )?(?:hard|crazy|intense|heavy)`);

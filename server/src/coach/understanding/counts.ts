@@ -21,12 +21,14 @@ const RUN_WORD = anyOf('runs?|running|jogs?');
 const LIFT_WORD = anyOf(
   'lifts?|lifting|strength|gym|weights?|resistance|full body|bodyweight|dumbbell|kettlebell',
 );
-const KIND = `(?:easy|free|spare|available|short|quick|hard|good|more|extra|training|workout|running|run|gym|lifting|lift|strength|weights?|
+const KIND = `(?:easy|long|tempo|interval|free|spare|available|short|quick|hard|good|more|extra|training|workout|running|run|gym|lifting|lift|strength|weights?|
   full body|cardio|home|total|light|solid|bodyweight|dumbbell|kettlebell|band|upper body|mobility|yoga|hiit|weekly|#+)`;
+const ANY_ADJECTIVE =
+  '(?!(?:km|mile|min|kg|lb|rest|off|recovery|weeks?|months?|sets|reps|and|or|of|on|the|my|for|with|no|[ap]m)\\b)[a-z]+';
 const COUNT =
-  anyOf(`(?<![.:/\\d])(?:(?<!\\d )x (\\d)(?! x)|(\\d\\d?)(?:(?:-|/| to | or | , maybe | maybe )(\\d))?(?: x)?(?: ${KIND}){0,3}[ ]
-  (?:days?|x(?! \\d+(?! min|\\d))|times|(?!km|mile|min|kg|lb|rest|sets|reps)[a-z]+(?= a week)|sessions?|workouts?|runs?|jogs?|lifts?|mornings|evenings|nights|lunchtimes|walks|visits|slots|outings|trips|classes|goes|afternoons|trainings?|
-  (?=a week\\b|weekly\\b)|(?<=\\d )(?:###|strength|lifting|weights|running)(?= [,.]| and| a week|$)))(?: ?(?:a week|weekly))?`);
+  anyOf(`(?<![.:/\\d])(?:(?:(?<!\\d )x |(?=\\d ###(?: [,.]| and| a week|$)))(\\d)(?! x)|(\\d\\d?)(?:(?:-|/| to | or | , maybe | maybe )(\\d))?(?: x)?(?:(?: ${KIND}){0,3}| ${ANY_ADJECTIVE}(?= days| sessions| workouts| runs))[ ]
+  (?:days?|x(?! \\d+(?! min|\\d))|times|(?!km|mile|min|kg|lb|rest|sets|reps)[a-z]+(?= a week)|sessions?|workouts?|runs?|jogs?|lifts?|mornings|evenings|(?<=(?:mornings|evenings|nights) and 1 )(?:morning|evening|night)|nights|lunchtimes|walks|visits|slots|outings|trips|classes|goes|things|blocks|afternoons|trainings?|
+  (?=a week\\b|weekly\\b)|(?<=\\d )(?:strength|lifting|weights|running)(?= [,.]| and| a week|$)))(?: ?(?:a week|weekly))?`);
 const NOT_A_COUNT_BEFORE =
   endsWith(`in|missed|skipped|last|past|next|after|within|instead of|not|than|from|did|done|
   took|every|cant (?:do|manage|make)|been`);
@@ -60,10 +62,14 @@ function kindOf({ original: text, before, after }: Mention, kindsFollow: boolean
   };
   const leading = (before.split(/\d (?:x|days?|times)|\bweek\b/).at(-1) ?? '').split(' ').slice(-4).join(' ');
   const trailing = /^(?:of |in the |at the |for )?\w+/.exec(after)?.[0] ?? '';
-  if (kindsFollow) return kindIn(text) ?? kindIn(trailing) ?? 'days';
+  if (kindsFollow || text.length === 1) return kindIn(text) ?? kindIn(trailing) ?? 'days';
   if (RUN_WORD.test(leading) && LIFT_WORD.test(leading)) return kindIn(text) ?? 'days';
   return kindIn(text) ?? kindIn(leading) ?? kindIn(trailing) ?? 'days';
 }
+
+/** "1 run" asks for a workout, unless more are listed after it. */
+const isOneSession = (text: string, after: string): boolean =>
+  /^1 (?:workout|session|(?:long |tempo )?run)/.test(text) && !/^(?:and|plus) \d/.test(after);
 
 /** How often to train, and for how many weeks. */
 export function readCounts(wording: Wording): CountReading {
@@ -87,7 +93,7 @@ export function readCounts(wording: Wording): CountReading {
       (NOT_A_COUNT_BEFORE.test(before) && !(isWeekly && /\bin$/.test(before)))
     )
       return false;
-    return isWeekly || (parseInt(text.replace('x ', '')) <= 7 && !/^1 (?:workout|session|run)/.test(text));
+    return isWeekly || (parseInt(text.replace('x ', '')) <= 7 && !isOneSession(text, after));
   });
   const wanted = counts.filter(({ before }) => !HABIT.test(before));
   for (const count of wanted.length > 0 ? wanted : counts) {
@@ -100,9 +106,12 @@ export function readCounts(wording: Wording): CountReading {
       /\bonly (?:have|got)$|\bonly$/.test(count.before) &&
       /\b(?:want|need|like)\b/.test(counts[0]?.before ?? '') &&
       count !== counts[0];
-    reading[kind === 'days' && isAllThereIs ? 'mostDays' : kind] = Number(
-      afterX ?? (/\bfrom$/.test(count.before) ? high : low),
-    );
+    const figure = Number(afterX ?? (/\bfrom$/.test(count.before) ? high : low));
+    // "1 long run and 2 easy runs" is three.
+    const earlier = /\b(?:runs?|mornings?|evenings?|nights?) (?:and|plus)$/.test(count.before)
+      ? (reading[kind] ?? 0)
+      : 0;
+    reading[kind === 'days' && isAllThereIs ? 'mostDays' : kind] = earlier + figure;
     reading.extra ||= anyOf('add|adding|also|extra|more|on top|as well|throw in').test(
       `${count.before} ${count.text} ${count.after}`,
     );
@@ -112,7 +121,7 @@ export function readCounts(wording: Wording): CountReading {
   if (revised) reading[kinds[0] ?? 'days'] = Number(revised.groups[0] ?? revised.groups[1]);
   const [bare] = wording.take(
     anyOf(
-      '(?:make (?:it|that)|(?:down|up|back|go|it|bump|drop|cut|change) to|lets do|only do|just do|how about|try|from \\d to|manage|i meant|the (?:other|remaining)) ([1-7])(?![.:\\d]| (?:min|km|mile|sets?|weeks?|months?|kg|lb|reps|x))',
+      '(?:make (?:it|that)|(?:down|up|back|go|it|bump|drop|cut|change|reduce|increase|lower|raise|switch) to|pick|choose|lets (?:do|say|try)|go (?:for|with)|settle for|stick (?:to|with)|only do|just do|how about|try|from \\d to|manage|i meant|the (?:other|remaining)) ([1-7])(?![.:\\d]| (?:min|km|mile|sets?|weeks?|months?|kg|lb|reps|x))',
     ),
   );
   const [alone] = counts.length > 0 ? [] : wording.take(COUNT_ALONE);

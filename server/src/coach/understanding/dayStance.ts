@@ -12,7 +12,7 @@ const TRAINING =
 const COMMITMENT =
   anyOf(`rest|resting|busy|away|unavailable|off on|off(?= ?$)|(?<!before |after |off )work(?! for)|working|
   shifts?|class|classes|church|family|kids|football|soccer|tennis|basketball|netball|hockey|bjj|judo|karate|boxing|dance|pilates|padel|squash|golf|volleyball|cricket|childcare|band practice|oncall|on call|rugby|climbing|yoga|choir|
-  practice|play|coach|teach|school|uni|lectures|travel|date night|commute|closed|meetings?|(?:at|of) work|office|overtime|appointments?|lessons?|volunteer|block|blocked`);
+  practice|play|coach|teach|school|uni|lectures|travel|date night|commute|closed|meetings?|(?:at|of) work|sleep|office|overtime|appointments?|lessons?|volunteer|block|blocked`);
 const LINKING =
   '(?:(?:is|are|i|im|its|now|also|both|all|always|really|just|actually|usually|kind of|a|my|as|be|will|must|should|has to|have to|needs? to|stays?|completely|totally|mornings?|evenings?|nights?) )*';
 const FOLLOWED_OFF =
@@ -31,11 +31,13 @@ const NEGATED = endsWith(`${NEGATION.source}(?: on)?`);
 const GIVES_BACK = endsWith(
   'can (?:also|now) \\w+(?: on)?|add|also do|bring back|include|including|(?:dont|no longer) (?:need|mind|work)(?: on)?',
 );
-const ALL_BUT = endsWith('(?:days?|all|week) (?:but|bar)');
+const ALL_BUT = endsWith('(?:days?|all|week|anything|everything) (?:but|bar)(?: the| on)?');
 const TRAINS_ON = endsWith('(?:train|run|lift|gym|workout|free|available)(?: on)?');
 
 function stanceBefore(words: string): Stance | undefined {
   if (ONLY.test(words) && !NEGATED.test(words)) return 'on';
+  if (endsWith('(?:free up|clear)(?: my| the)?').test(words) && !/\b(?:can|could) free up/.test(words))
+    return 'off';
   if (GIVES_BACK.test(words)) return 'freed';
   const near = words.split(/\b(?:and|with) (?=\w+ )/).at(-1) ?? '';
   const negatesOthers = /\bno (?:equipment|gym|weights|race)\b/.test(near);

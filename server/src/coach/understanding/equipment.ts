@@ -116,6 +116,12 @@ export function readEquipment(wording: Wording, weightUnit: WeightUnit): Equipme
   for (const { text, led, followed, before, after } of readLists(wording)) {
     const place = anyOf(GYM).exec(text)?.[0];
     const items = allMatches(text, PATTERNS) as Equipment[];
+    if (led === 'lack' && !followed && place !== undefined && text.endsWith(` , ${place}`)) {
+      // "No machines, gym 4 days": the place is not among what is ruled out.
+      lack.push(...items);
+      gym ??= place;
+      continue;
+    }
     if (led === 'lack' || followed === 'lack') {
       // "No gym, dumbbells": the place is ruled out, and what follows the comma is at hand.
       const areAtHand = place !== undefined && text.includes(' , ') && !/\bn?or\b/.test(text);

@@ -39,7 +39,7 @@ const ASKS = anyOf('with|include|including|add|want|more|like|for|do');
 const REJECTED =
   startsWith(`(?:(?:is|are|really|just|always|kind of|a|way|all|both) )*(?:out|off|banned|suck|sucks|no go|not|arent|isnt|
   dont|doesnt|too hard|boring|awful|impossible|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|
-  replacements?|free|make me|can go|have to go|gone|the worst)`);
+  replacements?|free|make me|no(?=$| from| thanks| way)|nope|(?:can|must|(?:have|has|needs?) to) go|gone|the worst)`);
 const ACCEPTED = startsWith('(?:is|are) (?:fine|ok|okay|good|great)|instead|again|back');
 const REMARKED_ON = startsWith('(?:(?:really|just|always) )?(?:are|make|makes|give me|leave me|feel)');
 const PRAISE =

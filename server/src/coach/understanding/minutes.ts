@@ -15,17 +15,17 @@ export interface TimeReading {
 
 const MINUTES = anyOf('(?:\\d+(?:-| to | or | and | min to | min or ))?(\\d+)(?: ish| or so)? min');
 const OTHER_TIME_BEFORE =
-  endsWith(`(?:slept|sleep|sleeping|sit|sitting|commute|drove|flew|instead of|rather than|not|
+  endsWith(`(?:slept|sleep|sleeping|sit|sitting|commute|drive|drove|flew|instead of|rather than|not|
   from|cant (?:do|manage|spare)|rest|(?<!before |after )work|working|took)(?: for| only| about| like| just| maybe| under| barely)*`);
 const OTHER_TIME_AFTER = startsWith(
   '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|ago|days? at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
 );
 /** A round number left with no unit: "done in under 40". */
 const BARE_MINUTES = anyOf(
-  '(?<![.:/-])([1-9][05]|120)(?= [,.]|$| (?:instead|max|tops|please|each|a session|or so|ish|now|today|at most|is|per session)\\b)',
+  '(?<![.:/-])([1-9][05]|120)(?= [,.]|$| (?:instead|max|tops|please|each|a session|or so|ish|now|today|at most|is|per session|with|to (?:exercise|train|spare|workout))\\b)',
 );
 const NOT_MINUTES = endsWith(
-  '(?:im|am|age|aged|turned|turning|weigh|over|woman|man|male|female|[mf]|x|of|rpe|from|not|at|nearly|almost|pushing)(?: about)?|up to',
+  '(?:im|am|age|aged|turned|turning|weigh|over|woman|man|male|female|[mf]|x|(?<!(?:sessions|workouts|runs) )of|rpe|from|not|at|nearly|almost|pushing)(?: about)?|up to',
 );
 const WEEKEND = `weekend|saturday|sunday|long runs?|long 1`;
 

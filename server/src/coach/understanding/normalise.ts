@@ -5,6 +5,7 @@ type Rewrite = [RegExp, string | ((match: string, ...groups: string[]) => string
 const SMALL_NUMBERS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
 const DAY_LETTERS: Record<string, string> = {
   m: 'monday',
   mo: 'monday',
@@ -53,6 +54,10 @@ const SYMBOLS: Rewrite[] = [
     /\b(?:freq(?:uency)?|(?:days|sessions)(?: ?(?:\/|per|a) ?(?:week|wk))?) ?[:=] ?([1-7])\b(?! ?(?:x|days|times|[-/:.]\d))/g,
     '$1 days a week',
   ],
+  [
+    /\b(unavailable|not available|not free|busy|cant(?: do| train| make| run)?|avoid|except|excluding)(?: on| are)? ?:/g,
+    '$1 ',
+  ],
   [/\bw\/o\b/g, 'without'],
   [/\bm-f\b/g, 'monday to friday'],
   [
@@ -62,6 +67,7 @@ const SYMBOLS: Rewrite[] = [
   [/\bw\/ ?/g, 'with '],
   [/\bp\/?w\b/g, ' a week'],
   [/\bc25k\b/g, 'couch to 5k'],
+  [/(?<=\d) 1[/⁄]2\b(?! ?\/)/g, ' and a half'],
   [/\b1[/⁄]2\b(?! ?\/)/g, 'half'],
   [/\b(the|hot) sun\b/g, '$1 sunshine'],
   [/\b(i|been|just) sat\b/g, '$1 sitting'],
@@ -93,6 +99,10 @@ const PHRASES: Rewrite[] = [
     (_, tens, ones) => String(20 + TENS.indexOf(tens) * 10 + Math.max(0, SMALL_NUMBERS.indexOf(ones))),
   ],
   [new RegExp(`\\b(?:${SMALL_NUMBERS.join('|')})\\b`, 'g'), (word) => String(SMALL_NUMBERS.indexOf(word))],
+  [
+    new RegExp(`\\b([23])0 (${ORDINALS.join('|')})\\b(?! (?:rest|break|hold|sprint|interval))`, 'g'),
+    (_, tens, ones) => `${tens}${ORDINALS.indexOf(ones) + 1}th`,
+  ],
   [/\b(?:a )?couple(?: of)?\b/g, '2'],
   [/\ba few (?=days|weeks|months|times|years)/g, '3 '],
   [/\bonce(?= (?:a|per|\/) week| weekly| [,.]| and|$)/g, '1 x'],
@@ -121,14 +131,14 @@ const PHRASES: Rewrite[] = [
     ),
     'marathon',
   ],
+  [/\b(?:an?|1) (month|week) and a half\b/g, '1.5 $1s'],
+  [/\b(\d) and a half (months|weeks)\b/g, '$1.5 $2'],
+  [/\b(\d+(?:\.\d+)?) (easy|slow|steady|recovery|tempo) (km|mile)\b/g, '$2 $1 $3'],
   // From here on, every length of time is in minutes.
   [/\b(?:3 quarters|3\/4) (?:of )?(?:an )?hour\b/g, '45 min'],
   [/\b(?:a )?quarter (?:of )?(?:an )?hour\b/g, '15 min'],
   [/\b(?:(\d) |an )?hour and (?:a )?half\b/g, (_, hours = '1') => `${minutes(hours, '30')} min`],
-  [
-    /\b(\d) (?:and (?:a )?half hour|(?:a )?half hour(?! (?:sessions|workouts|runs|slots|blocks)))\b/g,
-    (_, hours) => `${minutes(hours, '30')} min`,
-  ],
+  [/\b(\d) (?:and a|and|a) half hour\b/g, (_, hours) => `${minutes(hours, '30')} min`],
   [/\b(?:a )?half (?:an |a )?hour\b/g, '30 min'],
   [/\b(\d):(\d\d) hour\b/g, (_, hours, extra) => `${minutes(hours, extra)} min`],
   [

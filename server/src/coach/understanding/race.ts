@@ -34,7 +34,7 @@ const RACE_SHIFT = anyOf(
 const NEAR_RACE_DAY = endsWith(`(?:${DISTANCE}|race|event)(?: is| was| coming up)?`);
 
 const LEADS_ELSEWHERE =
-  endsWith(`(?:not|instead of|rather than|(?<!out |away |weeks |days |months )from|after|ran|did|done|finished|since|raced)(?: an?| the| my)?(?: \\d| last| first)?|
+  endsWith(`(?:not|instead of|rather than|(?<!out |away |weeks |days |months )from|after|ran|did|done|finished|since|raced|used to \\w+)(?: an?| the| my)?(?: \\d| last| first)?|
   (?:warm ?up|cool ?down|stretch\\w*) (?:\\w+ ){0,2}(?:for|before|after)(?: an?| the| my)?`);
 const FOLLOWS_ELSEWHERE = startsWith('runners?|marathoners?|pace|repeats|reps|splits?|yesterday|last');
 const ONE_RUN_NOW = anyOf('today|tomorrow|easy|tempo|recovery|steady|workout|session|long run');
@@ -42,6 +42,15 @@ const ONE_SESSION_NOW = anyOf('(?:workout|session)(?! plan)');
 const BUILDS_UP =
   anyOf(`race|event|signed up|entered|registered|train|training|prepare|prep|ready|couch|first|
   goal|plan (?:for|to)|program|programme|sub|break|faster|improve|pb|pr|weeks|months?|finish|marathon|half|a week`);
+
+const RUN_KIND = 'easy|tempo|recovery|steady|slow|gentle|shakeout|progression';
+const ASKS_FOR_WEEKS = anyOf('plan|program|programme|schedule|days|times|runs|prepare|build|sub|goal');
+
+/** "An easy 6 km" or "a 4 mile tempo" is a run to do, whatever else the message tells of races. */
+const namesOneRun = ({ text, before, after }: Mention): boolean =>
+  /^\d/.test(text) &&
+  !LEADS_ELSEWHERE.test(before) &&
+  (endsWith(RUN_KIND).test(before) || startsWith(`(?:${RUN_KIND})(?! pace)`).test(after));
 
 const FROM_TO = anyOf(`from (?:about )?(${TIME}) (?:down )?to (?:about |under |sub )?(${TIME})`);
 const STANDING = anyOf(`(?:${ACHIEVEMENT})(?: (?:is|was|of|at|a|about|in|time|it|run|running|,))* (${TIME})`);
@@ -88,6 +97,9 @@ export function readRace(wording: Wording, request: BrainRequest, resultM?: numb
   const known = request.memory.race;
   const cancelled = wording.take(NO_RACE).length > 0;
   const distances = wording.take(anyOf(DISTANCE));
+  const oneRun = distances.find(namesOneRun);
+  if (oneRun && !wording.has(ASKS_FOR_WEEKS))
+    return { race: { cancelled, named: false }, runM: metresOf(oneRun.text) };
   // Of several distances, the longest is the one that is still ahead.
   const [mention] = distances
     .filter(({ before, after }) => !LEADS_ELSEWHERE.test(before) && !FOLLOWS_ELSEWHERE.test(after))

@@ -2,7 +2,7 @@ import { WEEKDAYS, type Weekday } from '@athlete/core/api/coachPlan';
 import { weekdayNamed } from './dates';
 import { readDayLists, stanceOf } from './dayStance';
 import { DAY, normalise } from './normalise';
-import { anyOf, endsWith, Wording } from './wording';
+import { anyOf, endsWith, startsWith, Wording } from './wording';
 
 export interface Move {
   /** "today", "tomorrow", a weekday, or words from the session's title. */
@@ -68,7 +68,7 @@ const ADDS_A_DAY = new RegExp(
   `^(?:(?:oh|and|or|nor|also|same|for|with|goes|plus|on|,) )*(?:${DAY}|weekend)(?: (?:too|either|as well|also|neither|\\.))*$`,
 );
 const OTHER_DAYS = anyOf(
-  '(?:on|the|\\d) (?:other|remaining) days(?! (?:are )?(?:off|rest))|around (?:that|those|them|it)|not (?:those|these|then)',
+  '(?:on|the|\\d) (?:other|remaining) days(?! (?:are )?(?:off|rest))|around (?:that|those|them|it)|not (?:those|these|then)|(?:nothing|no \\w+|cant \\w+)(?: on)? (?:that day|those days)',
 );
 const LIFTS_OR_RUNS = anyOf('run|runs|lift|gym|train|only|workout');
 const THOSE_ARE_FOR_TRAINING = anyOf(
@@ -99,7 +99,9 @@ export function readWeekdays(wording: Wording, previous?: string): WeekdayReadin
   const [longRun] = LONG_RUN.flatMap((pattern) =>
     wording.take(
       pattern,
-      ({ before }) => !endsWith('no|missed(?: \\w+)?|skipped(?: \\w+)?|after|from').test(before),
+      ({ before, after, text }) =>
+        !endsWith('no|missed(?: \\w+)?|skipped(?: \\w+)?|after|from').test(before) &&
+        !(text.includes(',') && startsWith('(?:is )?(?:off|out|rest)').test(after)),
     ),
   );
   if (longRun) reading.longRunDay = weekdayNamed(longRun.groups[0] ?? '');

@@ -41,7 +41,7 @@ export const NEGATION =
   anyOf(`no|not|never|cant|dont|doesnt|isnt|wont|without|except|excluding|exclude|avoid|avoiding|
   skip|skipping|nothing|none|neither|nor|unable|apart from|other than|aside from|besides|minus|drop|remove|ditch|
   lose|scrap|cut out|take out|leave out|rid of|instead of|rather than|hate|dislike|sick of|tired of|bored of|0|
-  cut the|stop|havent|lost|sold|despise|loathe|refuse|ban|nix|axe|omit|fed up with|enough of|enough with`);
+  cut the|stop|havent|lost|sold|despise|loathe|refuse|ban|nix|axe|omit|fed up with|steer clear|stay clear|keep clear|sooner \\w+ than|rather \\w+ than|enough of|enough with`);
 
 /** What follows a thing that the athlete would rather be without: "planks bore me". */
 export const DISLIKED =
