@@ -26,7 +26,8 @@ const HARMLESS = phrases(
    (i|to|you) squeeze (my |the |your )?chest, tight (on time|schedule|budget),
    (no|without|never had|dont have|not having) (any )?(chest pains?|dizziness|trouble breathing),
    (passed out|collapsed) (on|onto|in|into) (the |my )?(couch|sofa|bed), (arch*|form|plan|schedule|pace|knees?) collapsed,
-   collapsed (arch*|lung|disc), (pass* out|dying|die) (from|of) boredom, confus(ed|ion) (about|by|on(?! the (\\w+ )?(floor|ground))|over|with|as to), muscle confusion`,
+   collapsed (arch*|lung|disc), (pass* out|dying|die) (from|of) boredom, bor(e|es|ed|ing) (me )?to death,
+   ((mon|tues|wednes|thurs|fri|satur|sun|week)days|weekends) are hopeless(?= for), confus(ed|ion) (about|by|on(?! the (\\w+ )?(floor|ground))|over|with|as to), muscle confusion`,
   'g',
 );
 

@@ -10,7 +10,7 @@ const ASKS_FOR_WORK =
   (?:good|best|some|any|which|what) (?:\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves)|
   give me|(?:make|build|write|create|design|plan|get) me|(?:can|could|would) (?:you|u|we)|can i (?:get|have)|how (?:do|should|can|would) i (?:train|prepare) for`);
 const SEVERAL_SESSIONS = anyOf(
-  'plan(?! (?:me )?(?:an?|my|1|todays?) (?:\\w+ ){0,3}(?:workout|session|run|day)\\b)|program|programme|programming|schedule|split|block|week|weeks|weekly|month|regimen|regime',
+  'plan(?! (?:me )?(?:an?|my|1|todays?) (?:\\w+ ){0,3}(?:workout|session|run|day)\\b)|program|programme|programming|schedule|split(?! squat)|block|week|weeks|weekly|month|regimen|regime',
 );
 const ONE_SESSION =
   anyOf(`workout(?! (?:plan|program|programme|schedule|routine|week))|session|circuit|hiit|tabata|emom|amrap|finisher|stretch|stretches|warm ?up|cool ?down|

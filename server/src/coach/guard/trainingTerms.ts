@@ -2,7 +2,7 @@ import { phrases } from '@athlete/core/coach/wording';
 
 /** Training talk that borrows medicine's words. It is struck out before anything else is looked for. */
 export const GYM_TALK = phrases(
-  `(medicine|med) ?balls?, no pain \\.? ?no gain, pain (cave|train|face|tolerance|threshold|free), pain in the (ass|arse), pain in the (butt|neck) to, (is|are|such|what) a (real )?pain(?! (in|on|under|behind|near)),
+  `(medicine|med) ?balls?, something(?= (easy|easier|gentle|gentler|kinder|lighter) on), no pain \\.? ?no gain, pain (cave|train|face|tolerance|threshold|free), pain in the (ass|arse), pain in the (butt|neck) to, (is|are|such|what) a (real )?pain(?! (in|on|under|behind|near)),
    (stall*|plateau*|stuck|boredom)( \\S+){0,6} (cure|remedy|diagnos*), (make|makes|making) it hurt,
    (bring|embrace|love) the pain, (is|are|such|what) a (real )?headache,
    (injection|dose|shot|medicine|remedy|cure|prescription|therapy|antidote|treatment|rehab|surgery|diagnosis) (of|for|on) (a |an |my |the |this |some )?(\\w+ )?(slow*|finish|start|times?|speed|bench|squat|deadlift|plateau|pace|pacing|motivation|boredom|laziness|form|technique|routine|plan|program*|mileage|volume|intensity|cardio|strength|sets|reps)(?! (pain|injur*)),
@@ -78,7 +78,7 @@ export const PLAN_REQUEST = phrases(`
   plan, program*, adjust*, swap*, replace, skip, avoid*, spare, (go|going|take it|something) (easy|gentle|light), easy on, low impact, lighter, easier,
   (give|gimme|make|build|write|need|want) ~ (workout|session|routine|week|day), \\d (\\w+ )?(days|runs|sessions|workouts), no (\\w+ing|\\w+s)( please| \\.|$), ^(add|more|less|fewer|extra|include),
   \\d+ (min*|hours?|hrs?)(?! (into|in|after|ago|later|of (run|walk))), \\w+ times( a week| \\.|$), (dont|doesnt|do not) (like|love|enjoy), hates?, prefer*, nothing (that|overhead|on|with|heavy|too),
-  (leave|take|keep|stay) (?!(the|my) (shoe|sock))(\\w+ ){0,4}(out|off|alone), light on, (rest|protect|save|mind) (my|the), kind (to|on), gentle, friendly, instead of, only (have|got), \\w+ only( \\.|$), pick (it|things) back up, ease (me )?back,
+  (leaves?|take|keep|stay) (?!(the|my) (shoe|sock))(\\w+ ){0,4}(out|off|alone), light on, (rest|protect|save|mind) (my|the), kind (to|on), gentle, friendly, instead of, only (have|got), \\w+ only( \\.|$), pick (it|things) back up, ease (me )?back,
   ease me, restart*, (upper|lower) body, work* around, (train|workout|exercises?) ~ (around|without|that (dont|wont|doesnt)), what can i (do|train) (today|instead)`);
 
 /** A professional has already given the medical judgement, or the trouble is over. */

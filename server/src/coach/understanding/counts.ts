@@ -48,7 +48,7 @@ const COUNT_ALONE = anyOf(
 );
 /** A second thought about a count: "ideally 5 days but realistically 3". */
 const REVISED = anyOf(
-  `(?:realistically|more like|prefer|rather|preferably|probably|honestly|now(?: its| just| only)+)(?: only| just| about)? ([1-7])(?= [,.]|$| now| a week)|
+  `(?:realistically|more like|prefer|rather|preferably|probably|honestly|(?:only|just) (?:want|need)|now(?: its| just| only)+)(?: only| just| about)? ([1-7])(?= [,.]|$| now| a week)|
   ([1-7]) (?:is|would be|seems|sounds) (?:plenty|enough|better|doable|manageable|(?:more )?realistic|my limit)`,
 );
 const EVERY_DAY = anyOf('every ?day|daily|each day|every single day|every morning|every evening|every night');

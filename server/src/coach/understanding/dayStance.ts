@@ -16,7 +16,7 @@ const COMMITMENT =
 const LINKING =
   '(?:(?:is|are|i|im|its|now|also|both|all|always|really|just|actually|usually|kind of|a|my|as|be|will|must|should|has to|have to|needs? to|stays?|completely|totally|mornings?|evenings?|nights?) )*';
 const FOLLOWED_OFF =
-  startsWith(`${LINKING}(?:off|out|rest|busy|bad|no go|no good|not|never|cant|dont|doesnt|wont|arent|
+  startsWith(`${LINKING}(?:off|out|rest|busy|bad|no go|no good|no possible|no can|no(?=$)|not|never|cant|dont|doesnt|wont|arent|
   isnt|impossible|unavailable|taken|booked|blocked|full|hard|tough|tricky|difficult|sacred|gone|no longer|reserved|for (?:rest|resting|family|recovery|the kids|the family)|
   no (?:training|running|workouts?|gym|time)|(?<=\\b(?:is|are) )for (?!(?:the |my )?(?:run|lift|gym|train|\\d|an? |strength|weights|legs|cardio))\\w+)`);
 const FOLLOWED_FREED =

@@ -25,7 +25,8 @@ export interface EquipmentReading {
 }
 
 const NAMES: Record<Equipment, string> = {
-  barbell: 'barbell|olympic bar|bar and plates|(?:ez|trap|hex) bar',
+  barbell:
+    'barbell|olympic bar|bar and plates|(?<=(?:rack|bench) (?:, |and )?(?:an? )?)bar(?! to)|bar(?= (?:, |and )(?:an? )?(?:rack|bench|plates))(?<!(?:up|ups|chin|door) bar)|(?:ez|trap|hex) bar',
   rack: '(?:squat |power |half )?(?:racks?|cage)|squat stands?',
   bench: '(?:weight |flat |incline )?bench(?:es)?',
   dumbbell:
@@ -55,7 +56,9 @@ const LIMITS_TO = endsWith(
 );
 const SEEMS_TO_LIMIT =
   /\b(?:cant|dont|not|never|wont) (?:\w+ ){0,2}(?:use|using|have)\b|\b(?:gym|everything|anything) except|\b(?:nothing|anything) (?:with|using)$/;
-const LACKS = endsWith(`(?:${NEGATION.source}|swap|replace|broke|cancell?ed|quit|away from)(?: \\w+){0,4}`);
+const LACKS = endsWith(
+  `(?:${NEGATION.source}|swap|replace|left|forgot|returned|broke|cancell?ed|quit|away from)(?: \\w+){0,4}`,
+);
 const SEEMS_TO_LACK =
   /\bnever (?:been|set foot|used|touched|lifted)|\bno (?:idea|clue|experience|time)|\blose (?:weight|fat)/;
 const OUT_OF_USE = startsWith(`(?:(?:is|are|was|has|been|got|will be|membership|always|all) )*

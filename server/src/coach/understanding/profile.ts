@@ -111,7 +111,7 @@ export function readProfile(wording: Wording): ProfileReading {
   for (const [activity, pattern] of Object.entries(ACTIVITIES) as [Activity, RegExp][]) {
     for (const { before, after } of wording.take(pattern)) {
       const isRefused = endsWith(
-        `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of))*`,
+        `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of))*(?: \\w+(?: ,)? n?or)?`,
       ).test(before);
       const isOutright = isRefused && OUTRIGHT.test(after) && !endsWith('never|havent|lose').test(before);
       if (isOutright) reading.unwanted.push(activity);

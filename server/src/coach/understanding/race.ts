@@ -80,7 +80,9 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
   });
   const [goal] = wording.take(GOAL, (mention) => {
     const [cue, time = ''] = mention.groups;
-    const isWished = /\b(?:want|like|get|to)(?: an?)?$/.test(mention.before) && !/ min$/.test(time);
+    const isWished =
+      /\b(?:want|like|get|to)(?: an?)?$/.test(mention.before) &&
+      (!/ min$/.test(time) || /^by\b/.test(mention.after));
     const isClear =
       cue ??
       (isWished ||
