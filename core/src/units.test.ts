@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
   formatClock,
-  formatDistance,
+  describeDistance,
   formatMinutes,
   formatPace,
-  formatWeight,
+  describeWeight,
   KILOGRAMS_PER,
   paceSecPerKm,
   weightIn,
@@ -13,8 +13,8 @@ import {
 
 it('shows 5 km in 25:00 in both units', () => {
   const pace = paceSecPerKm(5_000, 1_500);
-  expect([formatDistance(5_000, 'km'), formatPace(pace, 'km')]).toEqual(['5.00 km', '5:00 /km']);
-  expect([formatDistance(5_000, 'mi'), formatPace(pace, 'mi')]).toEqual(['3.11 mi', '8:03 /mi']);
+  expect([describeDistance(5_000, 'km'), formatPace(pace, 'km')]).toEqual(['5.00 km', '5:00 /km']);
+  expect([describeDistance(5_000, 'mi'), formatPace(pace, 'mi')]).toEqual(['3.11 mi', '8:03 /mi']);
 });
 
 it('has a pace only from 50 m', () => {
@@ -39,11 +39,11 @@ it.each([
   [4_994.9, '4.99 km'],
   [42_195, '42.20 km'],
 ])('rounds %d m to %s', (distanceM, shown) => {
-  expect(formatDistance(distanceM, 'km')).toBe(shown);
+  expect(describeDistance(distanceM, 'km')).toBe(shown);
 });
 
 it('shows a weight without needless decimals', () => {
-  expect([formatWeight(62.5, 'kg'), formatWeight(100, 'lb'), formatWeight(1_200, 'kg')]).toEqual([
+  expect([describeWeight(62.5, 'kg'), describeWeight(100, 'lb'), describeWeight(1_200, 'kg')]).toEqual([
     '62.5 kg',
     '220.46 lb',
     '1,200 kg',

@@ -1,10 +1,10 @@
 import { formatNumber } from './text';
 
 export type DistanceUnit = 'km' | 'mi';
-export type WeightUnit = 'kg' | 'lb';
+export type MassUnit = 'kg' | 'lb';
 
 export const METRES_PER: Record<DistanceUnit, number> = { km: 1_000, mi: 1_609.34 };
-export const KILOGRAMS_PER: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 };
+export const KILOGRAMS_PER: Record<MassUnit, number> = { kg: 1, lb: 0.45359237 };
 
 /** Below this, GPS noise outweighs the distance and a pace means nothing. */
 const MIN_PACE_DISTANCE_M = 50;
@@ -36,7 +36,7 @@ export function distanceFigure(distanceM: number, unit: DistanceUnit): string {
 }
 
 /** "5.00 km". */
-export function formatDistance(distanceM: number, unit: DistanceUnit): string {
+export function describeDistance(distanceM: number, unit: DistanceUnit): string {
   return `${distanceFigure(distanceM, unit)} ${unit}`;
 }
 
@@ -51,11 +51,11 @@ export function formatPace(secPerKm: number | null, unit: DistanceUnit): string 
 }
 
 /** The weight in `unit` to two decimals, which is finer than any plate. */
-export function weightIn(weightKg: number, unit: WeightUnit): number {
+export function weightIn(weightKg: number, unit: MassUnit): number {
   return Math.round((weightKg / KILOGRAMS_PER[unit]) * 100) / 100;
 }
 
 /** "62.5 kg". */
-export function formatWeight(weightKg: number, unit: WeightUnit): string {
+export function describeWeight(weightKg: number, unit: MassUnit): string {
   return `${formatNumber(weightIn(weightKg, unit))} ${unit}`;
 }

@@ -1,11 +1,11 @@
 // Usage: checkImports FOLDER... Reads every file that a folder's expected.json lists, and compares.
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { weightIn, type WeightUnit } from '@athlete/core/units';
+import { weightIn, type MassUnit } from '@athlete/core/units';
 import { importFile, type Imported } from '../test/importFile';
 
 interface ExpectedSets {
-  weightUnit: WeightUnit;
+  weightUnit: MassUnit;
   unitStated: boolean;
   workouts: number;
   sets: number;

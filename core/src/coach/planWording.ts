@@ -3,7 +3,7 @@ import { EFFORT_DISTANCES_M } from '../api/runConstants';
 import { describeDate } from '../calendar';
 import { DISTANCE_LABELS } from '../progress/wording';
 import { pluralize } from '../text';
-import { formatClock, formatDistance, formatMinutes, METRES_PER, type DistanceUnit } from '../units';
+import { formatClock, describeDistance, formatMinutes, METRES_PER, type DistanceUnit } from '../units';
 import { describeSet, type Units } from '../workouts/cells';
 import { lastDayOf } from './planProgress';
 
@@ -15,7 +15,7 @@ export const RACE_DISTANCES = (['5k', '10k', 'half', 'marathon'] as const).map((
 export function nameRace(distanceM: number, unit: DistanceUnit): string {
   return (
     RACE_DISTANCES.find((race) => Math.abs(race.distanceM - distanceM) < 5)?.name ??
-    formatDistance(distanceM, unit)
+    describeDistance(distanceM, unit)
   );
 }
 
@@ -30,7 +30,7 @@ export function describeSession(
   unit: DistanceUnit,
 ): string {
   const amount = distanceM
-    ? formatDistance(distanceM, unit)
+    ? describeDistance(distanceM, unit)
     : exercises?.length && pluralize(exercises.length, 'exercise');
   return [amount, formatMinutes(durationMin)].filter(Boolean).join(' · ');
 }

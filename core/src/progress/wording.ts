@@ -2,18 +2,18 @@ import type { EffortName } from '../api/runs';
 import { pluralize } from '../text';
 import {
   formatClock,
-  formatDistance,
+  describeDistance,
   formatPace,
-  formatWeight,
+  describeWeight,
   KILOGRAMS_PER,
   type DistanceUnit,
-  type WeightUnit,
+  type MassUnit,
 } from '../units';
 import type { ExerciseMeasure, RecordCategory } from './records';
 
 export interface UnitChoice {
   units: DistanceUnit;
-  weightUnit: WeightUnit;
+  weightUnit: MassUnit;
 }
 
 /** Names of the standard distances, which the bands share. */
@@ -55,7 +55,7 @@ export function formatMeasure(
 ): string {
   switch (measure) {
     case 'weightKg':
-      return formatWeight(value, weightUnit);
+      return describeWeight(value, weightUnit);
     case 'estimatedMaxKg':
       return formatRoundedWeight(value, weightUnit, 1);
     case 'reps':
@@ -64,16 +64,16 @@ export function formatMeasure(
     case 'effort':
       return formatClock(value);
     case 'distanceM':
-      return value < 1_000 ? `${Math.round(value)} m` : formatDistance(value, units);
+      return value < 1_000 ? `${Math.round(value)} m` : describeDistance(value, units);
     case 'longestRun':
-      return formatDistance(value, units);
+      return describeDistance(value, units);
     case 'bandPace':
       return formatPace(value, units);
   }
 }
 
 /** For totals and estimates, where hundredths would be noise: "12,480 kg". */
-export function formatRoundedWeight(weightKg: number, unit: WeightUnit, decimals = 0): string {
+export function formatRoundedWeight(weightKg: number, unit: MassUnit, decimals = 0): string {
   const kilogramsPerStep = KILOGRAMS_PER[unit] / 10 ** decimals;
-  return formatWeight(Math.round(weightKg / kilogramsPerStep) * kilogramsPerStep, unit);
+  return describeWeight(Math.round(weightKg / kilogramsPerStep) * kilogramsPerStep, unit);
 }

@@ -1,6 +1,6 @@
 import { workoutSetSchema, type WorkoutSet } from '../api/workouts';
 import { readClock, readDecimal } from '../typedNumbers';
-import { formatClock, KILOGRAMS_PER, METRES_PER, type DistanceUnit, type WeightUnit } from '../units';
+import { formatClock, KILOGRAMS_PER, METRES_PER, type DistanceUnit, type MassUnit } from '../units';
 
 /** The numbers of a set, in the order of the editor's columns. */
 export const SET_FIELDS = ['weightKg', 'distanceM', 'reps', 'seconds'] as const;
@@ -8,7 +8,7 @@ export type SetField = (typeof SET_FIELDS)[number];
 
 export interface Units {
   units: DistanceUnit;
-  weightUnit: WeightUnit;
+  weightUnit: MassUnit;
 }
 
 /** Text as typed, with what 1 meant at the time: a later switch of units cannot change its value. */

@@ -1,6 +1,6 @@
 import type { Page } from '@athlete/core/api/envelope';
 import type { ImportRecord, ImportReport } from '@athlete/core/api/history';
-import type { WeightUnit } from '@athlete/core/units';
+import type { MassUnit } from '@athlete/core/units';
 import type { PickedDocument } from '@/device/documents';
 import { deviceTimeZone } from '@/device/locale';
 import { bodyOf, http } from './client';
@@ -12,7 +12,7 @@ const UNDO_TIMEOUT_MS = 120_000;
 export interface ImportRequest {
   document: PickedDocument;
   dryRun: boolean;
-  weightUnit?: WeightUnit;
+  weightUnit?: MassUnit;
 }
 
 export const historyApi = {

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { DialogHost } from '@/components/ui/DialogHost';
-import { ErrorState } from '@/components/ui/EmptyState';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { KeyboardProvider } from '@/device/keyboard';
 import { queryClient } from '@/hooks/queryClient';
@@ -44,7 +44,7 @@ export function App(): ReactElement {
           <StatusBar style="light" />
           <CrashBoundary>{outcome === 'ready' && <Navigation onReady={SplashScreen.hide} />}</CrashBoundary>
           {typeof outcome === 'object' && (
-            <ErrorState error={outcome.error} onRetry={() => setAttempt(attempt + 1)} />
+            <LoadFailure error={outcome.error} onRetry={() => setAttempt(attempt + 1)} />
           )}
           <ToastHost />
           <DialogHost />

@@ -1,7 +1,7 @@
 import type { Weekday } from '@athlete/core/api/coachPlan';
 import { EFFORT_DISTANCES_M } from '@athlete/core/api/runs';
 import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
-import { formatWeight, METRES_PER, weightIn, type DistanceUnit, type WeightUnit } from '@athlete/core/units';
+import { describeWeight, METRES_PER, weightIn, type DistanceUnit, type MassUnit } from '@athlete/core/units';
 
 const lists = new Intl.ListFormat('en-GB');
 
@@ -53,10 +53,10 @@ export function roughDistance(distanceM: number, unit: DistanceUnit): string {
 }
 
 /** A weight at hand, in the unit that is written on it: 25 lb dumbbells are not called 11.34 kg. */
-export function statedWeight(weightKg: number, unit: WeightUnit): string {
-  const isRound = (each: WeightUnit): boolean => Math.round(weightIn(weightKg, each) * 100) % 25 === 0;
+export function statedWeight(weightKg: number, unit: MassUnit): string {
+  const isRound = (each: MassUnit): boolean => Math.round(weightIn(weightKg, each) * 100) % 25 === 0;
   const other = unit === 'kg' ? 'lb' : 'kg';
-  return formatWeight(weightKg, !isRound(unit) && isRound(other) ? other : unit);
+  return describeWeight(weightKg, !isRound(unit) && isRound(other) ? other : unit);
 }
 
 /** A race keeps its own name in either unit: nobody enters a 3.1 mi. */

@@ -1,13 +1,13 @@
 import type { CoachMemory, Plan, PlanChange, SharedLogs } from '@athlete/core/api/coachPlan';
 import type { LocalDate } from '@athlete/core/calendar';
-import type { DistanceUnit, WeightUnit } from '@athlete/core/units';
+import type { DistanceUnit, MassUnit } from '@athlete/core/units';
 
 /** One message that the guard has let through, with all that is known about the athlete. */
 export interface BrainRequest {
   text: string;
   today: LocalDate;
   units: DistanceUnit;
-  weightUnit: WeightUnit;
+  weightUnit: MassUnit;
   logs?: SharedLogs;
   memory: CoachMemory;
   /** The latest plan in the thread. */

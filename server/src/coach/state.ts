@@ -1,5 +1,5 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
-import type { DistanceUnit, WeightUnit } from '@athlete/core/units';
+import type { DistanceUnit, MassUnit } from '@athlete/core/units';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { lock, transaction } from '../db/transaction';
@@ -13,7 +13,7 @@ interface CoachState {
   memory: CoachMemory;
   exchangeCount: number;
   units: DistanceUnit;
-  weightUnit: WeightUnit;
+  weightUnit: MassUnit;
 }
 
 const selectState = prepared((db, { userId }: { userId: string }) =>

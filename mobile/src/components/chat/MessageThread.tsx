@@ -3,7 +3,7 @@ import { describeDay, localDateOf } from '@athlete/core/calendar';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { useMessagePages } from '@/hooks/chat';
@@ -47,7 +47,7 @@ export function MessageThread({ conversation: { id, other } }: { conversation: C
         );
       }}
       empty={
-        <EmptyState
+        <EmptyNotice
           icon="hand-left-outline"
           title="Say hello"
           message={`This is the start of your chat with ${other.displayName}.`}

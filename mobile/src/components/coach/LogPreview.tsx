@@ -3,7 +3,7 @@ import { describeSets } from '@athlete/core/coach/planWording';
 import { SHARED_DAYS } from '@athlete/core/coach/sharedLogs';
 import { DISTANCE_LABELS } from '@athlete/core/progress/wording';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, formatDistance, formatMinutes } from '@athlete/core/units';
+import { formatClock, describeDistance, formatMinutes } from '@athlete/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
@@ -31,7 +31,7 @@ export function LogPreview({ onClose }: { onClose: () => void }): ReactElement {
           {runs.map(({ date, distanceM, movingSec, bestEfforts = [] }, index) => (
             <Entry
               key={index}
-              heading={`${describeDate(date, 'weekday')} · ${formatDistance(distanceM, units.units)} in ${formatClock(movingSec)}`}
+              heading={`${describeDate(date, 'weekday')} · ${describeDistance(distanceM, units.units)} in ${formatClock(movingSec)}`}
               lines={bestEfforts.map(
                 ({ name, seconds }) => `Best ${DISTANCE_LABELS[name].toLowerCase()}: ${formatClock(seconds)}`,
               )}

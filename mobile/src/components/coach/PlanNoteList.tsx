@@ -7,7 +7,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/clock';
@@ -26,9 +27,9 @@ export function PlanNoteList(): ReactElement {
     return (
       <ScrollView>
         {error ? (
-          <ErrorState error={error} onRetry={refresh} />
+          <LoadFailure error={error} onRetry={refresh} />
         ) : (
-          <EmptyState
+          <EmptyNotice
             icon="calendar-outline"
             tone="plan"
             title="No saved plans yet"
@@ -40,7 +41,7 @@ export function PlanNoteList(): ReactElement {
               tone="plan"
               onPress={() => navigation.navigate('Tabs', { screen: 'Coach' })}
             />
-          </EmptyState>
+          </EmptyNotice>
         )}
       </ScrollView>
     );

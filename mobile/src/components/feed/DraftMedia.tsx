@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import type { PickedMedia } from '@/device/mediaPicker';
@@ -60,7 +60,7 @@ export function DraftMedia({ media, locked, onChange }: DraftMediaProps): ReactE
     <>
       {error && <Notice tone="danger" message={error.message} />}
       <Card flush>
-        <EmptyState
+        <EmptyNotice
           icon="images-outline"
           title="Add a photo or video"
           message={`A video can be up to ${MAX_VIDEO_SEC} seconds long.`}
@@ -68,7 +68,7 @@ export function DraftMedia({ media, locked, onChange }: DraftMediaProps): ReactE
           <Button label="Choose from library" icon="image-outline" {...choice('library')} />
           <Button label="Take a photo" icon="camera-outline" tone="neutral" {...choice('photoCamera')} />
           <Button label="Record a video" icon="videocam-outline" tone="neutral" {...choice('videoCamera')} />
-        </EmptyState>
+        </EmptyNotice>
       </Card>
     </>
   );

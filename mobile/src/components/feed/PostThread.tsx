@@ -2,7 +2,7 @@ import type { Post, PostComment } from '@athlete/core/api/posts';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { PagedList } from '@/components/ui/PagedList';
 import { useCommentPages } from '@/hooks/comments';
 import { CommentEntry } from './CommentEntry';
@@ -20,7 +20,7 @@ export function PostThread({ post, ref }: { post: Post; ref: Ref<FlashListRef<Po
       ListHeaderComponent={<PostEntry whole post={post} inView={mediaInView} />}
       renderItem={({ item }) => <CommentEntry comment={item} />}
       empty={
-        <EmptyState
+        <EmptyNotice
           icon="chatbubble-outline"
           tone="neutral"
           title="No comments yet"

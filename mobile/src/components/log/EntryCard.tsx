@@ -3,7 +3,7 @@ import { isWorkout, kindOf, titleOf, type LogEntry } from '@athlete/core/progres
 import { volumeKg } from '@athlete/core/progress/strength';
 import { formatRoundedWeight, type UnitChoice } from '@athlete/core/progress/wording';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, formatDistance, formatMinutes, formatPace } from '@athlete/core/units';
+import { formatClock, describeDistance, formatMinutes, formatPace } from '@athlete/core/units';
 import { TYPE_LABELS } from '@athlete/core/workouts/titles';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +29,7 @@ const SYNC_MARKS: Record<SyncState, { icon: IconName; label: string }> = {
 function figuresOf(entry: LogEntry, { units, weightUnit }: UnitChoice): string[] {
   if (!isWorkout(entry)) {
     const pace = entry.avgPaceSecPerKm ? formatPace(entry.avgPaceSecPerKm, units) : [];
-    return [formatDistance(entry.distanceM, units), formatClock(entry.movingSec)].concat(pace);
+    return [describeDistance(entry.distanceM, units), formatClock(entry.movingSec)].concat(pace);
   }
   const sets = entry.exercises.reduce((count, exercise) => count + exercise.sets.length, 0);
   const volume = volumeKg(entry.exercises);

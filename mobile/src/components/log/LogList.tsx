@@ -8,7 +8,7 @@ import { TodaySessionCard } from '@/components/coach/TodaySessionCard';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChip } from '@/components/ui/Chip';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
@@ -106,9 +106,9 @@ export function LogList(): ReactElement {
         isEmpty ? (
           <NothingLogged message="Workouts and runs gather here, with or without a connection." />
         ) : (
-          <EmptyState icon="search" title="No sessions match" message="Try another word, or another kind.">
+          <EmptyNotice icon="search" title="No sessions match" message="Try another word, or another kind.">
             <Button label="Show all sessions" look="tinted" onPress={() => setFilter(NO_FILTER)} />
-          </EmptyState>
+          </EmptyNotice>
         )
       }
       onEndReached={() => entries.length === limit && setLimit(limit + PAGE_ENTRIES)}

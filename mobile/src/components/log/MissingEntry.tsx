@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useTrainingStore } from '@/stores/training/store';
@@ -23,14 +23,14 @@ export function MissingEntry({ kind }: { kind: keyof typeof KINDS }): ReactEleme
       {mayStillArrive ? (
         <Skeleton />
       ) : (
-        <EmptyState
+        <EmptyNotice
           icon={icon}
           tone={kind}
           title={`This ${kind} isn’t here`}
           message="It was deleted, or has not reached this device yet."
         >
           <Button label="Go back" onPress={() => navigation.goBack()} />
-        </EmptyState>
+        </EmptyNotice>
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useStartWorkout } from '@/hooks/useStartWorkout';
@@ -17,14 +17,14 @@ export function NothingLogged({ message }: { message: string }): ReactElement {
 
   if (loadFailed) {
     return (
-      <EmptyState
+      <EmptyNotice
         icon="alert-circle-outline"
         tone="warning"
         title="Your log didn’t open"
         message="This device’s storage could not be read. Nothing was deleted."
       >
         <Button label="Retry" icon="refresh" onPress={syncNow} />
-      </EmptyState>
+      </EmptyNotice>
     );
   }
   if (!loaded || (syncing && !pulledOnce)) return <Skeleton />;
@@ -37,7 +37,7 @@ export function NothingLogged({ message }: { message: string }): ReactElement {
           action={{ label: 'Retry', onPress: syncNow }}
         />
       )}
-      <EmptyState icon="barbell" title="Log your first session" message={message}>
+      <EmptyNotice icon="barbell" title="Log your first session" message={message}>
         <Button label="Start a workout" icon="barbell" tone="workout" onPress={() => void startWorkout()} />
         <Button
           label="Record a run"
@@ -51,7 +51,7 @@ export function NothingLogged({ message }: { message: string }): ReactElement {
           look="plain"
           onPress={() => navigation.navigate('Import')}
         />
-      </EmptyState>
+      </EmptyNotice>
     </>
   );
 }

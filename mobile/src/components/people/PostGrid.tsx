@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaPicture } from '@/components/feed/MediaPicture';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Icon } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/PagedList';
 import { Touchable } from '@/components/ui/Touchable';
@@ -25,7 +25,7 @@ export function PostGrid({ profile }: { profile: Profile }): ReactElement {
       ListHeaderComponent={<ProfileSummary profile={profile} />}
       renderItem={({ item }) => <PostTile post={item} />}
       empty={
-        <EmptyState icon="images-outline" tone="neutral" title="No posts yet">
+        <EmptyNotice icon="images-outline" tone="neutral" title="No posts yet">
           {isOwn && (
             <Button
               label="Share your first post"
@@ -33,7 +33,7 @@ export function PostGrid({ profile }: { profile: Profile }): ReactElement {
               onPress={() => navigation.navigate('CreatePost')}
             />
           )}
-        </EmptyState>
+        </EmptyNotice>
       }
     />
   );

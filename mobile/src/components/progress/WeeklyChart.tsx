@@ -4,7 +4,7 @@ import { describeDate, shiftDate } from '@athlete/core/calendar';
 import { entriesBetween, kindOf } from '@athlete/core/progress/log';
 import { formatRoundedWeight, type UnitChoice } from '@athlete/core/progress/wording';
 import { pluralize } from '@athlete/core/text';
-import { formatDistance, METRES_PER, weightIn } from '@athlete/core/units';
+import { describeDistance, METRES_PER, weightIn } from '@athlete/core/units';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/Chart';
@@ -36,7 +36,7 @@ const MEASURES: Record<'sessions' | 'distance' | 'volume', WeeklyMeasure> = {
     tone: 'run',
     kind: 'run',
     plot: ({ distanceM }, { units }) => ({ y: distanceM / METRES_PER[units] }),
-    read: ({ distanceM }, { units }) => formatDistance(distanceM, units),
+    read: ({ distanceM }, { units }) => describeDistance(distanceM, units),
   },
   volume: {
     title: ({ weightUnit }) => `Weekly volume (${weightUnit})`,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Notice } from '@/components/ui/Notice';
 import { location } from '@/device/location';
 import type { LocationAccess } from '@/device/locationShape';
@@ -51,9 +51,9 @@ export function AccessNotice(props: AccessProps): ReactElement {
 /** Access with which no run can start, and the ways out. */
 export function AccessBlocked(props: AccessProps): ReactElement {
   return (
-    <EmptyState icon="location-outline" tone="warning" {...WORDS[props.access]}>
+    <EmptyNotice icon="location-outline" tone="warning" {...WORDS[props.access]}>
       {widenAccess && <Button label="Open settings" icon="settings-outline" onPress={() => widen(props)} />}
       <Button label="Check again" icon="refresh" look="tinted" onPress={props.recheck} />
-    </EmptyState>
+    </EmptyNotice>
   );
 }

@@ -3,7 +3,7 @@ import { clockSeconds } from '@athlete/core/track/recording';
 import {
   distanceFigure,
   formatClock,
-  formatDistance,
+  describeDistance,
   paceFigure,
   paceSecPerKm,
   type DistanceUnit,
@@ -38,7 +38,7 @@ export function LiveFigures({ run, unit }: { run: LiveRun; unit: DistanceUnit })
         <>
           <ProgressBar tone="run" label="Target distance" share={distanceM / targetM} />
           <Text variant="label" ink="secondary" centered>
-            {distanceM < targetM ? `${formatDistance(targetM - distanceM, unit)} to go` : 'Target reached'}
+            {distanceM < targetM ? `${describeDistance(targetM - distanceM, unit)} to go` : 'Target reached'}
           </Text>
         </>
       )}

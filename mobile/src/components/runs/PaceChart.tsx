@@ -1,6 +1,6 @@
 import { paceProfile } from '@athlete/core/track/pace';
 import type { Mark } from '@athlete/core/track/timeline';
-import { formatDistance, formatPace, METRES_PER, type DistanceUnit } from '@athlete/core/units';
+import { describeDistance, formatPace, METRES_PER, type DistanceUnit } from '@athlete/core/units';
 import { useMemo, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/Chart';
 
@@ -21,8 +21,8 @@ export function PaceChart({
     return profile.map(({ distanceM, secPerKm }) => ({
       x: distanceM,
       y: Math.round((Math.min(secPerKm, slowestDrawn) * METRES_PER[unit]) / METRES_PER.km),
-      tick: formatDistance(distanceM, unit),
-      label: `At ${formatDistance(distanceM, unit)}`,
+      tick: describeDistance(distanceM, unit),
+      label: `At ${describeDistance(distanceM, unit)}`,
       reading: formatPace(secPerKm, unit),
     }));
   }, [timeline, unit]);

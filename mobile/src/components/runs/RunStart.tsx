@@ -1,4 +1,4 @@
-import { formatDistance } from '@athlete/core/units';
+import { describeDistance } from '@athlete/core/units';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -83,7 +83,7 @@ export function RunStart({ title, targetM, raceRunId }: RunStartProps): ReactEle
           <RouteMap lines={[]} here={fix} emptyMessage="Finding you. This is quickest under open sky." />
           <Card flush>
             {targetM !== undefined && (
-              <ListRow icon="flag-outline" title="Target" detail={formatDistance(targetM, units)} />
+              <ListRow icon="flag-outline" title="Target" detail={describeDistance(targetM, units)} />
             )}
             <ListRow
               icon="trophy-outline"

@@ -4,7 +4,7 @@ import { titleOf } from '@athlete/core/progress/log';
 import type { Mark } from '@athlete/core/track/timeline';
 import {
   formatClock,
-  formatDistance,
+  describeDistance,
   formatPace,
   paceSecPerKm,
   type DistanceUnit,
@@ -21,7 +21,7 @@ const SOURCES: Record<RunEntry['source'], string> = {
 
 function figuresOf({ distanceM, movingSec }: Mark, unit: DistanceUnit): Record<string, string> {
   return {
-    Distance: formatDistance(distanceM, unit),
+    Distance: describeDistance(distanceM, unit),
     'Moving time': formatClock(movingSec),
     'Average pace': formatPace(paceSecPerKm(distanceM, movingSec), unit),
   };

@@ -1,11 +1,11 @@
 import type { RunEntry } from '@athlete/core/api/training';
 import { describeDate } from '@athlete/core/calendar';
 import type { RaceStanding } from '@athlete/core/track/race';
-import { formatClock, formatDistance, type DistanceUnit } from '@athlete/core/units';
+import { formatClock, describeDistance, type DistanceUnit } from '@athlete/core/units';
 
 /** "5.00 km on 4 Jan", or the run's own title. */
 export function nameRun(run: RunEntry, unit: DistanceUnit): string {
-  return `${run.title || formatDistance(run.distanceM, unit)} on ${describeDate(run.date, 'dayMonth')}`;
+  return `${run.title || describeDistance(run.distanceM, unit)} on ${describeDate(run.date, 'dayMonth')}`;
 }
 
 /** "10 s ahead", "1:05 behind" or "Level". */

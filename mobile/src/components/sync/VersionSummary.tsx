@@ -1,6 +1,6 @@
 import type { WorkoutSet } from '@athlete/core/api/workouts';
 import { describeDate } from '@athlete/core/calendar';
-import { formatClock, formatDistance, formatMinutes, formatWeight } from '@athlete/core/units';
+import { formatClock, describeDistance, formatMinutes, describeWeight } from '@athlete/core/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -16,8 +16,8 @@ function describeSet(
 ): string {
   const parts = [
     reps,
-    weightKg && formatWeight(weightKg, weightUnit),
-    distanceM && formatDistance(distanceM, units),
+    weightKg && describeWeight(weightKg, weightUnit),
+    distanceM && describeDistance(distanceM, units),
     seconds && formatClock(seconds),
   ];
   return parts.filter(Boolean).join(' × ') + (warmup ? ' (warm-up)' : '');
@@ -32,7 +32,7 @@ function linesOf(version: Version | undefined, units: Units): (string | undefine
     const { distanceM, movingSec } = version.record;
     return [
       title || 'Run',
-      `${day} · ${formatDistance(distanceM, units.units)} · ${formatClock(movingSec)}`,
+      `${day} · ${describeDistance(distanceM, units.units)} · ${formatClock(movingSec)}`,
       notes,
     ];
   }

@@ -2,7 +2,7 @@ import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/theme';
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { EmptyNotice } from './EmptyNotice';
 
 interface CrashBoundaryProps {
   /** Leaves the broken screen. */
@@ -22,7 +22,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
     if (!this.state.crashed) return this.props.children;
     return (
       <View style={styles.page}>
-        <EmptyState
+        <EmptyNotice
           icon="bandage-outline"
           tone="warning"
           title="This screen stopped working"
@@ -30,7 +30,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
         >
           <Button label="Try again" onPress={() => this.setState({ crashed: false })} />
           {this.props.onLeave && <Button label="Go back" tone="neutral" onPress={this.props.onLeave} />}
-        </EmptyState>
+        </EmptyNotice>
       </View>
     );
   }

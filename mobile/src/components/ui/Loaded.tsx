@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { isMissing } from '@/api/client';
-import { EmptyState, ErrorState } from './EmptyState';
+import { EmptyNotice } from './EmptyNotice';
+import { LoadFailure } from './LoadFailure';
 import { Skeleton } from './Skeleton';
 
 interface LoadedProps<Value> {
@@ -15,7 +16,7 @@ interface LoadedProps<Value> {
 export function Loaded<Value>({ query, whenMissing, children }: LoadedProps<Value>): ReactElement {
   if (isMissing(query.error)) {
     return (
-      <EmptyState
+      <EmptyNotice
         icon="eye-off-outline"
         tone="neutral"
         title={whenMissing}
@@ -25,7 +26,7 @@ export function Loaded<Value>({ query, whenMissing, children }: LoadedProps<Valu
   }
   if (query.data !== undefined) return <>{children(query.data)}</>;
   return query.error && !query.isFetching ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
+    <LoadFailure error={query.error} onRetry={query.refetch} />
   ) : (
     <Skeleton />
   );

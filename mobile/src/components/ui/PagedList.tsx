@@ -4,7 +4,7 @@ import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-nativ
 import { useIsOnline } from '@/hooks/online';
 import type { Pages } from '@/hooks/paging';
 import { colors, space } from '@/theme';
-import { ErrorState } from './EmptyState';
+import { LoadFailure } from './LoadFailure';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
@@ -48,7 +48,7 @@ export function PagedList<Item extends { id: string }>({
         refreshControl={
           <RefreshControl refreshing={refreshing} onRefresh={pull} tintColor={colors.secondary} />
         }
-        ListEmptyComponent={items ? empty : error ? <ErrorState error={error} onRetry={retry} /> : skeleton}
+        ListEmptyComponent={items ? empty : error ? <LoadFailure error={error} onRetry={retry} /> : skeleton}
         ListFooterComponent={
           loadingMore ? (
             <ActivityIndicator aria-label="Loading more" color={colors.secondary} style={styles.more} />

@@ -9,7 +9,7 @@ import { useTrainingStore } from '@/stores/training/store';
 import { changeDraft } from '@/stores/workoutDrafts';
 import { Button } from '../ui/Button';
 import { ChoiceChip } from '../ui/Chip';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyNotice } from '../ui/EmptyNotice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { ExerciseTable } from './ExerciseTable';
@@ -38,7 +38,7 @@ export function ExerciseList({ slot }: { slot: string }): ReactElement {
         <ExerciseTable key={id} slot={slot} exerciseId={id} past={past} />
       ))}
       {isEmpty && suggestions.length === 0 && (
-        <EmptyState
+        <EmptyNotice
           icon="barbell"
           tone="workout"
           title="Add your first exercise"

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { training, useTrainingStore } from '@/stores/training/store';
 import { loadDrafts, useDraftStore } from '@/stores/workoutDrafts';
-import { ErrorState } from '../ui/EmptyState';
+import { LoadFailure } from '../ui/LoadFailure';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 
@@ -15,7 +15,7 @@ export function WhenLoaded({ title, children }: { title: string; children: React
   return (
     <Screen title={title} scroll={failed.some(Boolean)}>
       {failed.some(Boolean) ? (
-        <ErrorState error={UNREADABLE} onRetry={() => Promise.all([loadDrafts(), training.syncNow()])} />
+        <LoadFailure error={UNREADABLE} onRetry={() => Promise.all([loadDrafts(), training.syncNow()])} />
       ) : (
         <Skeleton />
       )}

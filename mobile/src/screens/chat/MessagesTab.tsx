@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ConversationRow } from '@/components/chat/ConversationRow';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -21,13 +21,13 @@ export function MessagesTab(): ReactElement {
         pages={useConversationPages()}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="chatbubbles-outline"
             title="No conversations yet"
             message="Open an athlete’s profile and tap Message."
           >
             <Button label="Find athletes" icon="search" onPress={() => navigation.navigate('Search')} />
-          </EmptyState>
+          </EmptyNotice>
         }
       />
     </Screen>

@@ -6,7 +6,7 @@ import { CoachActions } from '@/components/coach/CoachActions';
 import { CoachComposer } from '@/components/coach/CoachComposer';
 import { OpeningPage } from '@/components/coach/OpeningPage';
 import { Thread } from '@/components/coach/Thread';
-import { ErrorState } from '@/components/ui/EmptyState';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Notice, OfflineBanner } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -60,7 +60,7 @@ export function CoachTab({ navigation, route }: BottomTabScreenProps<TabRoutes, 
     }
     if (isOnline && thread.isPending) return <Skeleton />;
     if (isOnline && thread.isLoadingError)
-      return <ErrorState error={thread.error} onRetry={thread.refetch} />;
+      return <LoadFailure error={thread.error} onRetry={thread.refetch} />;
     return <OpeningPage disabled={!isOnline} onAsk={conversation.send} onSuggest={suggest} />;
   }
 

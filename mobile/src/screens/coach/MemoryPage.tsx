@@ -3,7 +3,7 @@ import { topicsOf, type Topic } from '@/components/coach/memory/topics';
 import { TopicSheet } from '@/components/coach/memory/TopicSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ErrorState } from '@/components/ui/EmptyState';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { OfflineBanner } from '@/components/ui/Notice';
@@ -41,7 +41,7 @@ export function MemoryPage({ navigation }: ScreenProps<'CoachMemory'>): ReactEle
         hasChanged && <Button label="Ask for an updated plan" icon="sparkles" tone="plan" onPress={replan} />
       }
     >
-      {!memory && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
+      {!memory && (error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />)}
       {memory && (
         <>
           <Text variant="small" ink="secondary">

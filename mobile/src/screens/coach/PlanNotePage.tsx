@@ -7,7 +7,7 @@ import { PlanCard } from '@/components/coach/PlanCard';
 import { PlanTally } from '@/components/coach/PlanTally';
 import { PlanWeeks } from '@/components/coach/PlanWeeks';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -63,7 +63,7 @@ export function PlanNotePage({ navigation, route }: ScreenProps<'PlanNote'>): Re
         (isLoading || !deletion.isIdle ? (
           <Skeleton />
         ) : (
-          <EmptyState
+          <EmptyNotice
             icon="bookmark-outline"
             tone="plan"
             title="This plan note isn’t here"

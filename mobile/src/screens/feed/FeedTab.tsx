@@ -6,7 +6,7 @@ import { SuspensionNotice } from '@/components/account/SuspensionNotice';
 import { PostStream } from '@/components/feed/PostStream';
 import { Avatar } from '@/components/people/Avatar';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -34,14 +34,14 @@ export function FeedTab(): ReactElement {
 
   const explore = <Button label="Go to Explore" onPress={() => setSegment('explore')} />;
   const followNobody = (
-    <EmptyState icon="people-outline" title="Follow athletes to fill your feed">
+    <EmptyNotice icon="people-outline" title="Follow athletes to fill your feed">
       {explore}
-    </EmptyState>
+    </EmptyNotice>
   );
   const nothingYet = (
-    <EmptyState icon="images-outline" title="No posts yet" message="Be the first to share a session.">
+    <EmptyNotice icon="images-outline" title="No posts yet" message="Be the first to share a session.">
       {segment === 'following' && explore}
-    </EmptyState>
+    </EmptyNotice>
   );
   const needsFollows = segment === 'following' && !followsSomeone;
 

@@ -1,4 +1,4 @@
-import type { WeightUnit } from '@athlete/core/units';
+import type { MassUnit } from '@athlete/core/units';
 import { useState, type ReactElement } from 'react';
 import { ImportSources } from '@/components/history/ImportSources';
 import { ImportSummary } from '@/components/history/ImportSummary';
@@ -29,7 +29,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const sending = [preview, adding].find((step) => step.isPending);
   const imports = useImports(sending !== undefined);
   const running = imports.data?.find(({ status }) => status === 'running');
-  const [weightUnit, setWeightUnit] = useState<WeightUnit>(useUnits().weightUnit);
+  const [weightUnit, setWeightUnit] = useState<MassUnit>(useUnits().weightUnit);
 
   const isBusy = sending !== undefined || running !== undefined;
   const failure = adding.error ?? preview.error;

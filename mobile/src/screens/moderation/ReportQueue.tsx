@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ReportChips } from '@/components/moderation/ReportChips';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -32,7 +32,7 @@ export function ReportQueue({ navigation }: ScreenProps<'ModerationQueue'>): Rea
           </Card>
         )}
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="shield-checkmark-outline"
             tone="success"
             title="No open reports"

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PersonRow } from '@/components/people/PersonRow';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -29,7 +29,7 @@ export function AthleteSearch({ navigation }: ScreenProps<'Search'>): ReactEleme
       }
     >
       {prefix === '' ? (
-        <EmptyState
+        <EmptyNotice
           icon="people-outline"
           title="Find your training partners"
           message="Type the start of a handle."
@@ -47,7 +47,7 @@ function Matches({ prefix, onOpen }: { prefix: string; onOpen: (handle: string) 
       pages={useHandleSearch(prefix)}
       renderItem={({ item }) => <PersonRow person={item} onPress={() => onOpen(item.handle)} />}
       empty={
-        <EmptyState
+        <EmptyNotice
           icon="search"
           tone="neutral"
           title="No one found"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { setBlocked, useBlockedPages } from '@/hooks/people';
@@ -27,7 +27,7 @@ export function BlockedAthletes(): ReactElement {
           />
         )}
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="ban-outline"
             tone="neutral"
             title="No one is blocked"

@@ -4,7 +4,7 @@ import { summarizeProgress } from '@athlete/core/progress/summary';
 import { useMemo, type ReactElement } from 'react';
 import { EntryCard } from '@/components/log/EntryCard';
 import { TotalTiles } from '@/components/progress/TotalTiles';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/hooks/clock';
 import { useTrainingLog } from '@/hooks/useTrainingLog';
@@ -23,7 +23,7 @@ export function TrainingWeek({ route }: ScreenProps<'TrainingWeek'>): ReactEleme
       {entries.length > 0 ? (
         <TotalTiles weeks={totals} />
       ) : (
-        <EmptyState
+        <EmptyNotice
           icon="calendar-clear-outline"
           title="Nothing logged this week"
           message="If you trained, add the session from Log with its date. That also repairs your streak."

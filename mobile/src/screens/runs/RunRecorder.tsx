@@ -4,7 +4,8 @@ import { RunInProgress } from '@/components/runs/RunInProgress';
 import { RunStart } from '@/components/runs/RunStart';
 import { RunSummary } from '@/components/runs/RunSummary';
 import { Button } from '@/components/ui/Button';
-import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAccount, useIsAthlete } from '@/hooks/account';
@@ -41,16 +42,16 @@ export function RunRecorder({ navigation, route }: ScreenProps<'RunRecorder'>): 
   return (
     <Screen title="Run">
       {disk === 'unread' && <Skeleton />}
-      {disk === 'unreadable' && <ErrorState error={UNREADABLE} onRetry={() => liveRun.open()} />}
+      {disk === 'unreadable' && <LoadFailure error={UNREADABLE} onRetry={() => liveRun.open()} />}
       {disk === 'read' && !isAthlete && (
-        <EmptyState
+        <EmptyNotice
           icon="walk-outline"
           tone="run"
           title="Sign in to record a run"
           message="Your runs are private."
         >
           <Button label="Sign in" onPress={() => openSignIn()} />
-        </EmptyState>
+        </EmptyNotice>
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MissingEntry } from '@/components/log/MissingEntry';
 import { TrimForm } from '@/components/runs/TrimForm';
-import { ErrorState } from '@/components/ui/EmptyState';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useRunRoute } from '@/hooks/runs';
@@ -14,6 +14,6 @@ export function RunTrim({ navigation, route }: ScreenProps<'RunTrim'>): ReactEle
   if (!run?.hasRoute) return <MissingEntry kind="run" />;
   if (data) return <TrimForm run={run} {...data} onDone={() => navigation.goBack()} />;
   return (
-    <Screen title="Trim run">{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}</Screen>
+    <Screen title="Trim run">{error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeleton />}</Screen>
   );
 }

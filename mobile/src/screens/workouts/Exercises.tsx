@@ -6,7 +6,7 @@ import type { PastExercise } from '@athlete/core/workouts/history';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -52,7 +52,7 @@ export function Exercises(): ReactElement {
             />
           )}
           ListEmptyComponent={
-            <EmptyState
+            <EmptyNotice
               icon="barbell-outline"
               title={past.size === 0 ? 'No exercises yet' : 'No match'}
               message={

@@ -2,7 +2,7 @@ import { hasContent } from '@athlete/core/workouts/draft';
 import { suggestTitle } from '@athlete/core/workouts/titles';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ExerciseList } from '@/components/workouts/ExerciseList';
 import { LiveFigures } from '@/components/workouts/LiveFigures';
@@ -42,9 +42,9 @@ export function LiveWorkout({ navigation }: ScreenProps<'LiveWorkout'>): ReactEl
     <WhenLoaded title="Workout">
       {title === undefined ? (
         <Screen title="Workout">
-          <EmptyState icon="barbell-outline" title="No workout in progress">
+          <EmptyNotice icon="barbell-outline" title="No workout in progress">
             <Button label="New workout" onPress={() => startWorkout()} />
-          </EmptyState>
+          </EmptyNotice>
         </Screen>
       ) : (
         <Screen

@@ -4,7 +4,7 @@ import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
 import { wordsOf } from '@athlete/core/exercises/words';
 import { estimateOneRepMax } from '@athlete/core/progress/strength';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, formatPace, formatWeight, METRES_PER, weightIn } from '@athlete/core/units';
+import { formatClock, formatPace, describeWeight, METRES_PER, weightIn } from '@athlete/core/units';
 import { listOf, paragraphs, raceName, sentences, roughDistance } from '../phrases';
 import type { Brief } from '../planning/brief';
 import { longRunCap } from '../planning/fitness';
@@ -57,7 +57,7 @@ const oneRepMaxAnswer: Answerer = (wishes, brief) => {
     return `A set of ${reps} says more about endurance than about your max. Give me a heavier set of ten or fewer.`;
   const estimate = weightIn(maxKg, weightUnit).toFixed(weightUnit === 'kg' ? 1 : 0);
   return sentences(
-    `${formatWeight(lift.weightKg, weightUnit)} × ${reps} puts your one-rep max${findExercise(lift.name) ? ` for ${lift.name}` : ''} at about ${Number(estimate)} ${weightUnit}, by Epley's formula.`,
+    `${describeWeight(lift.weightKg, weightUnit)} × ${reps} puts your one-rep max${findExercise(lift.name) ? ` for ${lift.name}` : ''} at about ${Number(estimate)} ${weightUnit}, by Epley's formula.`,
     reps > 10
       ? 'Past ten reps the estimate gets loose, so a heavier set would tell you more.'
       : 'It is an estimate, so work up in steps if you test it.',
@@ -67,12 +67,12 @@ const oneRepMaxAnswer: Answerer = (wishes, brief) => {
 function liftStep(lift: LastLift, { weightUnit, afterBreak }: Brief): string {
   const target = nextTarget(lift, weightUnit, afterBreak);
   const sets = Math.max(3, lift.reps.length);
-  const load = lift.weightKg > 0 ? `${formatWeight(lift.weightKg, weightUnit)} × ` : '';
+  const load = lift.weightKg > 0 ? `${describeWeight(lift.weightKg, weightUnit)} × ` : '';
   const did = lift.date
     ? `Your last ${lift.name}, on ${describeDate(lift.date, 'weekday')}, was ${load}${lift.reps.join(', ')}.`
     : `You lifted ${load}${lift.reps.join(', ')}.`;
   const next = `${sets} sets of ${target.reps}`;
-  const weight = formatWeight(target.weightKg, weightUnit);
+  const weight = describeWeight(target.weightKg, weightUnit);
   if (target.move === 'heavier')
     return `${did} That is the top of the range, so go up to ${weight} for ${next}, and build the reps again.`;
   const stall =

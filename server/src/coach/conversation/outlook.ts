@@ -3,7 +3,7 @@ import { daysBetween } from '@athlete/core/calendar';
 import { exerciseKey } from '@athlete/core/exercises/names';
 import { estimateOneRepMax } from '@athlete/core/progress/strength';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, formatPace, formatWeight, KILOGRAMS_PER } from '@athlete/core/units';
+import { formatClock, formatPace, describeWeight, KILOGRAMS_PER } from '@athlete/core/units';
 import type { Brief } from '../planning/brief';
 import { raceDemands } from '../planning/outline';
 import { raceSeconds, vdotOf } from '../planning/vdot';
@@ -78,7 +78,7 @@ export function weightOutlook(
   const changeKg = target.change === 'reach' ? target.weightKg - (nowKg ?? Infinity) : target.weightKg;
   const weeklyKg = target.change === 'lose' ? WEEKLY_KG.bodyLoss : lift ? WEEKLY_KG.lift : WEEKLY_KG.bodyGain;
   if (changeKg <= weeklyKg * Math.max(1, target.weeks)) return undefined;
-  const rate = formatWeight(
+  const rate = describeWeight(
     weightUnit === 'kg' ? weeklyKg : Math.round(weeklyKg * 2) * KILOGRAMS_PER.lb,
     weightUnit,
   );

@@ -2,7 +2,7 @@ import { type Plan, type PlanChange } from '@athlete/core/api/coachPlan';
 import { daysBetween, describeDate, describeDay, type LocalDate } from '@athlete/core/calendar';
 import { exerciseKey } from '@athlete/core/exercises/names';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, formatMinutes, formatWeight } from '@athlete/core/units';
+import { formatClock, formatMinutes, describeWeight } from '@athlete/core/units';
 import type { Brief } from '../planning/brief';
 import { describeSession } from '../planning/changes';
 import { affectsRunning } from '../planning/limits';
@@ -119,7 +119,7 @@ export function evidence(
     .slice(-3);
   const liftList = listOf(
     known.map(
-      ({ name, weightKg, reps }) => `${name} (${formatWeight(weightKg, weightUnit)} × ${reps.join(', ')})`,
+      ({ name, weightKg, reps }) => `${name} (${describeWeight(weightKg, weightUnit)} × ${reps.join(', ')})`,
     ),
   );
   const { recentResult } = stated;

@@ -2,7 +2,7 @@ import { WEEKDAYS, type CoachMemory, type SharedLogs, type Weekday } from '@athl
 import { daysBetween, type LocalDate } from '@athlete/core/calendar';
 import { findExercise } from '@athlete/core/exercises/names';
 import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
-import type { DistanceUnit, WeightUnit } from '@athlete/core/units';
+import type { DistanceUnit, MassUnit } from '@athlete/core/units';
 import type { BrainRequest } from '../request';
 import { recentLogs, runFitness, weeksCovered, type RunFitness } from './fitness';
 import { affectsRunning } from './limits';
@@ -12,7 +12,7 @@ import { lastLifts, type LastLift } from './loads';
 export interface Brief {
   today: LocalDate;
   units: DistanceUnit;
-  weightUnit: WeightUnit;
+  weightUnit: MassUnit;
   /** As the athlete stated it. What is missing here and present below was assumed. */
   stated: CoachMemory;
   memory: CoachMemory & Required<Pick<CoachMemory, 'activity' | 'daysPerWeek' | 'equipment' | 'level'>>;

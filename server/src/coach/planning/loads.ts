@@ -3,7 +3,7 @@ import type { LocalDate } from '@athlete/core/calendar';
 import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
 import type { Equipment } from '@athlete/core/exercises/traits';
 import { estimateOneRepMax } from '@athlete/core/progress/strength';
-import { KILOGRAMS_PER, weightIn, type WeightUnit } from '@athlete/core/units';
+import { KILOGRAMS_PER, weightIn, type MassUnit } from '@athlete/core/units';
 
 /** The working sets at the top weight, the last time that a lift was done. */
 export interface LastLift {
@@ -48,18 +48,17 @@ export function lastLifts(logs: SharedLogs | undefined, memory: CoachMemory): Ma
 }
 
 /** The usual gap between one weight and the next, in the athlete's unit. */
-function stepAt(weight: number, unit: WeightUnit, implement?: Equipment): number {
+function stepAt(weight: number, unit: MassUnit, implement?: Equipment): number {
   if (unit === 'lb') return implement === 'dumbbell' && weight < 20 ? 2.5 : 5;
   if (implement === 'kettlebell') return 4;
   if (implement === 'dumbbell') return weight < 10 ? 1 : weight % 2.5 === 0 && weight % 2 !== 0 ? 2.5 : 2;
   return 2.5;
 }
 
-const toKg = (weight: number, unit: WeightUnit): number =>
-  Math.round(weight * KILOGRAMS_PER[unit] * 1e4) / 1e4;
+const toKg = (weight: number, unit: MassUnit): number => Math.round(weight * KILOGRAMS_PER[unit] * 1e4) / 1e4;
 
 /** The nearest weight that plates or a rack can make. */
-export function loadable(weightKg: number, unit: WeightUnit, implement?: Equipment): number {
+export function loadable(weightKg: number, unit: MassUnit, implement?: Equipment): number {
   const weight = weightIn(weightKg, unit);
   const step = stepAt(weight, unit, implement);
   const lightest =
@@ -68,7 +67,7 @@ export function loadable(weightKg: number, unit: WeightUnit, implement?: Equipme
 }
 
 /** One loadable step up, or more where one would be under 2%. */
-export function nextWeight(weightKg: number, unit: WeightUnit, implement?: Equipment): number {
+export function nextWeight(weightKg: number, unit: MassUnit, implement?: Equipment): number {
   const weight = weightIn(loadable(weightKg, unit, implement), unit);
   const step = stepAt(weight, unit, implement);
   return toKg(weight + step * Math.max(1, Math.ceil((weight * 0.02) / step)), unit);
@@ -84,7 +83,7 @@ export interface Target {
 const STALLED_SESSIONS = 3;
 
 /** Reps climb to the top of their range on every set, then the weight goes up and they start again. */
-export function nextTarget(last: LastLift, unit: WeightUnit, afterBreak: boolean): Target {
+export function nextTarget(last: LastLift, unit: MassUnit, afterBreak: boolean): Target {
   const implement = findExercise(last.name)?.equipment[0];
   const [fewest, most] = [Math.min(...last.reps), Math.max(...last.reps)];
   if (last.weightKg === 0) return { weightKg: 0, reps: afterBreak ? fewest : fewest + 1, move: 'more_reps' };
@@ -102,7 +101,7 @@ export function nextTarget(last: LastLift, unit: WeightUnit, afterBreak: boolean
 }
 
 /** The same effort as a target of more reps, in sets of five. */
-export function inFives(target: Target, unit: WeightUnit, implement?: Equipment): Target {
+export function inFives(target: Target, unit: MassUnit, implement?: Equipment): Target {
   const maxAt = (reps: number): number => estimateOneRepMax(target.weightKg, reps) ?? target.weightKg;
   const weightKg = (target.weightKg * maxAt(Math.min(target.reps, 10))) / maxAt(5);
   return { ...target, weightKg: loadable(weightKg, unit, implement), reps: 5 };

@@ -1,5 +1,5 @@
 import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
-import { KILOGRAMS_PER, type WeightUnit } from '@athlete/core/units';
+import { KILOGRAMS_PER, type MassUnit } from '@athlete/core/units';
 import {
   allMatches,
   anyOf,
@@ -83,7 +83,7 @@ const WEIGHT = anyOf(`(?:\\d+(?:-| to | and | , ))?(${NUMBER}) (kg|lb)`);
 const HAND_WEIGHT = anyOf('dumbbell|kettlebell|bells|weights|ball|plates|adjustables?');
 
 /** The heaviest weight at hand. Lifts that the athlete described have been taken by now. */
-function readMaxLoad(wording: Wording, weightUnit: WeightUnit): number | undefined {
+function readMaxLoad(wording: Wording, weightUnit: MassUnit): number | undefined {
   const stated = wording
     .take(WEIGHT, ({ before, after }) => {
       if (endsWith('(?:lose|drop|gain|weigh|shed|lost|im|am|cut)(?: about| like)?').test(before))
@@ -105,7 +105,7 @@ function readMaxLoad(wording: Wording, weightUnit: WeightUnit): number | undefin
   return loads.length > 0 ? Math.max(...loads) : undefined;
 }
 
-export function readEquipment(wording: Wording, weightUnit: WeightUnit): EquipmentReading {
+export function readEquipment(wording: Wording, weightUnit: MassUnit): EquipmentReading {
   const maxLoadKg = readMaxLoad(wording, weightUnit);
   const hasNothing = wording.take(NOTHING, ({ before }) => !endsWith('my|x|times').test(before)).length > 0;
   const have: Equipment[] = [];

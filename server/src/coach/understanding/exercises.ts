@@ -1,4 +1,4 @@
-import type { WeightUnit } from '@athlete/core/units';
+import type { MassUnit } from '@athlete/core/units';
 import { IMPLEMENTS, termsFor, termsIn } from './exerciseTerms';
 import { readLifts, type StatedLifts } from './lifts';
 import {
@@ -78,7 +78,7 @@ function isUnwanted({ led, followed, before, after }: Listing<Stance>, message: 
   return isComplaint || REJECTS_THEM.test(message);
 }
 
-export function readExercises(wording: Wording, weightUnit: WeightUnit): ExerciseReading {
+export function readExercises(wording: Wording, weightUnit: MassUnit): ExerciseReading {
   const reading: ExerciseReading = {
     avoid: [],
     include: [],

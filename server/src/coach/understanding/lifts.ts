@@ -1,6 +1,6 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import { findExercise } from '@athlete/core/exercises/names';
-import { KILOGRAMS_PER, type WeightUnit } from '@athlete/core/units';
+import { KILOGRAMS_PER, type MassUnit } from '@athlete/core/units';
 import { termsIn } from './exerciseTerms';
 import { anyOf, endsWith, NUMBER, type Wording } from './wording';
 
@@ -17,7 +17,7 @@ const LOAD_ALONE = anyOf(
 );
 
 /** Sets that the athlete says they have lifted, such as "100 kg x 5 on deadlift". */
-export function readLifts(wording: Wording, weightUnit: WeightUnit): StatedLifts {
+export function readLifts(wording: Wording, weightUnit: MassUnit): StatedLifts {
   const lifts: StatedLifts = [];
   const forms = [
     { pattern: SETS_THEN_LOAD, reps: 0, load: 1 },

@@ -1,12 +1,12 @@
 import type { SkippedItem } from '@athlete/core/api/history';
 import type { WorkoutContent } from '@athlete/core/api/workouts';
 import type { EditedRun } from '@athlete/core/runEdit';
-import type { DistanceUnit, WeightUnit } from '@athlete/core/units';
+import type { DistanceUnit, MassUnit } from '@athlete/core/units';
 
 export interface ReadOptions {
   timeZone: string;
   /** For files that state none. */
-  weightUnit?: WeightUnit;
+  weightUnit?: MassUnit;
   distanceUnit: DistanceUnit;
 }
 

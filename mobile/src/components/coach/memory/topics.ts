@@ -13,10 +13,10 @@ import { describeRace, nameRace } from '@athlete/core/coach/planWording';
 import { EQUIPMENT } from '@athlete/core/exercises/traits';
 import {
   formatClock,
-  formatDistance,
+  describeDistance,
   formatMinutes,
   formatPace,
-  formatWeight,
+  describeWeight,
   KILOGRAMS_PER,
   METRES_PER,
 } from '@athlete/core/units';
@@ -97,8 +97,8 @@ export function topicsOf(
     const value = stored === undefined ? undefined : describe(stored);
     return editor || value ? [{ key, label, value, editor }] : [];
   }
-  const distance = (metres: number): string => formatDistance(metres, units);
-  const weight = (kilograms: number): string => formatWeight(kilograms, weightUnit);
+  const distance = (metres: number): string => describeDistance(metres, units);
+  const weight = (kilograms: number): string => describeWeight(kilograms, weightUnit);
   const minutes: Editor = {
     kind: 'number',
     unit: 'minutes',

@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { explainFailure } from '@/api/client';
 import { radius, space, tones, type Tone } from '@/theme';
-import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+interface EmptyNoticeProps {
   icon: IconName;
   title: string;
   message?: string;
@@ -15,13 +13,13 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({
+export function EmptyNotice({
   icon,
   title,
   message,
   tone = 'accent',
   children,
-}: EmptyStateProps): ReactElement {
+}: EmptyNoticeProps): ReactElement {
   return (
     <View style={styles.state}>
       <View style={[styles.disc, { backgroundColor: tones[tone].tint }]}>
@@ -37,19 +35,6 @@ export function EmptyState({
       )}
       {children && <View style={styles.actions}>{children}</View>}
     </View>
-  );
-}
-
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="warning"
-      title="That didn’t load"
-      message={explainFailure(error)}
-    >
-      <Button label="Retry" icon="refresh" onPress={() => void onRetry()} />
-    </EmptyState>
   );
 }
 
