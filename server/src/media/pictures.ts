@@ -33,7 +33,7 @@ export async function fitPicture(source: string | Buffer, bounds: Size): Promise
   )
     .resize({ ...bounds, fit: 'inside', withoutEnlargement: true })
     .flatten({ background: BACKDROP })
-    .jpeg({ quality: 84, progressive: true })
+    .jpeg({ quality: 84 })
     .toBuffer({ resolveWithObject: true });
   return { jpeg: data, width: info.width, height: info.height };
 }
