@@ -1,6 +1,6 @@
 import type { Page as ApiPage } from '@athlete/core/api/envelope';
 import type { Post } from '@athlete/core/api/posts';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { button, shown, signIn, type TestAthlete } from './support/athletes';
 import { expect, test } from './support/fixtures';
 import { enterFlightMode } from './support/network';
@@ -10,6 +10,16 @@ async function draft(page: Page, file: TestFile, caption: string) {
   await button(page, 'Post a photo or video').click();
   await pickFile(button(page, 'Choose from library'), file);
   await page.getByLabel('Caption').fill(caption);
+}
+
+/** Keeps back the upload that `begin` starts, until the function that it returns is called. */
+async function holdUpload(page: Page, begin: () => Promise<void>) {
+  let hold: (route: Route) => void;
+  const held = new Promise<Route>((resolve) => (hold = resolve));
+  await page.route('**/media', (route) => hold(route), { times: 1 });
+  await begin();
+  const route = await held;
+  return () => route.continue();
 }
 
 const postsOf = async (athlete: TestAthlete) =>
@@ -59,6 +69,21 @@ test('acceptance check 8: going offline mid-upload keeps the draft, and Retry pu
   await button(page, 'Retry').click();
   await expect(postCard(page, 'Last rep')).toBeVisible();
   expect(await postsOf(athlete)).toMatchObject([{ mediaType: 'video' }]);
+});
+
+test('New post, opened again during an upload, shows it going on and closes when it is published', async ({
+  page,
+}) => {
+  await signIn(page);
+  await draft(page, await photoFile(), 'Slow network');
+  const finishUpload = await holdUpload(page, () => button(page, 'Publish').click());
+  await button(page, 'Back').click();
+  await button(page, 'Post a photo or video').click();
+  await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+  await expect(button(page, 'Remove media')).toBeDisabled();
+
+  await finishUpload();
+  await expect(postCard(page, 'Slow network')).toBeVisible();
 });
 
 test('Retry after a lost reply publishes once', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Post } from '@athlete/core/api/posts';
-import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { onlineManager, useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { create } from 'zustand';
 import { isMissing } from '@/api/client';
 import { uploadMedia } from '@/api/media';
 import { postsApi } from '@/api/posts';
@@ -11,6 +11,9 @@ import { postCacheKeys } from './postCache';
 import { queryClient } from './queryClient';
 
 type ReadyDraft = PostDraft & { media: PickedMedia };
+
+const publicationKey = (accountId: string): string[] => ['publication', accountId];
+const useUploadedShares = create<Partial<Record<string, number>>>(() => ({}));
 
 /** An earlier try may have been published with only its reply lost. */
 async function finishEarlierTry({ id, caption }: ReadyDraft): Promise<Post | null> {
@@ -39,11 +42,16 @@ async function uploadAndPublish(
   }
 }
 
-export function usePublication(
-  accountId: string,
-): [UseMutationResult<Post, Error, ReadyDraft>, progress: number] {
-  const [progress, setProgress] = useState(0);
-  const publication = useMutation({
+/** From 0 to 1 while the draft is being published, also when that began on an earlier visit to the page. */
+export function usePublishingProgress(accountId: string): number | undefined {
+  const share = useUploadedShares((shares) => shares[accountId] ?? 0);
+  return useIsMutating({ mutationKey: publicationKey(accountId) }) > 0 ? share : undefined;
+}
+
+export function usePublication(accountId: string): UseMutationResult<Post, Error, ReadyDraft> {
+  const setProgress = (share: number): void => useUploadedShares.setState({ [accountId]: share });
+  return useMutation({
+    mutationKey: publicationKey(accountId),
     mutationFn: async (draft: ReadyDraft) => {
       setProgress(0);
       await changePostDraft(accountId, { attempted: true });
@@ -57,5 +65,4 @@ export function usePublication(
       await discardPostDraft(accountId);
     },
   });
-  return [publication, progress];
 }

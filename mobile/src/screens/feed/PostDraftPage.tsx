@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { newId } from '@/device/ids';
 import { useAccount, useIsSuspended } from '@/hooks/account';
 import { useIsOnline } from '@/hooks/online';
-import { usePublication } from '@/hooks/publishing';
+import { usePublication, usePublishingProgress } from '@/hooks/publishing';
 import type { ScreenProps } from '@/routes';
 import { changePostDraft, openPostDraft, usePostDraftStore, type PostDraft } from '@/stores/postDraft';
 import { showFailure, showToast } from '@/stores/toast';
@@ -19,23 +19,30 @@ import { showFailure, showToast } from '@/stores/toast';
 export function PostDraftPage({ navigation }: ScreenProps<'CreatePost'>): ReactElement | null {
   const accountId = useAccount()?.id ?? '';
   const draft = usePostDraftStore((drafts) => drafts[accountId]);
-  const [publication, progress] = usePublication(accountId);
+  const publication = usePublication(accountId);
+  const progress = usePublishingProgress(accountId);
   const online = useIsOnline();
   const suspended = useIsSuspended();
   useEffect(() => void openPostDraft(accountId).catch(showFailure), [accountId]);
+  // The draft goes once it is published, whichever visit to this page began that.
+  useEffect(
+    () =>
+      usePostDraftStore.subscribe((drafts, before) => {
+        const isPublished = before[accountId] && !drafts[accountId];
+        if (isPublished && navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Feed' });
+      }),
+    [accountId, navigation],
+  );
   if (!draft) return null;
 
   const { media, caption, attempted } = draft;
-  const sending = publication.isPending;
+  const sending = progress !== undefined;
   const change = (changes: Partial<PostDraft>): void =>
     void changePostDraft(accountId, changes).catch(showFailure);
   const publish = (): void => {
     if (!media) return;
     void publication.mutateAsync({ ...draft, media }).then(
-      () => {
-        if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Feed' });
-        showToast({ message: 'Posted' });
-      },
+      () => showToast({ message: 'Posted' }),
       (error: unknown) => navigation.isFocused() || showFailure(error),
     );
   };
