@@ -107,7 +107,10 @@ test('Edit profile sets an avatar and a name', async ({ page }) => {
   const athlete = await signIn(page);
   await button(page, 'Your profile').click();
   await button(page, 'Edit profile').click();
-  await pickFile(button(page, 'Add a photo (optional)'), await photoFile());
+  const photo = await photoFile();
+  const finishUpload = await holdUpload(page, () => pickFile(button(page, 'Add a photo (optional)'), photo));
+  await expect(button(page, 'Save')).toBeDisabled();
+  await finishUpload();
   await expect(button(page, 'Change photo')).toBeEnabled();
   await page.getByLabel('Display name').fill('Renamed');
   await button(page, 'Save').click();

@@ -4,16 +4,16 @@ import { Avatar } from '@/components/people/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { useAvatarUpload } from '@/hooks/pickedMedia';
+import type { useAvatarUpload } from '@/hooks/pickedMedia';
 import { space } from '@/theme';
 
 interface AvatarFieldProps {
   avatarUrl: string | null;
-  onChange: (avatarUrl: string | null) => void;
+  upload: ReturnType<typeof useAvatarUpload>;
+  onRemove: () => void;
 }
 
-export function AvatarField({ avatarUrl, onChange }: AvatarFieldProps): ReactElement {
-  const upload = useAvatarUpload(onChange);
+export function AvatarField({ avatarUrl, upload, onRemove }: AvatarFieldProps): ReactElement {
   return (
     <View style={styles.field}>
       <Avatar person={{ avatarUrl, displayName: null }} size={96} />
@@ -25,9 +25,7 @@ export function AvatarField({ avatarUrl, onChange }: AvatarFieldProps): ReactEle
           busy={upload.isPending}
           onPress={() => upload.mutate('photoLibrary')}
         />
-        {avatarUrl && (
-          <Button label="Remove" tone="neutral" look="plain" size="compact" onPress={() => onChange(null)} />
-        )}
+        {avatarUrl && <Button label="Remove" tone="neutral" look="plain" size="compact" onPress={onRemove} />}
       </Row>
       {upload.error && (
         <View style={styles.wide}>

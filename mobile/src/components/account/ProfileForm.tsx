@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount, useAccountChange } from '@/hooks/account';
+import { useAvatarUpload } from '@/hooks/pickedMedia';
 import { AvatarField } from './AvatarField';
 
 const profileFields = z.object({ handle: handleField, displayName: displayNameField, sport: sportField });
@@ -24,6 +25,7 @@ export function ProfileForm({ submitLabel, alsoSave, onSaved }: ProfileFormProps
   const change = useAccountChange();
   // Undefined until it is changed here.
   const [avatarUrl, setAvatarUrl] = useState<string | null>();
+  const upload = useAvatarUpload(setAvatarUrl);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(profileFields),
     defaultValues: {
@@ -50,7 +52,8 @@ export function ProfileForm({ submitLabel, alsoSave, onSaved }: ProfileFormProps
     <>
       <AvatarField
         avatarUrl={avatarUrl === undefined ? (account?.avatarUrl ?? null) : avatarUrl}
-        onChange={setAvatarUrl}
+        upload={upload}
+        onRemove={() => setAvatarUrl(null)}
       />
       <FormField
         control={control}
@@ -76,7 +79,7 @@ export function ProfileForm({ submitLabel, alsoSave, onSaved }: ProfileFormProps
       {formState.errors.root?.message !== undefined && (
         <Notice tone="danger" message={formState.errors.root.message} />
       )}
-      <Button label={submitLabel} busy={change.isPending} onPress={() => void save()} />
+      <Button label={submitLabel} busy={change.isPending} disabled={upload.isPending} onPress={() => void save()} />
     </>
   );
 }
