@@ -51,6 +51,26 @@ test('acceptance check 6: after A blocks B, B’s posts vanish and B cannot mess
   expect(await a.call('GET', '/me')).toMatchObject({ followerCount: 0, followingCount: 0 });
 });
 
+test('every block also reaches the feed that is off screen and kept for offline use', async ({ page }) => {
+  const athlete = await createAthlete(page.request, 'tester');
+  const handles = ['first', 'second'];
+  for (const handle of handles) {
+    const author = await createAthlete(page.request, handle);
+    await publish(page, author, `Posted by ${handle}`);
+    await athlete.call('PUT', `/users/${author.id}/follow`);
+  }
+  await signIn(page, athlete.handle);
+  await expect(postCard(page, 'Posted by second')).toBeVisible();
+  await tab(page, 'Following').click();
+
+  for (const handle of handles) {
+    await choose(button(postCard(page, `Posted by ${handle}`), 'Post options'), 'Block author');
+    await button(page, 'Block').click();
+    await expect(postCard(page, `Posted by ${handle}`)).toBeHidden();
+  }
+  await expect.poll(() => storedText(page)).not.toContain('Posted by');
+});
+
 test('acceptance check 7: three reports hide a post and put it in the Moderation queue', async ({
   page,
   newPhone,

@@ -1,5 +1,5 @@
 import type { Person, Profile } from '@athlete/core/api/people';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { matchQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { peopleApi } from '@/api/people';
 import { refreshAccount } from './account';
 import { editCache, toggleAtOnce } from './optimistic';
@@ -58,7 +58,11 @@ export async function setBlocked(id: string, blocked: boolean): Promise<void> {
   // A block reaches comments, profiles, searches and chats. What is off screen is forgotten, the rest read again.
   const isSocial = ({ queryKey }: { queryKey: readonly unknown[] }): boolean =>
     ['posts', 'comments', 'people', 'chat'].includes(String(queryKey[0]));
-  queryClient.removeQueries({ predicate: isSocial, type: 'inactive' });
+  // The feeds stay, since the copy on the device is kept true through them.
+  queryClient.removeQueries({
+    predicate: (query) => isSocial(query) && !matchQuery({ queryKey: postCacheKeys.feeds }, query),
+    type: 'inactive',
+  });
   void queryClient.invalidateQueries({ predicate: isSocial });
   void refreshAccount();
 }

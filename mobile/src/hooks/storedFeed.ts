@@ -22,6 +22,8 @@ function store(segment: FeedSegment): void {
 
 /** Puts the last feed into the cache, to show offline, and keeps the stored copy current from then on. */
 export async function restoreFeed(): Promise<() => void> {
+  // The stored copy follows the cache, so a feed that left the cache would miss later blocks and deletions.
+  queryClient.setQueryDefaults(postCacheKeys.feeds, { gcTime: Infinity });
   const stored = await storage.getMany<CachedPages<Post>>(SEGMENTS.map(storageKey));
   SEGMENTS.forEach((segment, index) =>
     queryClient.setQueryData(postCacheKeys.feed(segment), stored[index], { updatedAt: 0 }),
