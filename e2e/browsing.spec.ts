@@ -137,6 +137,24 @@ test('a like and a follow show at once, and roll back when refused', async ({ pa
   await expect(postCard(page, 'Likeable')).toBeVisible();
 });
 
+test('after signing out, a post that was opened no longer shows as liked', async ({ page }) => {
+  const post = await publish(page, await createAthlete(page.request, 'author'), 'Likeable');
+  await signIn(page);
+  await Promise.all([page.waitForResponse(/\/like$/), button(page, 'Like, 0 likes').click()]);
+  await page.getByRole('link', { name: 'Open post' }).click();
+  await expect(shown(page, 'No comments yet')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Your profile').click();
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Continue as guest').click();
+
+  await page.route(`**/posts/${post.id}`, (route) => route.abort());
+  await page.getByRole('link', { name: 'Open post' }).click();
+  await expect(shown(page, 'No comments yet')).toBeVisible();
+  await expect(button(page, 'Like, 1 like')).toBeVisible();
+});
+
 test('acceptance check 11: 501 characters disable Send and show the counter', async ({ page }) => {
   await publish(page, await createAthlete(page.request, 'author'), 'Talk about it');
   await signIn(page);

@@ -20,6 +20,8 @@ function forgetOnSignOut(): () => void {
     if (account || !before.account) return;
     setReportTarget(null);
     forgetFeed().catch(showFailure);
+    // A query that began with a copy from a list would be reset to that copy.
+    queryClient.removeQueries({ predicate: (query) => query.resetState.data !== undefined });
     // Emptied at once, but read again only after the athlete's screens have closed.
     queryClient
       .getQueryCache()
