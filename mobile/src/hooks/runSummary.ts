@@ -75,7 +75,6 @@ export function useRunSummary(run: LiveRun, unit: DistanceUnit, onClosed: () => 
   }
 
   const close = useMutation({
-    networkMode: 'always',
     mutationFn: async (how: 'save' | 'discard') => {
       const isDone = await (how === 'save'
         ? save()

@@ -25,8 +25,6 @@ export function useRunRoute(run: RunEntry | undefined): UseQueryResult<RunRoute>
       return { route, track: run ? trackOf({ ...run, route }) : [] };
     },
     enabled: run !== undefined,
-    // The route is usually on the phone, so being offline is no reason to wait.
-    networkMode: 'always',
     retry: false,
     structuralSharing: false,
   });

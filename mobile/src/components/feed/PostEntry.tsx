@@ -1,5 +1,5 @@
 import type { Post } from '@athlete/core/api/posts';
-import { pluralize } from '@athlete/core/text';
+import { formatNumber, pluralize } from '@athlete/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -87,7 +87,7 @@ function Count({
     <Touchable {...press} style={styles.count}>
       <Icon name={icon} size={24} ink={ink} />
       <Text variant="label" ink="secondary">
-        {count.toLocaleString('en-US')}
+        {formatNumber(count)}
       </Text>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import type { ImportReport } from '@athlete/core/api/history';
 import { describeDate } from '@athlete/core/calendar';
-import { pluralize } from '@athlete/core/text';
+import { formatNumber, pluralize } from '@athlete/core/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 const SHOWN_REASONS = 20;
 const SHOWN_NAMES = 3;
 
-const figure = (count: number): string => count.toLocaleString('en-US');
 
 function Skipped({ skipped, skippedCount }: ImportReport): ReactElement {
   const namesByReason = new Map<string, string[]>();
@@ -21,18 +20,18 @@ function Skipped({ skipped, skippedCount }: ImportReport): ReactElement {
   return (
     <>
       <Text role="heading" aria-level={3} variant="strong">
-        {figure(skippedCount)} skipped
+        {formatNumber(skippedCount)} skipped
       </Text>
       {shown.map(([reason, names]) => (
         <View key={reason}>
           <Text variant="small">{reason}</Text>
           <Text variant="caption" ink="muted">
             {names.slice(0, SHOWN_NAMES).join(' · ')}
-            {names.length > SHOWN_NAMES && ` and ${figure(names.length - SHOWN_NAMES)} more`}
+            {names.length > SHOWN_NAMES && ` and ${formatNumber(names.length - SHOWN_NAMES)} more`}
           </Text>
         </View>
       ))}
-      {unshown > 0 && <Text variant="small">And {figure(unshown)} more.</Text>}
+      {unshown > 0 && <Text variant="small">And {formatNumber(unshown)} more.</Text>}
     </>
   );
 }
@@ -54,9 +53,9 @@ export function ImportSummary({ title, report }: { title: string; report: Import
       </View>
       {dates.length > 0 && (
         <TileRow>
-          <StatTile tone="workout" label="Workouts" value={figure(report.workouts)} />
-          <StatTile label="Sets" value={figure(report.sets)} />
-          <StatTile tone="run" label="Runs" value={figure(report.runs)} />
+          <StatTile tone="workout" label="Workouts" value={formatNumber(report.workouts)} />
+          <StatTile label="Sets" value={formatNumber(report.sets)} />
+          <StatTile tone="run" label="Runs" value={formatNumber(report.runs)} />
         </TileRow>
       )}
       {report.duplicates > 0 && (

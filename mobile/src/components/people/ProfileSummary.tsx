@@ -1,4 +1,5 @@
 import type { Profile } from '@athlete/core/api/people';
+import { formatNumber } from '@athlete/core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,6 @@ import { Avatar } from './Avatar';
 
 export function ProfileSummary({ profile }: { profile: Profile }): ReactElement {
   const isOwn = useAccount()?.id === profile.id;
-  const count = (value: number): string => value.toLocaleString('en-US');
   return (
     <View style={styles.summary}>
       <Row gap="lg">
@@ -29,9 +29,9 @@ export function ProfileSummary({ profile }: { profile: Profile }): ReactElement 
         </Fill>
       </Row>
       <TileRow>
-        <StatTile label="Posts" value={count(profile.postCount)} />
-        <StatTile label="Followers" value={count(profile.followerCount)} />
-        <StatTile label="Following" value={count(profile.followingCount)} />
+        <StatTile label="Posts" value={formatNumber(profile.postCount)} />
+        <StatTile label="Followers" value={formatNumber(profile.followerCount)} />
+        <StatTile label="Following" value={formatNumber(profile.followingCount)} />
       </TileRow>
       <Row wrap>{isOwn ? <OwnActions /> : <VisitorActions profile={profile} />}</Row>
     </View>

@@ -44,7 +44,6 @@ export function TrimForm({
   }, [trim, track, startMs, endMs, shownCuts]);
 
   const save = useMutation({
-    networkMode: 'always',
     mutationFn: async () => {
       const undo = (): void => void training.saveRun(run.id, { ...run, route }).catch(showFailure);
       await training.saveRun(run.id, trim(startMs + cuts.start * 1_000, endMs - cuts.end * 1_000));

@@ -1,6 +1,7 @@
 import type { WorkoutSet } from '@athlete/core/api/workouts';
 import { describeDate } from '@athlete/core/calendar';
-import { formatClock, describeDistance, formatMinutes, describeWeight } from '@athlete/core/units';
+import { formatClock, describeDistance, formatMinutes } from '@athlete/core/units';
+import { describeSet, type Units } from '@athlete/core/workouts/cells';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -8,20 +9,8 @@ import { useUnits } from '@/hooks/account';
 import type { Version } from '@/stores/training/records';
 import { colors, radius, space } from '@/theme';
 
-type Units = ReturnType<typeof useUnits>;
-
-function describeSet(
-  { reps, weightKg, seconds, distanceM, warmup }: WorkoutSet,
-  { units, weightUnit }: Units,
-): string {
-  const parts = [
-    reps,
-    weightKg && describeWeight(weightKg, weightUnit),
-    distanceM && describeDistance(distanceM, units),
-    seconds && formatClock(seconds),
-  ];
-  return parts.filter(Boolean).join(' × ') + (warmup ? ' (warm-up)' : '');
-}
+const setLine = (set: WorkoutSet, units: Units): string =>
+  describeSet(set, units) + (set.warmup ? ' (warm-up)' : '');
 
 /** Everything that an edit can change, so that two versions can be told apart. */
 function linesOf(version: Version | undefined, units: Units): (string | undefined)[] {
@@ -38,7 +27,7 @@ function linesOf(version: Version | undefined, units: Units): (string | undefine
   }
   const { type, durationMin, exercises } = version.record;
   const lifts = exercises.map(
-    ({ name, sets }) => `${name}: ${sets.map((set) => describeSet(set, units)).join(', ')}`,
+    ({ name, sets }) => `${name}: ${sets.map((set) => setLine(set, units)).join(', ')}`,
   );
   return [title, `${day} · ${type} · ${formatMinutes(durationMin)}`, ...lifts, notes];
 }

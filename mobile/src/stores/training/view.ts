@@ -1,4 +1,5 @@
 import type { RunEntry, WorkoutEntry } from '@athlete/core/api/training';
+import { oldestFirst, type Dated } from '@athlete/core/progress/entries';
 import { latestEdit, type Obstacle, type Queued, type Version } from './records';
 
 export type SyncState = 'synced' | 'waiting' | Obstacle['type'];
@@ -30,27 +31,13 @@ export const EMPTY_VIEW: TrainingView = {
   pulledOnce: false,
 };
 
-interface Dated {
-  id: string;
-  date: string;
-  startedAt?: string;
-  createdAt?: string;
-}
-
-const momentOf = (entry: Dated): number => Date.parse(entry.startedAt ?? entry.createdAt ?? entry.date);
-
-function newestFirst(a: Dated, b: Dated): number {
-  if (a.date !== b.date) return a.date < b.date ? 1 : -1;
-  return momentOf(b) - momentOf(a) || (a.id < b.id ? 1 : -1);
-}
-
 function replaceEntries<Entry extends Dated>(
   entries: readonly Entry[],
   changed: ReadonlyMap<string, unknown>,
   replacements: Entry[],
 ): readonly Entry[] {
   const kept = entries.filter((entry) => !changed.has(entry.id));
-  const next = kept.concat(replacements).sort(newestFirst);
+  const next = kept.concat(replacements).sort((a, b) => oldestFirst(b, a));
   const same = next.length === entries.length && next.every((entry, index) => entry === entries[index]);
   return same ? entries : next;
 }
