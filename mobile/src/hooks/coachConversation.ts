@@ -36,7 +36,7 @@ export interface Conversation {
   hasMissedSessions: boolean;
 }
 
-export function useConversation(exchanges: readonly Exchange[]): Conversation {
+export function useCoachConversation(exchanges: readonly Exchange[]): Conversation {
   const draft = useCoachDraftStore();
   const sent = useStore(draft, (state) => state.unanswered);
   const aboutNoteId = useStore(draft, (state) => state.planNoteId);

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTrainingStore } from '@/stores/training/store';
 import { useToday } from './clock';
-import { useStartWorkout } from './useStartWorkout';
+import { useStartWorkout } from './startWorkout';
 
 /** A plan's sessions, each marked done, missed or still to come from the training on this phone. */
 export function useTrackedSessions(plan: Plan | undefined): TrackedSession[] {

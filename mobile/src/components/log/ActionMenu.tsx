@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Scrim } from '@/components/ui/Scrim';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useStartWorkout } from '@/hooks/startWorkout';
 import { colors, radius, space, tones, type Tone } from '@/theme';
 
 const BUTTON_SIZE = 56;

@@ -12,7 +12,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Fill, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useUnits } from '@/hooks/account';
-import { useOpenEntry } from '@/hooks/useOpenEntry';
+import { useOpenEntry } from '@/hooks/openEntry';
 import { useSyncState } from '@/stores/training/store';
 import type { SyncState } from '@/stores/training/view';
 import { colors, radius, space } from '@/theme';

@@ -13,7 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/clock';
-import { useTrainingLog } from '@/hooks/useTrainingLog';
+import { useTrainingLog } from '@/hooks/trainingLog';
 import { training } from '@/stores/training/store';
 import { space } from '@/theme';
 import { ACTION_MENU_ROOM } from './ActionMenu';

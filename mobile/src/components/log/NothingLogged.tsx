@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useStartWorkout } from '@/hooks/startWorkout';
 import { training, useTrainingStore } from '@/stores/training/store';
 
 const syncNow = (): void => void training.syncNow();

@@ -5,7 +5,7 @@ import { describeDistance, formatPace, METRES_PER } from '@athlete/core/units';
 import { useMemo, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/Chart';
 import { useUnits } from '@/hooks/account';
-import { useOpenEntry } from '@/hooks/useOpenEntry';
+import { useOpenEntry } from '@/hooks/openEntry';
 
 const BAND_TICKS = { '1k': '1K+', '5k': '5K+', '10k': '10K+', half: 'Half+', marathon: 'Full+' } as const;
 

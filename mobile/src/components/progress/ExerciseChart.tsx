@@ -10,7 +10,7 @@ import { Chart } from '@/components/charts/Chart';
 import { ChoiceChip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { useUnits } from '@/hooks/account';
-import { useOpenEntry } from '@/hooks/useOpenEntry';
+import { useOpenEntry } from '@/hooks/openEntry';
 import { TrendChooser } from './TrendChooser';
 
 const AXES: Record<ExerciseMeasure, AxisKind> = {

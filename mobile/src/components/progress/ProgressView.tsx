@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { NothingLogged } from '@/components/log/NothingLogged';
 import { Segments } from '@/components/ui/Segments';
 import { useToday } from '@/hooks/clock';
-import { useTrainingLog } from '@/hooks/useTrainingLog';
+import { useTrainingLog } from '@/hooks/trainingLog';
 import { space } from '@/theme';
 import { BandPaceChart } from './BandPaceChart';
 import { ExerciseChart } from './ExerciseChart';

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useUnits } from '@/hooks/account';
-import { useOpenEntry } from '@/hooks/useOpenEntry';
+import { useOpenEntry } from '@/hooks/openEntry';
 import { TEXT_GROWTH } from '@/theme';
 
 export interface RecordGroupProps {

@@ -10,7 +10,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/Chart';
 import type { ChartPoint } from '@/components/charts/layout';
 import { useUnits } from '@/hooks/account';
-import { useOpenEntry } from '@/hooks/useOpenEntry';
+import { useOpenEntry } from '@/hooks/openEntry';
 import { useTrainingStore } from '@/stores/training/store';
 import type { Tone } from '@/theme';
 import { KindLegend } from './KindLegend';

@@ -11,7 +11,7 @@ import { Notice, OfflineBanner } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCoachThread } from '@/hooks/coach';
-import { useConversation } from '@/hooks/coachConversation';
+import { useCoachConversation } from '@/hooks/coachConversation';
 import { useIsOnline } from '@/hooks/online';
 import type { TabRoutes } from '@/routes';
 import { useCoachDraftStore } from '@/stores/coachDraft';
@@ -23,7 +23,7 @@ const AFTER_A_MISS = 'I missed a session, adjust my plan';
 export function CoachTab({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Coach'>): ReactElement {
   const thread = useCoachThread();
   const exchanges = thread.data ?? [];
-  const conversation = useConversation(exchanges);
+  const conversation = useCoachConversation(exchanges);
   const draft = useCoachDraftStore();
   const isOnline = useIsOnline();
   const input = useRef<TextInput>(null);

@@ -10,7 +10,7 @@ import { RecordGroup, type RecordGroupProps } from '@/components/progress/Record
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { StatTile, TileRow } from '@/components/ui/StatTile';
-import { useTrainingLog } from '@/hooks/useTrainingLog';
+import { useTrainingLog } from '@/hooks/trainingLog';
 import type { ScreenProps } from '@/routes';
 import { space } from '@/theme';
 

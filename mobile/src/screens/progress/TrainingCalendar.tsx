@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/clock';
-import { useTrainingLog } from '@/hooks/useTrainingLog';
+import { useTrainingLog } from '@/hooks/trainingLog';
 
 export function TrainingCalendar(): ReactElement {
   const log = useTrainingLog();

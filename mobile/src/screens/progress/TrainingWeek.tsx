@@ -7,7 +7,7 @@ import { TotalTiles } from '@/components/progress/TotalTiles';
 import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/hooks/clock';
-import { useTrainingLog } from '@/hooks/useTrainingLog';
+import { useTrainingLog } from '@/hooks/trainingLog';
 import type { ScreenProps } from '@/routes';
 
 export function TrainingWeek({ route }: ScreenProps<'TrainingWeek'>): ReactElement {

@@ -9,7 +9,7 @@ import { MissingEntry } from '@/components/log/MissingEntry';
 import { WhenLoaded } from '@/components/workouts/WhenLoaded';
 import { WorkoutDetails } from '@/components/workouts/WorkoutDetails';
 import { newId } from '@/device/ids';
-import { useSaveDraft } from '@/hooks/useSaveDraft';
+import { useSaveDraft } from '@/hooks/saveDraft';
 import { useDraft } from '@/hooks/workoutDrafts';
 import type { ScreenProps } from '@/routes';
 import { ask } from '@/stores/dialog';

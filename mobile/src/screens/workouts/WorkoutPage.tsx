@@ -9,7 +9,7 @@ import { DoneExercise } from '@/components/workouts/DoneExercise';
 import { MissingEntry } from '@/components/log/MissingEntry';
 import { WhenLoaded } from '@/components/workouts/WhenLoaded';
 import { WorkoutHeadline } from '@/components/workouts/WorkoutHeadline';
-import { useStartWorkout } from '@/hooks/useStartWorkout';
+import { useStartWorkout } from '@/hooks/startWorkout';
 import type { ScreenProps } from '@/routes';
 import { useLoggedWorkout } from '@/stores/training/store';
 
