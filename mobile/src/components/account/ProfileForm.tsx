@@ -79,7 +79,12 @@ export function ProfileForm({ submitLabel, alsoSave, onSaved }: ProfileFormProps
       {formState.errors.root?.message !== undefined && (
         <Notice tone="danger" message={formState.errors.root.message} />
       )}
-      <Button label={submitLabel} busy={change.isPending} disabled={upload.isPending} onPress={() => void save()} />
+      <Button
+        label={submitLabel}
+        busy={change.isPending}
+        disabled={upload.isPending}
+        onPress={() => void save()}
+      />
     </>
   );
 }

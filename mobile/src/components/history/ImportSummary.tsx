@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 const SHOWN_REASONS = 20;
 const SHOWN_NAMES = 3;
 
-
 function Skipped({ skipped, skippedCount }: ImportReport): ReactElement {
   const namesByReason = new Map<string, string[]>();
   for (const { name, reason } of skipped)
