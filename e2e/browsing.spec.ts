@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Route } from '@playwright/test';
 import { button, createAthlete, shown, signIn, tab } from './support/athletes';
 import { expect, test } from './support/fixtures';
 import { enterFlightMode } from './support/network';
@@ -207,4 +208,19 @@ test.describe('with samples', () => {
     await button(page, 'Continue as guest').click();
     await expect(page.getByRole('article').first().getByText('Sample', { exact: true })).toBeVisible();
   });
+});
+
+test('a comment that fails after its page was left is there on the way back', async ({ page }) => {
+  await publish(page, await createAthlete(page.request, 'author'), 'Talk about it');
+  await signIn(page);
+  await button(page, '0 comments').click();
+  await expect(shown(page, 'No comments yet')).toBeVisible();
+
+  const held = new Promise<Route>((hold) => void page.route('**/comments', hold, { times: 1 }));
+  await page.getByLabel('Add a comment').fill('Strong finish');
+  await button(page, 'Send').click();
+  await button(page, 'Back').click();
+  await (await held).abort();
+  await button(page, '0 comments').click();
+  await expect(page.getByLabel('Add a comment')).toHaveValue('Strong finish');
 });

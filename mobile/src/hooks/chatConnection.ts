@@ -75,5 +75,6 @@ export function deliverMessage(conversationId: string, id: string, text: string)
 }
 
 export function markRead({ id, conversationId }: Pick<Message, 'id' | 'conversationId'>): void {
-  channel?.send({ type: 'message.read', conversationId, messageId: id });
+  // Nobody reads in the background. Coming back reconnects, which marks the chat again.
+  if (focusManager.isFocused()) channel?.send({ type: 'message.read', conversationId, messageId: id });
 }

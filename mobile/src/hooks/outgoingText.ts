@@ -1,6 +1,13 @@
-import { useRef, useState } from 'react';
+import { create } from 'zustand';
 import { newId } from '@/device/ids';
 import { showFailure } from '@/stores/toast';
+import { useAccount } from './account';
+
+interface Unsent {
+  typed: string;
+  /** The last send, if it failed. */
+  failed?: { id: string; text: string };
+}
 
 interface OutgoingText {
   value: string;
@@ -8,23 +15,29 @@ interface OutgoingText {
   onSend: (text: string) => void;
 }
 
+// Outside the screen, so that text outlasts going back, and a send that fails after that.
+const useUnsentStore = create<Partial<Record<string, Unsent>>>(() => ({}));
+
 /**
- * The state of a Composer. It empties on Send, and the text comes back if sending fails.
- * Sent again, that text keeps its id, so a lost reply cannot double it.
+ * The state of the Composer under one post or conversation. It empties on Send, and the text comes back if
+ * sending fails. Sent again, that text keeps its id, so a lost reply cannot double it.
  */
-export function useOutgoingText(send: (id: string, text: string) => Promise<void>): OutgoingText {
-  const [value, setValue] = useState('');
-  const failed = useRef<{ id: string; text: string }>(undefined);
+export function useOutgoingText(
+  threadId: string,
+  send: (id: string, text: string) => Promise<void>,
+): OutgoingText {
+  const key = `${useAccount()?.id}/${threadId}`;
+  const { typed = '', failed } = useUnsentStore((unsent) => unsent[key]) ?? {};
+  const keep = (unsent: Unsent | undefined): void => void useUnsentStore.setState({ [key]: unsent });
 
   const onSend = (text: string): void => {
-    const id = failed.current?.text === text ? failed.current.id : newId();
-    failed.current = undefined;
-    setValue('');
+    const id = failed?.text === text ? failed.id : newId();
+    keep(undefined);
     send(id, text).catch((error: unknown) => {
-      failed.current = { id, text };
-      setValue((typedSince) => (typedSince === '' ? text : `${text}\n${typedSince}`));
+      const typedSince = useUnsentStore.getState()[key]?.typed;
+      keep({ typed: typedSince ? `${text}\n${typedSince}` : text, failed: { id, text } });
       showFailure(error);
     });
   };
-  return { value, onChangeText: setValue, onSend };
+  return { value: typed, onChangeText: (text) => keep({ typed: text, failed }), onSend };
 }

@@ -22,7 +22,7 @@ export function CommentBar({ postId, focusRequest, onSent }: CommentBarProps): R
   const online = useIsOnline();
   const suspended = useIsSuspended();
   const input = useRef<TextInput>(null);
-  const outgoing = useOutgoingText(async (id, text) => {
+  const outgoing = useOutgoingText(postId, async (id, text) => {
     if (!account) return;
     const sending = addComment(account, postId, id, text);
     onSent();

@@ -50,7 +50,7 @@ export function ConversationPage({ route, navigation }: ScreenProps<'Conversatio
 }
 
 function MessageBar({ conversation: { id, other } }: { conversation: Conversation }): ReactElement {
-  const outgoing = useOutgoingText((messageId, text) => deliverMessage(id, messageId, text));
+  const outgoing = useOutgoingText(id, (messageId, text) => deliverMessage(id, messageId, text));
   const online = useIsOnline();
   const connected = useIsChatConnected();
   const suspended = useIsSuspended();
