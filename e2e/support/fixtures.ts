@@ -9,6 +9,8 @@ interface Fixtures {
   server: TrialServer;
   /** Opens another phone: a browser with its own storage. */
   newPhone: () => Promise<Page>;
+  /** Opens another tab of the same browser, at `path`. */
+  newTab: (path: string) => Promise<Page>;
 }
 
 function failOnCrash(page: Page, crashes: string[]): Page {
@@ -27,6 +29,15 @@ export const test = base.extend<Fixtures>({
   page: async ({ page }, use) => {
     const crashes: string[] = [];
     await use(failOnCrash(page, crashes));
+    expect(crashes).toEqual([]);
+  },
+  newTab: async ({ context }, use) => {
+    const crashes: string[] = [];
+    await use(async (path) => {
+      const page = failOnCrash(await context.newPage(), crashes);
+      await page.goto(path);
+      return page;
+    });
     expect(crashes).toEqual([]);
   },
   newPhone: async ({ browser, baseURL }, use) => {

@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 import { connectSession } from '@/api/client';
 import { watchConnection } from '@/device/connectivity';
 import { keepAppOffline } from '@/device/offlineShell';
-import { leaveAccount, refreshAccount } from '@/hooks/account';
+import { tabs } from '@/device/tabs';
+import { followOtherTab, leaveAccount, refreshAccount } from '@/hooks/account';
 import { queryClient } from '@/hooks/queryClient';
 import { forgetFeed, restoreFeed } from '@/hooks/storedFeed';
 import { restoreSession, useAccountStore } from '@/stores/account';
@@ -12,12 +13,13 @@ import { superviseLiveRun } from '@/stores/liveRun/store';
 import { setReportTarget } from '@/stores/report';
 import { showFailure } from '@/stores/toast';
 import { startTrainingSync } from '@/stores/training/store';
+import { superviseDrafts } from '@/stores/workoutDrafts';
 import { upgradeStoredData } from './storeFormat';
 
 /** The cache holds one athlete's likes, blocks and chats, which the next person must not see. */
 function forgetOnSignOut(): () => void {
   return useAccountStore.subscribe(({ account }, before) => {
-    if (account || !before.account) return;
+    if (!before.account || account?.id === before.account.id) return;
     setReportTarget(null);
     forgetFeed().catch(showFailure);
     // A query that began with a copy from a list would be reset to that copy.
@@ -33,7 +35,8 @@ function forgetOnSignOut(): () => void {
 
 /** Loads what the first screen needs from the device, and wires the app to the network. It never waits for the server. */
 export async function launch(): Promise<() => void> {
-  await upgradeStoredData();
+  await tabs.claimStore();
+  if (tabs.holdsStore()) await upgradeStoredData();
   const [stopStoringFeed] = await Promise.all([
     restoreFeed(),
     restoreSession(),
@@ -57,8 +60,8 @@ export async function launch(): Promise<() => void> {
     stopStoringFeed,
     () => appState.remove(),
     forgetOnSignOut(),
-    startTrainingSync(),
-    superviseLiveRun(),
+    tabs.watchSession(() => void followOtherTab().catch(showFailure)),
+    ...(tabs.holdsStore() ? [startTrainingSync(), superviseLiveRun(), superviseDrafts()] : []),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { accountsApi } from '@/api/accounts';
 import { deviceTimeZone } from '@/device/locale';
-import { beginSession, endSession, keepAccount, useAccountStore } from '@/stores/account';
+import { beginSession, endSession, keepAccount, restoreSession, useAccountStore } from '@/stores/account';
 import { openSignIn, useGateStore } from '@/stores/gate';
 import { queryClient } from './queryClient';
 
@@ -74,6 +74,13 @@ export async function refreshAccount(): Promise<void> {
 export async function leaveAccount(): Promise<void> {
   openSignIn();
   await endSession();
+}
+
+/** Takes up a sign-in, a sign-out or a change of settings that another browser tab has made. */
+export async function followOtherTab(): Promise<void> {
+  const wasSignedIn = useAccountStore.getState().account !== null;
+  await restoreSession();
+  if (wasSignedIn && !useAccountStore.getState().account) openSignIn();
 }
 
 export async function signOut(): Promise<void> {

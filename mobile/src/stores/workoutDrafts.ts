@@ -94,7 +94,12 @@ useDraftStore.subscribe((state, before) => {
   const endsAt = state.drafts[LIVE_SLOT]?.rest?.endsAt;
   if (endsAt !== before.drafts[LIVE_SLOT]?.rest?.endsAt) awaitEndOfRest(endsAt);
 });
-useAccountStore.subscribe(({ account }) => {
-  if (account?.id !== useDraftStore.getState().accountId) void loadDrafts();
-});
-void loadDrafts();
+
+/** Loads the drafts of whoever is signed in, now and later. Returns a way to stop. */
+export function superviseDrafts(): () => void {
+  const follow = (): void => {
+    if (useAccountStore.getState().account?.id !== useDraftStore.getState().accountId) void loadDrafts();
+  };
+  follow();
+  return useAccountStore.subscribe(follow);
+}

@@ -6,7 +6,14 @@ import { Vibration } from 'react-native';
 import { storage } from '@/device/storage';
 import { beginSession, useAccountStore } from '@/stores/account';
 import { training, useTrainingStore } from '@/stores/training/store';
-import { changeDraft, draftIn, LIVE_SLOT, putDraft, useDraftStore } from '@/stores/workoutDrafts';
+import {
+  changeDraft,
+  draftIn,
+  LIVE_SLOT,
+  putDraft,
+  superviseDrafts,
+  useDraftStore,
+} from '@/stores/workoutDrafts';
 import { launchApp, press, signInNewAthlete, typeInto } from '../../../test/app';
 
 const mockDrawnInputs: string[] = [];
@@ -38,6 +45,7 @@ async function openLiveWorkout() {
   await screen.findByLabelText('Squat set 1 kg');
 }
 
+afterAll(superviseDrafts());
 afterEach(() => act(() => putDraft(LIVE_SLOT, undefined)));
 
 test('a tick starts a rest with a notification at its deadline, and Skip takes it back', async () => {

@@ -33,7 +33,7 @@ const FIXES_PER_CHUNK = 5_000;
 
 /**
  * One account's training on the phone. What the server confirmed and what waits for it have keys of
- * their own, so that a pull can never overwrite an edit, even one made in another browser tab.
+ * their own, so that a pull can never overwrite an edit.
  */
 export class TrainingDisk {
   private readonly root: string;
