@@ -11,12 +11,14 @@ test('two athletes chat, with unread marks, and sending is off while offline', a
   await openChatWith(page, 'partner');
   await say(page, 'Track at seven?');
 
+  await expect(tab(partner, 'Messages')).toContainText('1');
   await tab(partner, 'Messages').click();
   await button(partner, 'Test tester, 1 unread, Track at seven?').click();
   await say(partner, 'See you there');
   await expect(bubbles(page)).toHaveText(['Track at seven?', 'See you there']);
   await button(partner, 'Back').click();
   await expect(button(partner, 'Test tester, You: See you there')).toBeVisible();
+  await expect(tab(partner, 'Messages')).not.toContainText('1');
 
   await enterFlightMode(page);
   await page.getByLabel('Message', { exact: true }).fill('Running late');

@@ -31,6 +31,10 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+/** How many of all the athlete's conversations have unread messages. */
+export const unreadTallySchema = z.object({ conversations: z.int() });
+export type UnreadTally = z.infer<typeof unreadTallySchema>;
+
 export const newConversation = z.object({ userId: idField });
 
 /**

@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@athlete/core/api/chat';
+import type { Conversation, Message, UnreadTally } from '@athlete/core/api/chat';
 import type { Page } from '@athlete/core/api/envelope';
 import { bodyOf, http } from './client';
 
@@ -7,6 +7,7 @@ const conversationPath = (id: string): string => `/conversations/${encodeURIComp
 export const chatApi = {
   list: (cursor?: string): Promise<Page<Conversation>> =>
     bodyOf(http.get('/conversations', { params: { cursor } })),
+  unread: (): Promise<UnreadTally> => bodyOf(http.get('/conversations/unread')),
   start: (userId: string): Promise<Conversation> => bodyOf(http.post('/conversations', { userId })),
   read: (id: string): Promise<Conversation> => bodyOf(http.get(conversationPath(id))),
   messages: (id: string, params: { after?: string; cursor?: string }): Promise<Page<Message>> =>

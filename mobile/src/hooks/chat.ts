@@ -8,6 +8,7 @@ import { queryClient } from './queryClient';
 
 const SUMMARIES_KEY = ['chat', 'summaries'];
 const LIST_KEY = [...SUMMARIES_KEY, 'list'];
+const UNREAD_KEY = [...SUMMARIES_KEY, 'unread'];
 const MESSAGES_KEY = ['chat', 'messages'];
 const summaryKey = (id: string): string[] => [...SUMMARIES_KEY, 'one', id];
 const messagesKey = (conversationId: string): string[] => [...MESSAGES_KEY, conversationId];
@@ -16,6 +17,10 @@ const bySeq = (a: Message, b: Message): number => a.seq - b.seq;
 
 export function useConversationPages(): Pages<Conversation> {
   return usePages(LIST_KEY, chatApi.list);
+}
+
+export function useUnreadConversationCount(): number {
+  return useQuery({ queryKey: UNREAD_KEY, queryFn: chatApi.unread }).data?.conversations ?? 0;
 }
 
 export function useConversation(id: string): UseQueryResult<Conversation> {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SOCKET_SIGNED_OUT } from '@athlete/core/api/limits';
+import { PAGE_SIZE, SOCKET_SIGNED_OUT } from '@athlete/core/api/limits';
 import { describe, expect, test } from 'vitest';
 import type { Json } from '../../test/client';
 import { serverForTests, startServer, type TestServer } from '../../test/server';
@@ -55,6 +55,23 @@ test('reading moves the unread mark forward only, and tells both members', async
   while ((await benSocket.next()).type !== 'error');
   expect((await ben.get(`/conversations/${id}`)).body.unreadCount).toBe(1);
   expect((await ada.get(`/conversations/${id}`)).body.unreadCount).toBe(0);
+});
+
+test('the unread tally counts conversations past the first page, and none that a block hides', async () => {
+  const ada = await server.signIn();
+  const senders = [];
+  for (let count = 0; count <= PAGE_SIZE; count++) {
+    const sender = await server.signIn();
+    const { id } = (await sender.post('/conversations', { userId: ada.id })).body;
+    const socket = await openSocket(server.url, sender.token);
+    for (const text of ['One', 'Two']) await socket.say(id, text);
+    senders.push(sender);
+  }
+  expect((await ada.get('/conversations/unread')).body).toEqual({ conversations: PAGE_SIZE + 1 });
+  expect((await senders[0]!.get('/conversations/unread')).body).toEqual({ conversations: 0 });
+
+  await ada.put(`/users/${senders[0]!.id}/block`, {});
+  expect((await ada.get('/conversations/unread')).body).toEqual({ conversations: PAGE_SIZE });
 });
 
 test('a message sent twice is stored and delivered once, and confirmed each time', async () => {

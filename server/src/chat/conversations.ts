@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Conversation } from '@athlete/core/api/chat';
+import type { Conversation, UnreadTally } from '@athlete/core/api/chat';
 import type { Page } from '@athlete/core/api/envelope';
 import { PAGE_SIZE } from '@athlete/core/api/limits';
 import { sql } from 'kysely';
@@ -114,6 +114,18 @@ export async function listConversations(
     (row) => [row.listedAt, row.conversation.id],
     (row) => row.conversation,
   );
+}
+
+const countUnread = prepared((db, values: { userId: string }) =>
+  conversationsOf(db, values.userId)
+    .innerJoin('conversations', 'conversations.id', 'member.conversationId')
+    .whereRef('conversations.lastSeq', '>', 'member.readSeq')
+    .select((eb) => eb.fn.countAll<number>().as('conversations')),
+);
+
+export async function tallyUnread(db: Db, userId: string): Promise<UnreadTally> {
+  const [tally] = await countUnread(db, { userId });
+  return tally ?? { conversations: 0 };
 }
 
 export async function readConversation(db: Db, userId: string, id: string): Promise<Conversation> {

@@ -1,9 +1,15 @@
-import { conversationSchema, messageSchema, messagesQuery, newConversation } from '@athlete/core/api/chat';
+import {
+  conversationSchema,
+  messageSchema,
+  messagesQuery,
+  newConversation,
+  unreadTallySchema,
+} from '@athlete/core/api/chat';
 import { cursorQuery, pageOf } from '@athlete/core/api/envelope';
 import { idParams } from '@athlete/core/api/fields';
 import { athleteOf } from '../http/access';
 import type { Routes } from '../http/routes';
-import { listConversations, readConversation, startConversation } from './conversations';
+import { listConversations, readConversation, startConversation, tallyUnread } from './conversations';
 import { listMessages } from './messages';
 
 export const chatRoutes: Routes = (app, services) => {
@@ -25,6 +31,12 @@ export const chatRoutes: Routes = (app, services) => {
       schema: { body: newConversation, response: { 200: conversationSchema } },
     },
     (request) => startConversation(services, athleteOf(request).id, request.body.userId),
+  );
+
+  app.get(
+    '/conversations/unread',
+    { config: { access: 'athlete' }, schema: { response: { 200: unreadTallySchema } } },
+    (request) => tallyUnread(db, athleteOf(request).id),
   );
 
   app.get(

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
-import { useConversationPages } from '@/hooks/chat';
+import { useUnreadConversationCount } from '@/hooks/chat';
 import { useChatConnection } from '@/hooks/chatConnection';
 import { space } from '@/theme';
 
 /** Counts unread conversations on the tab bar, and holds open the socket that keeps the count true. */
 export function UnreadBadge(): ReactElement {
   useChatConnection();
-  const unread = useConversationPages().items?.filter(({ unreadCount }) => unreadCount > 0);
-  return <CountBadge count={unread?.length ?? 0} style={styles.corner} />;
+  return <CountBadge count={useUnreadConversationCount()} style={styles.corner} />;
 }
 
 const styles = StyleSheet.create({
