@@ -27,6 +27,38 @@ test('the feed takes one request a page, and Back returns to the same place', as
   await expect.poll(() => card.boundingBox()).toEqual(before);
 });
 
+test('a return to a stale feed keeps a deep place with no request, and its top reads one page', async ({
+  page,
+}) => {
+  const author = await createAthlete(page.request, 'author');
+  for (let number = 22; number >= 1; number--) await publish(page, author, `Post ${number}`);
+  await page.goto('/');
+  await button(page, 'Continue as guest').click();
+  const card = await scrollTo(page, 'Post 21');
+  const before = await card.boundingBox();
+  await publish(page, author, 'Fresh');
+  const cursors: (string | null)[] = [];
+  page.on('request', (request) => {
+    const { pathname, searchParams } = new URL(request.url());
+    if (pathname === '/feed') cursors.push(searchParams.get('cursor'));
+  });
+
+  await page.evaluate(() => {
+    const realNow = Date.now;
+    Date.now = () => realNow() + 3_600_000;
+  });
+  const land = await enterFlightMode(page);
+  await expect(shown(page, 'Offline')).toBeVisible();
+  await land();
+  await expect(shown(page, 'Offline')).toBeHidden();
+  await expect.poll(() => card.boundingBox()).toEqual(before);
+  expect(cursors).toEqual([]);
+
+  await page.mouse.wheel(0, -100_000);
+  await expect(postCard(page, 'Fresh')).toBeVisible();
+  expect(cursors).toEqual([null]);
+});
+
 test('offline, the last page shows under the banner, after a cold start too', async ({ page }) => {
   await publish(page, await createAthlete(page.request, 'author'), 'Seen before');
   await page.goto('/');

@@ -1,5 +1,11 @@
 import type { Page } from '@athlete/core/api/envelope';
-import { keepPreviousData, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  onlineManager,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 
 export type CachedPages<Item> = InfiniteData<Page<Item>, string | undefined>;
@@ -15,6 +21,8 @@ export interface Pages<Item> {
   retry: () => void;
   /** Starts again from the first page. */
   refresh: () => Promise<unknown>;
+  /** For when the top of the list comes into view. */
+  reachTop: () => void;
 }
 
 // Something added here ahead of the server's reply can come again in a later page.
@@ -27,13 +35,21 @@ interface PagingOptions {
   staleTime?: number;
   /** Goes on showing the last key's items while a new key loads, as a search does. */
   keepPrevious?: boolean;
+  /**
+   * For a list without end. Past its first page it is not read again on a return to the app, which would take
+   * a request a page and move the posts under the reader's thumb. It starts afresh when its top is reached.
+   */
+  endless?: boolean;
 }
 
 export function usePages<Item extends { id: string }>(
   queryKey: QueryKey,
   readPage: (cursor: string | undefined) => Promise<Page<Item>>,
-  { keepPrevious, ...options }: PagingOptions = {},
+  { keepPrevious, endless = false, ...options }: PagingOptions = {},
 ): Pages<Item> {
+  const isLeftAlone = (): boolean =>
+    endless && (queryClient.getQueryData<CachedPages<Item>>(queryKey)?.pages.length ?? 0) > 1;
+  const refetchesUnasked = (): boolean => !isLeftAlone();
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => readPage(pageParam),
@@ -41,9 +57,16 @@ export function usePages<Item extends { id: string }>(
     getNextPageParam: (page) => page.nextCursor,
     select: uniqueItems<Item>,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    refetchOnMount: refetchesUnasked,
+    refetchOnWindowFocus: refetchesUnasked,
+    refetchOnReconnect: refetchesUnasked,
     ...options,
   });
   const fetchMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
+  const refresh = (): Promise<unknown> => {
+    queryClient.setQueryData<CachedPages<Item>>(queryKey, (cached) => cached && firstPages(cached, 1));
+    return query.refetch();
+  };
 
   return {
     items: query.data,
@@ -53,9 +76,9 @@ export function usePages<Item extends { id: string }>(
       if (query.hasNextPage && !query.isFetchNextPageError) fetchMore();
     },
     retry: query.isFetchNextPageError ? fetchMore : () => void query.refetch(),
-    refresh: () => {
-      queryClient.setQueryData<CachedPages<Item>>(queryKey, (cached) => cached && firstPages(cached, 1));
-      return query.refetch();
+    refresh,
+    reachTop: () => {
+      if (isLeftAlone() && onlineManager.isOnline()) void refresh();
     },
   };
 }

@@ -8,11 +8,13 @@ import { changeCachedPost, dropListedPosts, findListedPost, postCacheKeys } from
 import { queryClient } from './queryClient';
 
 export function useFeedPages(segment: FeedSegment): Pages<Post> {
-  return usePages(postCacheKeys.feed(segment), (cursor) => postsApi.feed(segment, cursor));
+  return usePages(postCacheKeys.feed(segment), (cursor) => postsApi.feed(segment, cursor), { endless: true });
 }
 
 export function usePostsBy(authorId: string): Pages<Post> {
-  return usePages(postCacheKeys.byAuthor(authorId), (cursor) => postsApi.byAuthor(authorId, cursor));
+  return usePages(postCacheKeys.byAuthor(authorId), (cursor) => postsApi.byAuthor(authorId, cursor), {
+    endless: true,
+  });
 }
 
 /** Opens at once with the copy from the list that it was tapped in. */

@@ -64,6 +64,8 @@ export function PostStream({ segment, lead, empty }: PostStreamProps): ReactElem
       getItemType={(post) => post.mediaType}
       viewabilityConfig={MOSTLY_IN_VIEW}
       onViewableItemsChanged={pickVideo}
+      // Starting afresh would drop the page that holds the post to return to.
+      onStartReached={returnIndex < 0 ? pages.reachTop : undefined}
       ListHeaderComponent={
         <>
           <ComposerRow />
