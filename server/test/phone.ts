@@ -37,6 +37,7 @@ export class Phone {
   private readonly storage: KeyValueStorage = {
     get: async (key) => (this.values.has(key) ? JSON.parse(this.values.get(key)!) : undefined),
     getMany: (keys) => Promise.all(keys.map((key) => this.storage.get<never>(key))),
+    valuesUnder: async (prefix) => (await this.storage.getMany(await this.storage.keys(prefix))) as never[],
     keys: async (prefix) => [...this.values.keys()].filter((key) => key.startsWith(prefix)),
     remove: async (keys) => keys.forEach((key) => this.values.delete(key)),
     setMany: async (entries) => {

@@ -14,6 +14,10 @@ export const storage: DeviceStorage = {
   get: async <Value>(key: string) => parse<Value>(await AsyncStorage.getItem(key)),
   getMany: async <Value>(keys: readonly string[]) =>
     keys.length === 0 ? [] : (await AsyncStorage.multiGet(keys)).map(([, json]) => parse<Value>(json)),
+  valuesUnder: async <Value>(prefix: string) =>
+    (await storage.getMany<Value>((await storage.keys(prefix)).sort())).filter(
+      (value) => value !== undefined,
+    ),
   set: (key, value) => AsyncStorage.setItem(key, JSON.stringify(value)),
   // AsyncStorage refuses empty batches.
   setMany: async (entries, { often } = {}) => {

@@ -2,6 +2,8 @@
 export interface DeviceStorage {
   get<Value>(key: string): Promise<Value | undefined>;
   getMany<Value>(keys: readonly string[]): Promise<(Value | undefined)[]>;
+  /** The values of all keys that begin with `prefix`, in the order of the keys. */
+  valuesUnder<Value>(prefix: string): Promise<Value[]>;
   set(key: string, value: unknown): Promise<void>;
   /**
    * One transaction on Android and the web. iOS writes the entries in order.

@@ -6,8 +6,8 @@ const prefixOf = (accountId: string): string => accountKey(accountId, 'planNotes
 
 /** Newest first. */
 export async function readKeptNotes(accountId: string): Promise<PlanNote[]> {
-  const notes = await storage.getMany<PlanNote>(await storage.keys(prefixOf(accountId)));
-  return notes.filter((note) => note !== undefined).sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const notes = await storage.valuesUnder<PlanNote>(prefixOf(accountId));
+  return notes.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
 }
 
 /** Makes the device hold exactly these notes. */

@@ -63,8 +63,7 @@ export class RunJournal {
     const run = await this.storage.get<LiveRun>(this.key('run'));
     if (!run) return undefined;
     const aliveMs = (await this.storage.get<number>(this.key(`${run.id}/alive`))) ?? run.clock.startMs;
-    const chunkKeys = await this.storage.keys(this.key(`${run.id}/fixes/`));
-    const fixes = (await this.storage.getMany<Fix[]>(chunkKeys.sort())).flatMap((chunk) => chunk ?? []);
+    const fixes = (await this.storage.valuesUnder<Fix[]>(this.key(`${run.id}/fixes/`))).flat();
     this.writtenRun = run;
     this.writtenFixes = fixes.length;
     return { run, fixes, aliveMs: Math.max(aliveMs, fixes.at(-1)?.t ?? 0) };

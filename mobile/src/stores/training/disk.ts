@@ -5,6 +5,7 @@ import type { Queued } from './records';
 export interface KeyValueStorage {
   get<Value>(key: string): Promise<Value | undefined>;
   getMany<Value>(keys: string[]): Promise<(Value | undefined)[]>;
+  valuesUnder<Value>(prefix: string): Promise<Value[]>;
   setMany(entries: [key: string, value: unknown][]): Promise<void>;
   remove(keys: string[]): Promise<void>;
   keys(prefix: string): Promise<string[]>;
@@ -46,10 +47,12 @@ export class TrainingDisk {
   }
 
   async read(): Promise<{ synced: TrainingChange[]; queued: Queued[]; mark: PullMark }> {
-    // The mark is read first: an older one only repeats changes, where a newer one would skip some.
-    const mark = await this.storage.get<PullMark>(`${this.root}mark`);
-    const queued = await this.valuesUnder<Queued>('queued/');
-    return { mark: mark ?? { complete: false }, queued, synced: await this.valuesUnder('synced/') };
+    const [mark = { complete: false }, queued, synced] = await Promise.all([
+      this.storage.get<PullMark>(`${this.root}mark`),
+      this.storage.valuesUnder<Queued>(`${this.root}queued/`),
+      this.storage.valuesUnder<TrainingChange>(`${this.root}synced/`),
+    ]);
+    return { mark, queued, synced };
   }
 
   write({ synced = [], queued = [], mark, route }: Write): Promise<void> {
@@ -84,11 +87,6 @@ export class TrainingDisk {
 
   async erase(): Promise<void> {
     await this.storage.remove(await this.storage.keys(this.root));
-  }
-
-  private async valuesUnder<Value>(folder: string): Promise<Value[]> {
-    const values = await this.storage.getMany<Value>(await this.storage.keys(this.root + folder));
-    return values.filter((value) => value !== undefined);
   }
 
   private chunkKey(runId: string, index: number): string {
