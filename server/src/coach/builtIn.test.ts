@@ -186,7 +186,7 @@ describe('race plans', () => {
 describe('notes', () => {
   it('finds each note by its first topic', () => {
     for (const [topics, answer] of NOTES)
-      expect(findNote(normalise(`what about ${topics.split(', ')[0]}?`)), topics).toBe(answer);
+      expect(findNote(normalise(`what about ${topics.split(', ')[0]}?`))?.answer, topics).toBe(answer);
   });
 
   it('gives no medical advice', () => {

@@ -1,15 +1,23 @@
+import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import { suggestAlternatives } from './answers/alternatives';
+import { convert } from './answers/conversions';
+import { describeExercise } from './answers/exerciseFacts';
 import { findNote } from './answers/findNote';
-import { answerWithNumbers } from './answers/nextSteps';
-import { intentOf, isQuestion, setsLimits, shapesAWeek, type PlanIntent } from './conversation/intent';
+import { answerWithNumbers, reviewIfRelevant } from './answers/nextSteps';
+import { intentOf, type PlanIntent } from './conversation/intent';
 import { makePlan, sessionsAhead } from './conversation/makePlan';
 import { onDay } from './conversation/planText';
+import { isEnoughToPlan, purposeOf, type Purpose } from './conversation/purpose';
 import { stillTrue } from './conversation/remember';
+import { describesTraining, reportsChange, setsLimits, shapesAWeek, some } from './conversation/signals';
+import { readingsOfAnswer } from './conversation/unanswered';
+import { paragraphs, sentences } from './phrases';
 import { briefFor } from './planning/brief';
 import { describeSession } from './planning/changes';
 import type { BrainRequest, Draft } from './request';
+import { sessionsIn } from './understanding/counts';
 import { understand, type Wishes } from './understanding/understand';
-import { anyOf } from './understanding/wording';
+import { anyOf, exactly } from './understanding/wording';
 
 const OFFER =
   'I can plan a workout, a week or a race from 5 km to the marathon, adjust a plan when something comes up, give next steps from your logs and explain training terms. Try "3 days a week, 30 minutes, dumbbells" or "10k in 8 weeks".';
@@ -19,12 +27,16 @@ const CANNOT_ANSWER = `I can't help with that one. ${OFFER}\n\nFor anything abou
 const NO_CHANGE_FOUND =
   'I didn\'t catch a change to the plan there. What would you like different? I understand things like "make it 3 days", "no Fridays", "30 minutes", "easier" and "swap the lunges".';
 
-const GREETING =
-  /^(?:hi|hello|hey|yo|hiya|good \w+|help|what can you do|who are you|how does this work)(?: coach| there)?[ .,]*$/;
+const NEAREST_NOTE = 'I have no note on exactly that. This is the nearest:';
+
+const GREETING = exactly(
+  '(?:(?:hi|hello|hey|yo|hiya|howdy|good (?:morning|afternoon|evening)|morning|help|what can you do|who are you|how does this work|hows it going|how are you|coach|there)[ .,]*)+',
+);
 const THANKS =
-  /^(?:(?:thanks|thank you|thx|ty|cheers|great|perfect|cool|nice|ok|okay|awesome|got it|(?:sounds|looks) (?:good|great)|love it|coach|so much|a lot|mate)[ .,]*)+$/;
-const ABOUT_TRAINING = anyOf(
-  'exercises?|workouts?|train|training|routine|plan|program|strengthen|prepare|ready|sessions?|it',
+  exactly(`(?:(?:thanks|thank you|thx|ty|ta|cheers|great|perfect|cool|nice|ok|okay|awesome|brilliant|got it|will do|(?:sounds|looks) (?:good|great)|love it|
+  youre the best|bye|see you(?: tomorrow| later)?|coach|so much|a lot|mate)[ .,]*)+`);
+const ACHIEVED = anyOf(
+  'pb|pr|personal best|streak|(?:just|finally|i) (?:finished|completed|did|ran|hit|got)|smashed|crushed|nailed|chuffed|proud',
 );
 const FORGET = anyOf(
   'forget (?:everything|it all|all of that|what i (?:said|told you))|(?:reset|clear|wipe) (?:your|my|the) (?:memory|preferences)',
@@ -36,72 +48,111 @@ const TODAYS_SESSION =
 /** Whether the built-in coach had nothing to offer. */
 export const isStumped = ({ text }: Draft): boolean => text === CANNOT_ANSWER || text === NO_CHANGE_FOUND;
 
-/** The built-in coach's reply to what has been read from a message. A model may have told its `knownIntent`. */
-export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanIntent): Draft {
-  const request = { ...asked, memory: stillTrue(asked.memory, asked.today) };
-  const { memory, today, units, plan } = request;
-  const { text } = wishes;
-  if (knownIntent) return makePlan(request, wishes, knownIntent);
+/** Whether a model's own answer would serve better. */
+export const isUnsure = (draft: Draft): boolean => isStumped(draft) || draft.text.startsWith(NEAREST_NOTE);
+
+function smallTalk(text: string, memory: CoachMemory): Draft | undefined {
   if (FORGET.test(text))
     return { text: "Done. I've forgotten your goal, schedule and equipment.", memory: {} };
   if (GREETING.test(text)) return { text: `Hello. ${OFFER}`, memory };
-
   if (THANKS.test(text))
     return { text: 'Any time. Tell me how it goes, and I will adjust from there.', memory };
+  return undefined;
+}
 
+function nextSession(request: BrainRequest, text: string): Draft | undefined {
+  const { plan, logs, today, units, memory } = request;
   const ahead = sessionsAhead(request);
   const [next] = ahead;
   // With no logs to go on, the next step is the plan's next session.
-  if (plan && next && (TODAYS_SESSION.test(text) || (!request.logs && WHAT_NEXT.test(text)))) {
-    const rest = next.date === today ? '' : 'Today is for rest. ';
-    return {
-      text: `${rest}Next up ${onDay(next.date, today)}: ${describeSession(next, units)}. ${next.note ?? ''}`.trim(),
-      plan: { ...plan, startDate: today, sessions: ahead },
-      memory,
-    };
-  }
+  if (!plan || !next || !(TODAYS_SESSION.test(text) || (!logs && WHAT_NEXT.test(text)))) return undefined;
+  return {
+    text: sentences(
+      next.date !== today && 'Today is for rest.',
+      `Next up ${onDay(next.date, today)}: ${describeSession(next, units)}.`,
+      next.note,
+    ),
+    plan: { ...plan, startDate: today, sessions: ahead },
+    memory,
+  };
+}
 
-  const intent = intentOf(wishes, !next ? 'none' : memory.workout ? 'workout' : 'plan');
-  const asks = isQuestion(wishes, request.text);
-  const { date, impossible } = wishes.race;
-  const wantsPlan =
-    /\b(?:plan|program|programme|schedule)\b/.test(text) ||
-    (!asks &&
-      shapesAWeek(wishes) &&
-      (date ?? impossible ?? wishes.counts.days ?? wishes.counts.runs) !== undefined);
-  const hasNews = next !== undefined && (wishes.condition.missed || wishes.condition.tired);
-  const wantsWorkout =
-    intent === 'workout' &&
-    (asks
-      ? /\b(?:session|workout) today\b/.test(text)
-      : wishes.time.minutes !== undefined || wishes.body.focus.length > 0);
-  if (!wantsPlan && !hasNews && !wantsWorkout) {
-    const brief = briefFor(request, { ...memory, ...wishes.facts });
-    const answer =
-      answerWithNumbers(wishes, brief) ?? (next ? undefined : suggestAlternatives(wishes, brief));
-    if (answer) return { text: answer, memory };
-  }
+/** Whether the message is after sessions to do, even if it holds words such as "next" or "progress". */
+function wantsSessions(
+  wishes: Wishes,
+  { kind, asked }: Purpose,
+  intent: PlanIntent,
+  hasPlan: boolean,
+): boolean {
+  const { text, race, counts, condition, time, body, weekdays } = wishes;
+  if (intent === 'workout' && /\b(?:session|workout) today\b/.test(text)) return true;
+  if (kind !== 'request') return false;
+  return some(
+    /\b(?:plan|program|programme|schedule)\b/.test(text),
+    race.date,
+    race.impossible,
+    sessionsIn(counts),
+    weekdays.off,
+    hasPlan && condition.effort !== undefined && wishes.exercises.named.length === 0 && !asked,
+    weekdays.longRunDay && hasPlan,
+    hasPlan && (condition.missed || condition.tired),
+    intent === 'workout' && some(time.minutes, body.focus),
+  );
+}
+
+/** The built-in coach's reply to what has been read from a message. A model may have told its `knownIntent`. */
+export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanIntent): Draft {
+  const request = { ...asked, memory: stillTrue(asked.memory, asked.today) };
+  const { memory } = request;
+  const { text } = wishes;
+  if (knownIntent) return makePlan(request, wishes, knownIntent);
+  const ready = smallTalk(text, memory) ?? nextSession(request, text);
+  if (ready) return ready;
+
+  const hasPlan = sessionsAhead(request).length > 0;
+  const intent = intentOf(wishes, !hasPlan ? 'none' : memory.workout ? 'workout' : 'plan');
+  const purpose = purposeOf(wishes, hasPlan);
+  if (intent !== 'other' && wantsSessions(wishes, purpose, intent, hasPlan))
+    return makePlan(request, wishes, intent);
+  const brief = briefFor(request, { ...memory, ...wishes.facts });
+  const isQuestion = purpose.kind === 'question' || request.text.includes('?');
+  const answer =
+    convert(wishes, brief) ??
+    answerWithNumbers(wishes, brief, isQuestion || purpose.kind === 'remark') ??
+    describeExercise(wishes) ??
+    (hasPlan ? undefined : suggestAlternatives(wishes, brief));
+  if (answer) return { text: answer, memory };
+  if (purpose.kind === 'request' && intent !== 'other') return makePlan(request, wishes, intent);
+
+  const note = findNote(text, purpose.asked);
+  if (note?.fits) return { text: note.answer, memory };
   const editsPlan =
     intent === 'adjust' &&
-    next !== undefined &&
-    /\b(?:can|could)\b|\bplan\b/.test(text) &&
-    (setsLimits(wishes) || shapesAWeek(wishes));
-  const note = (asks && !editsPlan && !wantsWorkout) || intent === 'other' ? findNote(text) : undefined;
-  if (note) return { text: note, memory };
-  if (
-    intent === 'other' ||
-    (asks &&
-      !(next && intent === 'adjust') &&
-      !ABOUT_TRAINING.test(text) &&
-      !setsLimits(wishes) &&
-      !shapesAWeek(wishes))
-  ) {
-    return { text: next && !asks ? NO_CHANGE_FOUND : CANNOT_ANSWER, memory };
+    hasPlan &&
+    !/\b(?:why|what|how)\b/.test(purpose.asked) &&
+    some(setsLimits(wishes), shapesAWeek(wishes), reportsChange(wishes), wishes.facts.level);
+  if (intent !== 'other' && (editsPlan || isEnoughToPlan(wishes))) return makePlan(request, wishes, intent);
+  const review = isQuestion ? reviewIfRelevant(wishes, brief) : undefined;
+  if (review) return { text: review, memory };
+  if (note && (isQuestion || !hasPlan)) return { text: paragraphs(NEAREST_NOTE, note.answer), memory };
+  if (!isQuestion && ACHIEVED.test(text) && some(describesTraining(wishes), wishes.race.distanceM))
+    return {
+      text: 'Well done. Log it so that it counts towards your records, and ask me for the next step.',
+      memory,
+    };
+  return { text: hasPlan && !isQuestion ? NO_CHANGE_FOUND : CANNOT_ANSWER, memory };
+}
+
+/** What the message says. An answer to the coach's own question is read along with the request that it settles. */
+export function wishesIn(request: BrainRequest): Wishes {
+  for (const text of readingsOfAnswer(request)) {
+    const wishes = understand({ ...request, text });
+    if (replyTo(request, wishes).plan) return wishes;
   }
-  return makePlan(request, wishes, intent);
+  return understand(request);
 }
 
 /** The coach that needs no model. */
 export function builtInReply(request: BrainRequest): Draft {
-  return replyTo(request, understand(request));
+  return replyTo(request, wishesIn(request));
 }

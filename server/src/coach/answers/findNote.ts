@@ -1,6 +1,7 @@
 import { wordsOf } from '@athlete/core/exercises/words';
 import MiniSearch from 'minisearch';
 import { normalise } from '../understanding/normalise';
+import { otherWords, subjectWords } from '../understanding/vocabulary';
 import { GENERAL_NOTES } from './generalNotes';
 import { RUNNING_NOTES } from './runningNotes';
 import { STRENGTH_NOTES } from './strengthNotes';
@@ -16,19 +17,70 @@ const stems = (text: string): string[] =>
     word.length > 4 ? word.replace(/(?:ing|ed|e)$/, '').replace(/(.)\1$/, '$1') : word,
   );
 
-const topics = NOTES.flatMap(([phrases, answer]) =>
-  phrases.split(', ').map((phrase) => ({ words: [...new Set(stems(normalise(phrase)))], answer })),
-);
+const topics = NOTES.flatMap(([phrases, answer]) => {
+  const known = new Set(stems(normalise(`${phrases} ${answer}`)));
+  return phrases
+    .split(', ')
+    .map((phrase) => ({ words: [...new Set(stems(normalise(phrase)))], answer, known }));
+});
 const index = new MiniSearch<{ id: number; words: string }>({ fields: ['words'] });
 index.addAll(topics.map(({ words }, id) => ({ id, words: words.join(' ') })));
 
-/** The note whose topic a normalised question covers, preferring the topic with the most and the rarest words. */
-export function findNote(question: string): string | undefined {
-  const hits = index.search([...new Set(stems(question))].slice(0, 80).join(' '), {
-    fuzzy: (word) => (word.length >= 7 ? 1 : false),
+const fullText = new MiniSearch<{ id: number; topics: string; answer: string }>({
+  fields: ['topics', 'answer'],
+  tokenize: (text) => text.split(' '),
+});
+const indexed = (text: string): string => stems(normalise(text)).join(' ');
+fullText.addAll(
+  NOTES.map(([topics, answer], id) => ({ id, topics: indexed(topics), answer: indexed(answer) })),
+);
+
+/** The words of one topic stand about this near each other. */
+const WINDOW = 9;
+const MOST_WORDS = 80;
+
+export interface Found {
+  answer: string;
+  /** False where much of the question is about things that the note never mentions. */
+  fits: boolean;
+}
+
+function searchIn(text: string): Found | undefined {
+  const words = stems(text).slice(-MOST_WORDS);
+  const subject = otherWords(text).flatMap(stems);
+  const hits = index.search([...new Set(words)].join(' '), {
+    fuzzy: (word) => (word.length >= 8 ? 1 : false),
   });
-  const covered = hits.find(({ id, terms }) =>
-    topics[id as number]?.words.every((word) => terms.includes(word)),
-  );
-  return covered && topics[covered.id as number]?.answer;
+  const [best] = hits
+    .flatMap(({ id, terms, queryTerms, score }) => {
+      const topic = topics[id as number];
+      if (!topic?.words.every((word) => terms.includes(word))) return [];
+      const isTogether = words.some((_, start) => {
+        const near = words.slice(start, start + WINDOW);
+        return queryTerms.every((word) => near.includes(word));
+      });
+      if (!isTogether) return [];
+      const met = subject.filter((word) => topic.known.has(word) || queryTerms.includes(word)).length;
+      return [{ answer: topic.answer, met, rank: score * (1 + met) }];
+    })
+    .sort((one, other) => other.rank - one.rank);
+  return best && { answer: best.answer, fits: subject.length - best.met <= best.met + 1 };
+}
+
+/** Where no topic is named, the note whose own words hold most of the question's. */
+function nearestTo(question: string): Found | undefined {
+  const subject = [...new Set(subjectWords(question).flatMap(stems))].slice(-MOST_WORDS);
+  const [best] = fullText.search(subject.join(' '), { boost: { topics: 3 } });
+  const met = best?.queryTerms.length ?? 0;
+  const answer = best && NOTES[best.id as number]?.[1];
+  return answer && met >= 2 && met >= subject.length * 0.6 ? { answer, fits: false } : undefined;
+}
+
+/** The note on a normalised message, going by the clauses of it that are `asked` before the rest. */
+export function findNote(message: string, asked = ''): Found | undefined {
+  const direct = asked ? searchIn(asked) : undefined;
+  if (direct) return direct;
+  const found = searchIn(message);
+  // A question with a subject of its own is not answered by what led up to it.
+  return found ? { ...found, fits: found.fits && otherWords(asked).length < 2 } : nearestTo(asked);
 }

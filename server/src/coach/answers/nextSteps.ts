@@ -13,7 +13,8 @@ import { raceSeconds, trainingPace } from '../planning/vdot';
 import type { Wishes } from '../understanding/understand';
 import { anyOf } from '../understanding/wording';
 
-type Answerer = (wishes: Wishes, brief: Brief) => string | undefined;
+/** `isOpen` says that the message asks for no sessions, so that naming a lift is enough to ask about it. */
+type Answerer = (wishes: Wishes, brief: Brief, isOpen: boolean) => string | undefined;
 
 const SHARE_LOGS = 'Turn on log sharing, or tell me';
 
@@ -44,7 +45,7 @@ function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
 const oneRepMaxAnswer: Answerer = (wishes, brief) => {
   if (
     !anyOf(
-      '1 rm|1 rep max|(?:my|a|the|true) (?:\\w+ ){0,2}max|max out|e 1 rm|estimated max|for (?:1|a single)',
+      '1 rm|1 rep max\\w*|maximum|what max|max (?:be|is|at)|(?:my|a|the|true) (?:\\w+ ){0,2}max|max out|e 1 rm|estimated max|for 1|single',
     ).test(wishes.text)
   )
     return undefined;
@@ -90,37 +91,53 @@ function liftStep(lift: LastLift, { weightUnit, afterBreak }: Brief): string {
 }
 
 const NEXT =
-  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for)|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
-  progress|progressing|progression|how (?:much|heavy)|what weight|stalled|stuck|plateau|plateaued|where (?:do i go|to) from here`);
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for|(?:\\w+ )?target)|where am i|hows my|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
+  progress|progressing|progression|how (?:much|heavy)|what weight|what load|how many (?:kg|lb)|bump|put on the bar|(?:stay|same weight)|ready for more|stalled|stuck|plateau|plateaued|where (?:do i go|to) from here`);
 
-const liftAnswer: Answerer = (wishes, brief) => {
-  if (!NEXT.test(wishes.text) && !/\bwhat should i (?:bench|squat|deadlift|press)\b/.test(wishes.text))
-    return undefined;
+const ABOUT_LOAD = anyOf(
+  'weight|load|kg|lb|plates?|reps?|sets|heavy|light|easy|hard|up|down|more|same|stay|deload|fail\\w*|miss\\w*|grind\\w*|today|tomorrow|what (?:should|do|can) i \\w+|aim|go for|going|doing',
+);
+const ABOUT_SOMETHING_ELSE = anyOf(
+  'form|technique|depth|grip|stance|cues?|muscles?|belt|shoes|breath\\w*|warm ?up|how often|times a week|difference|instead|alternatives?|vs|why (?:do|are|does)|how long|mean',
+);
+
+const liftAnswer: Answerer = (wishes, brief, isOpen) => {
+  const { text } = wishes;
+  const asksLoad =
+    NEXT.test(text) ||
+    /\bwhat should i (?:bench|squat|deadlift|press)\b/.test(text) ||
+    (isOpen && ABOUT_LOAD.test(text));
+  if (!asksLoad || ABOUT_SOMETHING_ELSE.test(text)) return undefined;
   const lifts = liftsIn(wishes, brief);
   return lifts.length > 0 ? paragraphs(...lifts.slice(0, 3).map((lift) => liftStep(lift, brief))) : undefined;
 };
 
-function longRunStep({ running, today, units, afterBreak }: Brief): string {
+function longRunStep({ running, today, units, afterBreak, stated }: Brief): string {
   const metres = METRES_PER[units] / 10;
   const capM =
     Math.floor(Math.min(longRunCap(today, running.recent), running.longestM * 1.1) / metres + 1e-6) * metres;
   const longest = roughDistance(running.longestM, units);
+  if (running.source === 'stated' && !stated.longestRunM)
+    return `Going by your weekly distance, up to ${roughDistance(capM, units)} suits a long run, at an easy pace. Stay within 10% of your longest of the last 30 days.`;
   return afterBreak
     ? `Your longest recent run was ${longest}, but you've had a break since. Run about ${roughDistance(running.longestM * 0.7, units)} and build back from there.`
     : `Your longest run in the last 30 days was ${longest}, so go no further than ${roughDistance(capM, units)}, at an easy pace.`;
 }
 
-const longRunAnswer: Answerer = ({ text }, brief) => {
-  if (
-    !/\bhow (?:far|long|many (?:km|mile))\b.*\b(?:run|go)\b|\blong run\b.*\bhow (?:far|long)\b|\bnext long run\b|\b(?:add|increase|up|more|build) (?:my |the )?(?:distance|mileage)\b|\b(?:can|should|am) i\b.*\b(?:run|go) (?:further|farther|longer)\b|\b(?:distance|length)\b.*\blong run\b|\blong run (?:distance|length)\b/.test(
-      text,
-    ) ||
-    /\b(?:take|before|after|rest|until|wait)\b/.test(text)
-  )
+const HOW_FAR =
+  anyOf(`how (?:far|long|much (?:longer|further)|many (?:km|mile))\\b.*\\b(?:run|go)|(?:can|could|should) i (?:handle|manage|run|do|try|attempt) (?:a )?\\d+ (?:km|mile)|
+  how far|long run\\b.*\\bhow long|what should (?:my |the |\\w+day )*long run be|long(?:est)? run\\b.*\\b(?:should|what)|next long run|
+  (?:add|adding|increase|increasing|up|upping|more|build|bump|raise|extend) (?:up |more |my |the |weekly )*(?:distance|mileage|km|mile|long run|running volume)|
+  (?:can|should|am) i\\b.*\\b(?:run|go) (?:further|farther|longer)|(?:distance|length)\\b.*\\blong run|long run (?:distance|length)|
+  (?:pick|start|ease) (?:\\w+ ){0,2}running (?:back|again|up)`);
+
+const longRunAnswer: Answerer = ({ text, race }, brief) => {
+  if (race.named || race.goalSec) return undefined;
+  if (!HOW_FAR.test(text) || /\bhow long\b.*\b(?:take|before|after|rest|until|wait)\b/.test(text))
     return undefined;
   const { running, units, afterBreak } = brief;
   const weekly =
-    /\b(?:this|next|a) week\b|mileage/.test(text) &&
+    /\b(?:this|next|a) week\b|mileage|weekly|more (?:km|mile)/.test(text) &&
     !afterBreak &&
     `You run about ${roughDistance(running.weeklyM, units)} a week, so up to ${roughDistance(running.weeklyM * 1.1, units)} is a smooth step.`;
   if (running.source !== 'assumed') return sentences(weekly, longRunStep(brief));
@@ -150,12 +167,9 @@ const predictionAnswer: Answerer = ({ text, race }, { running, units, stated }) 
   return `${basis} to about ${listOf(times)}, given training for the distance.`;
 };
 
-const paceAnswer: Answerer = ({ text, race }, { running, units, stated }) => {
+const paceAnswer: Answerer = ({ text }, { running, units, stated }) => {
   if (!/\b(?:what|which|whats)\b.*\bpaces?\b|\bhow (?:fast|slow)\b|\bmy (?:\w+ )?paces\b|\bvdot\b/.test(text))
     return undefined;
-  if (race.goalSec && race.distanceM) {
-    return `${formatClock(race.goalSec)} for the ${raceName(race.distanceM, units)} is ${formatPace((race.goalSec * 1_000) / race.distanceM, units)}. Start a few seconds slower than that and finish faster.`;
-  }
   const { vdot, easyPace } = running;
   if (vdot === undefined) return undefined;
   const { recentResult } = stated;
@@ -166,16 +180,15 @@ const paceAnswer: Answerer = ({ text, race }, { running, units, stated }) => {
 };
 
 const REVIEW =
-  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next steps?|what now|now what|what should i (?:do next|work on|focus on|improve|change)|how am i doing|
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:steps?|goal|target|objective)|am i overdoing|my (?:recent )?training (?:say|look|show)\\w*|what now|now what|what should i (?:do next|work on|focus on|improve|change)|how am i doing|
   hows my (?:training|progress|running|lifting|month)|(?:review|analy[sz]e|diagnose|assess|look at|check|summari[sz]e) my|whats missing|am i (?:improving|progressing|doing enough|on track|making progress)|
-  how (?:did i do|was my)|from here`);
+  how (?:did i do|was my)|from here|my (?:logs?|last month|numbers|data)|(?:ive|i have|i) logged|am i ready|have i been|am i (?:\\w+ ){1,2}(?:enough|too much)|
+  where (?:do|should) i (?:pick|go|stand)|how (?:is|has) my`);
 
-const reviewAnswer: Answerer = ({ text, exercises }, brief) => {
-  if (!REVIEW.test(text)) return undefined;
+const hasLogs = ({ logs }: Brief): boolean => logs.runs.length + logs.workouts.length > 0;
+
+function review(brief: Brief): string {
   const { logs, running, lifts, units } = brief;
-  if (logs.runs.length + logs.workouts.length === 0 || exercises.named.length > 0) {
-    return `I have no recent numbers for that. ${SHARE_LOGS} your last session, such as "bench 60 kg × 10" or "longest run 8 km", and I'll give you the next step. As a rule, add a rep or the smallest plate to a lift, and at most 10% to your longest run.`;
-  }
   const main = [...lifts.values()]
     .filter(({ date }) => date)
     .sort((one, other) => other.weightKg - one.weightKg)
@@ -190,10 +203,24 @@ const reviewAnswer: Answerer = ({ text, exercises }, brief) => {
       'There is no strength work in them. Two short sessions a week would round things out.',
     'Say "Plan my week" and I will put it on the calendar.',
   );
+}
+
+const reviewAnswer: Answerer = ({ text, exercises }, brief) => {
+  if (!REVIEW.test(text)) return undefined;
+  if (hasLogs(brief) && exercises.named.length === 0) return review(brief);
+  return `I have no recent numbers for that. ${SHARE_LOGS} your last session, such as "bench 60 kg × 10" or "longest run 8 km", and I'll give you the next step. As a rule, add a rep or the smallest plate to a lift, and at most 10% to your longest run.`;
 };
 
+const OWN_TRAINING = anyOf(
+  '(?:my|i|im|ive|me)\\b.*\\b(?:runs?|running|lifts?|lifting|training|progress\\w*|mileage|volume|km|mile|distance|weights?|month|doing|ready|improv\\w+)',
+);
+
+/** The logs summed up, for a question on the athlete's own training that nothing else answers. */
+export const reviewIfRelevant = ({ text }: Wishes, brief: Brief): string | undefined =>
+  hasLogs(brief) && OWN_TRAINING.test(text) ? review(brief) : undefined;
+
 /** An answer worked out from the athlete's own numbers, where the message asks for one. */
-export function answerWithNumbers(wishes: Wishes, brief: Brief): string | undefined {
+export function answerWithNumbers(wishes: Wishes, brief: Brief, isOpen: boolean): string | undefined {
   for (const answer of [
     oneRepMaxAnswer,
     liftAnswer,
@@ -202,7 +229,7 @@ export function answerWithNumbers(wishes: Wishes, brief: Brief): string | undefi
     paceAnswer,
     reviewAnswer,
   ]) {
-    const text = answer(wishes, brief);
+    const text = answer(wishes, brief, isOpen);
     if (text) return text;
   }
   return undefined;

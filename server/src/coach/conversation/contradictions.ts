@@ -6,20 +6,26 @@ import { equipmentPhrase } from '../phrases';
 
 /** The question to ask where a message wants two things that cannot both be had. Days and dates are checked apart. */
 export function contradictionIn(wishes: Wishes): string | undefined {
-  const { time, equipment, exercises, activities, race, counts, body } = wishes;
+  const { text, time, equipment, exercises, activities, race, counts, body } = wishes;
   if (time.minutes && time.leastMinutes && time.leastMinutes > time.minutes) {
     return `Sessions can't both fit in ${formatMinutes(time.minutes)} and last at least ${formatMinutes(time.leastMinutes)}. Which should it be?`;
   }
   const sessions = counts.days ?? (counts.runs ?? 0) + (counts.lifts ?? 0);
   if (sessions > (counts.mostDays ?? Infinity)) {
-    return `I plan one session a day, so ${sessions} sessions don't fit in ${counts.mostDays} days. Shall I plan ${counts.mostDays}?`;
+    return `I plan one session a day, so ${sessions} sessions don't fit in ${counts.mostDays} days. Shall I plan ${counts.mostDays} days?`;
   }
-  if (activities.unwanted.includes('run') && (race.distanceM ?? counts.runs) && !wishes.span) {
+  if (
+    activities.unwanted.includes('run') &&
+    (race.distanceM ?? counts.runs ?? /\brunning (?:plan|program)/.test(text)) &&
+    !wishes.span
+  ) {
     return 'You asked for a running plan and also for no running. Which should it be?';
   }
   if (equipment.wantedWithout.length > 0) {
-    return `That needs ${equipmentPhrase(equipment.wantedWithout)}, but you said that you have no equipment. Shall I plan with body weight, or can you get to a gym?`;
+    return `That needs ${equipmentPhrase(equipment.wantedWithout)}, which you also ruled out. Shall I plan with body weight, or do you have some after all?`;
   }
+  if (body.spare.includes('legs') && /\bleg (?:day|workout|session)\b.*\b(?:but|without)\b/.test(text))
+    return 'You asked for a leg session and also to spare your legs. Which should it be?';
   for (const term of exercises.include) {
     const exercise = findExercise(term);
     if (exercises.avoid.includes(term))

@@ -12,12 +12,13 @@ import type { BrainRequest, Draft } from '../request';
 import { weekdayOn } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
 import { contradictionIn } from './contradictions';
-import { shapesAWeek, type PlanIntent } from './intent';
+import type { PlanIntent } from './intent';
 import { makeWorkout } from './makeWorkout';
 import { raceOutlook, weightOutlook } from './outlook';
 import { paragraphs, raceName, sentences } from '../phrases';
 import { NOTHING_FITS, adjustment, assumptions, evidence, overview } from './planText';
 import { remember } from './remember';
+import { shapesAWeek } from './signals';
 
 const MOST_WEEKS = 26;
 /** This many missed sessions in a fortnight count as time off. */
@@ -113,6 +114,7 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
     isSingle: false,
     now: isEdit ? before.memory : undefined,
     nowMinutes,
+    nextDate: ahead[0]?.date,
     hasLoggedLifts: before.lifts.size > 0,
   });
   if (question) return { text: question, memory: request.memory };

@@ -92,10 +92,18 @@ export function makeWorkout(request: BrainRequest, wishes: Wishes, ahead?: PlanS
   const wasCut =
     (memory.workout?.distanceM ?? 0) > (session.distanceM ?? Infinity) * 1.05 &&
     !limitsOn(date, brief.memory).lighter;
+  const [focus] = memory.workout?.focus ?? [];
+  const lostFocus =
+    session.type === 'strength' && focus !== undefined && focus !== 'full' && !session.focus?.includes(focus);
   const text = paragraphs(
     sentences(
       overview(plan, brief, true),
-      adjustment(wishes, changes, brief),
+      adjustment(
+        session.type === 'mobility' ? { ...wishes, body: { ...wishes.body, sore: [] } } : wishes,
+        changes,
+        brief,
+      ),
+      lostFocus && 'Too little of what you asked for fits those limits, so this trains what does.',
       wasCut &&
         'That is shorter than you asked for, to fit your time and to stay within 10% of your longest recent run.',
     ),

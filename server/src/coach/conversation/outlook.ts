@@ -8,6 +8,7 @@ import type { Brief } from '../planning/brief';
 import { raceDemands } from '../planning/outline';
 import { raceSeconds, vdotOf } from '../planning/vdot';
 import type { Wishes } from '../understanding/understand';
+import { anyOf } from '../understanding/wording';
 import { raceName, sentences, roughDistance } from '../phrases';
 import { longestRunM } from './planText';
 
@@ -66,13 +67,20 @@ export function raceOutlook(plan: Plan, { running, today, units, memory }: Brief
 /** The most that goes well in a week. */
 const WEEKLY_KG = { bodyLoss: 1, bodyGain: 0.4, lift: 2.5 };
 
+const TALL_ORDER = anyOf(
+  '(?:(?:double|triple) my \\w+|6 pack|(?:get|be) (?:shredded|ripped|jacked))(?: \\w+){0,2} (?:in|within) (?:(?:a|[1-6]) weeks?|(?:a|1) month|\\d\\d? days)',
+);
+
 /** A warning where a weight to lose, gain or lift is out of reach in the time given. */
 export function weightOutlook(
-  { target, exercises }: Wishes,
+  { target, exercises, text }: Wishes,
   { lifts, weightUnit }: Brief,
 ): string | undefined {
-  if (!target) return undefined;
-  const [lift] = exercises.named;
+  if (!target)
+    return TALL_ORDER.test(text)
+      ? 'That goal is unrealistic in the time: a change like that takes many months, so this plan aims at steady progress.'
+      : undefined;
+  const [lift = exercises.lifts[0]?.name] = exercises.named;
   const last = lift === undefined ? undefined : lifts.get(exerciseKey(lift));
   const nowKg = last && estimateOneRepMax(last.weightKg, Math.max(...last.reps));
   const changeKg = target.change === 'reach' ? target.weightKg - (nowKg ?? Infinity) : target.weightKg;

@@ -1,5 +1,5 @@
 import { coachMemorySchema, type CoachMemory } from '@athlete/core/api/coachPlan';
-import { shiftDate, type LocalDate } from '@athlete/core/calendar';
+import { daysBetween, shiftDate, type LocalDate } from '@athlete/core/calendar';
 import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
 import { EQUIPMENT } from '@athlete/core/exercises/traits';
 import type { Brief } from '../planning/brief';
@@ -17,10 +17,12 @@ export interface Situation {
   now?: Brief['memory'];
   /** The length of the next session of that plan. */
   nowMinutes?: number;
+  nextDate?: LocalDate;
   hasLoggedLifts?: boolean;
 }
 
 const SORE_DAYS = 3;
+const TIRED_DAYS = 2;
 const NO_GYM = /\b(?:home|house|garage|garden|flat|room|own|afford|nothing)\b/;
 const LIFTING = /\b(?:lift|lifts|lifting|powerlifting|bodybuilding)\b/;
 
@@ -82,7 +84,7 @@ type Passing = NonNullable<CoachMemory['temporary']>[number];
 
 function rememberPassing(
   wishes: Wishes,
-  { today, now }: Situation,
+  { today, now, nextDate = today }: Situation,
   memory: CoachMemory,
   extra: Partial<Passing>,
 ): void {
@@ -97,8 +99,10 @@ function rememberPassing(
     added.push({ ...(isLonger ? stated : lasting(SORE_DAYS)), spare: union([], body.sore) });
   if (stated && body.spare.length > 0) added.push({ ...stated, spare: union([], body.spare) });
   if (stated && activities.unwanted.includes('run')) added.push({ ...stated, spare: ['knees'] });
+  // Tiredness eases at least the next session, and a week of them where less work is asked for too.
+  const tiredDays = condition.effort === -1 ? 7 : Math.max(TIRED_DAYS, daysBetween(today, nextDate) + 1);
   if (condition.tired || (condition.effort === -1 && stated))
-    added.push({ ...(stated ?? lasting(2)), lighter: true });
+    added.push({ ...(stated ?? lasting(tiredDays)), lighter: true });
   if ((condition.daysOff ?? 0) >= 5) added.push({ ...lasting(7), lighter: true });
   if (condition.rests && stated) added.push({ ...stated, rest: true });
   if (Object.keys(extra).length > 0) added.push({ ...(stated ?? lasting(7)), ...extra });
@@ -128,7 +132,8 @@ export function remember(wishes: Wishes, before: CoachMemory, situation: Situati
     const earlier = now ? memory.workout : undefined;
     const equipment = equipmentAfter(wishes, earlier?.equipment ?? memory.equipment);
     const kind = workoutKind(wishes);
-    const stretchesSore = kind === 'mobility' ? body.sore.splice(0) : [];
+    // Stiff parts are what a stretch is for, so they are not spared from it.
+    const [stretchesSore, sore] = kind === 'mobility' ? [body.sore, []] : [[], body.sore];
     const afterRun = /\brun\b/.test(wishes.text) || affectsRunning(stretchesSore);
     const focus =
       body.focus.length > 0 ? body.focus : kind === 'mobility' && afterRun ? ['legs' as const] : undefined;
@@ -156,7 +161,12 @@ export function remember(wishes: Wishes, before: CoachMemory, situation: Situati
       (!memory.equipment || wishes.equipment.adds)
     )
       memory.equipment = equipment;
-    rememberPassing({ ...wishes, condition: { ...condition, effort: undefined } }, situation, memory, {});
+    rememberPassing(
+      { ...wishes, body: { ...body, sore }, condition: { ...condition, effort: undefined } },
+      situation,
+      memory,
+      {},
+    );
     return update;
   }
 

@@ -5,6 +5,7 @@ import type { Brief } from '../planning/brief';
 import { raceDemands } from '../planning/outline';
 import { comingDate } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
+import { anyOf } from '../understanding/wording';
 import { dayList } from '../phrases';
 
 /** A memory being brought up to date with one message. */
@@ -17,6 +18,12 @@ export interface Update {
 }
 
 const MOST_RACE_DAYS = 371;
+const SUPPORTS_RUNNING = anyOf(
+  '(?:support|complement|alongside|help|improve) (?:my |the )?(?:running|it|marathon|half)|runners?|(?:just|only) (?:need |want )?the (?:strength|gym|lifting)',
+);
+const CHANGES_DISTANCE = anyOf(
+  'actually|instead|not|meant|chang\\w+|switch\\w*|swap\\w*|make it|same|upgrad\\w+|downgrad\\w+|(?:drop\\w*|mov\\w+|step\\w*|down|up) (?:down |up )?to|its',
+);
 
 export function rememberRace({ race: wish, text }: Wishes, today: LocalDate, update: Update): void {
   const { memory, remarks } = update;
@@ -25,14 +32,14 @@ export function rememberRace({ race: wish, text }: Wishes, today: LocalDate, upd
     delete memory.race;
     if (!wish.distanceM) return;
   }
+  if (wish.dropsGoal) delete memory.race?.goalSec;
   if (wish.impossible) {
     update.question = `That date, "${wish.impossible}", isn't on the calendar. Which day is the race?`;
     return;
   }
   const distanceM = wish.distanceM ?? memory.race?.distanceM;
   if (!distanceM) {
-    if (wish.named && wish.date)
-      update.question = 'How long is the race? Tell me its distance and date, and I will plan up to it.';
+    if (wish.named && wish.date) update.question = 'I can plan up to that day. How long is the race?';
     return;
   }
   if (!wish.distanceM && !wish.date && !wish.goalSec && !wish.shiftDays) return;
@@ -43,9 +50,7 @@ export function rememberRace({ race: wish, text }: Wishes, today: LocalDate, upd
   }
 
   const known = memory.race;
-  const isSameRace =
-    known !== undefined &&
-    (known.distanceM === distanceM || /\b(?:actually|instead|not|meant|change|switch|make it)\b/.test(text));
+  const isSameRace = known !== undefined && (known.distanceM === distanceM || CHANGES_DISTANCE.test(text));
   let date = wish.date ?? (isSameRace ? shiftDate(known.date, wish.shiftDays ?? 0) : undefined);
   if (!date) {
     const weeks =
@@ -107,7 +112,7 @@ function rememberFreeDays({ weekdays, text }: Wishes, asked: number | undefined,
   else if (listsAllDays) delete memory.liftDays;
   if (runDays.length > 0 && runDays.length < (asked ?? on.length)) {
     memory.runDays = WEEKDAYS.filter((day) => runDays.includes(day));
-    memory.runsPerWeek = memory.runDays.length;
+    Object.assign(memory, { activity: 'both', runsPerWeek: memory.runDays.length });
   }
 }
 
@@ -126,6 +131,8 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
     now !== undefined && !wishes.race.distanceM && !/\b(?:only|just|instead)\b/.test(wishes.text);
 
   let { days, runs, lifts } = counts;
+  if (counts.within) days ??= now?.daysPerWeek;
+  if (counts.within === 'instead') [runs, lifts] = [runs && runs + runsNow, lifts && lifts + liftsNow];
   // "I lift on Tuesdays and Fridays and want two runs" counts one kind by its days.
   const { runDays, liftDays } = wishes.weekdays;
   if (runs && liftDays.length > 0) lifts ??= liftDays.length;
@@ -154,6 +161,12 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
     days = runs + lifts;
   } else if (days !== undefined && lifts && lifts < days) runs = days - lifts;
   else days ??= runs || lifts;
+  // Dropping one half of a mixed week leaves the days of the other.
+  if (days === undefined && now?.activity === 'both' && !wishes.span) {
+    if (activities.unwanted.includes('lift')) days = runs = runsNow;
+    else if (activities.unwanted.includes('run') && /\b(?:keep|just|only)\b/.test(wishes.text))
+      days = lifts = liftsNow;
+  }
   if (counts.step)
     days = Math.max(1, Math.min(7, (now?.daysPerWeek ?? memory.daysPerWeek ?? 3) + counts.step));
 
@@ -175,13 +188,11 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
   if (runs && days && runs < days) Object.assign(memory, { activity: 'both', runsPerWeek: runs });
   else if (runs || lifts) {
     // "Two strength sessions to support my running" leaves the running to the athlete.
-    const onlySupports =
-      !runs &&
-      /\b(?:support|complement|alongside|help|improve) (?:my )?running|\brunners?\b/.test(wishes.text);
+    const onlySupports = !runs && SUPPORTS_RUNNING.test(wishes.text);
     const alsoOther =
       (activities.wanted.includes(runs ? 'lift' : 'run') && !onlySupports) ||
       activities.wanted.includes('cardio') ||
-      (!runs && memory.race !== undefined && wishes.race.distanceM !== undefined);
+      (!runs && !onlySupports && memory.race !== undefined && wishes.race.distanceM !== undefined);
     memory.activity = alsoOther ? 'both' : runs ? 'run' : 'lift';
     delete memory.runsPerWeek;
   }

@@ -1,9 +1,9 @@
-import { isStumped, replyTo } from '../builtIn';
+import { isUnsure, replyTo, wishesIn } from '../builtIn';
 import { paragraphs } from '../phrases';
 import { givesMedicalAdvice } from '../guard/modelOutput';
 import type { BrainReply, BrainRequest, Draft } from '../request';
 import { normalise } from '../understanding/normalise';
-import { understand, type Wishes } from '../understanding/understand';
+import type { Wishes } from '../understanding/understand';
 import type { Answer } from './answer';
 import { askModel, type ModelSettings } from './client';
 import { promptFor } from './prompt';
@@ -31,7 +31,7 @@ function isFitToShow(reply: string, { text }: Wishes): boolean {
 function refine(request: BrainRequest, wishes: Wishes, base: Draft, { kind, readings }: Answer): Draft {
   if (kind === 'question' || kind === 'off_topic') return base;
   const fuller = withReadings(wishes, readings);
-  if (isStumped(base)) return fuller ? replyTo(request, fuller, kind) : base;
+  if (isUnsure(base)) return fuller ? replyTo(request, fuller, kind) : base;
   if (!fuller || !base.plan) return base;
 
   const refined = replyTo(request, fuller);
@@ -46,17 +46,17 @@ function refine(request: BrainRequest, wishes: Wishes, base: Draft, { kind, read
  * missed, or an answer where there was none. So however weak the model is, the athlete loses nothing by it.
  */
 export async function replyWithModel(request: BrainRequest, settings: ModelSettings): Promise<BrainReply> {
-  const wishes = understand(request);
+  const wishes = wishesIn(request);
   const base = replyTo(request, wishes);
   const fallback: BrainReply = { ...base, source: 'built-in' };
 
-  const answer = await askModel(settings, promptFor(request, !isStumped(base)));
+  const answer = await askModel(settings, promptFor(request, !isUnsure(base)));
   if (!answer || answer.kind === 'off_topic' || !isFitToShow(answer.reply, wishes)) return fallback;
   if (!quotesTruly(answer.readings, wishes)) return fallback;
   const draft = refine(request, wishes, base, answer);
   // A model that takes a plan for a question, or promises a plan that there isn't, has not followed.
   if ((answer.kind !== 'question') !== (draft.plan !== undefined)) return fallback;
-  if (isStumped(draft)) return { ...draft, text: answer.reply, source: 'model' };
+  if (isUnsure(draft)) return { ...draft, text: answer.reply, source: 'model' };
   if (answer.reply.length > LONGEST_LEAD_IN) return draft === base ? fallback : { ...draft, source: 'model' };
   return { ...draft, text: paragraphs(answer.reply, draft.text), source: 'model' };
 }

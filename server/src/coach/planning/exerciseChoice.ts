@@ -214,8 +214,12 @@ function choose(focus: Focus[], turn: number, isSingle: boolean, limits: DayLimi
   }
 
   // What was asked for by name must survive when time cuts the list short.
-  const belongs = ({ muscles }: CatalogueExercise): boolean =>
-    isSingle || chosen.some((other) => other.muscles[0] === muscles[0]);
+  const belongs = ({ muscles: [main] }: CatalogueExercise): boolean =>
+    isSingle ||
+    chosen.some(
+      ({ muscles, compound }) =>
+        muscles[0] === main || (compound && main === 'glutes' && muscles.includes(main)),
+    );
   const promised = asked.filter(belongs);
   const lead = chosen
     .slice(0, 1)

@@ -1,5 +1,16 @@
 import type { BodyPart, Focus } from '@athlete/core/api/coachPlan';
-import { allMatches, anyOf, endsWith, listReader, NEGATION, startsWith, type Wording } from './wording';
+import { NOT, turnsDown, welcomes } from './stance';
+import { otherWords } from './vocabulary';
+import {
+  allMatches,
+  anyOf,
+  endsWith,
+  lastWords,
+  listReader,
+  startsWith,
+  type Listing,
+  type Wording,
+} from './wording';
 
 export interface BodyReading {
   focus: Focus[];
@@ -10,26 +21,29 @@ export interface BodyReading {
   recovered: BodyPart[];
 }
 
-const BACK = `(?<!\\b(?:get|getting|got|come|coming|came|go|going|im|am|cut|dial|ease|easing|bring|be|scale|it|them|pushed|are|is|step|bounce|way|just|now|build|jump|hold|day|back to|ease me|get me|back on|push|move|moved|put|add|pick it|welcome|drop|knock|put it) )
-  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down)\\b)|(?<=my )backs?|lats|spine|traps`;
-const LEGS = 'legs?|lower body|quads?|hamstrings?|hammies|hams|thighs?|calf|calves';
+const BACK = `(?<!\\b(?:get|getting|got|come|coming|came|go|going|im|am|cut|dial|ease|easing|bring|be|scale|it|them|pushed|are|is|step|bounce|way|just|now|build|jump|hold|day|back to|ease me|get me|back on|push|move|moved|put|add|pick it|weekend|\\w+day|running|welcome|drop|knock|put it) )
+  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down)\\b)|(?<=my |lower |upper )backs?|lats|spine|traps`;
+const UPPER = 'upper body|(?:top|upper) half';
+const LEGS = 'legs?|lower body|(?:bottom|lower) half|quads?|hamstrings?|hammies|hams|thighs?|calf|calves';
 const GLUTES = 'glutes?|butt|bum|booty';
 
 const PARTS: Record<BodyPart, RegExp> = {
   legs: anyOf(`${LEGS}|${GLUTES}`),
   knees: anyOf('knees?'),
   hips: anyOf('hips?|hip flexors?|groin'),
-  ankles: anyOf('ankles?|feet|foot|shins?|achilles'),
-  back: anyOf(`${BACK}|upper body`),
-  core: anyOf('core|abs?|abdominals|stomach|obliques|6 pack|midsection'),
-  chest: anyOf('chest|pecs?|upper body'),
-  shoulders: anyOf('shoulders?|delts?|neck|upper body'),
-  arms: anyOf('arms?|biceps?|triceps?|bis|tris|elbows?|forearms?|guns|upper body'),
+  ankles: anyOf('ankles?|(?<!\\d |on )(?:feet|foot)|shins?|achilles'),
+  back: anyOf(`${BACK}|${UPPER}`),
+  core: anyOf(
+    'core|abs?|abdominals|(?<!empty |full )stomach|tummy|(?<!lose |lose my |reduce )belly(?! fat)|obliques|6 pack|midsection',
+  ),
+  chest: anyOf(`chest|pecs?|${UPPER}`),
+  shoulders: anyOf(`shoulders?|delts?|neck|rotator cuffs?|${UPPER}`),
+  arms: anyOf(`arms?|biceps?|triceps?|bis|tris|elbows?|forearms?|guns|${UPPER}`),
   wrists: anyOf('wrists?|(?<=my )hands?'),
 };
 
 const FOCUSES: Partial<Record<Focus, RegExp>> = {
-  upper: anyOf('upper body'),
+  upper: anyOf(UPPER),
   legs: anyOf(`${LEGS}|knees?|ankles?`),
   glutes: anyOf(`${GLUTES}|hips?`),
   chest: anyOf('chest|pecs?'),
@@ -48,79 +62,90 @@ const FRAGILE = `bad|dodgy|cranky|creaky|sensitive|dicky|gammy|iffy|wonky|grumpy
 const MEASURE =
   '(?:(?:is|are|was|were|feel|feels|feeling|felt|still|so|really|super|very|pretty|a|bit|little|kinda|kind of|totally|completely|absolutely|quite|crazy|too|all|both|got|get|gets|been|have|has|r|just|way|mad|hella|muscles?|now|much|proper|properly|extremely|insanely|rather) )*';
 
-const DESCRIBED = startsWith(
-  'is|are|r|was|were|feel|feels|feeling|felt|like|have|has|still|took|got|wont|dont|doesnt|arent|isnt|never|hurt|hurts|keep|keeps|would|prefer|object|protest',
+type Stance = 'sore' | 'spare' | 'recovered' | 'focus';
+
+// Words before a part.
+const SORE_BEFORE = endsWith(
+  `(?:${SORE}|tired|dead)(?: (?:in|from|after|my|the|left|right|all over|yesterdays?|heavy))*|(?:did|trained|killed|worked|crushed|smashed|(?<=(?:i|already|just) )hit)(?: my| heavy)?|
+  recover\\w* from|(?<!stretch\\w* |cool ?down |look |looking )after(?: yesterdays| my)?(?= ?$)|yesterday was|cant (?:feel|lift|move|raise|straighten) my`,
 );
-const WANTS_WORK = anyOf(
-  'weak|small|skinny|lagging|tiny|flabby|priority|focus|goal|grow|growing|needs? (?:more )?work|favou?rite|main|ok|okay',
+const SPARE_BEFORE =
+  endsWith(`(?:${FRAGILE})(?: left| right)?|(?:eas(?:y|ier)|gentle|gentler|kind|nice|light|careful|soft|mindful|cautious|history|issues?|trouble|problems?) (?:on|to|with|for|of)(?: my| the)?(?: \\w+)?|
+  (?:spare|sparing|spares|protect|protecting|rest|resting|save|saving|mind|watch|baby|off|around|about|look after|minimal|low)(?: my| the| of)*(?: left| right)?`);
+const WANTS_WORK =
+  anyOf(`focus\\w*|bigger|stronger|strong|grow|growing|build|building|train|hit|hits|work|working|more|extra|target\\w*|do|give me|for|want|tone|
+  strengthen|improve|develop|emphasi\\w+|prioriti\\w+|priority|blast|smash|destroy|torch|burn|pump|sculpt|stretch\\w*|loosen|mobility|open\\w*|
+  weak(?! spot)|small|skinny|lagging|tiny|flabby|goal|favou?rite|main|mainly|mostly|killer|brutal|heavy|finisher|burner|circuit|routine|exercises|nice|big|definition`);
+
+// Words after it.
+const RECOVERED = startsWith(
+  `${MEASURE}(?:fine|better|recovered|ok|okay|good|great|fresh(?! for)|back to normal|(?:not|no longer|arent|isnt) (?:${SORE}))`,
+);
+const SORE_AFTER = startsWith(
+  `${MEASURE}(?:${SORE}|dead|heavy|tired|done|gone|beat|exhausted|needs? (?:a (?:break|rest)|(?:\\w+ ){1,2}(?:days? )?off)|(?:day |session |workout )?(?:yesterday|last night)|(?:day )?(?:wrecked|killed|destroyed) me)`,
+);
+const SPARE_AFTER = startsWith(
+  `${MEASURE}(?:${FRAGILE}|friendly|safe|sparing|issues?|problems?|trouble|(?:not|arent|isnt) (?:great|the best)|(?:dont|doesnt) (?:like|love)|hates?|cant|alone|out of it|off limits|fresh for|
+  plays? up|acts? up|acting up|playing up|a (?:rest|break|day off|breather)|complains?)`,
+);
+const NAMES_THE_WORK = startsWith('day|workout|session|only|focus|focused|instead|please');
+/** "So don't stress it", "leave them alone". */
+const SPARED_AFTER_ALL = anyOf(
+  `(?:please|be) (?:careful|gentle)|go (?:easy|gently)|(?:${NOT}|nothing|avoid|without)(?: \\w+){0,3} (?:stress|load|strain|aggravat|annoy|upset|hammer|bother|us|work)\\w* (?:it|them)|(?:around|spare|protect|easy on|careful with|off|rest) (?:it|them)|(?:it|them) alone`,
 );
 
-type Stance = 'sore' | 'spare' | 'recovered' | 'focus';
+function stanceBefore(words: string): Stance | undefined {
+  if (SORE_BEFORE.test(words)) return 'sore';
+  if (welcomes(words)) return 'focus';
+  if (SPARE_BEFORE.test(words)) return 'spare';
+  const near = words.split(/\b(?:and (?=\w+ )|just|only|focus|want(?<!dont want))/).at(-1) ?? '';
+  if (turnsDown(near) && !anyOf('equipment|weights|gym|lose').test(near)) return 'spare';
+  return WANTS_WORK.test(lastWords(words, 6)) ? 'focus' : undefined;
+}
+
+function stanceAfter(words: string): Stance | undefined {
+  if (RECOVERED.test(words)) return 'recovered';
+  if (SORE_AFTER.test(words)) return 'sore';
+  if (SPARE_AFTER.test(words)) return 'spare';
+  return NAMES_THE_WORK.test(words) ? 'focus' : undefined;
+}
 
 const readLists = listReader<Stance>(
   Object.values(PARTS)
     .map(({ source }) => source)
     .join('|'),
-  {
-    before: (words) => {
-      if (
-        endsWith(
-          `(?:${SORE}|tired|dead)(?: (?:in|from|after|my|the|left|right|all over|yesterdays?|heavy))*|(?:did|trained|hit|killed|worked)(?: my| heavy)?|recover\\w* from|day after|yesterday was`,
-        ).test(words)
-      )
-        return 'sore';
-      if (
-        endsWith(`(?:${FRAGILE})(?: left| right)?|(?:eas(?:y|ier)|gentle|gentler|kind|light|careful|soft) (?:on|to|with|for|of)(?: my| the)?(?: \\w+)?|
-      (?:spare|sparing|spares|protect|protecting|rest|resting|save|saving|mind|watch|baby|off|around|about)(?: my| the| of)*(?: left| right)?`).test(
-          words,
-        )
-      )
-        return 'spare';
-      const near = words.split(/\b(?:and (?=\w+ )|just|only|focus|want(?<!dont want))/).at(-1) ?? '';
-      if (
-        NEGATION.test(near) &&
-        !anyOf('equipment|weights|gym|never skip|dont skip|dont forget|lose').test(near)
-      )
-        return 'spare';
-      return anyOf('focus|bigger|grow|build|train|hit|work|more|target|do|give me').test(words)
-        ? 'focus'
-        : undefined;
-    },
-    after: (words) => {
-      if (
-        startsWith(
-          `${MEASURE}(?:fine|better|recovered|ok|okay|good|fresh|great|back to normal|(?:not|no longer|arent|isnt) (?:${SORE}))`,
-        ).test(words)
-      )
-        return 'recovered';
-      if (
-        startsWith(
-          `${MEASURE}(?:${SORE}|dead|heavy|tired|done|gone|beat|exhausted|need a (?:break|rest)|needs a (?:break|rest)|(?:day |session |workout )?(?:yesterday|last night)|(?:day )?(?:wrecked|killed|destroyed) me)`,
-        ).test(words)
-      )
-        return 'sore';
-      if (
-        startsWith(
-          `${MEASURE}(?:${FRAGILE}|friendly|safe|sparing|issues?|problems?|trouble|not great|not the best|arent great|isnt great|dont like|doesnt like|hates?|cant|alone|out of it|off limits|plays? up|acts? up|acting up|playing up|a (?:rest|break|day off|breather)|complains?)`,
-        ).test(words)
-      )
-        return 'spare';
-      return startsWith('day|workout|session|only|focus|focused|instead').test(words) ? 'focus' : undefined;
-    },
-  },
+  { before: stanceBefore, after: stanceAfter },
 );
+
+const JOINT = anyOf('knees?|hips?|ankles?|wrists?|elbows?|back|shoulders?|neck|spine|achilles');
+const IS_RECENT = anyOf('today|yesterday|yesterdays|last night|still|after|from|right now|few days|\\d days');
+const DESCRIBED = startsWith(
+  'is|are|r|was|were|feel|feels|feeling|felt|like|have|has|still|took|got|wont|dont|doesnt|arent|isnt|never|hurts?|keeps?|would',
+);
+
+function stanceOf({ text, led, followed, before, after, next }: Listing<Stance>): Stance {
+  const told = (['recovered', 'sore', 'spare'] as const).find((each) => each === led || each === followed);
+  if (told) return told;
+  const isOwn = /\b(?:my|the)(?: left| right)?$/.test(before);
+  const isRemark =
+    DESCRIBED.test(after) ||
+    ((isOwn || /^of\b/.test(after)) && otherWords(`${lastWords(before, 5)} ${after}`).length > 0);
+  // Whatever else is said about how a part is, it is seldom a wish to train it.
+  const isComplaint =
+    SPARED_AFTER_ALL.test(next) || (isRemark && !led && !followed && !WANTS_WORK.test(after));
+  if (!isComplaint) return 'focus';
+  // Muscles get over it, where a joint that is complained of stays that way.
+  return JOINT.test(text) && !IS_RECENT.test(`${before} ${after} ${next}`) ? 'spare' : 'sore';
+}
 
 export function readBody(wording: Wording): BodyReading {
   const reading: BodyReading = { focus: [], sore: [], spare: [], recovered: [] };
-  for (const { text, led, followed, before, after } of readLists(wording)) {
-    // Whatever else is said about how a part is, it is seldom a wish to train it.
-    const isComplaint = !led && !followed && DESCRIBED.test(after) && !WANTS_WORK.test(`${before} ${after}`);
-    const stances = [led, followed, isComplaint && 'sore'];
-    const stance = (['recovered', 'sore', 'spare'] as const).find((each) => stances.includes(each));
+  for (const listing of readLists(wording)) {
+    const stance = stanceOf(listing);
     // Some parts are known only after "my", and these words are now known to name one.
-    const parts = `my ${text}`;
-    if (stance) reading[stance].push(...allMatches(parts, PARTS));
-    else reading.focus.push(...allMatches(parts, FOCUSES));
+    const parts = `my ${listing.text}`;
+    if (stance === 'focus') reading.focus.push(...allMatches(parts, FOCUSES));
+    else reading[stance].push(...allMatches(parts, PARTS));
   }
   if (
     anyOf('upper body only|only upper body').test(wording.whole) &&
@@ -128,7 +153,14 @@ export function readBody(wording: Wording): BodyReading {
     reading.sore.length === 0
   )
     reading.spare.push('legs');
-  if (wording.has(anyOf('cant (?:walk|sit down)|barely (?:walk|sit)|stairs'))) reading.sore.push('legs');
+  if (
+    wording.has(
+      anyOf(
+        'cant (?:walk|sit down)|barely (?:walk|sit)|stairs (?:are|is|hurt)|(?:manage|do|climb|down|with) (?:the )?stairs(?! workout)',
+      ),
+    )
+  )
+    reading.sore.push('legs');
   const isSore = wording.has(anyOf(`(?<!not |no |no longer |isnt )(?:sore|doms)`));
   if (
     isSore &&

@@ -9,11 +9,13 @@ import {
 } from '@athlete/core/calendar';
 import type { DistanceUnit } from '@athlete/core/units';
 import { en } from 'chrono-node';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { subYears } from 'date-fns/subYears';
 import type { BrainRequest } from '../request';
-import { DAY } from './normalise';
-import { anyOf, endsWith, lastWords, NUMBER, startsWith, type Wording } from './wording';
+import { DAY, MONTH } from './normalise';
+import { anyOf, endsWith, lastWords, NUMBER, startsWith, type Mention, type Wording } from './wording';
 
 export interface Span {
   from: LocalDate;
@@ -44,9 +46,8 @@ export function daysIn([count, unit = 'day']: (string | undefined)[]): number {
   return Math.min(3_650, Math.round((Number(count) || 1) * (DAYS_IN[unit] ?? 1)));
 }
 
-const MONTH = `(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|
-  oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`;
-const DAY_OF_MONTH = '\\d{1,2}(?:st|nd|rd|th)?(?![.:]\\d| (?:km|mile|min|x|days?|runs?|weeks?|times)\\b)';
+const DAY_OF_MONTH =
+  '(?<!sub |under )\\d{1,2}(?:st|nd|rd|th)?(?![.:]\\d| (?:km|mile|min|x|days?|runs?|weeks?|times)\\b)';
 const CALENDAR_DATE = anyOf(`(?:${DAY} (?:, )?)?(?:the )?(
   \\d{4}[-/]\\d\\d?[-/]\\d\\d?|\\d\\d?[./-]\\d\\d?[./-]\\d{2,4}|\\d\\d?/\\d\\d?(?![/\\d]| (?:days|x|times|runs|min|split))|
   (?:${MONTH} (?:the )?${DAY_OF_MONTH}|${DAY_OF_MONTH} (?:of )?${MONTH})(?:(?: ,)? 20\\d\\d)?)`);
@@ -54,13 +55,29 @@ const VAGUE_MONTH = anyOf(
   `(in|by|for|this|next|early|mid|late|end of|start of|beginning of|middle of) (${MONTH})(?: (20\\d\\d))?`,
 );
 const PLACES = [['last'], ['first', '1st'], ['second', '2nd'], ['third', '3rd'], ['fourth', '4th']];
-const NTH_WEEKDAY = anyOf(`(${PLACES.flat().join('|')}) (${DAY}|weekend) (?:in|of) (${MONTH})`);
+const NTH_WEEKDAY = anyOf(`(${PLACES.flat().join('|')}) (${DAY}|weekend|week) (?:in|of) (${MONTH})`);
+/** "Sunday week", "two weeks on Sunday", "the Sunday after next". */
+const WEEKS_FROM_DAY = anyOf(
+  `(\\d\\d?|a) weeks? (?:on|from|this) (?:this |next )?(${DAY}|tomorrow)|(?<!every |a )(${DAY}) (?:week|after next)`,
+);
+/** Their middles, north of the equator. */
+const SEASONS: Record<string, string> = {
+  spring: 'april',
+  summer: 'july',
+  autumn: 'october',
+  fall: 'october',
+};
+const SEASON = anyOf(`(?:this|next|in|the|a|an) (${Object.keys(SEASONS).join('|')})`);
+const EASTER = anyOf('(?:by|on|at|about|for) easter(?: sunday| weekend)?');
+const END_OF_MONTH = anyOf('end of (the|this|next) month');
 const ORDINAL_ALONE = anyOf('the (\\d\\d?)(?:st|nd|rd|th)(?! (?:day|run|session|week|time))');
 const COUNTDOWN = [
   anyOf(
     `(?:in|within|(?<=have |got |ive )) ?(?:about |just |only |like |exactly |under |over )?${PERIOD}(?! a week| ago)`,
   ),
-  anyOf(`${PERIOD} (?:away|out|from now|from today|to go|left|until|till|til|to train|to prepare|time)`),
+  anyOf(
+    `${PERIOD} (?:away|out|from now|from today|to go|left|until|till|til|to train|to prepare|time|to (?:my|the|get ready))`,
+  ),
 ];
 const NEAR_DAY = anyOf(`(this|next|on|is|by) (?:coming )?(${DAY}|weekend|month|week)|(tomorrow)`);
 const PAST = anyOf('never|havent|hasnt|not|missed|first time|did|ran|was');
@@ -76,7 +93,7 @@ export interface DateReading {
 function calendarDate(text: string, today: LocalDate, units: DistanceUnit): LocalDate | undefined {
   // 4/5 is the fifth of April where people run in miles.
   const parser = units === 'mi' || /[a-z]/.test(text) ? en.casual : en.GB;
-  const [found] = parser.parse(text, parseISO(`${today}T12:00`), { forwardDate: true });
+  const [found] = parser.parse(text.replace(' the ', ' '), parseISO(`${today}T12:00`), { forwardDate: true });
   if (!found?.start.isCertain('day')) return undefined;
   const date = localDateOf(found.start.date());
   // With no year, a day of the last few weeks is one that has passed rather than next year's.
@@ -84,16 +101,38 @@ function calendarDate(text: string, today: LocalDate, units: DistanceUnit): Loca
   return hasJustPassed ? localDateOf(subYears(found.start.date(), 1)) : date;
 }
 
+/** Gauss's rule, which holds from 1982 to 2048. */
+function easterOf(year: number): LocalDate {
+  const fullMoon = shiftDate(`${year}-03-21`, (19 * (year % 19) + 24) % 30);
+  return comingDate('sun', shiftDate(fullMoon, 1));
+}
+
+const OF_ANOTHER_EVENT = anyOf(
+  '(?:not|from|instead of|since|until)$|did|ran|started|starting|birthday is|holiday|vacation|away|tune up|warm up race|(?<!it |race |date )was',
+);
+const CORRECTS = anyOf('sorry|mean|meant|actually|now|moved|changed|rescheduled|postponed');
+
+/** Of several dates, a correction counts, or else the first that comes after the race is named at `raceAt`. */
+function dateOfRace(dates: Mention[], raceAt: number, message: string): Mention | undefined {
+  const possible = dates.filter(({ before }) => !OF_ANOTHER_EVENT.test(lastWords(before, 6)));
+  const [first] = possible;
+  const last = possible.at(-1);
+  if (!first || !last)
+    return dates.length === 1 && !endsWith('not|from|since').test(dates[0]?.before ?? '')
+      ? dates[0]
+      : undefined;
+  if (CORRECTS.test(message.slice(first.index, last.index))) return last;
+  return possible.find(({ index }) => index > raceAt) ?? last;
+}
+
 /** The day of a race or goal. Weekday names count only when `nearDays` says that they speak of the race. */
 export function readDate(
   wording: Wording,
   { today, units, memory }: BrainRequest,
   nearDays: RegExp,
+  raceAt = Infinity,
 ): DateReading {
-  const dates = wording
-    .take(CALENDAR_DATE)
-    .filter(({ before }) => !endsWith('not|from|instead of').test(before));
-  const typed = dates.at(-1)?.groups[0];
+  const typed = dateOfRace(wording.take(CALENDAR_DATE), raceAt, wording.whole)?.groups[0];
   if (typed) {
     const date = calendarDate(typed, today, units);
     return date ? { date } : { impossible: typed };
@@ -104,13 +143,19 @@ export function readDate(
     const [place = '', name = '', month] = nth.groups;
     const first = calendarDate(`${month} 28`, today, units)?.replace(/28$/, '01') ?? today;
     const days = [0, 1, 2, 3, 4].map((week) =>
-      shiftDate(comingDate(name === 'weekend' ? 'sun' : weekdayNamed(name), first), week * 7),
+      shiftDate(comingDate(name.startsWith('week') ? 'sun' : weekdayNamed(name), first), week * 7),
     );
     const inMonth = days.filter((day) => day.slice(0, 7) === first.slice(0, 7));
     return {
       date: inMonth.at(PLACES.findIndex((words) => words.includes(place)) - 1),
-      rough: name === 'weekend',
+      rough: name.startsWith('week'),
     };
+  }
+
+  const [later] = wording.take(WEEKS_FROM_DAY, ({ before }) => !/\d (?:days|x|times|runs)$/.test(before));
+  if (later) {
+    const [weeks, day, dayAlone = ''] = later.groups;
+    return { date: shiftDate(nearDate(day ?? dayAlone, today), daysIn([weeks, 'week'])) };
   }
 
   for (const pattern of COUNTDOWN) {
@@ -119,7 +164,7 @@ export function readDate(
       ({ before, after, groups, text }) =>
         !PAST.test(lastWords(before, 3)) &&
         !startsWith('off|of running|of training').test(after) &&
-        (groups[1] !== 'day' || /^in|away|out|until|to go/.test(text)),
+        (groups[1] !== 'day' || /^in|away|out|until|till|to go|from/.test(text)),
     );
     if (countdown) return { date: shiftDate(today, daysIn(countdown.groups)) };
   }
@@ -132,6 +177,21 @@ export function readDate(
     if (date) return { date: comingDate('sun', date), rough: true };
   }
 
+  if (wording.take(EASTER).length > 0) {
+    const year = Number(today.slice(0, 4));
+    return { date: easterOf(year) > today ? easterOf(year) : easterOf(year + 1), rough: true };
+  }
+
+  const [season] = wording.take(SEASON, ({ before }) => !PAST.test(before));
+  const middle = season && calendarDate(`${SEASONS[season.groups[0] ?? '']} 12`, today, units);
+  if (middle) return { date: comingDate('sun', middle), rough: true };
+
+  const [end] = wording.take(END_OF_MONTH);
+  if (end) {
+    const lastDay = endOfMonth(addMonths(parseISO(today), end.groups[0] === 'next' ? 1 : 0));
+    return { date: comingDate('sun', shiftDate(localDateOf(lastDay), -6)), rough: true };
+  }
+
   const [ordinal] = wording.take(ORDINAL_ALONE, ({ before }) => !/\bnot$/.test(before));
   if (ordinal) {
     const day = (ordinal.groups[0] ?? '').padStart(2, '0');
@@ -142,8 +202,9 @@ export function readDate(
     return calendarDate(text, today, units) ? { date: text } : { impossible: ordinal.text };
   }
   if (
-    wording.take(anyOf('yesterday|last (?:week|weekend|month)'), ({ before }) => nearDays.test(before))
-      .length > 0
+    wording.take(anyOf(`yesterday|last (?:week|weekend|month|${DAY})`), ({ index }) =>
+      nearDays.test(wording.whole.slice(0, index).trim()),
+    ).length > 0
   ) {
     return { date: shiftDate(today, -1), rough: true };
   }
@@ -159,7 +220,7 @@ export function readDate(
 }
 
 const FOR_PERIOD = anyOf(`(?:for|next|away|travell?ing) (?:the )?(?:next )?${PERIOD}(?! a week)`);
-const UNTIL_DAY = anyOf(`(?:until|till|til) (${DAY}|tomorrow)`);
+const UNTIL_DAY = anyOf(`(?:until|till|til) (?:next |this )?(${DAY}|tomorrow)`);
 
 /** The days that a passing circumstance covers: "today", "all week", "for 10 days". */
 export function readSpan(wording: Wording, today: LocalDate, isPassing: boolean): Span | undefined {
@@ -174,7 +235,13 @@ export function readSpan(wording: Wording, today: LocalDate, isPassing: boolean)
   );
   if (end) return { from: today, until: nearDate(end.groups[0] ?? 'today', today) };
   if (wording.has(/\bnext week\b/)) return lasting(7, shiftDate(mondayOf(today), 7));
-  if (wording.has(anyOf('(?:this|all|the|easy|easier|light|lighter|recovery|deload|down) week')))
+  if (
+    wording.has(
+      anyOf(
+        '(?:this|all|(?<!across |over |through )the|easy|easier|light|lighter|recovery|deload|down) week',
+      ),
+    )
+  )
     return lasting(7);
   if (wording.has(/\btomorrow\b/))
     return wording.has(/\btoday\b/) ? lasting(2) : lasting(1, shiftDate(today, 1));

@@ -1,89 +1,112 @@
 import { DAY } from './normalise';
-import { anyOf, endsWith, lastWords, listReader, NEGATION, startsWith, type Listing } from './wording';
+import { isTakenBack, isTurnedDown, JUST_THESE, LINKING, NEGATION, NOT, turnsDown } from './stance';
+import { otherWords } from './vocabulary';
+import { anyOf, endsWith, lastWords, listReader, startsWith, type Listing } from './wording';
 
 // Whether the days that a message names are for training, are taken, or are given back.
 
 type Stance = 'on' | 'off' | 'freed';
 
+const TRAIN = 'train|run|jog|lift|gym|workout|exercise';
 const TRAINING =
-  anyOf(`train|training|run|runs|running|lift|lifts|lifting|gym|workouts?|workout|sessions?|exercise|
-  available|free|plan|days?|x|times|week|min|only|just|prefer|strength|weights|cardio|schedule|program|do|make it|
-  use|go|can|works?|best|good|time|stick|switch|change|instead|ideally|please|mornings?|evenings?|nights?|lunch`);
+  anyOf(`(?<!(?:team|club|school|football|rugby) )(?:${TRAIN}|training|runs|running|lifts|lifting|workouts|sessions?|strength|weights|cardio)|
+  available|availability|plan|x|times|min|only|prefer|schedule|program|can|could|best|ideally|stick|switch|instead`);
+/** What leaves a day open. */
+const FREEDOM =
+  anyOf(`(?<!(?:keep|leave|keeping) (?:\\w+ )?)free|window|spare|(?:have|got|get) (?:the |more |most |some )*time|(?:finish|off|home|out) early|early finish|
+  (?:im|am|i get|ive got|i have) off|off work|days? off (?:work|are|is)|(?:dont|not) work(?:ing)? on|work(?:ing)? from home|wfh|(?:have|got) (?:childcare|a sitter|a babysitter)|
+  (?:at|in) (?:nursery|daycare|preschool|their (?:dads|mums|moms))|opens?|quiet`);
 const COMMITMENT =
-  anyOf(`rest|resting|busy|away|unavailable|off on|off(?= ?$)|(?<!before |after |off )work(?! for)|working|
-  shifts?|class|classes|church|family|kids|football|soccer|tennis|basketball|netball|hockey|bjj|judo|karate|boxing|dance|pilates|padel|squash|golf|volleyball|cricket|childcare|band practice|oncall|on call|rugby|climbing|yoga|choir|
-  practice|play|coach|teach|school|uni|lectures|travel|date night|commute|closed|meetings?|(?:at|of) work|sleep|office|overtime|appointments?|lessons?|volunteer|block|blocked`);
-const LINKING =
-  '(?:(?:is|are|i|im|its|now|also|both|all|always|really|just|actually|usually|kind of|a|my|as|be|will|must|should|has to|have to|needs? to|stays?|completely|totally|mornings?|evenings?|nights?) )*';
+  anyOf(`rest|resting|busy|away|unavailable|off on|off(?= ?$)|(?<!before |after |off |that |which |days )work(?! for| best| well)|working|shuts?|clos(?:ed|es|ing)|
+  shifts?|(?:on|do|doing) (?:nights|lates|earlies|doubles|call)|class|classes|church|mass|mosque|temple|sabbath|shabbat|family|kids|childcare|
+  football|soccer|tennis|basketball|netball|hockey|bjj|judo|karate|boxing|dance|pilates|padel|squash|golf|volleyball|cricket|rugby|climbing|yoga|choir|
+  match|game|team|practice|play|coach|teach|school|uni|lectures|travel|date night|commute|meetings?|sleep|office|overtime|oncall|appointments?|
+  lessons?|volunteer|block|blocked|late`);
+const OF_THE_DAY = `${LINKING}(?:(?:mornings?|evenings?|nights?|days?|non negotiable|full) ${LINKING})?`;
 const FOLLOWED_OFF =
-  startsWith(`${LINKING}(?:off|out|rest|busy|bad|no go|no good|no possible|no can|no(?=$)|not|never|cant|dont|doesnt|wont|arent|
-  isnt|impossible|unavailable|taken|booked|blocked|full|hard|tough|tricky|difficult|sacred|gone|no longer|reserved|for (?:rest|resting|family|recovery|the kids|the family)|
-  no (?:training|running|workouts?|gym|time)|(?<=\\b(?:is|are) )for (?!(?:the |my )?(?:run|lift|gym|train|\\d|an? |strength|weights|legs|cardio))\\w+)`);
+  startsWith(`(?!(?:are|is) back)${OF_THE_DAY}(?:off|out|rest|busy|bad|not|never|dont|doesnt|wont|arent|isnt|taken|booked|blocked|full(?! body| gym)|hard|tough|tricky|difficult|sacred|
+  no longer|reserved|spoken for|back$|alone|clear|empty|belongs?|myself|clash\\w*|conflict\\w*|for (?:rest|resting|family|recovery|the kids|the family)|
+  no (?:training|running|workouts?|gym|time)|nothing$|(?<=\\b(?:is|are) )for (?!(?:the |my )?(?:run|lift|gym|train|\\d|an? |strength|weights|legs|cardio))\\w+)`);
 const FOLLOWED_FREED =
-  startsWith(`${LINKING}(?:(?:fine|ok|okay|good|possible|available|open|free|works?|doable)\\b.*\\b(?:now|again|too|after all|as well)|
-  (?<=now )(?:fine|ok|okay|good|free|open|available|works?)|back|fine|ok|okay|too|as well|again|now|opened up|freed up)`);
-
-const OTHER_PURSUIT = endsWith(
-  '(?:i|ive|we) (?:already |also |usually )?(?:do|have|got|have got|go|go to|take|attend) (?!(?:every|time|it|them|only|just|on|the gym|gym|free|access|my|an?|to|more|about)\\b)[a-z]+(?: [a-z]+)??(?: on| every)?',
+  startsWith(`${OF_THE_DAY}(?:(?:fine|ok|okay|good|possible|available|open|free|works?|doable)\\b.*\\b(?:now|again|too|after all|as well)|
+  (?<=now )(?:fine|ok|okay|good|free|open|available|works?)|(?<=are |is )back|fine|ok|okay|too$|as well|again|now$|opened up|freed up)`);
+const FOLLOWED_ON = startsWith(
+  `${OF_THE_DAY}(?:only|(?:work|suit)s?(?: best| well| me| for me)*$)|it is$|warrior|(?:are|is) (?:my |the )?(?:only )?(?:training|gym|workout|running|run|lifting|free) days?`,
 );
-const ONLY = endsWith('(?:only|just)(?: \\w+){0,3}');
+
+const ONLY = endsWith(`(?:${JUST_THESE})(?: \\w+){0,3}`);
 const NEGATED = endsWith(`${NEGATION.source}(?: on)?`);
 const GIVES_BACK = endsWith(
   'can (?:also|now) \\w+(?: on)?|add|also do|bring back|include|including|(?:dont|no longer) (?:need|mind|work)(?: on)?',
 );
-const ALL_BUT = endsWith('(?:days?|all|week|anything|everything) (?:but|bar)(?: the| on)?');
-const TRAINS_ON = endsWith('(?:train|run|lift|gym|workout|free|available)(?: on)?');
-
-function stanceBefore(words: string): Stance | undefined {
-  if (ONLY.test(words) && !NEGATED.test(words)) return 'on';
-  if (endsWith('(?:free up|clear)(?: my| the)?').test(words) && !/\b(?:can|could) free up/.test(words))
-    return 'off';
-  if (GIVES_BACK.test(words)) return 'freed';
-  const near = words.split(/\b(?:and|with) (?=\w+ )/).at(-1) ?? '';
-  const negatesOthers = /\bno (?:equipment|gym|weights|race)\b/.test(near);
-  if ((NEGATION.test(near) && !negatesOthers) || ALL_BUT.test(words)) return 'off';
-  if (COMMITMENT.test(near) && !TRAINS_ON.test(near)) return 'off';
-  return anyOf('can|available|free|train|run|lift').test(near) ? 'on' : undefined;
-}
-
-const FOLLOWED_ON = startsWith(`${LINKING}only|(?:are|is) the only|work(?:s| best| for me)?$`);
-const CLASHES = startsWith(`${LINKING}(?:clash|conflict|overlap|collide)\\w*`);
-const TELLS_OF_THE_DAY = startsWith('i|im|is|are|ive|we');
-const TELLS_OF_THEMSELVES = startsWith(
-  '(?:i|im|ive|we)(?! (?:think|guess|suppose|reckon|want|need|like|would|hope))',
+const ALL_BUT = endsWith('(?:days?|all|week|anything|everything) (?:but|bar|save)(?: the| on| for)?');
+const TRAINS_ON = endsWith(`(?:${TRAIN}|free|available)(?: on)?`);
+/** "The only day I can't do", whichever side of the day it stands. */
+const THE_BAD_DAYS = anyOf(`(?:only|1|the) days? (?:\\w+ ){0,2}(?:${NOT}|busy|out|unavailable|away)`);
+const THE_GOOD_DAYS = anyOf(
+  '(?:only|the) (?:\\w+ )?(?:days?|evenings?|mornings?|nights?|times?|slots?) (?:that|which|i|ive|im|when)',
 );
 
+function stanceBefore(words: string): Stance | undefined {
+  if (THE_BAD_DAYS.test(words)) return 'off';
+  if ((THE_GOOD_DAYS.test(words) && !/\bi work\b/.test(words)) || (ONLY.test(words) && !NEGATED.test(words)))
+    return 'on';
+  if (endsWith('(?<!can |could )(?:free up|clear)(?: my| the)?').test(words)) return 'off';
+  if (GIVES_BACK.test(words)) return 'freed';
+  const near = words.split(/\b(?:and|with) (?=\w+ )/).at(-1) ?? '';
+  if (turnsDown(near.replace(/\bno (?:equipment|gym|weights)\b/, '')) || ALL_BUT.test(words)) return 'off';
+  if (FREEDOM.test(near)) return 'on';
+  if (COMMITMENT.test(near) && !TRAINS_ON.test(near)) return 'off';
+  return anyOf('can|available|train|run|lift').test(near) ? 'on' : undefined;
+}
+
 function stanceAfter(words: string): Stance | undefined {
-  if (FOLLOWED_OFF.test(words) && !startsWith('off work|(?:are|is) my (?:days?|only)').test(words))
-    return 'off';
-  if (FOLLOWED_FREED.test(words)) return 'freed';
+  if (THE_BAD_DAYS.test(words)) return 'off';
   if (FOLLOWED_ON.test(words) && !/\bi work/.test(words)) return 'on';
+  if (startsWith('off work|(?:are|is) my (?:days off$|days$|only)').test(words)) return 'on';
+  if (FOLLOWED_OFF.test(words) || isTurnedDown(words)) return 'off';
+  if (FOLLOWED_FREED.test(words)) return 'freed';
   const opening = words.split(' ').slice(0, 7).join(' ');
-  return CLASHES.test(words) || (TELLS_OF_THE_DAY.test(words) && COMMITMENT.test(opening))
-    ? 'off'
-    : undefined;
+  if (!startsWith('i|im|is|are|ive|we').test(words)) return undefined;
+  return FREEDOM.test(opening) ? 'on' : COMMITMENT.test(opening) ? 'off' : undefined;
 }
 
 export const readDayLists = listReader<Stance>(
-  `${DAY}(?: (?:to|through|thru|till|until) ${DAY})?|weekend|weekday|during the week`,
+  `(?:${DAY}(?: (?:to|through|thru|till|until) ${DAY})?|weekend|weekday)(?: (?:mornings?|afternoons?|evenings?|nights?|(?:after|before) (?:work|school)|(?:at )?(?:\\d\\d? [ap]m|lunch\\w*))(?= (?:(?:and|or|plus|maybe|on|also|,) )+${DAY}))?`,
   { before: stanceBefore, after: stanceAfter },
 );
 
-export function stanceOf({ led, followed, before, after }: Listing<Stance>): Stance {
+/** "So those are my gym days", "that's when I can go". */
+const CLAIMED_FOR_TRAINING =
+  anyOf(`(?:those|thats|these|they|theyre|which)(?: days)? (?:are |is )?(?:(?:my|the) (?:only |best )?(?:training|gym|workout|run|running|lifting|window|chance|slots?|free)|when i (?:can|${TRAIN})|suit|work)|
+  (?:${TRAIN}|go|use) (?:then|on (?:those|them|these|both|all)|those)`);
+const OTHER_PURSUIT = endsWith(
+  '(?:i|ive|we) (?:already |also |usually )?(?:do|have|got|have got|go|go to|take|attend) (?!(?:every|time|it|them|only|just|on|the gym|gym|free|access|my|an?|to|more|about)\\b)[a-z]+(?: [a-z]+)??(?: on| every)?',
+);
+const TELLS_OF_LIFE = anyOf(
+  'have|got|is|are|im|ive|we|i(?! (?:think|guess|suppose|reckon|want|need|like|would|hope))',
+);
+
+/** `areTooFew` says that these days alone could not hold the sessions that are asked for. */
+export function stanceOf(
+  { led, followed, before, after, next }: Listing<Stance>,
+  areTooFew: boolean,
+): Stance {
+  if (isTakenBack(next)) return 'off';
+  const afterthought = `${after} , ${next}`;
+  if (CLAIMED_FOR_TRAINING.test(afterthought) && !turnsDown(afterthought)) return 'on';
   // "can't train except on Mondays"
   if (/\b(?:cant|no time|never|not)\b.*\b(?:except|other than|apart from)\b/.test(before)) return 'on';
-  if (OTHER_PURSUIT.test(before) && !TRAINING.test(lastWords(before.replace(/\b(?:do|go)\b/g, ''), 3)))
-    return 'off';
+  const trains = TRAINING.test(lastWords(before, 3));
+  if (OTHER_PURSUIT.test(before) && !trains && led !== 'on') return 'off';
   if (led === 'off' || (followed === 'off' && led !== 'freed')) return 'off';
-  if (
-    /\b(?:keep|leave|keeping|need|want|like)\b/.test(before) &&
-    /^(?:\w+ )?(?:free|clear|open|empty)\b/.test(after)
-  )
+  if (/\b(?:keep|leave|keeping|need|want|like)\b/.test(before) && /^(?:\w+ )?(?:free|open)\b/.test(after))
     return 'off';
-  const stance = /\b(?:only|just)\b/.test(before) && led === 'on' ? led : (followed ?? led);
+  const stance = anyOf(JUST_THESE).test(before) && led === 'on' ? led : (followed ?? led);
   if (stance) return stance;
+
   // A day that comes with talk of something else is taken: "Sunday is for my grandmother".
-  const others = `${before} ${after}`.replace(/\b(?:on|and|every|the|i|a|oh|also|then|of|for)\b/g, '').trim();
-  const tellsOfMore = /\b(?:have|got|is|are)\b/.test(others) || TELLS_OF_THEMSELVES.test(after);
-  return tellsOfMore && !TRAINING.test(others) ? 'off' : 'on';
+  const clause = `${lastWords(before, 6)} ${after.split(' ').slice(0, 6).join(' ')}`;
+  if (TRAINING.test(clause) || otherWords(clause).length === 0) return 'on';
+  return areTooFew || TELLS_OF_LIFE.test(clause) ? 'off' : 'on';
 }

@@ -1,12 +1,13 @@
 import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
-import { KILOGRAMS_PER, type MassUnit } from '@athlete/core/units';
+import { KILOGRAMS_PER } from '@athlete/core/units';
+import type { BrainRequest } from '../request';
+import { isTakenBack, isTurnedDown, LINKING, turnsDown } from './stance';
 import {
   allMatches,
   anyOf,
-  DISLIKED,
   endsWith,
   listReader,
-  NEGATION,
+  lastWords,
   NUMBER,
   startsWith,
   type Wording,
@@ -20,7 +21,7 @@ export interface EquipmentReading {
   adds: boolean;
   awayFromGym: boolean;
   maxLoadKg?: number;
-  /** Asked for, as in "a barbell program", by someone who also says that they have nothing. */
+  /** Asked for, as in "a barbell program", by someone who also rules it out. */
   wantedWithout: Equipment[];
 }
 
@@ -34,62 +35,83 @@ const NAMES: Record<Equipment, string> = {
   kettlebell: 'kettlebell|bells',
   machine: '(?<!rowing |cable |row |ski )machine',
   cable: 'cable(?: machine| stack| station)?|pulley',
-  band: '(?:resistance |mini |loop |exercise )?band|elastics|tubes',
-  pullup_bar: '(?:(?:pull|chin) ?ups?|door(?:way| frame)?|chin) bars?|bars? to hang (?:from|on)|monkey bars',
+  band: '(?<!in a |my |rock |it )(?:resistance |mini |loop |exercise )?band(?! practice| rehearsal)|elastics|tubes',
+  pullup_bar:
+    '(?:(?:pull|chin) ?ups?|door(?:way| frame)?|chin) bars?|bars? to hang (?:from|on)|monkey bars|(?:park with|playground with|outdoor) bars',
   medicine_ball: '(?:medicine|med|slam) ?balls?',
 };
 const PATTERNS = Object.fromEntries(EQUIPMENT.map((item) => [item, anyOf(NAMES[item])]));
 const GYM =
-  '(?:(?:home|garage|hotel|apartment|basement) )?gym|weight room|(?:fitness|leisure|rec|sports) cent(?:er|re)|health club|ymca|puregym|planet fitness|crossfit box';
+  '(?:(?:home|garage|hotel|apartment|basement) )?gym|weight room|(?:fitness|leisure|rec|sports) cent(?:er|re)|(?:health|fitness|sports?) (?:club|studio)|ymca|the y|puregym|(?:planet|anytime|la|snap) fitness|david lloyd|nuffield|equinox|virgin active|crossfit box|(?:my|a) membership|(?:all the (?:usual )?|full |every kind of )equipment|fully equipped';
 const ADJECTIVES = `(?:(?:#+|pair of|set of|adjustable|light|heavy|single|full) )*`;
 
 const NOTHING =
   anyOf(`bodyweight|calisthenics|(?:no|without|0|dont have|dont own|havent got|not got|wont have)(?: access to)?(?: any| gym| special)? (?:equipment|weights)|
-  (?:dont|havent) (?:have|own|got) anything|equipment free|nothing to (?:lift|train with)|(?:doesnt|dont) (?:need|require|use) (?:any )?equipment|(?:have|got|own|with) nothing(?! but)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
-  nothing (?:at home|but (?:my body|the floor|a mat))|equipment , none`);
+  (?:dont|havent) (?:have|own|got) anything|equipment free|nothing to (?:lift|train with)|(?:doesnt|dont) (?:need|require|use) (?:any )?equipment|(?:have|got|own|with) nothing(?! but| on| planned| booked| against)|nothing that (?:needs|uses|requires) (?:any )?(?:weights|equipment)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
+  (?:everything|all my \\w+)(?: i own)? (?:is|are) (?:in (?:a )?storage|packed|in boxes)|nothing (?:at home|but (?:my body|the floor|a mat))|equipment , none`);
 const AT_HOME = anyOf(
-  'at home|from home|home (?:workouts?|plan|routine|only|sessions?|training|based)|living room|bedroom|hotel room|dorm|in the park|outdoors|apartment|office',
+  'at home|from home|home (?:workouts?|plan|routine|only|sessions?|training|based)|living room|bedroom|hotel room|dorm|in the park|outdoors|home$|(?<=[,.] )home(?= [,.])|apartment|office|snowed in|stuck (?:indoors|inside)',
 );
 
 const LIMITS_TO = endsWith(
-  '(?:only|just|nothing but|except|other than|apart from|besides|with|using|use)(?: an?| my| some| the| have| got)*',
+  '(?:only|just|nothing but|except|other than|apart from|besides|with|using|use)(?: an?| my| some| the| have| got| few)*',
 );
 const SEEMS_TO_LIMIT =
-  /\b(?:cant|dont|not|never|wont) (?:\w+ ){0,2}(?:use|using|have)\b|\b(?:gym|everything|anything) except|\b(?:nothing|anything) (?:with|using)$/;
+  /\b(?:cant|dont|doesnt|not|never|wont|without) (?:\w+ ){0,2}(?:use|using|have)\b|\b(?:gym|everything|anything) except|\b(?:nothing|anything|everything|exercises|done|up) (?:with|using)(?: an?| the)?$/;
 const LACKS = endsWith(
-  `(?:${NEGATION.source}|swap|replace|left|forgot|returned|broke|cancell?ed|quit|away from)(?: \\w+){0,4}`,
+  `(?:swap|replace|left(?! with)|forgot(?! to)|returned|broke|nicked|stole|hogging|cancell?ed|away from|lent(?! me)|gave away|used to (?:have|own|go)|wish i had|(?:about|of|on) (?:buying|getting|joining)|
+  (?:might|will|may|to) (?:buy|join)|saving (?:up )?for|(?:wife|husband|partner|son|daughter|roommate|flatmate|brother|sister) (?:uses|took|has taken|borrowed))(?: \\w+){0,4}`,
 );
-const SEEMS_TO_LACK =
-  /\bnever (?:been|set foot|used|touched|lifted)|\bno (?:idea|clue|experience|time)|\blose (?:weight|fat)/;
-const OUT_OF_USE = startsWith(`(?:(?:is|are|was|has|been|got|will be|membership|always|all) )*
-  (?:closed|shut|broken|broke|taken|gone|busy|out|unavailable|expired|cancell?ed|off limits|not|isnt|arent)`);
+const SEEMS_TO_LACK = /\bnever (?:been|set foot|used|touched|lifted)|\bno time\b/;
+const OUT_OF_USE = startsWith(`(?:membership |its |theyre )?${LINKING}
+  (?:closed?|closing|shut|broken|broke|taken|busy|packed|expired|lapsed|ran out|ended|frozen|cancell?ed|stolen|rusted|flooded|snapped|sold|missing|in storage|on order|far|(?:[4-9]\\d|\\d{3}) min away|expensive|pricey|
+  not|isnt|arent|havent (?:arrived|come))(?!(?: \\w+){0,2} (?:\\w+day|weekend|heavy)\\b)`);
+const SMALL_GYM_WITH = anyOf(
+  '(?:tiny|small|little|basic|building|condo|work|office)(?: \\w+){0,3} gym (?:with|that)',
+);
 const AT_HAND = startsWith('only|is all|are all|is fine|are fine|instead');
-const NAMES_THE_PLAN = startsWith('program|programme|plan|routine|workout|session');
+const NAMES_THE_PLAN = startsWith(
+  '(?:\\w+ ){0,2}(?:program|programme|plan|routine|workout|session|training)',
+);
 
 function stanceBefore(words: string): 'have' | 'lack' | undefined {
   if (LIMITS_TO.test(words) && !SEEMS_TO_LIMIT.test(words)) return 'have';
   const near = words.split(/\b(?:and|(?<!thing )with) (?=\w+ )/).at(-1) ?? '';
-  if (LACKS.test(near) && !SEEMS_TO_LACK.test(near)) return 'lack';
+  if (
+    (LACKS.test(near) || turnsDown(lastWords(near, 6)) || /\brather\b.*\bthan\b|^than\b/.test(words)) &&
+    !SEEMS_TO_LACK.test(near)
+  )
+    return 'lack';
   return anyOf('have|got|own|has|bought').test(near) ? 'have' : undefined;
 }
 
 const readLists = listReader(`${ADJECTIVES}(?:${GYM}|${Object.values(NAMES).join('|')})`, {
   before: stanceBefore,
   after: (words) =>
-    OUT_OF_USE.test(words) || DISLIKED.test(words) ? 'lack' : AT_HAND.test(words) ? 'have' : undefined,
+    OUT_OF_USE.test(words) || (isTurnedDown(words) && !/\b(?:\w+day|weekend)\b/.test(words))
+      ? 'lack'
+      : AT_HAND.test(words)
+        ? 'have'
+        : undefined,
 });
 
 const WEIGHT = anyOf(`(?:\\d+(?:-| to | and | , ))?(${NUMBER}) (kg|lb)`);
 const HAND_WEIGHT = anyOf('dumbbell|kettlebell|bells|weights|ball|plates|adjustables?');
+const BODY_WEIGHT = {
+  before: endsWith(
+    '(?:lose|drop|gain|weigh|weight|shed|lost|im|am|cut|currently|get to|down to|\\d+ cm|male|female)(?: about| like| is| ,)*',
+  ),
+  after: startsWith('male|female|man|woman|guy|bloke|overweight|trying|and want'),
+};
 
 /** The heaviest weight at hand. Lifts that the athlete described have been taken by now. */
-function readMaxLoad(wording: Wording, weightUnit: MassUnit): number | undefined {
+function readMaxLoad(wording: Wording, { weightUnit, memory }: BrainRequest): number | undefined {
   const stated = wording
     .take(WEIGHT, ({ before, after }) => {
-      if (endsWith('(?:lose|drop|gain|weigh|shed|lost|im|am|cut)(?: about| like)?').test(before))
-        return false;
+      if (BODY_WEIGHT.before.test(before) || BODY_WEIGHT.after.test(after)) return false;
       return (
         HAND_WEIGHT.test(wording.whole) ||
+        (memory.equipment !== undefined && anyOf('they|theyre|them|mine|only').test(before)) ||
         anyOf('over|than|max|maximum|up to|heaviest|limit|under').test(`${before} ${after}`)
       );
     })
@@ -97,7 +119,7 @@ function readMaxLoad(wording: Wording, weightUnit: MassUnit): number | undefined
   const bare = wording
     .take(
       anyOf(
-        `(?<=(?:dumbbell|kettlebell) (?:\\w+ ){0,3})up to (\\d+)(?! min| days| x|\\d)|(?<=pair of )(\\d+) s`,
+        `(?:(?<=(?:dumbbell|kettlebell) (?:\\w+ ){0,3})(?:up to|max(?: out)?(?: at)?|stop at)|(?<=heaviest (?:\\w+ ){0,3})is) (\\d+)(?! min| days| x|\\d)|(?<=pair of )(\\d+) s`,
       ),
     )
     .map(({ groups: [upTo, pair] }) => Number(upTo ?? pair) * KILOGRAMS_PER[weightUnit]);
@@ -105,27 +127,44 @@ function readMaxLoad(wording: Wording, weightUnit: MassUnit): number | undefined
   return loads.length > 0 ? Math.max(...loads) : undefined;
 }
 
-export function readEquipment(wording: Wording, weightUnit: MassUnit): EquipmentReading {
-  const maxLoadKg = readMaxLoad(wording, weightUnit);
+export function readEquipment(wording: Wording, request: BrainRequest): EquipmentReading {
+  const maxLoadKg = readMaxLoad(wording, request);
+  // "A couple of 5 kg weights" are dumbbells.
+  const hasHandWeights = /\d (?:kg|lb) weights\b/.test(wording.whole);
   const hasNothing = wording.take(NOTHING, ({ before }) => !endsWith('my|x|times').test(before)).length > 0;
-  const have: Equipment[] = [];
+  const have: Equipment[] = hasHandWeights ? ['dumbbell'] : [];
   const lack: Equipment[] = [];
-  const wantedWithout: Equipment[] = [];
-  const ownsNothing = /\b(?:have|got|own) (?:no equipment|nothing)(?: [,.]|$)/.test(wording.whole);
+  const asked: Equipment[] = [];
+  const ownsNothing =
+    /\b(?:(?:have|got|own) (?:no equipment|0 equipment|nothing)|dont (?:have|own) any equipment)(?! (?:but|except|apart|other|besides|else))/.test(
+      wording.whole,
+    );
   let gym: string | undefined;
   let awayFromGym = wording.has(AT_HOME);
   let isLimited = false;
 
-  for (const { text, led, followed, before, after } of readLists(wording)) {
+  for (const { text, led, followed, before, after, next } of readLists(wording)) {
     const place = anyOf(GYM).exec(text)?.[0];
     const items = allMatches(text, PATTERNS) as Equipment[];
+    if (
+      place &&
+      /^(?:days?|sessions?|workouts?)\b/.test(after) &&
+      led === 'lack' &&
+      /\b(?:swap|replace) /.test(before)
+    )
+      continue;
     if (led === 'lack' && !followed && place !== undefined && text.endsWith(` , ${place}`)) {
       // "No machines, gym 4 days": the place is not among what is ruled out.
       lack.push(...items);
       gym ??= place;
       continue;
     }
-    if (led === 'lack' || followed === 'lack') {
+    if (
+      led === 'lack' ||
+      followed === 'lack' ||
+      (/^(?:its|theyre) /.test(next) && OUT_OF_USE.test(next)) ||
+      (isTakenBack(next) && !/\bday|then\b/.test(next))
+    ) {
       // "No gym, dumbbells": the place is ruled out, and what follows the comma is at hand.
       const areAtHand = place !== undefined && text.includes(' , ') && !/\bn?or\b/.test(text);
       (areAtHand ? have : lack).push(...items);
@@ -133,16 +172,20 @@ export function readEquipment(wording: Wording, weightUnit: MassUnit): Equipment
       awayFromGym ||= place !== undefined;
       continue;
     }
+    if (hasNothing && /^(?:included|too)$/.test(after)) continue;
     have.push(...items);
-    if (ownsNothing && NAMES_THE_PLAN.test(after)) wantedWithout.push(...items);
+    if (NAMES_THE_PLAN.test(after)) asked.push(...items);
     gym ??= place;
-    isLimited ||= items.length > 0 && anyOf('only|just|has|nothing but|all').test(`${before} ${after}`);
+    isLimited ||=
+      items.length > 0 &&
+      (anyOf('only|just|has|nothing but|all').test(`${before} ${after}`) ||
+        SMALL_GYM_WITH.test(wording.whole));
   }
 
   const adds =
     !isLimited &&
     (anyOf(
-      'also|too|as well|bought|new|add|now have|now got|picked up|got myself|gave me|arrived|ordered',
+      'also|too(?= [,.]|$)|as well|bought|new|add|now have|now got|picked up|got myself|(?:gave|lent|brought|got) me|arrived|ordered|found|borrowed|invested',
     ).test(wording.whole) ||
       /\b(?:have|got)\b.*\bnow\b/.test(wording.whole) ||
       have.every((item) => item === 'bench' || item === 'rack'));
@@ -151,7 +194,9 @@ export function readEquipment(wording: Wording, weightUnit: MassUnit): Equipment
     adds: adds && have.length > 0 && !hasNothing,
     awayFromGym,
     maxLoadKg,
-    wantedWithout,
+    wantedWithout: asked.filter(
+      (item) => ownsNothing || lack.includes(item) || (hasNothing && /\bbut\b/.test(wording.whole)),
+    ),
   };
   const isSmallGym = gym !== undefined && /home|garage|basement|hotel|apartment/.test(gym);
   if (have.length > 0 && (!gym || isSmallGym || isLimited)) return { ...reading, have };

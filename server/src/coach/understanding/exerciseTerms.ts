@@ -2,13 +2,16 @@ import { EXERCISES } from '@athlete/core/exercises/catalogue';
 import { plainText } from '@athlete/core/exercises/words';
 import { anyOf } from './wording';
 
+const KIT = 'dumbbell|barbell|kettlebell|band|rack|cage|bars?|plates|weights|cable|machine|kg|lb|stands?';
+const JOINED = '(?: (?:[,/]|and|or|plus|with|an?|some|no))*';
+
 /** Kinds of exercise as people name them, under the term that is remembered. */
 const FAMILIES: Record<string, string> = {
   'overhead press':
     '(?:overhead|over head|shoulder|military) press(?:es|ing)?|press(?:ing|es)? (?:overhead|over my head|above my head)',
   overhead: 'overhead(?: work| movements?| lifts?| lifting| stuff| exercises?)?|(?:over|above) my head',
-  'bench press':
-    'bench ?press(?:es|ing)?|benching|(?<=\\b(?:my|i|for|on|swap|replace|hate|of|bigger|improve) )bench(?! and (?:a |some )?(?:dumbbell|barbell))|(?<=(?:squat|deadlift)s? (?:[,/] |and )?)bench|bench(?= (?:[,/] |and )?(?:squat(?! rack)|deadlift)| (?:is |max |at )?\\d\\d+(?! min|\\d)| ##| 1 rm| max)',
+  // Alone, "bench" is the lift unless it stands among other equipment or after "a".
+  'bench press': `bench ?press(?:es|ing)?|benching|benched|(?<!\\b(?:an?|no|flat|weight|incline|adjustable|park|have|got|without|my own|the|${KIT})${JOINED} )bench(?!${JOINED} (?:${KIT})\\b)`,
   jump: 'jump(?:s|ing)?(?! (?:rope|squats?|jacks?|in|into|to|from|back)\\b)|plyos?|plyometrics?|hopping|high impact(?: \\w+)?',
   squat: 'squat(?:s|ting)?(?! (?:rack|stand|cage))',
   lunge: 'lung(?:es?|ing)',
@@ -16,6 +19,10 @@ const FAMILIES: Record<string, string> = {
   'push-up': '(?:push|press) ?ups?',
   'pull-up': 'pull ?ups?(?! bar)',
   'chin-up': 'chin ?ups?(?! bar)',
+  'floor press': 'floor press(?:es)?',
+  'calf raise': 'calf raises?',
+  crunch: 'crunch(?:es)?',
+  dip: 'dips?(?! under| below)',
   plank: 'plank(?:s|ing)?',
   floor: '(?:on|to|off) the (?:floor|ground)|floor (?:work|exercises|stuff)|lying down|kneeling',
   row: '(?<!in a )rows?',
@@ -24,11 +31,12 @@ const FAMILIES: Record<string, string> = {
   fly: 'flyes|flys|flies',
   press: 'pressing|presses',
   'shuttle sprints': 'suicides|(?:suicide|shuttle) (?:sprints?|runs?|drills?)',
-  cycling: 'cycling|biking|bike|cycle(?= to| for)|spin bike|peloton',
+  cycling: 'cycling|biking|bike|cycle(?= to| for)|spin(?: bike)?|peloton',
   swimming: 'swim(?:s|ming)?',
   'rowing machine': 'rowing(?: machine)?|rower|erg',
   'jump rope': '(?:jump|skipping) rope',
-  'brisk walk': '(?<!run |run / |farmers )walk(?:s|ing)?(?! lunge| / run| run| break)',
+  'brisk walk':
+    '(?<!run |run / |farmers )walk(?:s|ing)?(?! lunge| / run| run| break| like| funny| in the park| the dog| my dog)',
   intervals:
     '(?<=no |without |hate |skip |drop |remove |the )(?:intervals|speed ?work|sprints|sprinting|track work)',
   tempo: '(?<=no |without |hate |skip |drop |remove )tempos?(?: runs?)?',

@@ -1,12 +1,13 @@
 import type { MassUnit } from '@athlete/core/units';
 import { IMPLEMENTS, termsFor, termsIn } from './exerciseTerms';
 import { readLifts, type StatedLifts } from './lifts';
+import { isTakenBack, isTurnedDown, LINKING, NEGATION, turnsDown, welcomes } from './stance';
+import { otherWords } from './vocabulary';
 import {
   anyOf,
-  DISLIKED,
   endsWith,
+  lastWords,
   listReader,
-  NEGATION,
   startsWith,
   type Cues,
   type Listing,
@@ -24,59 +25,66 @@ export interface ExerciseReading {
 type Stance = 'avoid' | 'include' | 'aside';
 
 // Words before an exercise.
-const RECALLS = endsWith('(?:from|after|did|doing|missed)(?: \\w+){0,2}');
-const WELCOMES = anyOf(
-  'dont (?:mind|forget|skip)|bring back|put back|(?<!(?:dont|doesnt|not) (?:really )?)love',
+const RECALLS = endsWith('(?:from|after|did|doing|missed|during|yesterdays)(?: \\w+){0,2}');
+const BRINGS_BACK = anyOf('bring back|put back|(?<!(?:dont|doesnt|not) (?:really )?)love');
+const TURNS_TO_ANOTHER =
+  /\b(?:and (?=\w+ )|(?<=(?:equipment|weights|gym|plan|workout|session|them|it) )with(?= |$)|just|only|add|more(?<!no more))/;
+const SWAPS = anyOf(
+  `swap|swapping|replace|replacing|substitute|sub|switch|change|alternatives?|away from|cut|fewer|less|in place of|something else`,
 );
-const TURNS_TO_ANOTHER = /\b(?:and (?=\w+ )|with(?= |$)|just|only|add|more(?<!no more))/;
-const SWAPS =
-  anyOf(`swap|swapping|replace|replacing|substitute|sub|switch|change|alternatives?|other than|away from|
-  cut|not a fan|fewer|less|no more|in place of|nothing`);
-const RULES_OUT = /\b(?:nothing|no \w+|anything|done|up|without) with$|\bbut$/;
-const ASKS = anyOf('with|include|including|add|want|more|like|for|do');
+const SWAPS_IN = /^(?:out |over )?(?:for|with|to)(?: an?| some| the)?$/;
+const ASKS =
+  anyOf(`with|include|including|add|want|more|like|for|do|need|keep|must|(?:built|based|cent\\w+) (?:about|on)|focus|improve|get|first|practi[cs]e|work on|learn|build|
+  better|enjoy|obsessed|fan|lots|some|plenty|heavy|give|throw|put|increase|stronger|bigger|mainly|mostly|prefer|can|into|start|use|just|only`);
 
 // Words after it.
-const REJECTED =
-  startsWith(`(?:(?:is|are|really|just|always|kind of|a|way|all|both) )*(?:out|off|banned|suck|sucks|no go|not|arent|isnt|
-  dont|doesnt|too hard|boring|awful|impossible|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|
-  replacements?|free|make me|no(?=$| from| thanks| way)|nope|(?:can|must|(?:have|has|needs?) to) go|gone|the worst)`);
-const ACCEPTED = startsWith('(?:is|are) (?:fine|ok|okay|good|great)|instead|again|back');
-const REMARKED_ON = startsWith('(?:(?:really|just|always) )?(?:are|make|makes|give me|leave me|feel)');
+const REJECTED = startsWith(
+  `${LINKING}(?:not|arent|isnt|dont|doesnt|too hard|hard|boring|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|replacements?|free|make me|feels? (?:\\w+ )?(?:weird|awkward|wrong|bad|off|uncomfortable))`,
+);
+const ACCEPTED = startsWith(
+  `${LINKING}(?:fine|ok|okay|good|great|instead|again|back|yes|in|for|please|only|included|workout|session|day|plan|program|progression|focus|focused|practice|challenge|based)`,
+);
 const PRAISE =
   anyOf(`love|favou?rites?|best|fun|must|priority|focus|goal|essential|welcome|allowed|weak|stuck|stalled|
-  easy|strong|better|jam|thing|awesome|amazing|cool|nice|what|all i|\\d+`);
-const REJECTS_THEM = anyOf(
-  '(?:hate|dislike|cant (?:stand|do)|dont (?:like|want)|skip|remove|drop|lose|ditch|rid of) (?:them|those|these|em)',
-);
-
-const LOW_IMPACT = anyOf(
-  'low impact|no impact|neighbou?rs|quiet|apartment friendly|joint friendly|my joints',
-);
-const SIXTY_OR_OVER = anyOf(
-  '(?:im|i am|aged?) [6-9]\\d(?= [,.]|$| and| years| yo)|[6-9]\\d (?:yo|years? old)',
-);
+  easy|strong|better|jam|thing|awesome|amazing|cool|nice|what|all i|negotiable|\\d+`);
 
 const CUES: Cues<Stance> = {
   before: (words) => {
     if (RECALLS.test(words) && !NEGATION.test(words) && !/\baway from/.test(words)) return 'aside';
-    if (WELCOMES.test(words)) return 'include';
+    if (welcomes(words) || BRINGS_BACK.test(words) || SWAPS_IN.test(words)) return 'include';
     const near = words.split(TURNS_TO_ANOTHER).at(-1) ?? '';
-    if (NEGATION.test(near) || SWAPS.test(near) || RULES_OUT.test(words)) return 'avoid';
+    if (turnsDown(near) || SWAPS.test(near) || /(?:thing|\ball) but$/.test(words)) return 'avoid';
     return ASKS.test(words) ? 'include' : undefined;
   },
   after: (words) => {
-    if (REJECTED.test(words) || DISLIKED.test(words)) return 'avoid';
+    if (welcomes(words) || /\bnot? negotiable/.test(words)) return 'include';
+    if (REJECTED.test(words) || isTurnedDown(words)) return 'avoid';
     return ACCEPTED.test(words) ? 'include' : undefined;
   },
 };
 
-function isUnwanted({ led, followed, before, after }: Listing<Stance>, message: string): boolean {
-  if (led === 'avoid' || followed === 'avoid') return true;
-  if (led !== undefined || followed !== undefined) return false;
-  // A remark on an exercise that is not praise is a complaint: "burpees are the devil".
-  const isComplaint = REMARKED_ON.test(after) && !PRAISE.test(after) && !/\bmy$/.test(before);
-  return isComplaint || REJECTS_THEM.test(message);
+const IS_A_SENTENCE = anyOf('i|im|ive|ill|me|is|are|r|was|can|will|makes?|gives?|leaves?|feels?');
+const PURSUITS = /cycl|bik|swim|walk|rowing/;
+
+function stanceOf({ text, led, followed, before, after, next }: Listing<Stance>): Stance {
+  if (led === 'avoid' || followed === 'avoid' || isTakenBack(next)) return 'avoid';
+  const stance = led ?? followed;
+  if (stance) return stance;
+  // A remark on an exercise that is neither a wish nor praise is a complaint: "burpees are the devil".
+  const clause = `${lastWords(before, 5)} ${after}`;
+  const isRemark = IS_A_SENTENCE.test(clause) && otherWords(clause).length > 0;
+  const isOwn = /\bmy(?: \w+)?$/.test(before) || PURSUITS.test(text);
+  return isRemark && !isOwn && !PRAISE.test(`${before} ${after}`) ? 'avoid' : 'include';
 }
+
+/** What rules out jumping without naming it. */
+const NO_IMPACT =
+  anyOf(`(?:low|no|0|minimal|without) (?:impact|noise)|neighbou?rs?(?! (?:lent|gave|has|is running))|(?<!to |is |its |are |gym )quiet|quietly|silent|(?:apartment|joint) friendly|my joints|
+  (?:upstairs|top floor|\\w+ floor) (?:flat|apartment)|downstairs|thin (?:floors|walls)|bouncy|bouncing|noisy|feet (?:\\w+ )?on the (?:ground|floor)|wake (?:up )?(?:the|my|anyone)|
+  (?:im|i am|aged?) [6-9]\\d(?= [,.]|$| and| years| yo)|[6-9]\\d (?:yo|years? old)`);
+const NO_FLOOR = anyOf(
+  'standing (?:\\w+ )?only|(?:only|all|just) standing|standing (?:workout|exercises|routine)',
+);
 
 export function readExercises(wording: Wording, weightUnit: MassUnit): ExerciseReading {
   const reading: ExerciseReading = {
@@ -85,18 +93,21 @@ export function readExercises(wording: Wording, weightUnit: MassUnit): ExerciseR
     named: [],
     lifts: readLifts(wording, weightUnit),
   };
+  const avoidsImpact = wording.take(NO_IMPACT).length > 0;
   const patterns = termsFor(wording.unread).map(({ pattern }) => pattern);
   const item = `(?:(?:${IMPLEMENTS}|heavy|any) )?(?:${patterns.join('|')})`;
   const listings = patterns.length > 0 ? listReader(item, CUES)(wording) : [];
   for (const listing of listings) {
-    const { text, before, after, led } = listing;
-    const terms = termsIn(text, before, after);
+    const terms = termsIn(listing.text, listing.before, listing.after);
+    const stance = stanceOf(listing);
     reading.named.push(...terms);
-    if (isUnwanted(listing, wording.whole)) reading.avoid.push(...terms);
-    else if (led !== 'aside') reading.include.push(...terms.filter((term) => term !== 'floor'));
+    if (stance === 'avoid') reading.avoid.push(...terms);
+    else if (stance === 'include')
+      reading.include.push(...terms.filter((term) => term !== 'floor' && !(avoidsImpact && term === 'jump')));
   }
   if (reading.avoid.includes('intervals') && /\bspeed|\b(?:just|only) easy\b/.test(wording.whole))
     reading.avoid.push('tempo');
-  if (wording.has(LOW_IMPACT) || wording.has(SIXTY_OR_OVER)) reading.avoid.push('jump');
+  if (avoidsImpact && !reading.avoid.includes('jump')) reading.avoid.push('jump');
+  if (wording.has(NO_FLOOR)) reading.avoid.push('floor');
   return reading;
 }

@@ -12,6 +12,7 @@ const REPS_THEN_LOAD = anyOf(`(\\d+) reps?(?: \\w+){0,3}? (?:at|with|of) ${LOAD}
 const LOAD_THEN_REPS = anyOf(
   `(?<![.\\d])(?=\\d\\d|\\d (?:kg|lb))${LOAD}(?: [a-z]+){0,2}? (?:x|for|times|by) (?:\\d (?:x|sets of) )?(\\d\\d?)(?! (?:min|weeks?|days?|months?))`,
 );
+const LOAD_THEN_TIMES = anyOf(`(?=\\d\\d)${LOAD} (\\d\\d?) (?:times|reps)(?! a week| weekly)`);
 const LOAD_ALONE = anyOf(
   `(?=\\d\\d)${LOAD}(?! ?(?:\\d|kg|lb|dumbbell|kettlebell|weights|plates|bells|med|min|reps|x|km|mile|days|weeks))`,
 );
@@ -23,6 +24,7 @@ export function readLifts(wording: Wording, weightUnit: MassUnit): StatedLifts {
     { pattern: SETS_THEN_LOAD, reps: 0, load: 1 },
     { pattern: REPS_THEN_LOAD, reps: 0, load: 1 },
     { pattern: LOAD_THEN_REPS, reps: 2, load: 0 },
+    { pattern: LOAD_THEN_TIMES, reps: 2, load: 0 },
     { pattern: LOAD_ALONE, reps: 3, load: 0 },
   ];
   for (const { pattern, reps, load } of forms) {
@@ -30,16 +32,22 @@ export function readLifts(wording: Wording, weightUnit: MassUnit): StatedLifts {
       const lead = before
         .replace(/\bdead$/, 'deadlift')
         .replace(/\bbench(?:ed)?\b(?! press)/, 'bench press')
-        .replace(/\b(squat|deadlift)t?ed\b/, '$1');
+        .replace(/\b(squat|deadlift)t?ed\b/, '$1')
+        .replace(/\bpulled\b/, 'deadlift');
       const term =
         termsIn(lead).at(-1) ?? termsIn(`${text} ${after}`.replace(/\bbench\b(?! press)/, 'bench press'))[0];
+      if (pattern === LOAD_THEN_TIMES && !groups[1]) return false;
       const isBare = pattern === LOAD_ALONE;
       if (
         isBare &&
         (!term || anyOf('dumbbell|kettlebell|want|goal|to|have|lose|weigh|over|than').test(before))
       )
         return false;
-      if (isBare && !groups[1] && !endsWith('squats?|bench|press|deadlifts?|dead|is|max').test(before))
+      if (
+        isBare &&
+        !groups[1] &&
+        !endsWith('squats?|bench|press|deadlifts?|dead|is|max|at|about|currently').test(before)
+      )
         return false;
       const unit = groups[load + 1] ?? weightUnit;
       lifts.push({

@@ -16,9 +16,9 @@ export interface TimeReading {
 const MINUTES = anyOf('(?:\\d+(?:-| to | or | and | min to | min or ))?(\\d+)(?: ish| or so)? min');
 const OTHER_TIME_BEFORE =
   endsWith(`(?:slept|sleep|sleeping|sit|sitting|commute|drive|drove|flew|instead of|rather than|not|
-  from|cant (?:do|manage|spare)|rest|(?<!before |after )work|working|took)(?: for| only| about| like| just| maybe| under| barely)*`);
+  from|cant (?:do|manage|spare)|rest|(?<!before |after )work|working|took|(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in)(?: for| only| about| like| just| maybe| under| barely)*`);
 const OTHER_TIME_AFTER = startsWith(
-  '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|ago|days? at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
+  '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|away|each way|chunks|to shower|ago|days? at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
 );
 /** A round number left with no unit: "done in under 40". */
 const BARE_MINUTES = anyOf(
@@ -26,6 +26,10 @@ const BARE_MINUTES = anyOf(
 );
 const NOT_MINUTES = endsWith(
   '(?:im|am|age|aged|turned|turning|weigh|over|woman|man|male|female|[mf]|x|(?<!(?:sessions|workouts|runs) )of|rpe|from|not|at|nearly|almost|pushing)(?: about)?|up to',
+);
+/** "I get an hour, so call it 40". */
+const SETTLES_ON = endsWith(
+  'call it|make (?:it|that)|i mean|more like|realistically|leaves(?: me)?|(?:only|just) (?:have|got)',
 );
 const WEEKEND = `weekend|saturday|sunday|long runs?|long 1`;
 
@@ -39,6 +43,12 @@ export function readTime(wording: Wording): TimeReading {
       !OTHER_TIME_AFTER.test(after) &&
       !endsWith('can (?:run|jog)(?: for)?(?: about)?').test(before),
   );
+  // "A 45 minute workout, but I only have 20" needs asking about.
+  const [first] = lengths;
+  const insists =
+    first &&
+    /^(?:\w+ )?(?:workout|session|run)\b/.test(first.after) &&
+    !/\b(?:usual\w*|normal\w*|was|my|the|that)\b/.test(first.before);
   for (const { groups, before, after } of lengths) {
     const minutes = Number(groups[0]);
     const onWeekend =
@@ -59,6 +69,14 @@ export function readTime(wording: Wording): TimeReading {
       reading.leastMinutes = minutes;
     else if (onWeekend && (lengths.length > 1 || /\blong (?:run|1)/.test(`${before} ${after}`)))
       reading.weekendMinutes = minutes;
+    else if (
+      reading.minutes &&
+      minutes > reading.minutes &&
+      endsWith('(?:with|has|including|include|containing) an?').test(before)
+    )
+      reading.leastMinutes = minutes;
+    else if (reading.minutes && minutes < reading.minutes && insists && /\bonly (?:have|got)$/.test(before))
+      Object.assign(reading, { minutes, leastMinutes: reading.minutes });
     else reading.minutes = minutes;
   }
   if (reading.weekendMinutes && reading.minutes) {
@@ -67,14 +85,26 @@ export function readTime(wording: Wording): TimeReading {
       /\bmin\b/.test(`${before} ${after}`),
     );
   }
-  const [bare] = wording.take(
-    BARE_MINUTES,
-    ({ before, after }) => lengths.length === 0 && !NOT_MINUTES.test(before) && !OTHER_TIME_AFTER.test(after),
-  );
+  const bare = wording
+    .take(
+      BARE_MINUTES,
+      ({ before, after }) =>
+        (lengths.length === 0 || SETTLES_ON.test(before)) &&
+        !NOT_MINUTES.test(before) &&
+        !OTHER_TIME_BEFORE.test(before) &&
+        !OTHER_TIME_AFTER.test(after),
+    )
+    .at(-1);
   if (bare) reading.minutes = Number(bare.groups[0]);
   if (lengths.length === 0 && !bare) {
     if (wording.has(anyOf('half (?:the (?:time|length)|as long)'))) reading.scale = 0.5;
-    else if (wording.has(anyOf('shorter|shorten|too long|less time|quicker|short on time')))
+    else if (
+      wording.has(
+        anyOf(
+          'shorter|shorten|too long|less time|quicker|(?:short|tight|pushed) (?:on|for) time|(?:takes?|took) (?:forever|ages)|(?:dont|havent) (?:have|got) (?:that much|the|enough) time',
+        ),
+      )
+    )
       reading.scale = 0.7;
     else if (
       wording.has(

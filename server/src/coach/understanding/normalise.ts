@@ -5,7 +5,9 @@ type Rewrite = [RegExp, string | ((match: string, ...groups: string[]) => string
 const SMALL_NUMBERS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
+const ORDINALS =
+  `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth
+  fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`.split(/\s+/);
 const DAY_LETTERS: Record<string, string> = {
   m: 'monday',
   mo: 'monday',
@@ -23,13 +25,17 @@ const DAY_LETTERS: Record<string, string> = {
 };
 const DAY_LETTER = `(?:${Object.keys(DAY_LETTERS).join('|')}|sat|sun)`;
 export const DAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+export const MONTH =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
 
 const HOLIDAYS: Record<string, string> = {
   'new years day': 'january 1',
+  'may day': 'may 1',
   'valentines day': 'february 14',
   'st patricks day': 'march 17',
   halloween: 'october 31',
   'christmas day': 'december 25',
+  'by christmas': 'by december 25',
   'boxing day': 'december 26',
   'new years eve': 'december 31',
 };
@@ -42,6 +48,7 @@ const SYMBOLS: Rewrite[] = [
   [/[’‘`´′]/g, "'"],
   [/[–—]/g, '-'],
   [/×/g, 'x'],
+  [/[❌🚫⛔✗✘👎]/gu, ' nope , '],
   [/(\d)'(?![\d\w])/g, '$1 min'],
   [/\b(i|we)'ll\b/g, '$1 will'],
   [/'/g, ''],
@@ -64,21 +71,29 @@ const SYMBOLS: Rewrite[] = [
     new RegExp(`\\b${DAY_LETTER}(?:[/,-] ?${DAY_LETTER})+\\b`, 'g'),
     (days) => days.replace(/[a-z]+/g, (letters) => DAY_LETTERS[letters] ?? letters),
   ],
-  [/\bw\/ ?/g, 'with '],
+  [
+    /\b(?:m|mo|t|tu|w|th|f|fr|sa|su)(?: (?:t|tu|w|th|f|fr|sa|su)){2,}\b/g,
+    (days) => days.replace(/[a-z]+/g, (letters) => DAY_LETTERS[letters] ?? letters),
+  ],
+  [/\bw\/ ?| w (?=\w)/g, ' with '],
+  [/\bn\/a\b/g, 'none'],
+  [/ ?\(((?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)\)/g, ' $1'],
   [/\bp\/?w\b/g, ' a week'],
   [/\bc25k\b/g, 'couch to 5k'],
   [/(?<=\d) 1[/⁄]2\b(?! ?\/)/g, ' and a half'],
   [/\b1[/⁄]2\b(?! ?\/)/g, 'half'],
   [/\b(the|hot) sun\b/g, '$1 sunshine'],
-  [/\b(i|been|just) sat\b/g, '$1 sitting'],
+  [/\b(i|been|just|im) sat\b(?= (?:at|in|on|down|around|all|for|here)\b)/g, '$1 sitting'],
   [/(\d),(\d{3})\b/g, '$1$2'],
   [/(\d),(\d)(?= ?(?:k|h|mi))/g, '$1.$2'],
   [/(\d)#/g, '$1 lb'],
+  [/\bb4\b/g, 'before'],
+  [/(\d) ?%/g, '$1 percent'],
   [/(\d)\+/g, '$1 '],
   [/[&+]/g, ' and '],
   [/@/g, ' at '],
   [/<=?|≤/g, ' under '],
-  [/(\d)(?!(?:st|nd|rd|th|day|moro)\b)([a-z])/g, '$1 $2'],
+  [/(\d)(?!(?:st|nd|rd|th|day|moro|nite|night)\b)([a-z])/g, '$1 $2'],
   [/([a-z])(\d)/g, '$1 $2'],
   [/\b(mon|tue|tues|wed|thu|thur|thurs|fri|sat|sun|jan|feb|mar|apr|aug|sept?|oct|nov|dec)\.(?= )/g, '$1'],
   [/(?<=\d) ?- ?(?=\d)/g, '-'],
@@ -93,6 +108,36 @@ const PHRASES: Rewrite[] = [
   [/(?<!\d)-|-(?!\d)/g, ' '],
   [/ +/g, ' '],
   [/\bfourty\b/g, 'forty'],
+  [/\b(?:tree|free)(?= times (?:a|per|in|for) week)/g, 'three'],
+  // As dictation spells them.
+  [
+    /(?<=^|[,.] )(to|too|for)(?= (?:days|runs|sessions|times|workouts) (?:a|per) week)/g,
+    (word) => (word === 'for' ? 'four' : 'two'),
+  ],
+  [/\bhalf a dozen\b/g, '6'],
+  [/\ba dozen\b/g, '12'],
+  [/\bfor a (double|triple)\b/g, (_, set) => (set === 'double' ? 'for 2' : 'for 3')],
+  [/\ba trio of\b/g, '3'],
+  [/\ba pair of(?= (?:\w+ )?(?:sessions|runs|workouts|days))/g, '2'],
+  [/\bhump days?\b/g, 'wednesday'],
+  [
+    /\bppl(?= (?:keep|say|are|who|always|talk|tell|do|go|think|at)\b)|(?<=\b(?:why do|some|most|other|many) )ppl\b/g,
+    'people',
+  ],
+  [
+    /\b(?:no (?:, )?wait|wait (?:, )?no|no (?:, )?make that|no (?:, )?sorry|scratch that|sorry i mean|or rather)\b/g,
+    ', i mean',
+  ],
+  [
+    /\b(?:(?:during|in) the (?:work(?:ing)? )?week(?= (?:and|only|but|plus)\b)|during the (?:work(?:ing)? )?week|the work(?:ing)? week|mid ?week|school (?:days|nights))\b/g,
+    'weekday',
+  ],
+  [/\b(?:semi|demi|half a) marathon\b/g, 'half marathon'],
+  [
+    /\b(?:(?:long|big|longer) ones?|(?:big|long slow|longer) runs?|(?<!my )longest(?: one| run)?(?= (?:on|should|for) )|go(?:ing)? long)\b/g,
+    'long run',
+  ],
+  [/\b(?:and|plus) a(?= long run)/g, 'and 1'],
   [/\b(a|per|each|every|this) weak\b(?= [,.]|$| and| for| with| no)/g, '$1 week'],
   [
     new RegExp(`\\b(${TENS.join('|')})(?: (${SMALL_NUMBERS.slice(1, 10).join('|')}))?\\b`, 'g'),
@@ -103,23 +148,51 @@ const PHRASES: Rewrite[] = [
     new RegExp(`\\b([23])0 (${ORDINALS.join('|')})\\b(?! (?:rest|break|hold|sprint|interval))`, 'g'),
     (_, tens, ones) => `${tens}${ORDINALS.indexOf(ones) + 1}th`,
   ],
+  [
+    new RegExp(
+      `\\b(${ORDINALS.join('|')})(?= of ${MONTH}\\b)|(?<=\\b${MONTH} (?:the )?)(${ORDINALS.join('|')})\\b`,
+      'g',
+    ),
+    (word) => `${ORDINALS.indexOf(word) + 1}th`,
+  ],
+  [/\bthirtieth\b/g, '30th'],
   [/\b(?:a )?couple(?: of)?\b/g, '2'],
+  [
+    /\b(?:(1|2) |a )hundred(?: and)?(?: (\d\d?)\b)?/g,
+    (_, hundreds = '1', rest = '0') => String(Number(hundreds) * 100 + Number(rest)),
+  ],
+  [/\b(\d+) point (\d)\b/g, '$1.$2'],
+  [/\brepetition/g, 'rep'],
+  [/\b(comma|full stop|new paragraph)\b/g, ','],
   [/\ba few (?=days|weeks|months|times|years)/g, '3 '],
-  [/\bonce(?= (?:a|per|\/) week| weekly| [,.]| and|$)/g, '1 x'],
+  [/\bonce(?= (?:a|per|\/) week| weekly| [,.]| and| (?:at|on) (?:the )?weekend|$)/g, '1 x'],
   [/\b(?:a )?fortnight\b/g, '2 weeks'],
   [/\bkettlebell (?:kettlebell|bells)\b/g, 'kettlebell'],
   [/\bdumb (?:kettlebell|bells)\b/g, 'dumbbell'],
   [/\bbody weight\b/g, 'bodyweight'],
   [/\bwork out\b/g, 'workout'],
   [/\bcan not\b/g, 'cant'],
-  [/\b(do|does|have|is|are|did) not\b/g, '$1nt'],
+  [/\b(do|does|have|is|are|did|would|could|should) not\b/g, '$1nt'],
+  [/\bwill not\b/g, 'wont'],
   [/\bthis (?:morning|afternoon|evening)\b/g, 'today'],
   [/ \/ (week|day|session)\b/g, ' a $1'],
   [
-    /\b(?:per|each|every|in a|in the|of the|(?<=(?:times?|days?|x|sessions|trainings?) )(?:in|by|for)) week\b/g,
+    /\b(?:per|each|every|in a|in the|of the|(?<=(?:times?|days?|x|sessions|trainings?|km|mile) )(?:in|by|for)) week\b/g,
     'a week',
   ],
-  [/\b(\d) d(?= a week)/g, '$1 days'],
+  [/\b([1-7]) d\b/g, '$1 days'],
+  // Sessions by their minutes, where no lift is being described.
+  [/\b([1-7]) x ([2-9][05])(?= [,.]|$| please| a week| with| at (?:the|home))/g, '$1 x $2 min'],
+  [
+    /(?<=\b(?:ready|want|need|how|able|have|going|like|trying)) 2(?= (?:add|do|get|go|be|train|start|lose|build)\b)/g,
+    ' to',
+  ],
+  [/(?<![\d.])(21\.1|42\.2)(?! km| kg| lb| mile)/g, '$1 km'],
+  // A time read aloud: "twenty six thirty".
+  [
+    /(?<=\b(?:in|under|sub|break|of|is|for|about|beat|target|goal) )(\d\d?) (?:oh (\d)|([1-5]\d))(?= [,.]|$| (?:and|on|or|at|for|i|please|my|but|\d (?:days|runs|times))\b)/g,
+    (_, whole, oh, rest) => `${whole}:${rest ?? `0${oh}`}`,
+  ],
   [/\b(\d+) mpw\b/g, '$1 mile a week'],
   [/\b(\d+) kpw\b/g, '$1 km a week'],
   [/\b(5|10|15)000 (?:m|meters|metres)\b/g, '$1 km'],
@@ -146,7 +219,7 @@ const PHRASES: Rewrite[] = [
     (_, hours, extra) => `${minutes(hours === 'an' ? '1' : hours, extra)} min`,
   ],
   [/\b(\d+(?:\.\d+)?) hour\b/g, (_, hours) => `${minutes(hours)} min`],
-  [/\b(?:an |a )?hour\b/g, '60 min'],
+  [/\b(?:an |a |(?<=under |inside |break |within )the )?hour\b/g, '60 min'],
   [/\b([1-9][05]) m\b(?! (?:sprint|shuttle|rep|dash))/g, '$1 min'],
 ];
 
@@ -169,6 +242,9 @@ export function normalise(typed: string): string {
     .normalize('NFKD')
     .replace(/\p{Mark}/gu, '')
     .toLowerCase();
-  const spelled = rewrite(plain, SYMBOLS).replace(/\b(?:2day|2moro|[a-z]+)\b/g, standardSpelling);
+  const spelled = rewrite(plain, SYMBOLS).replace(
+    /\b(?:2day|2moro|2nite|2night|[a-z]+)\b/g,
+    standardSpelling,
+  );
   return rewrite(spelled, PHRASES).trim();
 }

@@ -1,30 +1,31 @@
 import type { CoachMemory, RunKind } from '@athlete/core/api/coachPlan';
-import { anyOf, endsWith, firstMatch, NEGATION, NUMBER, type Wording } from './wording';
+import { isTurnedDown, NEGATION } from './stance';
+import { anyOf, endsWith, firstMatch, NUMBER, type Wording } from './wording';
 
 type Named<Field extends keyof CoachMemory> = Partial<Record<Extract<CoachMemory[Field], string>, RegExp>>;
 
 const LEVELS: Named<'level'> = {
   intermediate: anyOf(
-    'intermediate|not (?:a |an |exactly a )?(?:total |complete )?(?:beginner|newbie|novice|new to)|some experience|(?:fairly|reasonably|pretty) fit|decent shape',
+    'intermediate|(?:not|no) (?:a |an |exactly a )?(?:total |complete )?(?:beginner|newbie|novice|new to)|some experience|(?:fairly|reasonably|pretty) fit|decent shape',
   ),
   beginner:
-    anyOf(`beginners?|newbie|noob|novice|rookie|(?:new|brand new) to|im new|couch|(?:just|only) (?:starting|started|getting started|began)|
-    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|no (?:idea|clue) (?:what|where|how)|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
+    anyOf(`beginners?|debutants?|newb|newbie|noob|novice|rookie|(?:new|brand new) to|im new|couch|(?:just|only) (?:starting|started|getting started|began)|
+    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|complete (?:amateur|potato)|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
     never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|done (?:any|this|sport)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
-    (?:havent|not) (?:\\w+ ){1,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working)|
+    (?:havent|not|done nothing) (?:\\w+ ){0,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working)|
     (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
   advanced: anyOf('advanced|experienced|seasoned|competitive|elite|veteran|very fit'),
 };
 
 const GOALS: Named<'goal'> = {
   muscle: anyOf(
-    'muscles?(?! (?:are|is|up))|hypertrophy|bulk|bulking|mass|size|bigger|jacked|swole|bodybuilding|grow|gains|tone up|toned|toning|get big',
+    '(?<!what |which |sore |my )muscles?(?! (?:are|is|up))|hypertrophy|bulk|bulking|mass|size|bigger|jacked|swole|bodybuilding|grow|gains|tone up|toned|toning|get big',
   ),
   strength: anyOf(
     'stronger|get strong|powerlift\\w+|(?:my|build|gain|for|max|pure|raw|increase|maintain|is) strength|5 x 5|strength (?:focus|focused|block|goal)',
   ),
   weight_loss: anyOf(
-    `(?:lose|losing|drop|shed|burn|burning) (?:\\w+ ){0,3}(?:weight|fat|kg|lb|belly|calories)|(?:weight|fat) loss|slim|lean out|get lean|a cut`,
+    `(?:lose|losing|drop(?! the)|shed|burn|burning) (?:\\w+ ){0,3}(?:weight|fat|kg|lb|belly|calories)|(?:weight|fat) loss|slim|lean out|get lean|a cut`,
   ),
   fitness: anyOf(
     'general (?:fitness|health)|get (?:fit|fitter|in shape|healthy|active)|(?:stay|keep) (?:fit|active|healthy|in shape)|overall fitness|all round|back in(?:to)? shape',
@@ -57,11 +58,11 @@ const ACTIVITIES = {
     '(?<!long )runs?(?! down)|running(?! (?:on (?:empty|fumes)|late|out|low)\\b)|runner|jogs?|treadmill|mileage',
   ),
   lift: anyOf(
-    'lift|lifts|lifting|lifter|strength|weights|weight training|weightlifting|resistance training|powerlifting|bodybuilding',
+    'lift|lifts|lifting|lifter|strength|weights|weight training|weightlifting|resistance training|powerlifting|bodybuilding|(?<=(?:day|gym|#) )split(?! over| across| between| into)',
   ),
   cardio: anyOf('cardio|conditioning|cross train(?:ing)?|aerobic(?! base)'),
   mobility: anyOf(
-    'stretch|stretches|stretching|mobility|yoga|flexibility|(?:more|get|be) flexible|cool ?down|warm ?up|loosen|foam roll\\w*|limber|active recovery',
+    '(?<!at a |home )stretch(?! to\\b| it to)|stretchy|stretches|stretching|mobility|yoga|flexibility|(?:more|get|be) flexible|cool ?down|(?<!(?:is|was|like|its|thats) (?:just )?a )warm ?up|loosen|foam roll\\w*|limber|active recovery',
   ),
   circuit: anyOf('hiit|circuits?|tabata|metcon|amrap|emom|bootcamp|crossfit|sweaty?|finisher'),
 };
@@ -76,7 +77,11 @@ export interface ProfileReading {
 
 /** What may follow "no running" for it to mean none at all, unlike "no running on Mondays". */
 const OUTRIGHT =
-  /^(?:$|(?:and|or|nor|at all|please|any ?more|this|for (?:now|a|the|me)|today|tomorrow|just|only|with|though|ever|whatsoever|either|involved|thanks|stuff|in it|right now|until)\b)/;
+  /^(?:$|(?:and|or|nor|at all|please|any ?more|this|for (?:now|a|the|me)|today|tomorrow|just|only|with|though|ever|whatsoever|either|involved|thanks|stuff|in it|right now|until|sessions|days|part|altogether|entirely|completely|from|so|but|i|im|dont|no)\b)/;
+/** "50 minutes including the warm-up". */
+const IS_PART_OF_IT = endsWith(
+  '(?:incl?|including|includes?|counting|with|plus|warm ?up and)(?: an?| the| my| some)?(?: short| quick| proper)?',
+);
 const NEVER_RUN = anyOf(
   'never (?:really |ever )?(?:ran|run|jogged)|couch|first (?:ever )?5 km|(?:0|no) running (?:background|experience|history)|non runner|not a runner|dont run|cant run|from (?:0|scratch)',
 );
@@ -96,9 +101,13 @@ export function readSplit(wording: Wording): CoachMemory['split'] {
 export function readProfile(wording: Wording): ProfileReading {
   const [years] = wording.take(YEARS_TRAINED, ({ before }) => !NEGATION.test(before));
   const yearsTrained = years && (Number(years.groups[0] ?? years.groups[1]) || 1);
+  const named = firstMatch(wording.whole, LEVELS);
+  const byYears = yearsTrained ? (yearsTrained >= 4 ? 'advanced' : 'intermediate') : undefined;
+  // "No beginner" says less than the years do.
   const level =
-    firstMatch(wording.whole, LEVELS) ??
-    (yearsTrained ? (yearsTrained >= 4 ? 'advanced' : 'intermediate') : undefined);
+    named === 'intermediate' && !/\bintermediate\b/.test(wording.whole)
+      ? (byYears ?? named)
+      : (named ?? byYears);
   const hasNeverRun = level === 'beginner' && NEVER_RUN.test(wording.whole);
   const goal = firstMatch(wording.whole, GOALS);
   const reading: ProfileReading = {
@@ -110,10 +119,21 @@ export function readProfile(wording: Wording): ProfileReading {
 
   for (const [activity, pattern] of Object.entries(ACTIVITIES) as [Activity, RegExp][]) {
     for (const { before, after } of wording.take(pattern)) {
+      // "I do yoga on Sundays" is what the plan goes around.
+      if (
+        activity !== 'run' &&
+        activity !== 'lift' &&
+        /\b(?:i|we) (?:already |also )?(?:do|have|teach|take|go)\b/.test(before) &&
+        !/\bcan\b/.test(before)
+      )
+        continue;
+      if (activity === 'mobility' && IS_PART_OF_IT.test(before)) continue;
       const isRefused = endsWith(
-        `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of))*(?: \\w+(?: ,)? n?or)?`,
+        `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of|interested in|keen on|bothered about|need|be|make me|much|of|for|have|a))*(?: \\w+(?: ,)? n?or)?`,
       ).test(before);
-      const isOutright = isRefused && OUTRIGHT.test(after) && !endsWith('never|havent|lose').test(before);
+      const isOutright = isRefused
+        ? OUTRIGHT.test(after) && !endsWith('never|havent|lose').test(before)
+        : /^(?:is|isnt|bores|sucks) /.test(after) && isTurnedDown(after) && !/day|weekend/.test(after);
       if (isOutright) reading.unwanted.push(activity);
       else if (isRefused && !/\bnever\b/.test(before)) continue;
       else if (
@@ -123,6 +143,16 @@ export function readProfile(wording: Wording): ProfileReading {
         reading.wanted.push(activity);
     }
   }
+  // Taken last, as they share words with the activities.
+  for (const pattern of [...Object.values(LEVELS), ...Object.values(GOALS), ...Object.values(RUN_KINDS)])
+    wording.take(pattern);
+  // "Drop the gym sessions" speaks of lifting by its place.
+  if (
+    anyOf(
+      `(?:${NEGATION.source}) (?:the |my |all |any |more )*gym (?:sessions|days|work|workouts|bit|part)`,
+    ).test(wording.whole)
+  )
+    reading.unwanted.push('lift');
   if (wording.has(anyOf('hybrid|mix of both|half and half|bit of both|do both')))
     reading.wanted.push('run', 'lift');
   return reading;

@@ -2,8 +2,10 @@ import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import type { BrainRequest } from '../request';
 import { daysIn, PERIOD, readDate, type DateReading } from './dates';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
-import { ACHIEVEMENT, SESSION_LENGTH } from './running';
-import { anyOf, endsWith, startsWith, type Mention, type Wording } from './wording';
+import { ACHIEVEMENT, SESSION_LENGTH, type RunningReading } from './running';
+import { MONTH } from './normalise';
+import { otherWords } from './vocabulary';
+import { anyOf, endsWith, lastWords, startsWith, type Mention, type Wording } from './wording';
 
 export interface RaceWish extends DateReading {
   distanceM?: number;
@@ -11,6 +13,8 @@ export interface RaceWish extends DateReading {
   /** "Pushed back two weeks". */
   shiftDays?: number;
   cancelled: boolean;
+  /** "I just want to finish". */
+  dropsGoal?: boolean;
   /** The word "race", or one like it, was used. */
   named: boolean;
 }
@@ -25,18 +29,31 @@ export interface RaceReading {
 
 const RACE_WORD = anyOf('race|event|racing|time trial|fun run');
 const NO_RACE =
-  anyOf(`no (?:\\w+ )?races?|not (?:racing|(?:training|signed up) for (?:a|an|any)\\w*(?: race)?)|
+  anyOf(`no (?:\\w+ )?(?:races?|events?)|not (?:racing|(?:training|signed up) for (?:a|an|any)\\w*(?: race)?)|
+  nothing (?:on the calendar|booked|planned|coming up)(?: race wise)?|(?:dont|havent) (?:have|got) (?:a|any) (?:races?|events?)|
   (?:race|marathon|half|km|event)s? (?:is |was |got |has been |been )?(?:cancell?ed|off|called off)|
-  (?:forget|cancel|drop|dropping|scrap|skip|skipping|not doing|not running|pulled out of|pulling out of|no longer doing|bailing on)(?: about)? (?:the|my) (?:race|${DISTANCE})`);
+  (?:forget|cancel|drop|dropping|scrap|skip|skipping|not doing|not running|pulled out of|pulling out of|dropped out of|withdrawn from|withdrew from|deferred|no longer doing|bailing on)(?: about)? (?:the|my) (?:race|${DISTANCE})`);
+const NO_GOAL = anyOf(
+  '(?:forget|drop|scrap|no|without)(?: about)?(?: the| a| my)? (?:time )?(?:goal|target)|just (?:want to )?(?:finish|get round)',
+);
 const RACE_SHIFT = anyOf(
   `(?:postponed?|delay(?:ed)?|push(?:ed)?|moved?|shift(?:ed)?|bring|brought)(?: it| the race| back| up| forward| by)* ${PERIOD}|${PERIOD} (?:later|earlier|sooner)`,
 );
-const NEAR_RACE_DAY = endsWith(`(?:${DISTANCE}|race|event)(?: is| was| coming up)?`);
+const CORRECTS_DATE = anyOf(
+  'date|moved|its|actually|sorry|meant|postponed|make it|pushed|instead|signed up|entered|changed|now on|rescheduled',
+);
+const NEAR_RACE_DAY = endsWith(`(?:${DISTANCE}|race|event)(?: ,)?(?: which)?(?: is| was| coming up)?`);
 
 const LEADS_ELSEWHERE =
-  endsWith(`(?:not|instead of|rather than|(?<!out |away |weeks |days |months )from|after|ran|did|done|finished|since|raced|used to \\w+)(?: an?| the| my)?(?: \\d| last| first)?|
+  endsWith(`(?:not|instead of|rather than|(?<!out |away |weeks |days |months )from|after|ran|did|done|finished|since|raced|used to \\w+|not (?:\\w+ ){1,2}for|tune up)(?: an?| the| my)?(?: \\d| last| first)?|
+  (?:1 day|someday|eventually|(?:wife|husband|partner|friend|sister|brother|mate|dad|mum|mom) is)(?: (?!and )\\w+){0,5}|
   (?:warm ?up|cool ?down|stretch\\w*) (?:\\w+ ){0,2}(?:for|before|after)(?: an?| the| my)?`);
-const FOLLOWS_ELSEWHERE = startsWith('runners?|marathoners?|pace|repeats|reps|splits?|yesterday|last');
+const FOLLOWS_ELSEWHERE = startsWith(
+  'runners?|marathoners?|pace|repeats|reps|splits?|yesterday|last(?! \\w+day| weekend)|every|eventually|someday|1 day|next year',
+);
+const OTHER_SPORT = anyOf(
+  'walk|walking|hike|hiking|ride|cycle|cycling|bike|sportive|swim|row|erg|commute|drive|steps|away',
+);
 const ONE_RUN_NOW = anyOf('today|tomorrow|easy|tempo|recovery|steady|workout|session|long run');
 const ONE_SESSION_NOW = anyOf('(?:workout|session)(?! plan)');
 const BUILDS_UP =
@@ -52,14 +69,24 @@ const namesOneRun = ({ text, before, after }: Mention): boolean =>
   !LEADS_ELSEWHERE.test(before) &&
   (endsWith(RUN_KIND).test(before) || startsWith(`(?:${RUN_KIND})(?! pace)`).test(after));
 
-const FROM_TO = anyOf(`from (?:about )?(${TIME}) (?:down )?to (?:about |under |sub )?(${TIME})`);
+const FROM_TO = anyOf(`(?:from|my) (?:about )?(${TIME}) (?:down )?to (?:about |under |sub )?(${TIME})`);
 const STANDING = anyOf(`(?:${ACHIEVEMENT})(?: (?:is|was|of|at|a|about|in|time|it|run|running|,))* (${TIME})`);
 const FIRM_GOAL =
-  'sub|under|below|break|breaking|beat|crack|goal|target|targeting|aim|aiming|hoping|shooting|finish|down to|chasing';
+  'sub|under|below|break|breaking|beat|crack|goal|objective|ambition|target|targeting|aim|aiming|hoping|shooting|finish|down to|chasing|inside|dream|(?:happy|thrilled|pleased|delighted) with|(?:need|going for|go for)(?! \\d\\b(?![:.]\\d))|bq|qualify|dip under';
 const GOAL = anyOf(`(?:(${FIRM_GOAL})(?: (?:time|is|of|for|a|to|in|about|go|run|do|it|,))* )?(${TIME})`);
-const FOLLOWS_GOAL = startsWith(`${DISTANCE}|or bust|goal|finish|target|is the|would be|flat`);
+const FOLLOWS_GOAL = startsWith(
+  `${DISTANCE}|or bust|goal|finish|target|is the|is my|would (?:be|make|do)|flat|or (?:better|faster|quicker|under)`,
+);
 const LEADS_TO_GOAL = endsWith(`(?:${DISTANCE}|it) in(?: about)?`);
-const LEADS_TO_LENGTH = endsWith('sessions?|runs|workouts?|(?:keep|cap) \\w+(?: \\w+)?|each');
+const LEADS_TO_LENGTH = endsWith(
+  '(?:sessions?|runs|long run|workouts?|weekend|weekday|(?:keep|cap) \\w+(?: \\w+)?|each|have|got|spare|nothing|max|up to)(?: (?:of|can|be|up|to|over|about|under|max|at|for))*',
+);
+
+/** Nobody has "48 minutes" to train, and beside a long race two hours is its time. */
+function isNoSessionLength(time: string, distanceM: number): boolean {
+  const minutes = parseInt(time);
+  return time.endsWith('min') && (minutes % 5 !== 0 || (distanceM > 20_000 && minutes > 90));
+}
 
 function readTimes(wording: Wording, distanceM: number): { goalSec?: number; resultSec?: number } {
   const seconds = (text = ''): number | undefined => secondsOf(text, distanceM);
@@ -82,10 +109,13 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
     const [cue, time = ''] = mention.groups;
     const isWished =
       /\b(?:want|like|get|to)(?: an?)?$/.test(mention.before) &&
+      time.length > 1 &&
       (!/ min$/.test(time) || /^by\b/.test(mention.after));
     const isClear =
       cue ??
       (isWished ||
+        isNoSessionLength(time, distanceM) ||
+        /^(?:at|in|for|on) (?:my|the) race/.test(mention.after) ||
         time.includes(':') ||
         FOLLOWS_GOAL.test(mention.after) ||
         LEADS_TO_GOAL.test(mention.before));
@@ -95,7 +125,7 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
 }
 
 /** The race and its goal. What describes the athlete's own running has been taken by now. */
-export function readRace(wording: Wording, request: BrainRequest, resultM?: number): RaceReading {
+export function readRace(wording: Wording, request: BrainRequest, running: RunningReading): RaceReading {
   const known = request.memory.race;
   const cancelled = wording.take(NO_RACE).length > 0;
   const distances = wording.take(anyOf(DISTANCE));
@@ -105,6 +135,8 @@ export function readRace(wording: Wording, request: BrainRequest, resultM?: numb
   // Of several distances, the longest is the one that is still ahead.
   const [mention] = distances
     .filter(({ before, after }) => !LEADS_ELSEWHERE.test(before) && !FOLLOWS_ELSEWHERE.test(after))
+    .filter(({ before, after }) => !OTHER_SPORT.test(`${lastWords(before, 2)} ${after.split(' ')[0]}`))
+    .filter(() => !cancelled || known !== undefined)
     .sort((one, other) => metresOf(other.text) - metresOf(one.text));
   // "Gym session, I race on Sunday" asks for the session.
   const isAside = !mention && !known && wording.has(ONE_SESSION_NOW);
@@ -115,18 +147,18 @@ export function readRace(wording: Wording, request: BrainRequest, resultM?: numb
   if (isOneRun && !BUILDS_UP.test(`${wording.unread} ${mention.text}`))
     return { race: { cancelled, named }, runM: race.distanceM };
 
-  const distanceM = race.distanceM ?? known?.distanceM ?? resultM;
+  const distanceM = race.distanceM ?? known?.distanceM ?? running.recentResult?.distanceM;
   const { goalSec, resultSec } = distanceM ? readTimes(wording, distanceM) : {};
+  race.dropsGoal = !goalSec && known !== undefined && wording.has(NO_GOAL);
   if (goalSec) Object.assign(race, { goalSec, distanceM });
+  else if (running.goalPaceSecPerKm && distanceM && (mention ?? known))
+    race.goalSec = Math.round((running.goalPaceSecPerKm * distanceM) / 1_000);
+  if (named && !known) race.distanceM ??= distanceM;
   const result = distanceM && resultSec ? { distanceM, seconds: resultSec } : undefined;
 
   const correctsDate =
     known !== undefined &&
-    wording.has(
-      anyOf(
-        'date|moved|its|actually|sorry|meant|postponed|make it|pushed|instead|signed up|entered|changed|now on|rescheduled',
-      ),
-    );
+    (wording.has(CORRECTS_DATE) || (otherWords(wording.unread).length <= 1 && wording.has(anyOf(MONTH))));
   const shiftsDate = known !== undefined && wording.has(RACE_SHIFT);
   if (!named && !race.distanceM && !correctsDate && !shiftsDate) return { race, result };
   const [shift] = wording.take(RACE_SHIFT);
@@ -134,5 +166,5 @@ export function readRace(wording: Wording, request: BrainRequest, resultM?: numb
     const days = daysIn(shift.groups[0] ? shift.groups : shift.groups.slice(2));
     race.shiftDays = /up|forward|earlier|sooner/.test(shift.text) ? -days : days;
   }
-  return { race: { ...race, ...readDate(wording, request, NEAR_RACE_DAY) }, result };
+  return { race: { ...race, ...readDate(wording, request, NEAR_RACE_DAY, mention?.index) }, result };
 }

@@ -1,18 +1,26 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import { METRES_PER, type DistanceUnit } from '@athlete/core/units';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
+import { MONTH } from './normalise';
 import { anyOf, endsWith, lastWords, NUMBER, startsWith, type Mention, type Wording } from './wording';
 
 const MEASURED = `(?:\\d+(?:-| to | or ))?(${NUMBER}) (km|mile)`;
-const PACE = anyOf(
-  '(\\d\\d?)(?:[:.](\\d\\d))?(?: min)? (?:(?:/|per|a) (km|mile)|(?<=min )(km|mile)|pace)(?: pace)?',
+export const PACE = anyOf(
+  '(\\d\\d?)(?:[:.](\\d\\d))?(?: min)? (?:(?:/|per|a) (km|mile)|(?<=min |\\d:\\d\\d )(km|mile)(?<!(?:pb|best|ran|run) an? \\S+ mile)|pace)(?: pace)?',
 );
 const WEEKLY = [
-  anyOf(`${MEASURED}(?: or so| total| ish| in total)? (?:a week|weekly|weeks|most weeks)`),
+  anyOf(`(?<=\\bweek of (?:about )?)${MEASURED}`),
+  anyOf(
+    `${MEASURED}(?: or so| total| ish| in total)? (?:a week|weekly|weeks|most weeks|(?:across|over|through) (?:a|the) week|a month|(?=(?:spread |split )?(?:across|over|between) \\d (?:runs|days|sessions)))`,
+  ),
   anyOf(
     `(?:weekly(?: \\w+)?|mileage|volume|averaging|average)(?: is| of| at| about| currently| ,)* (${NUMBER})(?: (km|mile))?(?![:.]\\d| min)`,
   ),
 ];
+
+const WEEK_TOTAL = anyOf(
+  `(?<=\\b(?:runs|times|days)(?: a week)?(?: [,.])? (?:(?:i|do|run|doing|about|currently|usually|totall?ing) )*)(?=(?:1[2-9]|[2-9]\\d)\\b)(?!21|42|13\\.|26\\.)${MEASURED}(?= \\.|$| total| in total| ,(?! (?:on |in )?(?:\\d|${MONTH})))`,
+);
 
 const AMBITION = `want|goal|aim|aiming|target|targeting|hope|hoping|break|breaking|sub|under|get|like|love|need|trying|
   give me|going for|shooting|chasing|train|training|beat|crack|build|work up|reach|plan|help|dream|able to(?<=be able to)`;
@@ -25,11 +33,11 @@ const FOLLOWS_RESULT = startsWith(
   'pb|pr|runner|best|last|recently|now|currently|yesterday|today|at the moment',
 );
 export const SESSION_LENGTH = startsWith(
-  'sessions?|runs|each|a day|per|max|at a time|workouts?|weekday|a run|tops|a go',
+  'sessions?|runs|each|a day|per|max|on weekday|to (?:run|train|spare)|at a time|workouts?|weekday|a run|tops|a go',
 );
 
 const LINK = `(?:time|pb|pr|best|personal|record|race|result|is|was|of|in|at|about|currently|now|right|takes|took|me|
-  just|last|week|weekend|month|year|recently|yesterday|today|stands|sits|stuck|on|\\w+day|,|a|like)`;
+  ${MONTH} \\d\\d?\\w*|\\d\\d?\\w* ${MONTH}|${MONTH}|just|last|week|weekend|month|year|recently|yesterday|today|stands|sits|stuck|on|\\w+day|,|a|like)`;
 const RESULTS = [
   { pattern: anyOf(`(${DISTANCE})(?: ${LINK}){0,6} (${TIME})`), distance: 0, time: 1 },
   {
@@ -41,10 +49,18 @@ const RESULTS = [
 
 const ABILITY =
   anyOf(`longest|furthest|farthest|long runs?|can(?! you| i\\b| we)|could(?! you| i\\b)|able to|manage|managed|up to|comfortable|
-  comfortably|currently|usually|ran|did|done|i run|i do|i jog|most ive|so far|finished|completed|after|recovering from|gone`);
+  comfortably|currently|usually|ran|did|done|i run|i do|i jog|most ive|so far|finished|completed|after|recovering from|gone|puffed|gassed`);
+const IS_EACH_RUN = startsWith(
+  'each|a time|at a time|per run|a run|(?:about )?\\d (?:x|times)|every (?:\\w*day|morning|week)',
+);
 const NEVER_FURTHER = endsWith(
   '(?:never|havent|not|cant|struggle|barely)(?: \\w+){0,2} (?:run|ran|gone|done|been|managed|manage|get|go|do)(?: \\w+){0,2} (?:than|over|beyond|past)|barely (?:run|do|manage)',
 );
+/** How long someone can keep running, at a guessed `STEADY_PACE`. */
+const STINT = anyOf(
+  '(?<=\\bcan (?:only |barely |just about |currently |comfortably )?(?:run|jog) for (?:about )?)(\\d+) min(?! (?:a day|each|on|\\d))',
+);
+const STEADY_PACE = 420;
 const CEILING =
   endsWith(`(?:no|nothing|not|never|dont)\\b.*\\b(?:over|than|above|beyond|past|exceed)|max|maximum|
   at most|(?:keep|cap|limit)\\b.*\\b(?:under|below|at|to)|runs under`);
@@ -58,7 +74,9 @@ function readResult(wording: Wording): CoachMemory['recentResult'] {
         HAS_ACHIEVEMENT.test(`${lead} ${text}`) ||
         (/\bmy$/.test(lead) && / is /.test(text)) ||
         FOLLOWS_RESULT.test(after);
-      if (!isOwn || LEADS_TO_GOAL.test(lead) || SESSION_LENGTH.test(after)) return false;
+      // In "5k on 27 Feb, currently 27:10" the date is that of the race to come.
+      const datesAhead = anyOf(MONTH).test(text) && !/\b(?:did|ran|raced|finished|last|done)\b/.test(lead);
+      if (!isOwn || datesAhead || LEADS_TO_GOAL.test(lead) || SESSION_LENGTH.test(after)) return false;
       const distanceM = metresOf(groups[distance] ?? '');
       const seconds = secondsOf(groups[time] ?? '', distanceM);
       if (seconds) result = { distanceM, seconds };
@@ -68,33 +86,61 @@ function readResult(wording: Wording): CoachMemory['recentResult'] {
   return result;
 }
 
+/** Of a match of `PACE`. "8 min miles" is a pace, and "25 min km" cannot be. */
+export function paceOf(
+  { groups }: Mention,
+  units: DistanceUnit,
+): { secPerKm: number; unit: DistanceUnit } | undefined {
+  const [minutes, seconds = 0, per, bare] = groups;
+  if (Number(minutes) < 2 || Number(minutes) >= 16) return undefined;
+  const named = per ?? bare;
+  const unit = named ? (named === 'km' ? 'km' : 'mi') : units;
+  return { secPerKm: ((Number(minutes) * 60 + Number(seconds)) * 1_000) / METRES_PER[unit], unit };
+}
+
+export type RunningReading = CoachMemory & { goalPaceSecPerKm?: number };
+
 /** The running that the athlete does now: pace, weekly distance, a result, their longest run. */
-export function readRunning(wording: Wording, units: DistanceUnit): CoachMemory {
-  const facts: CoachMemory = {};
+export function readRunning(wording: Wording, units: DistanceUnit): RunningReading {
+  const facts: RunningReading = {};
   const metresPer = (unit?: string): number => METRES_PER[unit ? (unit === 'km' ? 'km' : 'mi') : units];
 
-  // "8 min miles" is a pace, and "25 min km" cannot be.
-  const isPace = ({ groups: [whole] }: Mention): boolean => Number(whole) < 16;
-  for (const { groups, before } of wording.take(PACE, isPace)) {
-    const [whole, seconds = 0, unit, bareUnit] = groups;
-    if (HAS_AMBITION.test(before)) continue;
-    facts.easyPaceSecPerKm = ((Number(whole) * 60 + Number(seconds)) * 1_000) / metresPer(unit ?? bareUnit);
-  }
-  for (const { groups, before } of WEEKLY.flatMap((pattern) => wording.take(pattern))) {
-    if (!/\b(?:to|reach|hit)$/.test(before)) facts.weeklyDistanceM = Number(groups[0]) * metresPer(groups[1]);
+  wording.take(PACE, (mention) => {
+    const pace = paceOf(mention, units);
+    const isGoal =
+      HAS_AMBITION.test(mention.before) || /^(?:ideally|hopefully|goal|would be)\b/.test(mention.after);
+    if (pace) facts[isGoal ? 'goalPaceSecPerKm' : 'easyPaceSecPerKm'] = pace.secPerKm;
+    return pace !== undefined;
+  });
+  for (const { text, groups, before } of WEEKLY.flatMap((pattern) => wording.take(pattern))) {
+    if (/\b(?:to|reach|hit)$/.test(before)) continue;
+    // "Three 5ks a week".
+    const times = text.endsWith('month') ? 7 / 30 : Number(/\b([2-7])(?: x)?$/.exec(before)?.[1] ?? 1);
+    facts.weeklyDistanceM = Number(groups[0]) * metresPer(groups[1]) * times;
   }
   const recentResult = readResult(wording);
   if (recentResult) facts.recentResult = recentResult;
+  // "4 runs a week, 30 km" is the week's total.
+  const [total] = wording.take(WEEK_TOTAL);
+  if (total) facts.weeklyDistanceM ??= Number(total.groups[0]) * metresPer(total.groups[1]);
+  const [stint] = wording.take(STINT);
+  if (stint)
+    facts.longestRunM = Math.round(
+      (Number(stint.groups[0]) * 60 * 1_000) / (facts.easyPaceSecPerKm ?? STEADY_PACE),
+    );
 
   wording.take(anyOf(MEASURED), ({ groups, before, after }) => {
     const distanceM = Number(groups[0]) * metresPer(groups[1]);
     const lead = lastWords(before, 6);
     const isAbility =
-      (ABILITY.test(lead) && !HAS_AMBITION.test(lead) && !/\bnever\b/.test(lead)) ||
-      /^(?:is |was )?(?:my |the )?(?:longest|furthest|most|limit)/.test(after);
+      (ABILITY.test(lead) &&
+        !HAS_AMBITION.test(lead.split(ABILITY).at(-1) ?? '') &&
+        !/\b(?:want|like|hope|goal|need|plan)\b/.test(lead) &&
+        !/\bnever\b/.test(lead)) ||
+      /^(?:is |was )?(?:about )?(?:my |the )?(?:longest|furthest|most|limit|as far as)/.test(after);
     if (NEVER_FURTHER.test(before)) facts.longestRunM = distanceM;
     else if (CEILING.test(before) || /^(?:max|maximum|at most|tops)\b/.test(after)) facts.maxRunM = distanceM;
-    else if (isAbility) facts.longestRunM = distanceM;
+    else if (isAbility || IS_EACH_RUN.test(after)) facts.longestRunM = distanceM;
     else return false;
     return true;
   });

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 /** Each word that the readers look for, then the short forms and common slips that stand for it. */
 const SPELLINGS = `
-  min: mins minute minutes mn mns minuts minz
+  min: mins minute minutes mn mns minuts minz minuets
   hour: hours hr hrs h hourse
   week: wk wek weeek weel wekk
   weeks: wks weks weeeks
@@ -24,12 +24,12 @@ const SPELLINGS = `
   sunday: sun suns sundays
   weekend: weekends wknd wknds wkend wkends
   weekday: weekdays weeknights weeknight workdays wkdays
-  today: tonight tonite 2day tdy todays tonights
+  today: tonight tonite 2day tdy 2nite 2night todays tonights
   tomorrow: tmrw tmr tomoz tomorrows 2moro
   dumbbell: dumbbells db dbs dumbell dumbells dumbel dumbels
   kettlebell: kettlebells kb kbs bell kettle
   barbell: barbells bb
-  band: bands theraband therabands
+  band: bands bandz theraband therabands
   machine: machines
   cable: cables
   equipment: equip equipt gear kit eqpt
@@ -40,7 +40,6 @@ const SPELLINGS = `
   running: runing runnin jogging
   only: onyl olny ony
   sore: soar soreness
-  legs: lges
   you: u
   please: pls plz
   and: n nd
@@ -52,8 +51,36 @@ const SPELLINGS = `
   about: approx approximately abt roughly around
   half marathon: hm halfmarathon
   marathon: mara
+  long run: lr lsr
+  bodyweight: bw
+  easy: ez
+  leg day: legday
+  arm day: armday
+  quick: quik
+  because: bc cuz
   overhead press: ohp
   romanian deadlift: rdl rdls
+  deadlift: dl dls
+  back: bak bck
+  what: wat wot wht
+  next: nxt
+  maximum: maxium
+  would: wd wud
+  could: cud
+  should: shud shld
+  really: rly
+  with: wiv wth
+  without: wout
+  have: hav hve
+  something: smth sth smthn
+  nothing: nuthin nowt
+  through: thru
+  though: tho
+  until: til untill
+  right now: rn
+  session: sess
+  leg: lge
+  legs: lges legz
   monday wednesday friday: mwf
   tuesday thursday: tth tuth
   2 x: twice
@@ -89,7 +116,9 @@ const REAL_WORDS = new Set(
   existence residence resistant medical medicinal schedules sessional shoulda intermittent weekly trainer
   trainers straining tracking thirsty harbor stringer jumper minus mobile hander header
   deadline deadlines expertise gluten integral machinery overhand overload overheated overseas sections
-  scratching stroller strangers variation shorted tramping trashing`.split(/\s+/),
+  noting moring loner writs tried tiers items horus mouths moths monts dring brands banks scratching stroller strangers variation shorted tramping trashing`.split(
+    /\s+/,
+  ),
 );
 
 const lettersOf = (word: string): string => [...word].sort().join('');
@@ -105,8 +134,26 @@ function correct(word: string): string {
   return near.find((known) => distance(word, known) === 1) ?? near.find(twoSlipsAway) ?? word;
 }
 
+/** Short words, which only a dropped, doubled or swapped letter can safely stand for. */
+const SLIPPED = new Map(
+  `another instead between because remove change please something anything nothing around during morning evening hotel
+  weekly month months hours times weeks bands bench chest knees wrists ankles tired missed longer quick`
+    .split(/\s+/)
+    .flatMap((word) =>
+      [...word].slice(1, -1).flatMap((letter, before) => {
+        const [head, tail] = [word.slice(0, before + 1), word.slice(before + 2)];
+        const slips = [
+          `${head}${letter}${letter}${tail}`,
+          `${head}${tail.charAt(0)}${letter}${tail.slice(1)}`,
+        ];
+        if (word.length > 5) slips.push(`${head}${tail}`);
+        return slips.filter((slip) => !REAL_WORDS.has(slip)).map((slip) => [slip, word] as const);
+      }),
+    ),
+);
+
 /** The one spelling that the readers know a word by. */
 export function standardSpelling(word: string): string {
-  const corrected = STANDARD.has(word) ? word : correct(word);
+  const corrected = STANDARD.has(word) ? word : (SLIPPED.get(word) ?? correct(word));
   return STANDARD.get(corrected) ?? corrected;
 }

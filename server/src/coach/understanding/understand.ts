@@ -2,8 +2,8 @@ import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import type { BrainRequest } from '../request';
 import { readBody, SORE, type BodyReading } from './body';
 import { readCondition, type ConditionReading } from './condition';
-import { readCounts, type CountReading } from './counts';
-import { readSpan, type Span } from './dates';
+import { readCounts, sessionsIn, type CountReading } from './counts';
+import { comingDate, readSpan, type Span } from './dates';
 import { readEquipment, type EquipmentReading } from './equipment';
 import { readExercises, type ExerciseReading } from './exercises';
 import { readTime, type TimeReading } from './minutes';
@@ -39,6 +39,21 @@ export interface Wishes {
 
 const SORENESS = anyOf(SORE);
 
+/**
+ * In "make Friday lighter" or "only 20 minutes on Friday", the day says when the change holds rather than when to train.
+ * "On Fridays" has no end, so it gets no span.
+ */
+function dayOfChange(
+  { text, today }: BrainRequest,
+  { on }: WeekdayReading,
+  isChange: boolean,
+): { span?: Span } | undefined {
+  const [day, ...others] = on;
+  if (!day || others.length > 0 || !isChange) return undefined;
+  const date = comingDate(day, today);
+  return /[a-z]days\b|\bevery\b/i.test(text) ? {} : { span: { from: date, until: date } };
+}
+
 /** The order matters: each reader sees only what those before it left. */
 export function understand(request: BrainRequest): Wishes {
   const { today, units, weightUnit, turns } = request;
@@ -46,9 +61,9 @@ export function understand(request: BrainRequest): Wishes {
   const wording = new Wording(text);
 
   const split = readSplit(wording);
-  const running = readRunning(wording, units);
-  const { race, result, runM } = readRace(wording, request, running.recentResult?.distanceM);
-  const target = readWeightTarget(wording);
+  const { goalPaceSecPerKm, ...running } = readRunning(wording, units);
+  const { race, result, runM } = readRace(wording, request, { ...running, goalPaceSecPerKm });
+  const target = readWeightTarget(wording, request);
   const exercises = readExercises(wording, weightUnit);
   const body = readBody(wording);
   const soreParts = body.sore.length + body.recovered.length;
@@ -58,9 +73,17 @@ export function understand(request: BrainRequest): Wishes {
   const isPassing = condition.travelling || condition.tired || condition.rests || soreParts > 0;
   const span = readSpan(wording, today, isPassing) ?? readSpan(beforeCondition, today, false);
   const time = readTime(wording);
-  const equipment = readEquipment(wording, weightUnit);
+  const equipment = readEquipment(wording, request);
   const counts = readCounts(wording);
-  const weekdays = readWeekdays(wording, turns?.findLast(({ role }) => role === 'user')?.text);
+  const weekdays = readWeekdays(
+    wording,
+    sessionsIn(counts),
+    turns?.findLast(({ role }) => role === 'user')?.text,
+  );
+  const oneDay =
+    !span && request.plan
+      ? dayOfChange(request, weekdays, condition.effort === -1 || time.minutes !== undefined)
+      : undefined;
   const { facts, ...activities } = readProfile(wording);
 
   return {
@@ -72,12 +95,12 @@ export function understand(request: BrainRequest): Wishes {
     target,
     counts,
     time,
-    weekdays,
+    weekdays: oneDay ? { ...weekdays, on: [], exclusive: false } : weekdays,
     equipment,
     exercises,
     body,
     condition,
     activities,
-    span,
+    span: span ?? oneDay?.span,
   };
 }

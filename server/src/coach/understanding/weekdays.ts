@@ -2,6 +2,7 @@ import { WEEKDAYS, type Weekday } from '@athlete/core/api/coachPlan';
 import { weekdayNamed } from './dates';
 import { readDayLists, stanceOf } from './dayStance';
 import { DAY, normalise } from './normalise';
+import { JUST_THESE } from './stance';
 import { anyOf, endsWith, startsWith, Wording } from './wording';
 
 export interface Move {
@@ -37,7 +38,7 @@ function daysIn(text: string): Weekday[] {
     days.push(...twoWeeks.slice(start, twoWeeks.indexOf(weekdayNamed(last), start)));
   }
   if (/weekend/.test(text)) days.push('sat', 'sun');
-  if (/weekday|during the week/.test(text)) days.push(...WEEKDAYS.slice(0, 5));
+  if (/weekday/.test(text)) days.push(...WEEKDAYS.slice(0, 5));
   return WEEKDAYS.filter((day) => days.includes(day));
 }
 
@@ -49,16 +50,20 @@ const MOVES = [
   anyOf(
     `(?:swap|switch|flip|exchange|trade) (?:my |the |this )*(${NEAR})(?: \\w+){0,2}? (?:and|with|for) (?:the )?(${NEAR})`,
   ),
+  anyOf(
+    `(?:the|my) (${NEAR}) (?:session|workout|run|1) (?:go|be|move|happen|moved)(?: \\w+){0,2}? (?:on|to) (${NEAR})`,
+  ),
   anyOf(`do (?:my |the )*(${NEAR})(?: \\w+){0,2}? (${NEAR}) instead`),
 ];
 const MOVABLE = anyOf(`${NEAR}|legs?|upper|lower|push|pull|tempo|intervals?|hills?|it|that`);
 const LONG_RUN = [
   anyOf(
-    `long (?:runs?|1|ones?|day)(?: (?:from|on) ${DAY}(?= to))?(?: (?:is|are|on|to|for|day|should|be|must|always|go|goes|needs?|has|stays?|the|a|,|#+|moved?|preferably|ideally|over|happen))* (${DAY})(?: (?:instead of|not|rather than) ${DAY})?`,
+    `long (?:runs?|day(?! at| in| of))(?: (?:from|on) ${DAY}(?= to))?(?: (?:is|are|on|to|for|day|should|be|must|always|go|goes|needs?|has|stays?|the|a|,|#+|moved?|preferably|ideally|over|happen|every|each|please|do|it|put|works?|best|falls?|lands?|weekday|weekend|at|only|can|i|will|would|like|want|prefer|usually|kept|of|week))* (${DAY})(?: (?:instead of|not|rather than) ${DAY})?`,
   ),
   anyOf(
-    `(${DAY})(?: (?:is|are|for|my|the|as|morning|works?|would|be|suits?|me|better|best|#+))* long (?:runs?|1|day(?! at| in| of))`,
+    `(${DAY})(?: (?:is|are|for|my|the|as|mornings?|works?|would|be|suits?|me|better|best|#+|i|do|to|a|being|good|easiest|ideal|day|when|can|fit|in|free|only|usually|always|reserved|kept))* long (?:runs?|day(?! at| in| of))`,
   ),
+  anyOf(`(${DAY})(?: (?!${DAY})[\\w,]+){0,12} long runs? (?:there|then|(?:on )?that day)`),
 ];
 const NOT_A_PLAN_DAY = anyOf(
   `(?:last|since|(?<!apart |aside |away )from|after|starting|start|starts|beginning|by|race(?: is)?|did \\w+(?: on)?|missed(?: \\w+){0,3}|skipped(?: \\w+){0,3})(?: on| next| this)? (?:${DAY}|weekend)(?! (?:to|through|thru|till|until) ${DAY})`,
@@ -71,10 +76,7 @@ const OTHER_DAYS = anyOf(
   '(?:on|the|\\d) (?:other|remaining) days(?! (?:are )?(?:off|rest))|around (?:that|those|them|it)|not (?:those|these|then)|(?:nothing|no \\w+|cant \\w+)(?: on)? (?:that day|those days)',
 );
 const LIFTS_OR_RUNS = anyOf('run|runs|lift|gym|train|only|workout');
-const THOSE_ARE_FOR_TRAINING = anyOf(
-  '(?:are|is) (?:my |the )?(?:only )?(?:training|gym|workout|running|run|lifting) days?|(?:thats|those are) when i (?:can|train)',
-);
-const RECALLS = anyOf('did|ran|was|were|had|went|trained|raced|lifted|played');
+const RECALLS = anyOf('did|ran|was|were|had|went|trained|raced|lifted|played|used to|benched|squatted');
 
 /** "Or Thursdays" carries on from "no Mondays". */
 function continuesExclusion(text: string, previous?: string): boolean {
@@ -82,8 +84,8 @@ function continuesExclusion(text: string, previous?: string): boolean {
   return /^n?or\b|either/.test(text) || readWeekdays(new Wording(normalise(previous))).off.length > 0;
 }
 
-/** `previous` is the athlete's last message, as typed. */
-export function readWeekdays(wording: Wording, previous?: string): WeekdayReading {
+/** `sessions` is how many a week the message asks for, and `previous` is the athlete's last one, as typed. */
+export function readWeekdays(wording: Wording, sessions = 2, previous?: string): WeekdayReading {
   const reading: WeekdayReading = {
     on: [],
     exclusive: false,
@@ -94,8 +96,7 @@ export function readWeekdays(wording: Wording, previous?: string): WeekdayReadin
     liftDays: [],
   };
 
-  if (/\blong (?:runs?|1|ones?)\b/.test(wording.unread))
-    wording.take(anyOf(`(?:than|instead of|not on|from) ${DAY}`));
+  if (/\blong runs?\b/.test(wording.unread)) wording.take(anyOf(`(?:than|instead of|not on|from) ${DAY}`));
   const [longRun] = LONG_RUN.flatMap((pattern) =>
     wording.take(
       pattern,
@@ -123,7 +124,10 @@ export function readWeekdays(wording: Wording, previous?: string): WeekdayReadin
   }
 
   wording.take(NOT_A_PLAN_DAY);
-  for (const listing of readDayLists(wording)) {
+  const listings = readDayLists(wording);
+  // In "Monday gym, Tuesday run" the kind comes after its days, as the first of them shows.
+  const kindsFollow = listings.length > 1 && listings[0]?.before === '';
+  for (const listing of listings) {
     const days = daysIn(listing.text);
     const isTaken =
       continuesExclusion(wording.whole, previous) ||
@@ -131,7 +135,9 @@ export function readWeekdays(wording: Wording, previous?: string): WeekdayReadin
         OTHER_DAYS.test(wording.whole) &&
         !LIFTS_OR_RUNS.test(listing.before) &&
         !listing.followed);
-    const stance = THOSE_ARE_FOR_TRAINING.test(listing.after) ? 'on' : isTaken ? 'off' : stanceOf(listing);
+    const told = isTaken ? 'off' : stanceOf(listing, days.length < sessions);
+    // "It's Tuesday, Thursday and Sunday now" is a whole new week, where "Sunday is fine now" adds a day.
+    const stance = told === 'freed' && days.length > 2 && listing.after === 'now' ? 'on' : told;
     if (
       stance === 'on' &&
       RECALLS.test(listing.before) &&
@@ -141,12 +147,16 @@ export function readWeekdays(wording: Wording, previous?: string): WeekdayReadin
     reading[stance].push(...days);
     if (stance !== 'on') continue;
     const clause = `${listing.before} ${listing.after}`;
-    reading.exclusive ||= anyOf('only|just|except').test(clause);
-    reading.each ||= !/weekday|during| or /.test(listing.text) || /\b(?:every|each)$/.test(listing.before);
-    if (endsWith('(?:lift|lifting|gym|weights)(?: on| days| are)*').test(listing.before))
-      reading.liftDays.push(...days);
-    if (endsWith('(?:run|runs|running)(?: on| days| are)*').test(listing.before))
-      reading.runDays.push(...days);
+    reading.exclusive ||= anyOf(`${JUST_THESE}|except|all i`).test(
+      `${clause} ${/^which/.test(listing.next) ? listing.next : ''}`,
+    );
+    reading.each ||= !/weekday| or /.test(listing.text) || /\b(?:every|each)$/.test(listing.before);
+    const isFor = (kind: string): boolean =>
+      kindsFollow
+        ? startsWith(`(?:for |is |are |i )?(?:${kind})`).test(listing.after)
+        : endsWith(`(?:${kind})(?: on| days| are)*`).test(listing.before);
+    if (isFor('lift|lifts|lifting|gym|weights|strength')) reading.liftDays.push(...days);
+    if (isFor('run|runs|running')) reading.runDays.push(...days);
   }
   if (reading.longRunDay && reading.on.length > 0) reading.on.push(reading.longRunDay);
   reading.on = WEEKDAYS.filter((day) => reading.on.includes(day));

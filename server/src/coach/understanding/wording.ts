@@ -18,6 +18,9 @@ export const startsWith = (alternatives: string): RegExp => compiled(`^(?:${alte
 /** As `anyOf`, at the end of the text. */
 export const endsWith = (alternatives: string): RegExp => compiled(`\\b(?:${alternatives})$`);
 
+/** As `anyOf`, with nothing else in the text. */
+export const exactly = (alternatives: string): RegExp => compiled(`^(?:${alternatives})$`);
+
 /** The first name whose pattern is found. */
 export function firstMatch<Name extends string>(
   text: string,
@@ -37,33 +40,29 @@ export const lastWords = (text: string, count: number): string => text.split(' '
 
 export const NUMBER = '\\d+(?:\\.\\d+)?';
 
-export const NEGATION =
-  anyOf(`no|not|never|cant|dont|doesnt|isnt|wont|without|except|excluding|exclude|avoid|avoiding|
-  skip|skipping|nothing|none|neither|nor|unable|apart from|other than|aside from|besides|minus|drop|remove|ditch|
-  lose|scrap|cut out|take out|leave out|rid of|instead of|rather than|hate|dislike|sick of|tired of|bored of|0|
-  cut the|stop|havent|lost|sold|despise|loathe|refuse|ban|nix|axe|omit|fed up with|steer clear|stay clear|keep clear|sooner \\w+ than|rather \\w+ than|enough of|enough with`);
-
-/** What follows a thing that the athlete would rather be without: "planks bore me". */
-export const DISLIKED =
-  startsWith(`(?:(?!and )\\w+ ){0,2}(?:scare|intimidate|terrif(?:y|ie)|frighten|bore|annoy|wreck|ruin|irritate|freak)s? m[ey]|
-  and (?:me|i) (?:dont|arent|are not|never)`);
-
 /** A match, with the rest of its clause on either side. */
 export interface Mention {
   text: string;
   /** `text` with what earlier readers took from it put back. */
   original: string;
   groups: (string | undefined)[];
+  /** Where it starts in the message. */
+  index: number;
   before: string;
   after: string;
+  /** The clause that comes after its own. */
+  next: string;
 }
 
 const CLAUSE_BREAK =
-  /(?:^| )(?:[,.]|(?<!(?:day|thing|all|week) )but|however|though|because|since|so(?= i\b))(?: |$)/;
-const CONTEXT_LENGTH = 90;
+  compiled(`(?:(?:^| )(?:[,.]|(?<!(?:(?:any|every|all) ?days?|thing|\\ball|all week) )but|however|though|because|cos|coz|since|
+  otherwise|whereas|(?=which (?:is|are) )|(?<!\\b(?:is|are|am|im|was|feel|feels|feeling|or|not|still|been|get|its) )so(?! (?:much|far|many|long))))+(?: |$)`);
+const CONTEXT_LENGTH = 120;
 const READ = '#';
 // Holding on to these keeps their compiled code alive.
 const globalForms = new WeakMap<RegExp, RegExp>();
+
+export const clausesOf = (text: string): string[] => text.split(CLAUSE_BREAK).filter(Boolean);
 
 /**
  * A normalised message that readers work through in turn. What one of them takes, the next cannot match,
@@ -81,28 +80,35 @@ export class Wording {
     return pattern.test(this.unread);
   }
 
-  /** Takes every match that `accepts` agrees to. */
-  take(pattern: RegExp, accepts: (mention: Mention) => boolean = () => true): Mention[] {
-    const taken: Mention[] = [];
+  /** Every match in what is unread. */
+  find(pattern: RegExp): Mention[] {
     const everyMatch = globalForms.get(pattern) ?? new RegExp(pattern, 'g');
     globalForms.set(pattern, everyMatch);
-    const matches: RegExpExecArray[] = [];
-    for (let match; (match = everyMatch.exec(this.unread));) matches.push(match);
-    for (const { 0: text, index, ...groups } of matches) {
+    const mentions: Mention[] = [];
+    for (let match; (match = everyMatch.exec(this.unread));) {
+      const { 0: text, index } = match;
       const end = index + text.length;
       const before = this.whole.slice(Math.max(0, index - CONTEXT_LENGTH), index).split(CLAUSE_BREAK);
-      const after = this.whole.slice(end, end + CONTEXT_LENGTH).split(CLAUSE_BREAK);
-      const mention = {
+      const [after = '', next = ''] = this.whole.slice(end, end + CONTEXT_LENGTH).split(CLAUSE_BREAK);
+      mentions.push({
         text,
         original: this.whole.slice(index, end),
-        groups: [groups[1], groups[2], groups[3], groups[4]],
+        groups: match.slice(1),
+        index,
         before: (before.at(-1) ?? '').trim(),
-        after: (after[0] ?? '').trim(),
-      };
-      if (!accepts(mention)) continue;
-      taken.push(mention);
-      this.unread = this.unread.slice(0, index) + READ.repeat(text.length) + this.unread.slice(end);
+        after: after.trim(),
+        next: next.trim(),
+      });
     }
+    return mentions;
+  }
+
+  /** Takes every match that `accepts` agrees to. */
+  take(pattern: RegExp, accepts: (mention: Mention) => boolean = () => true): Mention[] {
+    const taken = this.find(pattern).filter(accepts);
+    for (const { text, index } of taken)
+      this.unread =
+        this.unread.slice(0, index) + READ.repeat(text.length) + this.unread.slice(index + text.length);
     return taken;
   }
 }
@@ -124,29 +130,33 @@ export function listReader<Stance>(
   cues: Cues<Stance>,
 ): (wording: Wording) => Listing<Stance>[] {
   const one = `\\b(?:${item})\\b`;
-  const joint = '(?: (?:[,/]|and|or|nor|plus|a|an|the|my|some|on|in|also|any|all|anything|everything))* ';
+  const joint =
+    '(?: (?:[,/]|and|or|nor|plus|a|an|the|my|some|on|in|also|any|all|anything|everything|maybe|probably|sometimes|i mean))* ';
   const list = new RegExp(`${one}(?:${joint}${one})*`);
   const anItem = new RegExp(one);
 
   return (wording) =>
-    wording.take(list).flatMap((mention): Listing<Stance>[] => {
+    wording.take(list).flatMap((whole): Listing<Stance>[] => {
+      // "no monday , i mean tuesday" says of the second what was said of the first.
+      const mention = { ...whole, text: whole.text.replace(/^.* i mean /, '') };
       // The words between two lists in one clause lead to the second if they can: "no monday only friday".
       const before = (mention.before.split(anItem).at(-1) ?? '').trim();
       const [untilNext = '', ...later] = mention.after.split(anItem);
       const after = (later.length > 0 ? untilNext.replace(LEAD_IN, '') : untilNext).trim();
+      const next = later.length > 0 || anItem.test(mention.next) ? '' : mention.next;
       const led = cues.before(before);
       const followed = cues.after(after);
 
       // "no monday , friday is fine" is two statements that happen to meet at a comma.
       const comma = mention.text.lastIndexOf(' , ');
       if (comma < 0 || led === undefined || followed === undefined || led === followed) {
-        return [{ ...mention, before, after, led, followed }];
+        return [{ ...mention, before, after, next, led, followed }];
       }
       return [
-        { ...mention, text: mention.text.slice(0, comma), before, after: '', led },
-        { ...mention, text: mention.text.slice(comma + 3), before: '', after, followed },
+        { ...mention, text: mention.text.slice(0, comma), before, after: '', next: '', led },
+        { ...mention, text: mention.text.slice(comma + 3), before: '', after, next, followed },
       ];
     });
 }
 
-const LEAD_IN = /\b(?:and|with|no|not|never|without|except|just|instead of)\b.*$/;
+const LEAD_IN = /\b(?:and|with|no(?! (?:good|go)\b)|not|never|without|except|just|instead of)\b.*$/;

@@ -1,0 +1,46 @@
+import { NOT } from './stance';
+import { anyOf, endsWith, type Wording } from './wording';
+
+// Whether the athlete wants more or less: by a direction and an amount, by a verdict on the plan, or by an idiom.
+
+const HARD =
+  'hard|tough|intense|heavy|difficult|demanding|challenging|brutal|ambitious|aggressive|advanced|exhausting|tiring|taxing|strenuous|gruell?ing|hardcore|rough';
+const EASY = 'easy|light|soft|tame|basic|simple|gentle|cruisy|comfortable';
+const AMOUNT = `volume|intensity|load|workload|work|effort|sets|reps|difficulty|challenge|push|mile|km|mileage|distance|ante|heat|spice|oomph`;
+const SOME = '(?:(?:the|my|some|a|bit|little|lot|of|on|up|down|back|overall|weekly|training|in) )*';
+const VERY =
+  '(?:(?:a|bit|little|pretty|quite|really|so|very|way|far|kinda|kind of|much|all|just|super|rather|tad) )*';
+const IT = '(?:it|things|this|that|them|everything|the plan|the week)';
+const IS = '(?:is|are|was|were|its|thats|theyre|feels?|felt|looks?|seems?|found (?:it|that|this))';
+
+const EASIER =
+  anyOf(`easier|lighter|gentler|simpler|milder|softer|lighten|halve|less (?:${HARD}|running)|too (?:${HARD}|much(?! easy)|far(?! away))|
+  (?:less|fewer|reduce|reducing|decrease|lower|cut|trim|drop|ease) ${SOME}(?:${AMOUNT})|reduce(?! (?:it )?(?:to|the \\w+ (?:of|to)|my weight|weight|fat|belly))|
+  (?:tone|dial|scale|turn|take|bring|knock|pare|wind|rein|cut|slow) (?:${IT} )?(?:down|back)(?! to \\d)|down a (?:notch|gear|level|peg)|(?:ease|back) (?:up|off)|ease me|
+  (?:need|want|do) less(?= [,.]|$| please| this)|${IS} ${VERY}(?:${HARD}|a lot|much|insane|a slog)(?! to| on| more| enough| for (?:time|space))|(?:bit|tad) much|
+  (?:go|take it|something|keep it|make it|nice and) (?:easy|light|gentle)(?! on (?:my|the))|nothing (?:too )?(?:${HARD}|crazy)|
+  (?:cant|couldnt) (?:keep up|finish|cope|handle|recover|get through|complete|manage ${IT})|not recovering|struggl\\w+|overwhelm\\w+|(?:beyond|above|over) (?:me|my (?:head|level))|
+  (?:killing|destroying|breaking|crushing) me|kicking my|im dying|have mercy|bit off more|
+  minimal(?! #| equipment)|bare minimum|maintenance|(?:busy|hectic|crazy|stressful|mad) week|swamped|slammed|chill|mellow|relaxed|gentle`);
+
+const HARDER =
+  anyOf(`harder|tougher|(?<!(?:getting|get|being|any|much|nothing) )heavier(?! than)|more (?:${HARD})|too (?:much )?(?:${EASY}|little)|
+  (?:more|increase|raise|boost|bump|add|extra|up|turn up|pile on) ${SOME}(?:${AMOUNT})(?! to \\d| \\d)|(?:challenge|push|test|destroy|wreck|smash|smoke|punish|hurt|break) me|
+  (?:step|ramp|turn|kick|amp|bump|dial|spice|scale|beef|toughen|take) ${IT} up|crank|level up|up a (?:notch|gear|level)|
+  (?:not|isnt|wasnt|arent) ${VERY}(?:that )?(?:(?:${HARD}) enough|challenging|enough(?! time| rest| days| sleep)|(?:being )?(?:challenged|pushed))|unchallenging|
+  ${IS} ${VERY}(?:${EASY}|a breeze|a joke|a doddle|a warm ?up|(?:baby|kids?|kiddie) stuff)(?! on| runs?| pace| days?| week| to| for me to)|
+  (?:do|handle|take|cope with|manage|add|want|use|need|give me|ready for) (?:a (?:little|bit|lot|tad) |some |even |way )?more(?= [,.]|$| than)|(?:want|need|give me|ready for|like) a (?:bigger |real )?challenge|
+  (?:want|ready|time|like) to (?:progress|push|step up|go further)|(?:didnt|dont|hardly|barely) (?:even )?(?:feel (?:it|a thing|anything)|felt|break|broke|sweat)|
+  breez\\w+|piece of cake|in my sleep|eyes closed|walk in the park|childs play|in the tank|killer|brutal|hardest|punishing|savage|beast mode|no mercy|go hard`);
+
+/** What leads to a word that is being denied: "not feeling that", "don't make it any". */
+export const DENIES = endsWith(
+  `(?:${NOT}|nothing|without)(?: (?:feel|feeling|that|very|too|so|really|be|make|it|go|want|any|longer|get|getting))*`,
+);
+
+/** 1 for harder, -1 for easier. */
+export function readEffort(wording: Wording): 1 | -1 | undefined {
+  const says = (pattern: RegExp): boolean =>
+    wording.take(pattern, ({ before }) => !DENIES.test(before)).length > 0;
+  return says(EASIER) ? -1 : says(HARDER) ? 1 : undefined;
+}
