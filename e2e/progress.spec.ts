@@ -107,6 +107,9 @@ test('Progress works in flight mode after a cold start', async ({ page }) => {
   await page.getByRole('radio', { name: 'All time' }).click();
   await expect(page.getByLabel('Sessions: 6')).toBeVisible();
   await page.getByRole('radio', { name: '4 weeks' }).click();
+  // Only one band has a run in these weeks, and one value makes no picture.
+  await expect(button(chart(page, 'Best pace'), /^5:00 \/km/)).toBeVisible();
+  await expect(chart(page, 'Best pace').getByRole('img')).toBeHidden();
   await button(page, 'Show Weekly sessions as a list').click();
   await expect(button(chart(page, 'Weekly sessions'), /workout/)).toContainText([
     '1 workout, 0 runsThis week',

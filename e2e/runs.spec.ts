@@ -146,6 +146,7 @@ test('racing a 5:00 /km run at 4:50 /km reads 10 s ahead at 1 km', async ({ page
   await playFixes(page, leg({ metres: 1_000, seconds: 290 }));
   await expect(shown(page, '10 s ahead')).toBeVisible();
   await finishRun(page);
+  await expect(shown(page, 'When you stopped: Best 5 km')).toBeVisible();
   await expect(shown(page, 'Fastest 1 km')).toBeVisible();
 });
 
@@ -207,7 +208,7 @@ test("a run's page hides its ends, trims off a ride, edits, and undoes a delete"
   await expect(shown(page, 'Start and end 200 m hidden')).toBeVisible();
   await button(page, 'Show').click();
   await expect(shown(page, 'Start and end are showing')).toBeVisible();
-  await expect(figure(page, 'Pace')).toBeVisible();
+  await expect(figure(page, 'Pace').getByText('2 km', { exact: true })).toBeVisible();
 
   await button(page, 'Trim run').click();
   await button(page, 'Cut it').click();

@@ -40,9 +40,14 @@ export function describeDistance(distanceM: number, unit: DistanceUnit): string 
   return `${distanceFigure(distanceM, unit)} ${unit}`;
 }
 
+/** Seconds a kilometre or a mile. */
+export function paceIn(secPerKm: number, unit: DistanceUnit): number {
+  return (secPerKm * METRES_PER[unit]) / METRES_PER.km;
+}
+
 /** "5:00", or a dash while there is no pace. */
 export function paceFigure(secPerKm: number | null, unit: DistanceUnit): string {
-  return secPerKm === null ? '–:––' : formatClock((secPerKm * METRES_PER[unit]) / METRES_PER.km);
+  return secPerKm === null ? '–:––' : formatClock(paceIn(secPerKm, unit));
 }
 
 /** "5:00 /km". */

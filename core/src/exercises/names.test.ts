@@ -78,6 +78,13 @@ describe('searchExercises', () => {
     ]);
   });
 
+  it('puts what mainly trains a muscle ahead of what only uses it', () => {
+    const some = ['Pull-Up', 'Plank', 'Barbell Row', 'Hammer Curl'];
+    expect(searchExercises('biceps', some)).toEqual(['Hammer Curl', 'Pull-Up', 'Barbell Row']);
+    expect(searchExercises('arms', some)).toEqual(['Hammer Curl']);
+    expect(searchExercises('abs', some)).toEqual(['Plank']);
+  });
+
   it('finds every exercise at every keystroke of its name', () => {
     for (const name of names) {
       for (let typed = 1; typed <= name.length; typed++) {

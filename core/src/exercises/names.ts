@@ -1,5 +1,5 @@
 import { EXERCISES } from './catalogue';
-import type { CatalogueExercise } from './traits';
+import { MUSCLE_GROUPS, type CatalogueExercise } from './traits';
 import { wordsOf } from './words';
 
 /**
@@ -51,4 +51,12 @@ export function exerciseKey(name: string): string {
 /** The catalogue's entry for a name, or undefined for a custom exercise. */
 export function findExercise(name: string): CatalogueExercise | undefined {
   return lookUp(exerciseKey(name));
+}
+
+/** Where an exercise is filed: Cardio, Mobility, or the group of its main muscle. A custom one has none. */
+export function exerciseGroupOf(name: string): string | undefined {
+  const { pattern, muscles: [main] = [] } = findExercise(name) ?? {};
+  if (pattern === 'cardio') return 'Cardio';
+  if (pattern === 'mobility') return 'Mobility';
+  return Object.keys(MUSCLE_GROUPS).find((group) => main && MUSCLE_GROUPS[group]?.includes(main));
 }

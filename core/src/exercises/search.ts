@@ -1,4 +1,4 @@
-import { exerciseKey, findExercise, spellingsOf } from './names';
+import { exerciseGroupOf, exerciseKey, findExercise, spellingsOf } from './names';
 import type { CatalogueExercise } from './traits';
 import { plainText, wordsOf } from './words';
 
@@ -7,23 +7,34 @@ function searchableWords(texts: string[]): string[] {
   return texts.flatMap((text) => [...plainText(text).split(' '), ...wordsOf(text)]);
 }
 
-// Worked out once for each entry, since a search runs at every keystroke.
-const catalogueWords = new Map<CatalogueExercise, { inName: string[]; inTraits: string[] }>();
+/** The words that find an exercise, in widening circles: its name, what it is mainly for, and all that is known of it. */
+type Circles = [inName: string[], ...wider: string[][]];
 
-function wordsFor(name: string): { inName: string[]; inTraits: string[] } {
+function circlesOf(known: CatalogueExercise): Circles {
+  const { name, aliases, muscles, pattern } = known;
+  const group = exerciseGroupOf(name) ?? '';
+  const mainly = [name, ...aliases, ...muscles.slice(0, 1), group, group === 'Core' ? 'abs' : ''];
+  return [
+    searchableWords([name]),
+    searchableWords(mainly),
+    searchableWords([...mainly, ...spellingsOf(known), ...muscles, pattern]),
+  ];
+}
+
+// Worked out once for each entry, since a search runs at every keystroke.
+const catalogueCircles = new Map<CatalogueExercise, Circles>();
+
+function circlesFor(name: string): Circles {
   const known = findExercise(name);
-  if (!known) return { inName: searchableWords([name]), inTraits: [] };
-  const words = catalogueWords.get(known) ?? {
-    inName: searchableWords([known.name]),
-    inTraits: searchableWords([...spellingsOf(known), ...known.muscles, known.pattern]),
-  };
-  catalogueWords.set(known, words);
-  return name === known.name ? words : { ...words, inName: searchableWords([name]) };
+  if (!known) return [searchableWords([name])];
+  const circles = catalogueCircles.get(known) ?? circlesOf(known);
+  catalogueCircles.set(known, circles);
+  return name === known.name ? circles : [searchableWords([name]), ...circles.slice(1)];
 }
 
 /**
- * The names that match every word of `query` by its beginning: the exercise that it names, then matches in
- * the name, then matches by alias, muscle or equipment. Equal matches keep the order given.
+ * The names that match every word of `query` by its beginning: the exercise that it names, then matches in the name,
+ * then by alias or main muscle, then by any muscle or equipment. Equal matches keep the order given.
  */
 export function searchExercises(query: string, names: readonly string[]): string[] {
   const wanted = wordsOf(query).filter(Boolean);
@@ -32,13 +43,10 @@ export function searchExercises(query: string, names: readonly string[]): string
     wanted.every((start) => words.some((word) => word.startsWith(start)));
 
   const exact: string[] = [];
-  const byName: string[] = [];
-  const byTraits: string[] = [];
+  const byCircle: string[][] = [[], [], []];
   for (const name of names) {
-    const { inName, inTraits } = wordsFor(name);
     if (exerciseKey(name) === exerciseKey(query)) exact.push(name);
-    else if (matches(inName)) byName.push(name);
-    else if (matches(inTraits)) byTraits.push(name);
+    else byCircle[circlesFor(name).findIndex(matches)]?.push(name);
   }
-  return [...exact, ...byName, ...byTraits];
+  return exact.concat(...byCircle);
 }

@@ -6,11 +6,21 @@ import type { TrackPoint } from './trackMeter';
 /** A "5 km" that the watch made 4.97 km still counts, timed as if it had gone on at its average pace. */
 const GRACE = 0.01;
 
+/** 3.1 mi is how people write a 5 km, and 42.2 km a marathon. So close to the distance, the run's own time stands. */
+const SAME_DISTANCE = 0.0025;
+
 const EFFORTS = Object.entries(EFFORT_DISTANCES_M) as [EffortName, number][];
 
 export interface Stretch {
   fromM: number;
   seconds: number;
+}
+
+/** A whole run's time for a standard distance that it comes close to. */
+function secondsOver(lengthM: number, { distanceM, movingSec }: Mark): number {
+  return Math.abs(distanceM - lengthM) <= lengthM * SAME_DISTANCE
+    ? movingSec
+    : (movingSec * lengthM) / distanceM;
 }
 
 /** The timeline with lost signal costing its time and earning no distance, so that a bridge can set no record. */
@@ -27,7 +37,8 @@ export function fastestStretch(timeline: readonly Mark[], lengthM: number): Stre
   const [first, last] = [timeline[0], timeline.at(-1)];
   if (!first || !last || last.distanceM < lengthM * (1 - GRACE)) return undefined;
   if (last.distanceM < lengthM) {
-    return { fromM: 0, seconds: ((last.movingSec - first.movingSec) * lengthM) / last.distanceM };
+    const movingSec = last.movingSec - first.movingSec;
+    return { fromM: 0, seconds: secondsOver(lengthM, { distanceM: last.distanceM, movingSec }) };
   }
   const best = { fromM: 0, seconds: Infinity };
   const consider = (fromM: number, seconds: number): void => {
@@ -56,5 +67,5 @@ export function effortsAlong(track: readonly TrackPoint[]): BestEffort[] {
 export function effortsOfTotals({ distanceM, movingSec }: Mark): BestEffort[] {
   return EFFORTS.filter(
     ([, lengthM]) => movingSec > 0 && Math.abs(distanceM - lengthM) <= lengthM * GRACE,
-  ).map(([name, lengthM]) => ({ name, seconds: toTenths((movingSec * lengthM) / distanceM) }));
+  ).map(([name, lengthM]) => ({ name, seconds: toTenths(secondsOver(lengthM, { distanceM, movingSec })) }));
 }

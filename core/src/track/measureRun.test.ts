@@ -199,6 +199,25 @@ describe('best efforts', () => {
     expect(typed(6_000).bestEfforts).toEqual([]);
     expect(typed(49).avgPaceSecPerKm).toBeNull();
   });
+
+  it.each([
+    ['3.1 mi', 4_989, '5k', 1_499, 1_499],
+    ['21.1 km', 21_100, 'half', 6_300, 6_300],
+    ['26.2 mi', 42_165, 'marathon', 14_395, 14_395],
+    ['42.2 km', 42_200, 'marathon', 14_400, 14_400],
+    ['4.96 km', 4_960, '5k', 1_488, 1_500],
+  ])(
+    'gives a race typed as %s the time that the athlete would',
+    (_typed, distanceM, name, movingSec, seconds) => {
+      const run = { ...runAlong(oneKm()), route: undefined, distanceM, movingSec };
+      expect(measureRun(run).bestEfforts).toEqual([{ name, seconds }]);
+    },
+  );
+
+  it('gives a run that reads 5.00 km a 5 km no slower than itself', () => {
+    const { bestEfforts } = measureRun(runAlong(leg({ metres: 4_996, seconds: 1_530 })));
+    expect(bestEfforts.at(-1)).toEqual({ name: '5k', seconds: 1_530 });
+  });
 });
 
 describe('any fixes', () => {

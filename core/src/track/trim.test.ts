@@ -23,3 +23,9 @@ it("trims the start, clips pauses and keeps a watch's scale", () => {
     distanceM: expect.closeTo(1_900 * 1.02),
   });
 });
+
+it('keeps the distance that was typed for a run that the GPS mostly missed', () => {
+  const run = { ...runAlong(onFoot), distanceM: 4_000, movingSec: 900 };
+  expect(trimmerOf(run)(START_MS, START_MS + 900_000).distanceM).toBeCloseTo(4_000);
+  expect(trimmerOf(run)(START_MS, START_MS + 810_000).distanceM).toBeCloseTo(3_600);
+});

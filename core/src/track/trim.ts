@@ -16,7 +16,10 @@ export function trimmerOf(run: RoutedRun): (fromMs: number, toMs: number) => Rou
   const wholeM = whole.at(-1)?.distanceM ?? 0;
   const clockSec = movingSecAt(Date.parse(run.endedAt), Date.parse(run.startedAt), pauses);
   // Totals that came from a watch keep their proportion to what the route and the clock give.
-  const distanceScale = fitTrack(whole, run.distanceM) ? run.distanceM / wholeM : 1;
+  const fits = fitTrack(whole, run.distanceM) !== null;
+  const distanceScale = fits ? run.distanceM / wholeM : 1;
+  // Ground that the GPS missed and the athlete typed is spread evenly over the time.
+  const missedM = fits ? 0 : Math.max(0, run.distanceM - wholeM);
   const timeScale = Math.abs(run.movingSec - clockSec) <= 1 ? 1 : run.movingSec / (clockSec || 1);
 
   return (fromMs, toMs) => {
@@ -27,10 +30,12 @@ export function trimmerOf(run: RoutedRun): (fromMs: number, toMs: number) => Rou
       route: run.route.filter(({ t }) => t >= fromMs && t <= toMs),
       pauses: tidyPauses(pauses, fromMs, toMs),
     };
+    const partSec = movingSecAt(toMs, fromMs, pauses);
     return {
       ...part,
-      distanceM: (trackOf(part).at(-1)?.distanceM ?? 0) * distanceScale,
-      movingSec: Math.round(movingSecAt(toMs, fromMs, pauses) * timeScale),
+      distanceM:
+        (trackOf(part).at(-1)?.distanceM ?? 0) * distanceScale + (missedM * partSec) / (clockSec || 1),
+      movingSec: Math.round(partSec * timeScale),
     };
   };
 }

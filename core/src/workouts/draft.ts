@@ -106,7 +106,7 @@ export function draftOfSaved(workout: WorkoutEntry): Draft {
     title,
     type,
     notes,
-    duration: String(durationMin),
+    duration: durationMin > 0 ? String(durationMin) : '',
     exercises: exercises.map((exercise, index) => draftExercise(index, exercise)),
     original: workout,
   };

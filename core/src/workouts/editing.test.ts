@@ -316,6 +316,10 @@ describe('wording', () => {
     [[], 'Strength workout'],
     [['Hammer Curl', 'Bench Press'], 'Chest and arms'],
     [['Squat', 'Bench Press', 'Pull-Up'], 'Full body'],
+    [['Deadlift', 'Barbell Row', 'Lat Pulldown', 'Barbell Curl'], 'Back and arms'],
+    [['Bench Press', 'Overhead Press', 'Triceps Pushdown'], 'Chest and shoulders'],
+    [['Treadmill Run', 'Bench Press'], 'Chest'],
+    [['Treadmill Run'], 'Cardio workout'],
   ])('titles %j', (names, title) => {
     expect(
       suggestTitle(

@@ -29,6 +29,7 @@ const style: CSSProperties = {
   border: 0,
   background: colors.clear,
   color: colors.text,
-  fontFamily: 'system-ui, Roboto, sans-serif',
+  // What react-native-web gives all other text.
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   fontSize: typeScale.body.fontSize,
 };

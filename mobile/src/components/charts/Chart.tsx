@@ -8,7 +8,7 @@ import { Fill, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/theme';
 import type { AxisKind } from './axis';
-import type { ChartLook, ChartPoint } from './layout';
+import type { ChartLook, ChartPoint, Milestone } from './layout';
 import { Plot } from './Plot';
 import { PointList } from './PointList';
 
@@ -16,6 +16,7 @@ interface ChartProps extends ChartLook {
   title: string;
   /** In rising order of `x`, with `y` in the unit shown. Memoize them: new points mean a repaint. */
   points: readonly ChartPoint[];
+  milestones?: readonly Milestone[];
   axis: AxisKind;
   /** Stands in for a chart without points. */
   emptyMessage?: string;
@@ -32,6 +33,8 @@ export function Chart({ title, points, emptyMessage, onOpen, children, ...look }
   const picked = choice?.among === points ? choice.index : undefined;
   const chosen = picked ?? points.length - 1;
   const point = points[chosen];
+  // One value is no picture, so its reading stands alone.
+  const hasPicture = points.length > 1;
   const choose = (index: number): void => setChoice({ among: points, index });
 
   return (
@@ -42,7 +45,7 @@ export function Chart({ title, points, emptyMessage, onOpen, children, ...look }
             {title}
           </Text>
         </Fill>
-        {point && (
+        {hasPicture && (
           <IconButton
             icon={asList ? 'stats-chart-outline' : 'list-outline'}
             label={`Show ${title} as a ${asList ? 'chart' : 'list'}`}
@@ -54,24 +57,24 @@ export function Chart({ title, points, emptyMessage, onOpen, children, ...look }
       </Row>
       {children}
       {!point && <Text ink="muted">{emptyMessage}</Text>}
-      {point && asList && <PointList points={points} onOpen={onOpen} />}
-      {point && !asList && (
-        <>
-          <Plot
-            {...look}
-            description={describe(title, points, look.axis)}
-            points={points}
-            chosen={chosen}
-            onSlide={choose}
-            onTap={(index) => (index === picked ? onOpen?.(index) : choose(index))}
-          />
-          <ListRow
-            title={point.reading}
-            detail={point.label}
-            onPress={onOpen && (() => onOpen(chosen))}
-            style={styles.reading}
-          />
-        </>
+      {hasPicture && asList && <PointList points={points} onOpen={onOpen} />}
+      {hasPicture && !asList && (
+        <Plot
+          {...look}
+          description={describe(title, points, look.axis)}
+          points={points}
+          chosen={chosen}
+          onSlide={choose}
+          onTap={(index) => (index === picked ? onOpen?.(index) : choose(index))}
+        />
+      )}
+      {point && !(hasPicture && asList) && (
+        <ListRow
+          title={point.reading}
+          detail={point.label}
+          onPress={onOpen && (() => onOpen(chosen))}
+          style={styles.reading}
+        />
       )}
     </Card>
   );

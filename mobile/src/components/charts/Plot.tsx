@@ -4,7 +4,15 @@ import { Text } from '@/components/ui/Text';
 import { Drawing } from '@/device/Drawing';
 import { colors, radius, space, tones, typeScale } from '@/theme';
 import { axisTicks, tickLabel, type AxisKind } from './axis';
-import { layOutChart, nearestSpot, placeTicks, type ChartLook, type ChartPoint } from './layout';
+import {
+  layOutChart,
+  nearestSpot,
+  placeMilestones,
+  placeTicks,
+  type ChartLook,
+  type ChartPoint,
+  type Milestone,
+} from './layout';
 
 const HEIGHT = 150;
 const AXIS_WIDTH = 40;
@@ -19,6 +27,7 @@ interface PlotProps extends ChartLook {
   /** What a screen reader says for the picture. */
   description: string;
   points: readonly ChartPoint[];
+  milestones?: readonly Milestone[];
   axis: AxisKind;
   chosen: number;
   onSlide: (index: number) => void;
@@ -29,6 +38,7 @@ interface PlotProps extends ChartLook {
 export function Plot({
   description,
   points,
+  milestones,
   axis,
   form,
   tone,
@@ -47,7 +57,9 @@ export function Plot({
   }, [points, axis, form, tone, partTone, width]);
   const marker = spots[chosen];
   const bandWidth = form === 'line' ? 2 : Math.min(Math.max(width / points.length, 3), 40);
-  const tickWidth = TICK_WIDTHS[(points.at(-1)?.tick.length ?? 0) > 6 ? 'long' : 'short'];
+  const passed = milestones && placeMilestones(milestones, points, width);
+  const named = passed ?? points;
+  const tickWidth = TICK_WIDTHS[(named.at(-1)?.tick.length ?? 0) > 6 ? 'long' : 'short'];
   const indexAt = ({ nativeEvent }: GestureResponderEvent): number =>
     nearestSpot(spots, nativeEvent.pageX - touch.current.leftEdge);
 
@@ -89,9 +101,9 @@ export function Plot({
               {tickLabel(tick, axis)}
             </Text>
           ))}
-          {placeTicks(spots, width, tickWidth).map(({ index, left }) => (
+          {placeTicks(passed ?? spots, width, tickWidth).map(({ index, left }) => (
             <Text key={index} {...LABEL} centered style={[styles.xLabel, { left, width: tickWidth }]}>
-              {points[index]?.tick}
+              {named[index]?.tick}
             </Text>
           ))}
         </View>

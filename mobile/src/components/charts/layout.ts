@@ -16,6 +16,9 @@ export interface ChartPoint {
   reading: string;
 }
 
+/** A round value of `x`, named beneath the axis in place of the points' own ticks. */
+export type Milestone = Pick<ChartPoint, 'x' | 'tick'>;
+
 export interface ChartLook {
   form: 'bars' | 'line';
   tone: Tone;
@@ -42,6 +45,11 @@ const DOT_DIAMETER = 8;
 
 const at = ({ x, y }: Spot): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
+function alongLine(x: number, points: readonly ChartPoint[], width: number): number {
+  const [firstX = 0, lastX = 0] = [points[0]?.x, points.at(-1)?.x];
+  return INSET + ((x - firstX) / (lastX - firstX)) * (width - 2 * INSET);
+}
+
 export function layOutChart(
   points: readonly ChartPoint[],
   ticks: readonly number[],
@@ -53,13 +61,10 @@ export function layOutChart(
   const foot = height - INSET;
   const yOf = (value: number): number =>
     foot - ((value - footValue) / (topValue - footValue)) * (foot - INSET);
-  const [firstX = 0, lastX = 0] = [points[0]?.x, points.at(-1)?.x];
+  const isEvenlySpaced = form === 'bars' || points[0]?.x === points.at(-1)?.x;
   const slot = width / points.length;
   const spots = points.map(({ x, y }, index) => ({
-    x:
-      form === 'bars' || firstX === lastX
-        ? slot * (index + 0.5)
-        : INSET + ((x - firstX) / (lastX - firstX)) * (width - 2 * INSET),
+    x: isEvenlySpaced ? slot * (index + 0.5) : alongLine(x, points, width),
     y: yOf(y),
   }));
 
@@ -139,9 +144,20 @@ export function nearestSpot(spots: readonly Spot[], x: number): number {
   return gaps.lastIndexOf(Math.min(...gaps));
 }
 
-/** The points whose ticks fit side by side, latest first, each with the left edge of its label. */
+/** The milestones that a line passes, each with its `x` on the page. */
+export function placeMilestones(
+  milestones: readonly Milestone[],
+  points: readonly ChartPoint[],
+  width: number,
+): Milestone[] {
+  return milestones
+    .map(({ x, tick }) => ({ x: alongLine(x, points, width), tick }))
+    .filter(({ x }) => x >= INSET && x <= width);
+}
+
+/** The spots whose ticks fit side by side, latest first, each with the left edge of its label. */
 export function placeTicks(
-  spots: readonly Spot[],
+  spots: readonly Pick<Spot, 'x'>[],
   width: number,
   labelWidth: number,
 ): { index: number; left: number }[] {

@@ -1,7 +1,7 @@
 import type { BandPace } from '@athlete/core/api/progress';
 import { describeDate } from '@athlete/core/calendar';
 import { DISTANCE_LABELS } from '@athlete/core/progress/wording';
-import { describeDistance, formatPace, METRES_PER } from '@athlete/core/units';
+import { describeDistance, formatPace, paceIn } from '@athlete/core/units';
 import { useMemo, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/Chart';
 import { useUnits } from '@/hooks/account';
@@ -16,7 +16,7 @@ export function BandPaceChart({ bestPaces }: { bestPaces: readonly BandPace[] })
     () =>
       bestPaces.map(({ band, paceSecPerKm, distanceM, date }, index) => ({
         x: index,
-        y: (paceSecPerKm * METRES_PER[units]) / METRES_PER.km,
+        y: paceIn(paceSecPerKm, units),
         tick: BAND_TICKS[band],
         label: `${DISTANCE_LABELS[band]}+ · ${describeDistance(distanceM, units)} on ${describeDate(date, 'dayMonthYear')}`,
         reading: formatPace(paceSecPerKm, units),

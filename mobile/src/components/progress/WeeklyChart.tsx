@@ -18,6 +18,7 @@ import { KindLegend } from './KindLegend';
 interface WeeklyMeasure {
   title: (choice: UnitChoice) => string;
   tone: Tone;
+  whenEmpty: string;
   /** The entries that count towards it, when not all do. */
   kind?: EntryKind;
   plot: (week: WeekTotals, choice: UnitChoice) => Pick<ChartPoint, 'y' | 'part'>;
@@ -28,12 +29,14 @@ const MEASURES: Record<'sessions' | 'distance' | 'volume', WeeklyMeasure> = {
   sessions: {
     title: () => 'Weekly sessions',
     tone: 'run',
+    whenEmpty: 'Nothing logged in this period.',
     plot: ({ workouts, runs }) => ({ y: workouts + runs, part: workouts }),
     read: ({ workouts, runs }) => `${pluralize(workouts, 'workout')}, ${pluralize(runs, 'run')}`,
   },
   distance: {
     title: ({ units }) => `Weekly distance (${units})`,
     tone: 'run',
+    whenEmpty: 'Record or enter a run to follow your distance here.',
     kind: 'run',
     plot: ({ distanceM }, { units }) => ({ y: distanceM / METRES_PER[units] }),
     read: ({ distanceM }, { units }) => describeDistance(distanceM, units),
@@ -41,6 +44,7 @@ const MEASURES: Record<'sessions' | 'distance' | 'volume', WeeklyMeasure> = {
   volume: {
     title: ({ weightUnit }) => `Weekly volume (${weightUnit})`,
     tone: 'workout',
+    whenEmpty: 'Log sets with a weight to follow your volume here.',
     kind: 'workout',
     plot: ({ volumeKg }, { weightUnit }) => ({ y: weightIn(volumeKg, weightUnit) }),
     read: ({ volumeKg }, { weightUnit }) => formatRoundedWeight(volumeKg, weightUnit),
@@ -59,7 +63,7 @@ interface WeeklyChartProps {
 }
 
 export function WeeklyChart({ measure, weeks }: WeeklyChartProps): ReactElement {
-  const { title, tone, kind, plot, read } = MEASURES[measure];
+  const { title, tone, whenEmpty, kind, plot, read } = MEASURES[measure];
   const choice = useUnits();
   const navigation = useNavigation();
   const openEntry = useOpenEntry();
@@ -85,6 +89,8 @@ export function WeeklyChart({ measure, weeks }: WeeklyChartProps): ReactElement 
     [weeks, plot, read, choice],
   );
 
+  const isEmpty = points.every(({ y }) => y === 0);
+
   /** A week with a single entry opens that entry. */
   const openWeek = (index: number): void => {
     const start = weeks[index]?.start;
@@ -103,10 +109,11 @@ export function WeeklyChart({ measure, weeks }: WeeklyChartProps): ReactElement 
       axis="whole"
       tone={tone}
       partTone="workout"
-      points={points}
+      points={isEmpty ? [] : points}
+      emptyMessage={whenEmpty}
       onOpen={openWeek}
     >
-      {!kind && <KindLegend />}
+      {!kind && !isEmpty && <KindLegend />}
     </Chart>
   );
 }

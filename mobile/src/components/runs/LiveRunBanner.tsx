@@ -36,5 +36,5 @@ export function LiveRunBanner(): ReactElement | null {
 function Totals({ run }: { run: LiveRun }): string {
   const unit = useAccount()?.units ?? run.unit;
   const distanceM = useLiveRunStore((state) => state.reading.distanceM);
-  return `${formatClock(clockSeconds(run.clock, useNow()))} · ${describeDistance(distanceM, unit)}`;
+  return `${formatClock(Math.floor(clockSeconds(run.clock, useNow())))} · ${describeDistance(distanceM, unit)}`;
 }

@@ -1,7 +1,8 @@
 import { paceProfile } from '@athlete/core/track/pace';
 import type { Mark } from '@athlete/core/track/timeline';
-import { describeDistance, formatPace, METRES_PER, type DistanceUnit } from '@athlete/core/units';
+import { describeDistance, formatPace, METRES_PER, paceIn, type DistanceUnit } from '@athlete/core/units';
 import { useMemo, type ReactElement } from 'react';
+import { axisTicks } from '@/components/charts/axis';
 import { Chart } from '@/components/charts/Chart';
 
 /** Times the median pace. A wait at a crossing would otherwise flatten the rest of the line. */
@@ -20,11 +21,19 @@ export function PaceChart({
     const slowestDrawn = SLOWEST_DRAWN * (paces[Math.floor(paces.length / 2)] ?? 0);
     return profile.map(({ distanceM, secPerKm }) => ({
       x: distanceM,
-      y: Math.round((Math.min(secPerKm, slowestDrawn) * METRES_PER[unit]) / METRES_PER.km),
+      y: Math.round(paceIn(Math.min(secPerKm, slowestDrawn), unit)),
       tick: describeDistance(distanceM, unit),
       label: `At ${describeDistance(distanceM, unit)}`,
       reading: formatPace(secPerKm, unit),
     }));
   }, [timeline, unit]);
-  return points.length < 2 ? null : <Chart title="Pace" form="line" tone="run" axis="pace" points={points} />;
+  if (points.length < 2) return null;
+
+  const milestones = axisTicks(0, (timeline.at(-1)?.distanceM ?? 0) / METRES_PER[unit], 'decimal').map(
+    (count) => ({
+      x: count * METRES_PER[unit],
+      tick: `${count} ${unit}`,
+    }),
+  );
+  return <Chart title="Pace" form="line" tone="run" axis="pace" points={points} milestones={milestones} />;
 }

@@ -9,7 +9,7 @@ export function RunOptionRows(): ReactElement {
       <SwitchRow
         icon="volume-high-outline"
         title="Spoken splits"
-        detail="And how your race stands"
+        detail="Your time, and how a race stands"
         value={spokenSplits}
         onChange={(value) => void useRunOptions.setState({ spokenSplits: value })}
       />

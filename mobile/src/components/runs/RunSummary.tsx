@@ -89,7 +89,7 @@ export function RunSummary({ run, unit, onClosed }: RunSummaryProps): ReactEleme
           <Field label={`Distance (${unit})`} inputMode="decimal" {...bind('distance')} />
         </>
       )}
-      {rival && <RaceCard rival={rival} track={track} movingSec={entry.movingSec} />}
+      {rival && <RaceCard hasStopped rival={rival} track={track} movingSec={entry.movingSec} />}
       <BrokenRecords run={entry} />
       {/* Whoever holds a signed-out phone may not be the runner. */}
       {isSignedIn && <FinishedMap track={track} />}

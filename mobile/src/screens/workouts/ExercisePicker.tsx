@@ -1,6 +1,6 @@
 import { workoutExerciseSchema } from '@athlete/core/api/workouts';
 import { STAPLES } from '@athlete/core/exercises/catalogue';
-import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
+import { exerciseGroupOf, exerciseKey } from '@athlete/core/exercises/names';
 import { searchExercises } from '@athlete/core/exercises/search';
 import { MUSCLE_GROUPS } from '@athlete/core/exercises/traits';
 import { addExercise, replaceExercise } from '@athlete/core/workouts/edits';
@@ -23,12 +23,6 @@ import { space } from '@/theme';
 
 const GROUPS = [...Object.keys(MUSCLE_GROUPS), 'Cardio', 'Mobility'];
 
-function isInGroup(name: string, group: string): boolean {
-  const { pattern, muscles: [main] = [] } = findExercise(name) ?? {};
-  if (pattern === 'cardio' || pattern === 'mobility') return pattern === group.toLowerCase();
-  return MUSCLE_GROUPS[group]?.some((muscle) => muscle === main) === true;
-}
-
 export function ExercisePicker({ route, navigation }: ScreenProps<'ExercisePicker'>): ReactElement {
   const { slot, replacing } = route.params;
   const [query, setQuery] = useState('');
@@ -43,7 +37,7 @@ export function ExercisePicker({ route, navigation }: ScreenProps<'ExercisePicke
   // A search looks everywhere, so that a chip cannot hide the very exercise that was typed.
   const names = typed
     ? searchExercises(typed, allNames)
-    : allNames.filter((name) => !group || isInGroup(name, group));
+    : allNames.filter((name) => !group || exerciseGroupOf(name) === group);
   const custom =
     typed && exerciseKey(names[0] ?? '') !== exerciseKey(typed)
       ? workoutExerciseSchema.shape.name.safeParse(typed)
