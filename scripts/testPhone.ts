@@ -11,7 +11,7 @@ const jest = spawn(
   [createRequire(import.meta.url).resolve('jest/bin/jest'), ...process.argv.slice(2)],
   {
     cwd: path.join(import.meta.dirname, '../mobile'),
-    env: { ...process.env, ATHLETE_SERVER_URL: server.url },
+    env: { ...process.env, ATHLETE_SERVER_URL: server.url, ATHLETE_DATA_DIR: server.dataDir },
     stdio: 'inherit',
   },
 );

@@ -5,6 +5,7 @@ import { BUILT, runCommand, startProcess } from '../server/test/process';
 
 export interface TrialServer {
   url: string;
+  dataDir: string;
   /** Runs another `athlete` command on the same database. */
   run: (...args: string[]) => Promise<{ code: number | null; output: string }>;
   stop: () => Promise<void>;
@@ -16,6 +17,7 @@ export async function startTrialServer({ samples = false } = {}): Promise<TrialS
   const server = await startProcess(env, { flags: samples ? ['--local', '--samples'] : ['--local'] });
   return {
     url: server.url,
+    dataDir: env.DATA_DIR,
     run: (...args) => runCommand(args, env, BUILT),
     stop: async () => {
       await server.stop();

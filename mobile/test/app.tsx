@@ -27,19 +27,35 @@ export function uniqueHandle(): string {
   return `t${randomUUID().slice(0, 8)}`;
 }
 
-/** Makes an account on the real server and leaves the phone signed in to it. */
-export async function signInNewAthlete(changes: AccountChanges = {}): Promise<Account> {
+export type TestAthlete = Account & {
+  token: string;
+  /** Calls the API as this athlete and returns the reply's body. */
+  call: <Body>(method: string, url: string, data?: object) => Promise<Body>;
+};
+
+/** Makes an account on the real server. */
+export async function createAthlete(changes: AccountChanges = {}): Promise<TestAthlete> {
   const handle = uniqueHandle();
   const { token } = await accountsApi.verifyCode(`${handle}@example.com`, '000000');
-  const headers = { Authorization: `Bearer ${token}` };
-  const { data: account } = await http.patch(
-    '/me',
-    { handle, displayName: 'Test athlete', ...changes },
-    { headers },
-  );
-  await beginSession(token, account);
+  const call: TestAthlete['call'] = async (method, url, data = {}) =>
+    (await http.request({ method, url, data, headers: { Authorization: `Bearer ${token}` } })).data;
+  return {
+    ...(await call<Account>('PATCH', '/me', { handle, displayName: 'Test athlete', ...changes })),
+    token,
+    call,
+  };
+}
+
+/** Leaves the phone signed in to the account, as the server now has it. */
+export async function signInAs({ token }: TestAthlete): Promise<void> {
+  await beginSession(token, await accountsApi.read(token));
   browseAsGuest();
-  return account;
+}
+
+export async function signInNewAthlete(changes: AccountChanges = {}): Promise<TestAthlete> {
+  const athlete = await createAthlete(changes);
+  await signInAs(athlete);
+  return athlete;
 }
 
 /** Launches the whole app, as the phone does. */
@@ -56,4 +72,9 @@ export async function press(
 
 export async function typeInto(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openSettings(): Promise<void> {
+  await press('Your profile');
+  await press('Settings');
 }

@@ -4,7 +4,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { historyApi } from '@/api/history';
 import { useAccountStore } from '@/stores/account';
-import { launchApp, press, signInNewAthlete } from '../../../test/app';
+import { launchApp, openSettings, press, signInNewAthlete } from '../../../test/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -15,11 +15,10 @@ jest.mock('expo-file-system', () => ({
   }),
 }));
 
-async function openSettings() {
+async function launchIntoSettings() {
   await signInNewAthlete();
   launchApp();
-  await press('Your profile');
-  await press('Settings');
+  await openSettings();
 }
 
 test('a picked file is sent by its address, and a refusal is shown with its name', async () => {
@@ -27,7 +26,7 @@ test('a picked file is sent by its address, and a refusal is shown with its name
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
   // Only a phone's own networking can read a file by its address.
   const send = jest.spyOn(historyApi, 'send').mockRejectedValue(new Error('The FIT file is damaged.'));
-  await openSettings();
+  await launchIntoSettings();
   await press(/Import history/);
   await press('Choose a file');
   expect(await screen.findByText('The FIT file is damaged.')).toBeOnTheScreen();
@@ -36,7 +35,7 @@ test('a picked file is sent by its address, and a refusal is shown with its name
 });
 
 test('the export is downloaded with the token and handed to the share sheet', async () => {
-  await openSettings();
+  await launchIntoSettings();
   await press(/Export everything/);
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///cache/export.zip', expect.anything()));
   const [url, , options] = jest.mocked(File.downloadFileAsync).mock.calls[0]!;

@@ -4,7 +4,6 @@ import * as Notifications from 'expo-notifications';
 import { randomUUID } from 'node:crypto';
 import { Vibration } from 'react-native';
 import { storage } from '@/device/storage';
-import { beginSession, useAccountStore } from '@/stores/account';
 import { training, useTrainingStore } from '@/stores/training/store';
 import {
   changeDraft,
@@ -14,7 +13,7 @@ import {
   superviseDrafts,
   useDraftStore,
 } from '@/stores/workoutDrafts';
-import { launchApp, press, signInNewAthlete, typeInto } from '../../../test/app';
+import { launchApp, press, signInAs, signInNewAthlete, typeInto } from '../../../test/app';
 
 const mockDrawnInputs: string[] = [];
 jest.mock('@/components/ui/Input', () => {
@@ -125,7 +124,6 @@ test('a save that fails keeps the workout, and the next one makes one entry', as
 
 test('a draft waits for its own account', async () => {
   const owner = await signInNewAthlete();
-  const token = useAccountStore.getState().token!;
   await draftsLoaded();
   putDraft(LIVE_SLOT, liveDraft(randomUUID(), Date.now(), new Map(), LEGS));
 
@@ -133,7 +131,7 @@ test('a draft waits for its own account', async () => {
   await draftsLoaded();
   expect(draftIn(LIVE_SLOT)).toBeUndefined();
 
-  await beginSession(token, owner);
+  await signInAs(owner);
   await draftsLoaded();
   expect(draftIn(LIVE_SLOT)?.title).toBe('Legs');
 });
