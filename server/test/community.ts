@@ -5,9 +5,12 @@ import type { Db } from '../src/db/tables';
 
 /** The seeded athlete whose view is timed. */
 export const READER = 'athlete0';
+const CROWD_START = 900;
+/** Seeded athletes who each follow a different 500. */
+export const CROWD = Array.from({ length: 100 }, (_, n) => `athlete${CROWD_START + n}`);
 const FOLLOWS = 500;
 const POSTS_EACH = 10;
-const START = Date.parse('2025-01-01T00:00:00Z');
+const MS_APART = 30_000;
 
 const KINDS = { user: 1, post: 2, media: 3, comment: 4, report: 5 };
 
@@ -35,7 +38,8 @@ async function fill(
     with recursive numbers (n) as (
       select cast(0 as bigint) union all select n + 1 from numbers where n + 1 < ${sql.lit(count)}
     )
-    insert into ${sql.table(table)} (${sql.join(names)}) select ${sql.join(values)} from numbers`.execute(db);
+    insert into ${sql.table(table)} (${sql.join(names)}) select ${sql.join(values)} from numbers
+    where true on conflict do nothing`.execute(db);
 }
 
 /**
@@ -44,7 +48,7 @@ async function fill(
  */
 async function fillTables(db: Db, athletes: number): Promise<void> {
   const posts = athletes * POSTS_EACH;
-  const createdAt = `${START} + n * 30000`;
+  const createdAt = `${Date.now() - posts * MS_APART} + n * ${MS_APART}`;
   const author = `case when n < 30 then 0 when n % 50 = 0 then n / 50 % ${FOLLOWS} + 1 else n * 7919 % ${athletes} end`;
   const recentPost = (each: number): RawBuilder<string> => idOf('post', `${posts - 1} - n / ${each}`);
 
@@ -98,6 +102,13 @@ async function fillTables(db: Db, athletes: number): Promise<void> {
     followeeId: idOf('user', 'n + 1'),
     createdAt,
   });
+  // A stride that shares no factor with the number of athletes comes to none of them twice.
+  await fill(db, 'follows', CROWD.length * FOLLOWS, {
+    followerId: idOf('user', `${CROWD_START} + n / ${FOLLOWS}`),
+    followeeId: idOf('user', `n * 6151 % ${athletes}`),
+    createdAt,
+  });
+  await sql`delete from follows where "followerId" = "followeeId"`.execute(db);
   await fill(db, 'blocks', 30, {
     blockerId: idOf('user', '0'),
     blockedId: idOf('user', 'n + 700'),

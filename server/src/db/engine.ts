@@ -1,4 +1,4 @@
-import { PostgresAdapter, sql, type Kysely, type RawBuilder } from 'kysely';
+import { PostgresAdapter, sql, type Expression, type Kysely, type RawBuilder } from 'kysely';
 
 /** For `db/` alone: everything else is written in the SQL that both engines share. */
 export function isPostgres<Tables>(db: Kysely<Tables>): boolean {
@@ -13,4 +13,10 @@ export function bytewiseText(db: Kysely<unknown>): RawBuilder<unknown> {
 /** The column type for a Buffer. */
 export function binary(db: Kysely<unknown>): 'bytea' | 'blob' {
   return isPostgres(db) ? 'bytea' : 'blob';
+}
+
+/** Several values as the text of one JSON array. */
+export function jsonArray<Tables>(db: Kysely<Tables>, values: Expression<unknown>[]): RawBuilder<string> {
+  const list = sql.join(values);
+  return isPostgres(db) ? sql`cast(json_build_array(${list}) as text)` : sql`json_array(${list})`;
 }

@@ -4,6 +4,7 @@ import type {
   RawRequestDefaultExpression,
   RawServerDefault,
   FastifyBaseLogger,
+  FastifyReply,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Services } from '../services';
@@ -18,3 +19,8 @@ export type App = FastifyInstance<
 
 /** Registers routes in a scope of their own, so a plugin or hook added here affects no others. */
 export type Routes = (app: App, services: Services) => void | Promise<void>;
+
+/** Sends JSON that is already written. No test's serializer holds it to the route's schema. */
+export function sendJson(reply: FastifyReply, json: string | Buffer): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(json);
+}

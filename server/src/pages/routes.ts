@@ -8,7 +8,7 @@ import { readProfile } from '../people/profiles';
 import { viewerIdOf } from '../people/visibility';
 import { listComments } from '../posts/comments';
 import { postsByAuthor } from '../posts/feeds';
-import { readPost } from '../posts/postRows';
+import { readPost, toPost } from '../posts/postRows';
 import { MISSING_PAGE, postPage, profilePage } from './content';
 import { renderPage, type PageContent } from './layout';
 
@@ -48,7 +48,7 @@ export const pageRoutes: Routes = (app, { db, settings }) => {
       const viewerId = viewerIdOf(request);
       const profile = await readProfile(db, viewerId, request.params.handle);
       const posts = await postsByAuthor(db, viewerId, profile.id);
-      return send(request, reply, profilePage(profile, posts.items.slice(0, GRID_POSTS)));
+      return send(request, reply, profilePage(profile, posts.items.slice(0, GRID_POSTS).map(toPost)));
     },
   );
 };

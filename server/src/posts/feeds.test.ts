@@ -7,6 +7,7 @@ import { idsOf, publish, readAll, report, uploadPhoto } from '../../test/social'
 import { uploadIdOf } from '../media/addresses';
 
 const server = serverForTests();
+const DAY_MS = 86_400_000;
 
 test('Following needs a token, and a cursor must be one of ours', async () => {
   expect((await server.guest.get('/feed?segment=following')).status).toBe(401);
@@ -24,8 +25,6 @@ test.each(['explore', 'following'])('%s neither skips nor repeats while posts ar
 
 test('a change made through one server shows in the very next page from another', async () => {
   const other = await startServer({ beside: server });
-  // As at a real start; SQLite gives no change mark before a process's first write.
-  await other.signIn();
   async function newest() {
     const [here, there] = await Promise.all([server, other].map(({ guest }) => guest.get('/feed')));
     expect(here!.body).toEqual(there!.body);
@@ -37,6 +36,10 @@ test('a change made through one server shows in the very next page from another'
     expect(await newest()).toEqual(third);
     await author.put(`/posts/${third.id}/like`);
     expect(await newest()).toEqual({ ...third, likeCount: 1 });
+    await author.patch(`/posts/${third.id}`, { caption: 'Edited' });
+    await author.patch('/me', { displayName: 'Renamed' });
+    expect(await newest()).toMatchObject({ caption: 'Edited', author: { displayName: 'Renamed' } });
+    await author.patch('/me', { displayName: author.handle });
     await author.delete(`/posts/${third.id}`);
     expect(await newest()).toEqual(second);
     for (let count = 0; count < 3; count++) await report(await server.signIn(), 'post', second.id);
@@ -46,6 +49,17 @@ test('a change made through one server shows in the very next page from another'
   } finally {
     await other.close();
   }
+});
+
+test('a page is the posts as they are read one by one, whatever their captions hold', async () => {
+  const author = await server.signIn();
+  const newestFirst = [];
+  for (const caption of ['["json", 1]', 'a "quote", a \\ and a\nline', '🏃 é \u2028 \u0001', 'null'])
+    newestFirst.unshift({ ...(await publish(author, caption)), caption });
+  expect((await author.get(`/users/${author.id}/posts`)).body).toEqual({
+    items: newestFirst,
+    nextCursor: null,
+  });
 });
 
 test('one athlete’s page is never sent to another', async () => {
@@ -59,7 +73,7 @@ test('one athlete’s page is never sent to another', async () => {
   expect(likedBy).toEqual([true, false, undefined]);
 });
 
-test('Following is the visible posts of those followed and oneself, in order, even when times tie', async () => {
+test('Following is the visible posts of those followed and oneself, in order, across weeks and when times tie', async () => {
   const { db } = server;
   const viewer = await server.signIn();
   const mediaId = uploadIdOf((await uploadPhoto(viewer)).mediaUrl);
@@ -69,12 +83,12 @@ test('Following is the visible posts of those followed and oneself, in order, ev
   for (const id of followed.slice(1)) await viewer.put(`/users/${id}/follow`);
 
   const timeline = fc
-    .tuple(fc.constantFrom(1, 3, 34), fc.constantFrom(1, 10, 10_000))
-    .chain(([authors, span]) =>
+    .tuple(fc.constantFrom(1, 3, 34), fc.constantFrom(1, 10, 40, 10_000), fc.constantFrom(1, DAY_MS))
+    .chain(([authors, span, unit]) =>
       fc.array(
         fc.record({
           authorId: fc.constantFrom(...authorIds.slice(0, authors + 1)),
-          createdAt: fc.integer({ min: 1, max: span }),
+          createdAt: fc.integer({ min: 1, max: span }).map((count) => count * unit),
           status: fc.constantFrom('published', 'published', 'published', 'hidden', 'deleted'),
         }),
         { minLength: 1, maxLength: 200, size: 'max' },
@@ -95,6 +109,6 @@ test('Following is the visible posts of those followed and oneself, in order, ev
         .execute();
       expect(idsOf(await readAll(viewer, '/feed?segment=following'))).toEqual(idsOf(expected));
     }),
-    { seed: 3, numRuns: 30 },
+    { seed: 3, numRuns: 40 },
   );
 });

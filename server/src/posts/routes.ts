@@ -3,30 +3,28 @@ import { idParams } from '@athlete/core/api/fields';
 import { profileParams } from '@athlete/core/api/people';
 import { feedQuery, likeStateSchema, newPost, postChanges, postSchema } from '@athlete/core/api/posts';
 import { athleteOf } from '../http/access';
-import type { Routes } from '../http/routes';
+import { sendJson, type Routes } from '../http/routes';
 import { readProfile } from '../people/profiles';
 import { viewerIdOf } from '../people/visibility';
 import { exploreFeed, followingFeed, postsByAuthor } from './feeds';
 import { setLike } from './likes';
-import { createPageCache } from './pageCache';
+import { createPageWriter } from './pageWriter';
 import { readPost } from './postRows';
 import { deletePost, editCaption, publishPost } from './publishing';
 
 export const postRoutes: Routes = (app, services) => {
   const { db } = services;
-  const cached = createPageCache(db);
+  const writePage = createPageWriter();
   const page = { 200: pageOf(postSchema) };
 
   app.get(
     '/feed',
     { config: { access: 'guest' }, schema: { querystring: feedQuery, response: page } },
     async (request, reply) => {
-      const { segment, cursor = '' } = request.query;
+      const { segment, cursor } = request.query;
       const [feed, viewerId] =
         segment === 'following' ? [followingFeed, athleteOf(request).id] : [exploreFeed, viewerIdOf(request)];
-      const json = await cached(`${segment} ${viewerId} ${cursor}`, () => feed(db, viewerId, cursor));
-      // Fastify sends a Buffer as it is, though its types ask for what the schema describes.
-      return reply.type('application/json; charset=utf-8').send(json as never);
+      return sendJson(reply, writePage(await feed(db, viewerId, cursor)));
     },
   );
 
@@ -36,10 +34,10 @@ export const postRoutes: Routes = (app, services) => {
       config: { access: 'guest' },
       schema: { params: profileParams, querystring: cursorQuery, response: page },
     },
-    async (request) => {
+    async (request, reply) => {
       const viewerId = viewerIdOf(request);
       const author = await readProfile(db, viewerId, request.params.idOrHandle);
-      return postsByAuthor(db, viewerId, author.id, request.query.cursor);
+      return sendJson(reply, writePage(await postsByAuthor(db, viewerId, author.id, request.query.cursor)));
     },
   );
 

@@ -9,6 +9,7 @@ import * as posts from './007-posts';
 import * as moderation from './008-moderation';
 import * as coach from './009-coach';
 import * as chat from './010-chat';
+import * as feedIndex from './011-feed-index';
 
 /** Applied in the order of their names. A released migration never changes: add one. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '008-moderation': moderation,
   '009-coach': coach,
   '010-chat': chat,
+  '011-feed-index': feedIndex,
 };
