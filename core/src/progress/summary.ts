@@ -1,7 +1,7 @@
 import type { BandPace, Progress, ProgressRange, WeekTotals } from '../api/progress';
 import { daysBetween, mondayOf, shiftDate, weekIndexOf, type LocalDate } from '../calendar';
 import { bandedPaceOf, DISTANCE_BAND_NAMES } from './bands';
-import { oldestFirst, type CountedRun, type CountedWorkout } from './entries';
+import { oldestFirst, type CountedRun, type CountedWorkout, type Dated } from './entries';
 import { currentStreak } from './streak';
 import { volumeKg } from './strength';
 import { exerciseTrends } from './trends';
@@ -35,8 +35,10 @@ export function summarizeProgress(history: CountedHistory, range: ProgressRange,
   const thisMonday = mondayOf(today);
   const from = rangeStart(range, today);
   const lastWeek = weekIndexOf(today);
-  const within = <Entry extends CountedWorkout | CountedRun>(entries: readonly Entry[]): Entry[] =>
-    entries.filter(({ date }) => date >= from && weekIndexOf(date) <= lastWeek).sort(oldestFirst);
+  const isInRange = ({ date }: Dated): boolean =>
+    date >= from && (date <= today || weekIndexOf(date) === lastWeek);
+  const within = <Entry extends Dated>(entries: readonly Entry[]): Entry[] =>
+    entries.filter(isInRange).sort(oldestFirst);
   const workouts = within(history.workouts);
   const runs = within(history.runs);
   const [earliest = today] = [workouts[0]?.date, runs[0]?.date].sort();

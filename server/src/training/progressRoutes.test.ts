@@ -1,11 +1,14 @@
 import { PROGRESS_RANGES } from '@athlete/core/api/progress';
 import type { RunEntry, WorkoutEntry } from '@athlete/core/api/training';
+import { shiftDate } from '@athlete/core/calendar';
 import { summarizeProgress } from '@athlete/core/progress/summary';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { runOn, workoutOn } from '../../../core/test/entries';
 import { longHistory } from '../../../core/test/longHistory';
 import type { Client } from '../../test/client';
 import { serverForTests, startServer } from '../../test/server';
+import { purgeTraining } from './removal';
 
 const server = serverForTests();
 const TODAY = '2027-01-06';
@@ -52,6 +55,59 @@ test('follows saves, edits and deletions made through another process, and only 
   await there.delete(`/runs/${run.id}?baseRev=${edited.rev}`);
   expect(await thisWeek()).toMatchObject({ runs: 0, distanceM: 0 });
   await other.close();
+});
+
+test('gives what the phone works out after any edits, moves across the range and deletions', async () => {
+  const edit = fc.record({
+    slot: fc.integer({ min: 0, max: 5 }),
+    /** Null deletes. */
+    daysAgo: fc.option(fc.integer({ min: -10, max: 60 }), { freq: 4 }),
+    isRead: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(edit, { minLength: 10, maxLength: 20 }), async (edits) => {
+      const athlete = await server.signIn();
+      const history = longHistory(3, TODAY);
+      const slots = [...history.workouts, ...history.runs].map((entry) => ({
+        entry,
+        rev: undefined,
+        isLive: false,
+      }));
+      for (const { slot, daysAgo, isRead } of edits) {
+        const held = slots[slot]!;
+        if (daysAgo !== null) {
+          held.entry = { ...held.entry, date: shiftDate(TODAY, -daysAgo) };
+          held.rev = (await save(athlete, held.entry, held.rev)).rev;
+        } else if (held.isLive) {
+          held.rev = (await athlete.delete(`/${slot < 3 ? 'workouts' : 'runs'}/${held.entry.id}`)).body.rev;
+        }
+        held.isLive = daysAgo !== null;
+        if (!isRead) continue;
+        const live = slots.filter(({ isLive }) => isLive).map(({ entry }) => entry);
+        const now = {
+          workouts: live.filter((entry) => 'exercises' in entry),
+          runs: live.filter((entry) => 'movingSec' in entry),
+        };
+        for (const range of ['4', 'all'] as const) {
+          const { body } = await athlete.get(`/progress?weeks=${range}&today=${TODAY}`);
+          expect(body).toEqual(summarizeProgress(now, range, TODAY));
+        }
+      }
+    }),
+    { seed: 5, numRuns: 8 },
+  );
+});
+
+test('forgets what a restore from backup took away, though its revisions are handed out again', async () => {
+  const athlete = await server.signIn();
+  const thisWeek = async () => (await athlete.get(`/progress?weeks=4&today=${TODAY}`)).body.weeks[3];
+  await save(athlete, runOn(TODAY));
+  expect(await thisWeek()).toMatchObject({ workouts: 0, runs: 1 });
+
+  await purgeTraining(server.services, athlete.id);
+  server.clock.advance(3_600_000);
+  for (let count = 0; count < 2; count++) await save(athlete, workoutOn(TODAY));
+  expect(await thisWeek()).toMatchObject({ workouts: 2, runs: 0 });
 });
 
 test('takes today from the athlete’s time zone when it is left out', async () => {

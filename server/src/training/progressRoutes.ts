@@ -1,21 +1,37 @@
-import { progressQuery, progressSchema, type Progress } from '@athlete/core/api/progress';
+import { progressQuery, progressSchema, type ProgressRange } from '@athlete/core/api/progress';
 import { localDateOf, weekIndexOf, type LocalDate } from '@athlete/core/calendar';
 import { rangeStart, summarizeProgress } from '@athlete/core/progress/summary';
 import { TZDate } from '@date-fns/tz';
 import { LRUCache } from 'lru-cache';
 import { athleteOf } from '../http/access';
-import type { Routes } from '../http/routes';
-import { readHistory } from './progressQueries';
+import { sendJson, type Routes } from '../http/routes';
+import { readEarlierDates, readEntries, type KnownEntries } from './progressQueries';
+import { isRewound } from './queries';
 import { currentRevision } from './revisions';
 
-const CACHE_BYTES = 16 * 1024 * 1024;
+const CACHE_CHARACTERS = 20_000_000;
 
 export const progressRoutes: Routes = (app, { db, now }) => {
   // A reply serves until the athlete's revision moves, which every process sees in the database.
-  const replies = new LRUCache<string, { rev: number; json: Buffer }>({
-    maxSize: CACHE_BYTES,
-    sizeCalculation: ({ json }) => json.length + 256,
+  const replies = new LRUCache<string, { entries: KnownEntries; readAt: number; json: Buffer }>({
+    maxSize: CACHE_CHARACTERS,
+    sizeCalculation: ({ entries, json }) => entries.characters + json.length + 256,
   });
+
+  async function progressJson(userId: string, weeks: ProgressRange, today: LocalDate): Promise<Buffer> {
+    const key = `${userId} ${weeks} ${weekIndexOf(today)}`;
+    const kept = replies.get(key);
+    const rev = await currentRevision(db, userId);
+    if (kept?.entries.rev === rev) return kept.json;
+
+    const range = { userId, from: rangeStart(weeks, today) };
+    const canCatchUp = kept && !(await isRewound(db, userId, kept.entries.rev, kept.readAt));
+    const entries = await readEntries(db, range, rev, canCatchUp ? kept.entries : undefined);
+    const history = { ...entries, earlierDates: await readEarlierDates(db, range) };
+    const json = Buffer.from(JSON.stringify(summarizeProgress(history, weeks, today)));
+    replies.set(key, { entries, readAt: now(), json });
+    return json;
+  }
 
   async function todayFor(userId: string): Promise<LocalDate> {
     const { timeZone } = await db
@@ -35,17 +51,7 @@ export const progressRoutes: Routes = (app, { db, now }) => {
     async (request, reply) => {
       const userId = athleteOf(request).id;
       const { weeks, today = await todayFor(userId) } = request.query;
-      const key = `${userId} ${weeks} ${weekIndexOf(today)}`;
-      // Read before the entries, so that a save in between leaves the kept reply out of use.
-      const rev = await currentRevision(db, userId);
-      let kept = replies.get(key);
-      if (kept?.rev !== rev) {
-        const history = await readHistory(db, userId, rangeStart(weeks, today));
-        kept = { rev, json: Buffer.from(JSON.stringify(summarizeProgress(history, weeks, today))) };
-        replies.set(key, kept);
-      }
-      // Fastify sends a Buffer as it is, though its types know only the schema.
-      return reply.type('application/json; charset=utf-8').send(kept.json as unknown as Progress);
+      return sendJson(reply, await progressJson(userId, weeks, today));
     },
   );
 };

@@ -87,7 +87,7 @@ const selectLastSeen = prepared((db, { userId, after }: { userId: string; after:
 );
 
 /** After a restore from backup, a cursor's revision is still to come or has been handed out a second time. */
-async function isRewound(db: Db, userId: string, after: number, seenAt: number): Promise<boolean> {
+export async function isRewound(db: Db, userId: string, after: number, seenAt: number): Promise<boolean> {
   if (after > (await currentRevision(db, userId))) return true;
   const [lastSeen] = await selectLastSeen(db, { userId, after });
   return lastSeen !== undefined && lastSeen.changedAt > seenAt + CLOCK_SKEW_MS;
