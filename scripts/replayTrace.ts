@@ -1,7 +1,7 @@
 // Plays a trace through the recorder screen of the built app, against a real server with a throwaway database.
 import { parseArgs } from 'node:util';
 import type { RunSummary } from '@athlete/core/api/runs';
-import { formatClock, describeDistance, formatPace } from '@athlete/core/units';
+import { describeClock, describeDistance, describePace } from '@athlete/core/units';
 import { chromium, expect } from '@playwright/test';
 import { START_MS } from '../core/test/traces';
 import { button, shown, signIn, tab } from '../e2e/support/athletes';
@@ -57,7 +57,7 @@ try {
     const { items } = await athlete.call<{ items: [RunSummary] }>('GET', '/runs');
     const { distanceM, movingSec, avgPaceSecPerKm } = items[0];
     console.log(
-      `Server    ${describeDistance(distanceM, 'km')}, ${formatClock(movingSec)}, ${formatPace(avgPaceSecPerKm, 'km')}`,
+      `Server    ${describeDistance(distanceM, 'km')}, ${describeClock(movingSec)}, ${describePace(avgPaceSecPerKm, 'km')}`,
     );
 
     await tab(page, 'Progress').click();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { readClock, readDecimal } from './typedNumbers';
-import { formatClock } from './units';
+import { describeClock } from './units';
 
 it.each([
   ['62.5', 62.5],
@@ -47,7 +47,7 @@ it.each(['', '4:60', '4:5', '1:2:3:4', '-1:00', ':30'])('has a message for the t
 it('reads back any time that it shows', () => {
   fc.assert(
     fc.property(fc.nat(400_000), (seconds) => {
-      expect(readClock(formatClock(seconds), 'minutes')).toEqual({ value: seconds });
+      expect(readClock(describeClock(seconds), 'minutes')).toEqual({ value: seconds });
     }),
     { seed: 625 },
   );

@@ -6,7 +6,7 @@ import type { RunEntry } from './api/training';
 import { localDateOf } from './calendar';
 import { MAX_SPEED_M_PER_SEC } from './track/fixGate';
 import { readClock, readDecimal, type Reading } from './typedNumbers';
-import { distanceFigure, formatClock, describeDistance, METRES_PER, type DistanceUnit } from './units';
+import { distanceFigure, describeClock, describeDistance, METRES_PER, type DistanceUnit } from './units';
 
 const HOUR_MS = 3_600_000;
 
@@ -18,7 +18,7 @@ export function readRunDistance(typed: string, unit: DistanceUnit, movingSec?: n
   const metres = value * METRES_PER[unit];
   if (movingSec !== undefined && metres > movingSec * MAX_SPEED_M_PER_SEC) {
     return {
-      problem: `Nobody runs ${describeDistance(metres, unit)} in ${formatClock(movingSec)}. Check both figures.`,
+      problem: `Nobody runs ${describeDistance(metres, unit)} in ${describeClock(movingSec)}. Check both figures.`,
     };
   }
   return metres > MAX_RUN.distanceM ? { problem: 'That is too far for one run.' } : { value: metres };
@@ -46,7 +46,7 @@ export function typedFrom(run: RunEntry, unit: DistanceUnit): TypedRun {
     title,
     notes,
     distance: distanceFigure(run.distanceM, unit),
-    time: formatClock(run.movingSec),
+    time: describeClock(run.movingSec),
   };
 }
 

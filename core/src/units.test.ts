@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
-  formatClock,
+  describeClock,
   describeDistance,
-  formatMinutes,
-  formatPace,
+  describeMinutes,
+  describePace,
   describeWeight,
   KILOGRAMS_PER,
   paceSecPerKm,
@@ -13,24 +13,24 @@ import {
 
 it('shows 5 km in 25:00 in both units', () => {
   const pace = paceSecPerKm(5_000, 1_500);
-  expect([describeDistance(5_000, 'km'), formatPace(pace, 'km')]).toEqual(['5.00 km', '5:00 /km']);
-  expect([describeDistance(5_000, 'mi'), formatPace(pace, 'mi')]).toEqual(['3.11 mi', '8:03 /mi']);
+  expect([describeDistance(5_000, 'km'), describePace(pace, 'km')]).toEqual(['5.00 km', '5:00 /km']);
+  expect([describeDistance(5_000, 'mi'), describePace(pace, 'mi')]).toEqual(['3.11 mi', '8:03 /mi']);
 });
 
 it('has a pace only from 50 m', () => {
-  expect(formatPace(paceSecPerKm(49.9, 15), 'km')).toBe('–:–– /km');
-  expect(formatPace(paceSecPerKm(50, 15), 'km')).toBe('5:00 /km');
+  expect(describePace(paceSecPerKm(49.9, 15), 'km')).toBe('–:–– /km');
+  expect(describePace(paceSecPerKm(50, 15), 'km')).toBe('5:00 /km');
 });
 
 it('rounds a time before splitting it', () => {
-  expect([0, 299.4, 299.6, 3_599.5, 3_905].map(formatClock)).toEqual([
+  expect([0, 299.4, 299.6, 3_599.5, 3_905].map(describeClock)).toEqual([
     '0:00',
     '4:59',
     '5:00',
     '1:00:00',
     '1:05:05',
   ]);
-  expect([45, 59.6, 65].map(formatMinutes)).toEqual(['45 min', '1 h', '1 h 5 min']);
+  expect([45, 59.6, 65].map(describeMinutes)).toEqual(['45 min', '1 h', '1 h 5 min']);
 });
 
 it.each([

@@ -3,6 +3,11 @@ import { formatNumber } from './text';
 export type DistanceUnit = 'km' | 'mi';
 export type MassUnit = 'kg' | 'lb';
 
+export interface UnitChoice {
+  units: DistanceUnit;
+  weightUnit: MassUnit;
+}
+
 export const METRES_PER: Record<DistanceUnit, number> = { km: 1_000, mi: 1_609.34 };
 export const KILOGRAMS_PER: Record<MassUnit, number> = { kg: 1, lb: 0.45359237 };
 
@@ -14,7 +19,7 @@ export function paceSecPerKm(distanceM: number, movingSec: number): number | nul
 }
 
 /** "25:00" or "1:05:00". The total is rounded before it is split, so 299.6 s is 5:00. */
-export function formatClock(seconds: number): string {
+export function describeClock(seconds: number): string {
   const total = Math.round(seconds);
   const hours = Math.floor(total / 3_600);
   const minutes = Math.floor(total / 60) % 60;
@@ -23,7 +28,7 @@ export function formatClock(seconds: number): string {
 }
 
 /** "45 min" or "1 h 5 min". */
-export function formatMinutes(minutes: number): string {
+export function describeMinutes(minutes: number): string {
   const total = Math.round(minutes);
   if (total < 60) return `${total} min`;
   return `${Math.floor(total / 60)} h${total % 60 === 0 ? '' : ` ${total % 60} min`}`;
@@ -47,11 +52,11 @@ export function paceIn(secPerKm: number, unit: DistanceUnit): number {
 
 /** "5:00", or a dash while there is no pace. */
 export function paceFigure(secPerKm: number | null, unit: DistanceUnit): string {
-  return secPerKm === null ? '–:––' : formatClock(paceIn(secPerKm, unit));
+  return secPerKm === null ? '–:––' : describeClock(paceIn(secPerKm, unit));
 }
 
 /** "5:00 /km". */
-export function formatPace(secPerKm: number | null, unit: DistanceUnit): string {
+export function describePace(secPerKm: number | null, unit: DistanceUnit): string {
   return `${paceFigure(secPerKm, unit)} /${unit}`;
 }
 

@@ -3,8 +3,15 @@ import { EFFORT_DISTANCES_M } from '../api/runConstants';
 import { describeDate } from '../calendar';
 import { DISTANCE_LABELS } from '../progress/wording';
 import { pluralize } from '../text';
-import { formatClock, describeDistance, formatMinutes, METRES_PER, type DistanceUnit } from '../units';
-import { describeSet, type Units } from '../workouts/cells';
+import {
+  describeClock,
+  describeDistance,
+  describeMinutes,
+  METRES_PER,
+  type DistanceUnit,
+  type UnitChoice,
+} from '../units';
+import { describeSet } from '../workouts/cells';
 import { lastDayOf } from './planProgress';
 
 export const RACE_DISTANCES = (['5k', '10k', 'half', 'marathon'] as const).map((race) => ({
@@ -21,7 +28,7 @@ export function nameRace(distanceM: number, unit: DistanceUnit): string {
 
 /** "10 km · goal 50:00". */
 export function describeRace({ distanceM, goalSec }: Race, unit: DistanceUnit): string {
-  return nameRace(distanceM, unit) + (goalSec ? ` · goal ${formatClock(goalSec)}` : '');
+  return nameRace(distanceM, unit) + (goalSec ? ` · goal ${describeClock(goalSec)}` : '');
 }
 
 /** "5.00 km · 30 min" or "6 exercises · 45 min". */
@@ -32,7 +39,7 @@ export function describeSession(
   const amount = distanceM
     ? describeDistance(distanceM, unit)
     : exercises?.length && pluralize(exercises.length, 'exercise');
-  return [amount, formatMinutes(durationMin)].filter(Boolean).join(' · ');
+  return [amount, describeMinutes(durationMin)].filter(Boolean).join(' · ');
 }
 
 /** "4 sessions · 22.5 km · 2 h 30 min". */
@@ -42,7 +49,7 @@ export function describeTotals(sessions: readonly PlanSession[], unit: DistanceU
   return [
     pluralize(sessions.length, 'session'),
     distanceM > 0 && `${Number((distanceM / METRES_PER[unit]).toFixed(1))} ${unit}`,
-    formatMinutes(minutes),
+    describeMinutes(minutes),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -56,7 +63,7 @@ export function describeSpan(plan: Plan): string {
 }
 
 /** "3 sets of 60 kg × 10". Sets that differ are listed in turn. */
-export function describeSets(sets: PlannedExercise['sets'], units: Units): string {
+export function describeSets(sets: PlannedExercise['sets'], units: UnitChoice): string {
   const described = sets.map((set) => describeSet(set, units));
   const allAlike = described.length > 1 && new Set(described).size === 1;
   return allAlike ? `${described.length} sets of ${described[0]}` : described.join(', ');

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { anyHistory, runOn, workoutOn } from '../../test/entries';
 import type { WorkoutSet } from '../api/workouts';
-import { KILOGRAMS_PER } from '../units';
+import { KILOGRAMS_PER, type UnitChoice } from '../units';
 import {
   exerciseRecords,
   recordsBrokenByRun,
@@ -11,12 +11,12 @@ import {
   type PersonalRecord,
 } from './records';
 import { volumeKg } from './strength';
-import { describeCategory, formatMeasure, type UnitChoice } from './wording';
+import { describeCategory, describeMeasure } from './wording';
 
 const METRIC: UnitChoice = { units: 'km', weightUnit: 'kg' };
 const inWords = (records: PersonalRecord[], choice = METRIC) =>
   records.map(
-    (record) => `${describeCategory(record)}: ${formatMeasure(record.measure, record.value, choice)}`,
+    (record) => `${describeCategory(record)}: ${describeMeasure(record.measure, record.value, choice)}`,
   );
 const bench = (date: string, ...sets: WorkoutSet[]) => workoutOn(date, [{ name: 'Bench Press', sets }]);
 

@@ -1,20 +1,15 @@
 import type { EffortName } from '../api/runs';
 import { pluralize } from '../text';
 import {
-  formatClock,
+  describeClock,
   describeDistance,
-  formatPace,
+  describePace,
   describeWeight,
   KILOGRAMS_PER,
-  type DistanceUnit,
   type MassUnit,
+  type UnitChoice,
 } from '../units';
 import type { ExerciseMeasure, RecordCategory } from './records';
-
-export interface UnitChoice {
-  units: DistanceUnit;
-  weightUnit: MassUnit;
-}
 
 /** Names of the standard distances, which the bands share. */
 export const DISTANCE_LABELS: Record<EffortName, string> = {
@@ -48,7 +43,7 @@ export function describeCategory(category: RecordCategory): string {
   }
 }
 
-export function formatMeasure(
+export function describeMeasure(
   measure: RecordCategory['measure'],
   value: number,
   { units, weightUnit }: UnitChoice,
@@ -57,23 +52,23 @@ export function formatMeasure(
     case 'weightKg':
       return describeWeight(value, weightUnit);
     case 'estimatedMaxKg':
-      return formatRoundedWeight(value, weightUnit, 1);
+      return describeRoundedWeight(value, weightUnit, 1);
     case 'reps':
       return pluralize(value, 'rep');
     case 'seconds':
     case 'effort':
-      return formatClock(value);
+      return describeClock(value);
     case 'distanceM':
       return value < 1_000 ? `${Math.round(value)} m` : describeDistance(value, units);
     case 'longestRun':
       return describeDistance(value, units);
     case 'bandPace':
-      return formatPace(value, units);
+      return describePace(value, units);
   }
 }
 
 /** For totals and estimates, where hundredths would be noise: "12,480 kg". */
-export function formatRoundedWeight(weightKg: number, unit: MassUnit, decimals = 0): string {
+export function describeRoundedWeight(weightKg: number, unit: MassUnit, decimals = 0): string {
   const kilogramsPerStep = KILOGRAMS_PER[unit] / 10 ** decimals;
   return describeWeight(Math.round(weightKg / kilogramsPerStep) * kilogramsPerStep, unit);
 }

@@ -13,7 +13,7 @@ import {
   type Course,
 } from '../../test/traces';
 import type { Fix } from '../api/runs';
-import { describeDistance, formatPace } from '../units';
+import { describeDistance, describePace } from '../units';
 import { measureRun, trackOf } from './measureRun';
 import { routeLines } from './routeLines';
 import { TrackMeter } from './trackMeter';
@@ -28,11 +28,11 @@ describe('distance and time', () => {
       runAlong(leg({ metres: 5_000, seconds: 1_500 })),
     );
     expect(movingSec).toBe(1_500);
-    expect([describeDistance(distanceM, 'km'), formatPace(avgPaceSecPerKm, 'km')]).toEqual([
+    expect([describeDistance(distanceM, 'km'), describePace(avgPaceSecPerKm, 'km')]).toEqual([
       '5.00 km',
       '5:00 /km',
     ]);
-    expect([describeDistance(distanceM, 'mi'), formatPace(avgPaceSecPerKm, 'mi')]).toEqual([
+    expect([describeDistance(distanceM, 'mi'), describePace(avgPaceSecPerKm, 'mi')]).toEqual([
       '3.11 mi',
       '8:03 /mi',
     ]);

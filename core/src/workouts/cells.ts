@@ -1,15 +1,10 @@
 import { workoutSetSchema, type WorkoutSet } from '../api/workouts';
 import { readClock, readDecimal } from '../typedNumbers';
-import { formatClock, KILOGRAMS_PER, METRES_PER, type DistanceUnit, type MassUnit } from '../units';
+import { describeClock, KILOGRAMS_PER, METRES_PER, type UnitChoice } from '../units';
 
 /** The numbers of a set, in the order of the editor's columns. */
 export const SET_FIELDS = ['weightKg', 'distanceM', 'reps', 'seconds'] as const;
 export type SetField = (typeof SET_FIELDS)[number];
-
-export interface Units {
-  units: DistanceUnit;
-  weightUnit: MassUnit;
-}
 
 /** Text as typed, with what 1 meant at the time: a later switch of units cannot change its value. */
 export interface Typed {
@@ -24,14 +19,18 @@ export interface Cell {
 }
 
 /** Stored units per typed unit. A bare time is minutes beside a distance, and seconds otherwise. */
-export function scaleOf(field: SetField, fields: readonly SetField[], { units, weightUnit }: Units): number {
+export function scaleOf(
+  field: SetField,
+  fields: readonly SetField[],
+  { units, weightUnit }: UnitChoice,
+): number {
   if (field === 'weightKg') return KILOGRAMS_PER[weightUnit];
   if (field === 'distanceM') return METRES_PER[units];
   return field === 'seconds' && fields.includes('distanceM') ? 60 : 1;
 }
 
 function figure(field: SetField, value: number, scale: number): string {
-  if (field === 'seconds') return formatClock(value);
+  if (field === 'seconds') return describeClock(value);
   const precision = field === 'distanceM' ? 1_000 : 100;
   return String(Math.round((value / scale) * precision) / precision);
 }
@@ -62,7 +61,7 @@ export function cellText(field: SetField, cell: Cell | undefined, scale: number)
 }
 
 /** "60 kg × 10", "12 reps" or "5 km · 25:00". `short` leaves out the weight's unit, for a narrow column. */
-export function describeSet(set: WorkoutSet, units: Units, length: 'short' | 'long' = 'long'): string {
+export function describeSet(set: WorkoutSet, units: UnitChoice, length: 'short' | 'long' = 'long'): string {
   const shown = (field: SetField, unit: string): string | undefined => {
     const value = set[field];
     return value ? `${figure(field, value, scaleOf(field, [], units))} ${unit}`.trim() : undefined;

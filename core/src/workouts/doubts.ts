@@ -1,8 +1,8 @@
 import type { WorkoutContent, WorkoutSet } from '../api/workouts';
 import { daysBetween, describeDate, type LocalDate } from '../calendar';
 import { exerciseKey } from '../exercises/names';
-import { formatMinutes } from '../units';
-import { describeSet, SET_FIELDS, type SetField, type Units } from './cells';
+import { describeMinutes, type UnitChoice } from '../units';
+import { describeSet, SET_FIELDS, type SetField } from './cells';
 import type { PastExercise, PastExercises } from './history';
 
 const LIKELY_AT_MOST: Record<SetField, number> = {
@@ -30,7 +30,7 @@ function isUnlikely(set: WorkoutSet, past: PastExercise | undefined): boolean {
 
 interface Circumstances {
   today: LocalDate;
-  units: Units;
+  units: UnitChoice;
   past: PastExercises;
   /** The workout before this edit. What it held has been accepted once, and is not questioned again. */
   original?: WorkoutContent;
@@ -56,7 +56,7 @@ export function doubtsAbout(
     if (daysBetween(date, today) > LIKELY_DAYS_AGO) doubts.push(`${describeDate(date, 'full')} is long ago`);
   }
   if (durationMin > LIKELY_MINUTES && durationMin !== original?.durationMin) {
-    doubts.push(`It lasted ${formatMinutes(durationMin)}`);
+    doubts.push(`It lasted ${describeMinutes(durationMin)}`);
   }
   return doubts;
 }

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { WorkoutEntry } from '../api/training';
 import { EXERCISES } from '../exercises/catalogue';
-import { KILOGRAMS_PER, weightIn } from '../units';
-import { cellText, describeSet, readCell, scaleOf, type SetField, type Units } from './cells';
+import { KILOGRAMS_PER, weightIn, type UnitChoice } from '../units';
+import { cellText, describeSet, readCell, scaleOf, type SetField } from './cells';
 import { doubtsAbout } from './doubts';
 import { blankDraft, draftOfSaved, liveDraft, type Draft } from './draft';
 import {
@@ -31,8 +31,8 @@ import { setsRecord } from './liveRecords';
 import { restFrom, shiftRest } from './rest';
 import { suggestTitle } from './titles';
 
-const KG: Units = { units: 'km', weightUnit: 'kg' };
-const LB: Units = { units: 'mi', weightUnit: 'lb' };
+const KG: UnitChoice = { units: 'km', weightUnit: 'kg' };
+const LB: UnitChoice = { units: 'mi', weightUnit: 'lb' };
 const NOON = new Date(2026, 2, 10, 12).getTime();
 const MINUTE = 60_000;
 const tenAt60 = { weightKg: 60, reps: 10 };

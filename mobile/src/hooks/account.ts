@@ -1,5 +1,5 @@
 import type { Account, AccountChanges } from '@athlete/core/api/accounts';
-import type { DistanceUnit, MassUnit } from '@athlete/core/units';
+import type { UnitChoice } from '@athlete/core/units';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { accountsApi } from '@/api/accounts';
@@ -22,7 +22,7 @@ export function useIsSuspended(): boolean {
   return useAccountStore((state) => state.account?.status === 'suspended');
 }
 
-export function useUnits(): { units: DistanceUnit; weightUnit: MassUnit } {
+export function useUnits(): UnitChoice {
   return useAccountStore(
     useShallow(({ account }) => ({ units: account?.units ?? 'km', weightUnit: account?.weightUnit ?? 'kg' })),
   );

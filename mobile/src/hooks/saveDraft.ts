@@ -2,7 +2,7 @@ import type { WorkoutEntry } from '@athlete/core/api/training';
 import { workoutContentSchema, type WorkoutContent } from '@athlete/core/api/workouts';
 import { localDateOf } from '@athlete/core/calendar';
 import { pluralize } from '@athlete/core/text';
-import type { Units } from '@athlete/core/workouts/cells';
+import type { UnitChoice } from '@athlete/core/units';
 import { doubtsAbout } from '@athlete/core/workouts/doubts';
 import type { Draft } from '@athlete/core/workouts/draft';
 import { countUnticked, finishDraft } from '@athlete/core/workouts/finish';
@@ -34,7 +34,11 @@ async function askAboutUnticked(draft: Draft): Promise<'done' | 'skipped' | null
 const contentOf = (workout: WorkoutEntry): string => JSON.stringify(workoutContentSchema.parse(workout));
 
 /** Puts each question that the workout raises. False when the athlete goes back. */
-async function isMeant(workout: WorkoutContent, { id, original }: Draft, units: Units): Promise<boolean> {
+async function isMeant(
+  workout: WorkoutContent,
+  { id, original }: Draft,
+  units: UnitChoice,
+): Promise<boolean> {
   const { workouts } = useTrainingStore.getState();
   const isEmpty =
     workout.type === 'strength' && workout.exercises.length === 0 && !workout.notes && !original;

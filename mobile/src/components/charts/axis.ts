@@ -1,4 +1,4 @@
-import { formatClock } from '@athlete/core/units';
+import { describeClock } from '@athlete/core/units';
 
 /** `clock` and `pace` are in seconds. A pace runs downwards, so that faster is higher. */
 export type AxisKind = 'whole' | 'decimal' | 'clock' | 'pace';
@@ -26,6 +26,6 @@ export function axisTicks(low: number, high: number, kind: AxisKind): number[] {
 }
 
 export function tickLabel(value: number, kind: AxisKind): string {
-  if (isTime(kind)) return formatClock(value);
+  if (isTime(kind)) return describeClock(value);
   return value >= 1_000 && value % 100 === 0 ? `${value / 1_000}k` : String(value);
 }

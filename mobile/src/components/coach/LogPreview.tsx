@@ -3,7 +3,7 @@ import { describeSets } from '@athlete/core/coach/planWording';
 import { SHARED_DAYS } from '@athlete/core/coach/sharedLogs';
 import { DISTANCE_LABELS } from '@athlete/core/progress/wording';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, describeDistance, formatMinutes } from '@athlete/core/units';
+import { describeClock, describeDistance, describeMinutes } from '@athlete/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
@@ -31,9 +31,10 @@ export function LogPreview({ onClose }: { onClose: () => void }): ReactElement {
           {runs.map(({ date, distanceM, movingSec, bestEfforts = [] }, index) => (
             <Entry
               key={index}
-              heading={`${describeDate(date, 'weekday')} · ${describeDistance(distanceM, units.units)} in ${formatClock(movingSec)}`}
+              heading={`${describeDate(date, 'weekday')} · ${describeDistance(distanceM, units.units)} in ${describeClock(movingSec)}`}
               lines={bestEfforts.map(
-                ({ name, seconds }) => `Best ${DISTANCE_LABELS[name].toLowerCase()}: ${formatClock(seconds)}`,
+                ({ name, seconds }) =>
+                  `Best ${DISTANCE_LABELS[name].toLowerCase()}: ${describeClock(seconds)}`,
               )}
             />
           ))}
@@ -44,7 +45,7 @@ export function LogPreview({ onClose }: { onClose: () => void }): ReactElement {
           {workouts.map(({ date, title, type, durationMin, exercises }, index) => (
             <Entry
               key={index}
-              heading={`${describeDate(date, 'weekday')} · ${title} (${type}, ${formatMinutes(durationMin)})`}
+              heading={`${describeDate(date, 'weekday')} · ${title} (${type}, ${describeMinutes(durationMin)})`}
               lines={exercises.map(({ name, sets }) => `${name}: ${describeSets(sets, units)}`)}
             />
           ))}

@@ -1,6 +1,6 @@
 import type { PlanSession } from '@athlete/core/api/coachPlan';
 import { describeSets } from '@athlete/core/coach/planWording';
-import { formatClock, formatPace } from '@athlete/core/units';
+import { describeClock, describePace } from '@athlete/core/units';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -22,7 +22,7 @@ export function SessionDetail({ session }: { session: PlanSession }): ReactEleme
       {targetPaceSecPerKm !== undefined && (
         <Row>
           <Icon name="speedometer-outline" size={18} ink="run" />
-          <Text variant="label">Target pace {formatPace(targetPaceSecPerKm, units.units)}</Text>
+          <Text variant="label">Target pace {describePace(targetPaceSecPerKm, units.units)}</Text>
         </Row>
       )}
       {exercises?.map(({ name, sets, restSec }, index) => (
@@ -30,7 +30,7 @@ export function SessionDetail({ session }: { session: PlanSession }): ReactEleme
           <Text variant="label">{name}</Text>
           <Text variant="small" ink="muted">
             {describeSets(sets, units)}
-            {restSec ? ` · rest ${formatClock(restSec)}` : ''}
+            {restSec ? ` · rest ${describeClock(restSec)}` : ''}
           </Text>
         </View>
       ))}

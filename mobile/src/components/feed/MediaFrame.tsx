@@ -1,5 +1,5 @@
 import type { Media } from '@athlete/core/api/media';
-import { formatClock } from '@athlete/core/units';
+import { describeClock } from '@athlete/core/units';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -63,7 +63,7 @@ function TapForSound({ media, inView }: MediaFrameProps): ReactElement {
       {playing && <LoopingVideo uri={absoluteUrl(media.mediaUrl)} muted={muted} />}
       <Row gap="xs" style={styles.badge}>
         <Icon name={muted ? 'volume-mute' : 'volume-high'} size={16} />
-        <Text variant="caption">{formatClock(media.durationSec ?? 0)}</Text>
+        <Text variant="caption">{describeClock(media.durationSec ?? 0)}</Text>
       </Row>
     </Pressable>
   );

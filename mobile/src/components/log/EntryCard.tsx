@@ -1,9 +1,15 @@
 import { describeDay } from '@athlete/core/calendar';
 import { isWorkout, kindOf, titleOf, type LogEntry } from '@athlete/core/progress/log';
 import { volumeKg } from '@athlete/core/progress/strength';
-import { formatRoundedWeight, type UnitChoice } from '@athlete/core/progress/wording';
+import { describeRoundedWeight } from '@athlete/core/progress/wording';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, describeDistance, formatMinutes, formatPace } from '@athlete/core/units';
+import {
+  describeClock,
+  describeDistance,
+  describeMinutes,
+  describePace,
+  type UnitChoice,
+} from '@athlete/core/units';
 import { TYPE_LABELS } from '@athlete/core/workouts/titles';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,15 +34,15 @@ const SYNC_MARKS: Record<SyncState, { icon: IconName; label: string }> = {
 
 function figuresOf(entry: LogEntry, { units, weightUnit }: UnitChoice): string[] {
   if (!isWorkout(entry)) {
-    const pace = entry.avgPaceSecPerKm ? formatPace(entry.avgPaceSecPerKm, units) : [];
-    return [describeDistance(entry.distanceM, units), formatClock(entry.movingSec)].concat(pace);
+    const pace = entry.avgPaceSecPerKm ? describePace(entry.avgPaceSecPerKm, units) : [];
+    return [describeDistance(entry.distanceM, units), describeClock(entry.movingSec)].concat(pace);
   }
   const sets = entry.exercises.reduce((count, exercise) => count + exercise.sets.length, 0);
   const volume = volumeKg(entry.exercises);
   return [
-    entry.durationMin > 0 && formatMinutes(entry.durationMin),
+    entry.durationMin > 0 && describeMinutes(entry.durationMin),
     sets > 0 && pluralize(sets, 'set'),
-    volume > 0 && formatRoundedWeight(volume, weightUnit),
+    volume > 0 && describeRoundedWeight(volume, weightUnit),
   ].filter((figure) => figure !== false);
 }
 

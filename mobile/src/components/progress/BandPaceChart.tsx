@@ -1,7 +1,7 @@
 import type { BandPace } from '@athlete/core/api/progress';
 import { describeDate } from '@athlete/core/calendar';
 import { DISTANCE_LABELS } from '@athlete/core/progress/wording';
-import { describeDistance, formatPace, paceIn } from '@athlete/core/units';
+import { describeDistance, describePace, paceIn } from '@athlete/core/units';
 import { useMemo, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/Chart';
 import { useUnits } from '@/hooks/account';
@@ -19,7 +19,7 @@ export function BandPaceChart({ bestPaces }: { bestPaces: readonly BandPace[] })
         y: paceIn(paceSecPerKm, units),
         tick: BAND_TICKS[band],
         label: `${DISTANCE_LABELS[band]}+ · ${describeDistance(distanceM, units)} on ${describeDate(date, 'dayMonthYear')}`,
-        reading: formatPace(paceSecPerKm, units),
+        reading: describePace(paceSecPerKm, units),
       })),
     [bestPaces, units],
   );

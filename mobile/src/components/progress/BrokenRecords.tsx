@@ -5,7 +5,7 @@ import {
   type RankedRun,
 } from '@athlete/core/progress/records';
 import type { CountedWorkout } from '@athlete/core/progress/entries';
-import { describeCategory, formatMeasure } from '@athlete/core/progress/wording';
+import { describeCategory, describeMeasure } from '@athlete/core/progress/wording';
 import { pluralize } from '@athlete/core/text';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -59,9 +59,9 @@ function BrokenRow({ record }: { record: BrokenRecord }): ReactElement {
         )}
       </Fill>
       <View style={styles.figures}>
-        <Text variant="strong">{formatMeasure(record.measure, record.value, unitChoice)}</Text>
+        <Text variant="strong">{describeMeasure(record.measure, record.value, unitChoice)}</Text>
         <Text variant="small" ink="secondary">
-          was {formatMeasure(record.measure, record.previous, unitChoice)}
+          was {describeMeasure(record.measure, record.previous, unitChoice)}
         </Text>
       </View>
     </Row>

@@ -2,7 +2,7 @@ import type { ExerciseTrend } from '@athlete/core/api/progress';
 import { daysBetween, describeDate } from '@athlete/core/calendar';
 import { exerciseKey } from '@athlete/core/exercises/names';
 import { EXERCISE_MEASURES, type ExerciseMeasure } from '@athlete/core/progress/records';
-import { formatMeasure, MEASURE_LABELS } from '@athlete/core/progress/wording';
+import { describeMeasure, MEASURE_LABELS } from '@athlete/core/progress/wording';
 import { weightIn } from '@athlete/core/units';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { AxisKind } from '@/components/charts/axis';
@@ -50,7 +50,7 @@ export function ExerciseChart({ trends }: { trends: readonly ExerciseTrend[] }):
               return describeDate(date, 'full');
             },
             get reading() {
-              return formatMeasure(measure, value, choice);
+              return describeMeasure(measure, value, choice);
             },
           },
     );

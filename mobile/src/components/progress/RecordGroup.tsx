@@ -1,6 +1,6 @@
 import { describeDate } from '@athlete/core/calendar';
 import type { PersonalRecord } from '@athlete/core/progress/records';
-import { describeCategory, formatMeasure } from '@athlete/core/progress/wording';
+import { describeCategory, describeMeasure } from '@athlete/core/progress/wording';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -30,7 +30,7 @@ export function RecordGroup({ title, records }: RecordGroupProps): ReactElement 
               detail={describeDate(record.date, 'dayMonthYear')}
               trailing={
                 <Text variant="section" ink={kind} maxFontSizeMultiplier={TEXT_GROWTH.tight}>
-                  {formatMeasure(record.measure, record.value, choice)}
+                  {describeMeasure(record.measure, record.value, choice)}
                 </Text>
               }
               onPress={() => openEntry(kind, record.entryId)}

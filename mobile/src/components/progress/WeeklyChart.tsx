@@ -2,9 +2,9 @@ import type { WeekTotals } from '@athlete/core/api/progress';
 import type { EntryKind } from '@athlete/core/api/training';
 import { describeDate, shiftDate } from '@athlete/core/calendar';
 import { entriesBetween, kindOf } from '@athlete/core/progress/log';
-import { formatRoundedWeight, type UnitChoice } from '@athlete/core/progress/wording';
+import { describeRoundedWeight } from '@athlete/core/progress/wording';
 import { pluralize } from '@athlete/core/text';
-import { describeDistance, METRES_PER, weightIn } from '@athlete/core/units';
+import { describeDistance, METRES_PER, weightIn, type UnitChoice } from '@athlete/core/units';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { Chart } from '@/components/charts/Chart';
@@ -47,7 +47,7 @@ const MEASURES: Record<'sessions' | 'distance' | 'volume', WeeklyMeasure> = {
     whenEmpty: 'Log sets with a weight to follow your volume here.',
     kind: 'workout',
     plot: ({ volumeKg }, { weightUnit }) => ({ y: weightIn(volumeKg, weightUnit) }),
-    read: ({ volumeKg }, { weightUnit }) => formatRoundedWeight(volumeKg, weightUnit),
+    read: ({ volumeKg }, { weightUnit }) => describeRoundedWeight(volumeKg, weightUnit),
   },
 };
 

@@ -1,7 +1,7 @@
 import { EFFORT_DISTANCES_M } from '@athlete/core/api/runConstants';
 import type { BestEffort } from '@athlete/core/api/runs';
 import { DISTANCE_LABELS } from '@athlete/core/progress/wording';
-import { formatClock, formatPace, paceSecPerKm, type DistanceUnit } from '@athlete/core/units';
+import { describeClock, describePace, paceSecPerKm, type DistanceUnit } from '@athlete/core/units';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -23,8 +23,8 @@ export function BestEfforts({
           <ListRow
             key={name}
             title={DISTANCE_LABELS[name]}
-            detail={formatPace(paceSecPerKm(EFFORT_DISTANCES_M[name], seconds), unit)}
-            trailing={<Text variant="figure">{formatClock(seconds)}</Text>}
+            detail={describePace(paceSecPerKm(EFFORT_DISTANCES_M[name], seconds), unit)}
+            trailing={<Text variant="figure">{describeClock(seconds)}</Text>}
           />
         ))}
       </Card>

@@ -1,4 +1,4 @@
-import { formatClock } from '@athlete/core/units';
+import { describeClock } from '@athlete/core/units';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -32,7 +32,7 @@ export function CutSlider({ end, seconds, wholeSec, onChange }: CutSliderProps):
       <Row>
         <Fill>
           <Text variant="strong">
-            Cut {formatClock(seconds)} from the {end}
+            Cut {describeClock(seconds)} from the {end}
           </Text>
         </Fill>
         <IconButton

@@ -2,7 +2,7 @@ import { currentPace } from '@athlete/core/track/pace';
 import { clockSeconds } from '@athlete/core/track/recording';
 import {
   distanceFigure,
-  formatClock,
+  describeClock,
   describeDistance,
   paceFigure,
   paceSecPerKm,
@@ -43,7 +43,7 @@ export function LiveFigures({ run, unit }: { run: LiveRun; unit: DistanceUnit })
         </>
       )}
       <Row wrap style={styles.figures}>
-        <Figure ink={ink} label="Time" value={formatClock(Math.floor(seconds))} />
+        <Figure ink={ink} label="Time" value={describeClock(Math.floor(seconds))} />
         <Figure
           ink={ink}
           label={`Pace /${unit}`}

@@ -1,5 +1,5 @@
 import { clockSeconds, type RunClock } from '@athlete/core/track/recording';
-import { formatClock, describeDistance } from '@athlete/core/units';
+import { describeClock, describeDistance } from '@athlete/core/units';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityBanner } from '@/components/ui/ActivityBanner';
@@ -36,5 +36,5 @@ export function LiveRunBanner(): ReactElement | null {
 function Totals({ run }: { run: LiveRun }): string {
   const unit = useAccount()?.units ?? run.unit;
   const distanceM = useLiveRunStore((state) => state.reading.distanceM);
-  return `${formatClock(Math.floor(clockSeconds(run.clock, useNow())))} · ${describeDistance(distanceM, unit)}`;
+  return `${describeClock(Math.floor(clockSeconds(run.clock, useNow())))} · ${describeDistance(distanceM, unit)}`;
 }

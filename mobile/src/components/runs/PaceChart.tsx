@@ -1,6 +1,6 @@
 import { paceProfile } from '@athlete/core/track/pace';
 import type { Mark } from '@athlete/core/track/timeline';
-import { describeDistance, formatPace, METRES_PER, paceIn, type DistanceUnit } from '@athlete/core/units';
+import { describeDistance, describePace, METRES_PER, paceIn, type DistanceUnit } from '@athlete/core/units';
 import { useMemo, type ReactElement } from 'react';
 import { axisTicks } from '@/components/charts/axis';
 import { Chart } from '@/components/charts/Chart';
@@ -24,7 +24,7 @@ export function PaceChart({
       y: Math.round(paceIn(Math.min(secPerKm, slowestDrawn), unit)),
       tick: describeDistance(distanceM, unit),
       label: `At ${describeDistance(distanceM, unit)}`,
-      reading: formatPace(secPerKm, unit),
+      reading: describePace(secPerKm, unit),
     }));
   }, [timeline, unit]);
   if (points.length < 2) return null;

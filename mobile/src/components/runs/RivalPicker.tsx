@@ -1,7 +1,7 @@
 import { runRecords } from '@athlete/core/progress/records';
 import { DISTANCE_LABELS } from '@athlete/core/progress/wording';
 import { isShortRun } from '@athlete/core/track/measureRun';
-import { formatClock, formatPace } from '@athlete/core/units';
+import { describeClock, describePace } from '@athlete/core/units';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -41,7 +41,7 @@ export function RivalPicker({ onPick, onClose }: RivalPickerProps): ReactElement
           key={best.label}
           icon="trophy-outline"
           title={best.label}
-          detail={formatClock(best.effort.seconds)}
+          detail={describeClock(best.effort.seconds)}
           trailing={null}
           onPress={() => pick(best)}
         />
@@ -51,7 +51,7 @@ export function RivalPicker({ onPick, onClose }: RivalPickerProps): ReactElement
           key={run.id}
           icon="walk-outline"
           title={nameRun(run, units)}
-          detail={`${formatClock(run.movingSec)} · ${formatPace(run.avgPaceSecPerKm, units)}`}
+          detail={`${describeClock(run.movingSec)} · ${describePace(run.avgPaceSecPerKm, units)}`}
           trailing={null}
           onPress={() => pick({ label: nameRun(run, units), run })}
         />

@@ -3,9 +3,9 @@ import { describeDate } from '@athlete/core/calendar';
 import { titleOf } from '@athlete/core/progress/log';
 import type { Mark } from '@athlete/core/track/timeline';
 import {
-  formatClock,
+  describeClock,
   describeDistance,
-  formatPace,
+  describePace,
   paceSecPerKm,
   type DistanceUnit,
 } from '@athlete/core/units';
@@ -22,8 +22,8 @@ const SOURCES: Record<RunEntry['source'], string> = {
 function figuresOf({ distanceM, movingSec }: Mark, unit: DistanceUnit): Record<string, string> {
   return {
     Distance: describeDistance(distanceM, unit),
-    'Moving time': formatClock(movingSec),
-    'Average pace': formatPace(paceSecPerKm(distanceM, movingSec), unit),
+    'Moving time': describeClock(movingSec),
+    'Average pace': describePace(paceSecPerKm(distanceM, movingSec), unit),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Split } from '@athlete/core/track/pace';
-import { distanceFigure, formatPace, METRES_PER, paceFigure, type DistanceUnit } from '@athlete/core/units';
+import { distanceFigure, describePace, METRES_PER, paceFigure, type DistanceUnit } from '@athlete/core/units';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -31,7 +31,7 @@ export function Splits({
           const length = distanceFigure(distanceM, unit);
           const isWhole = length === distanceFigure(METRES_PER[unit], unit);
           const name = isWhole ? String(number) : length;
-          const spoken = `${isWhole ? `Split ${name}` : `Last ${name} ${unit}`}: ${formatPace(secPerKm, unit)}`;
+          const spoken = `${isWhole ? `Split ${name}` : `Last ${name} ${unit}`}: ${describePace(secPerKm, unit)}`;
           // Cubed, so that a few seconds show.
           const width = `${Math.max(4, 100 * (fastest / secPerKm) ** 3)}%` as const;
           const backgroundColor =

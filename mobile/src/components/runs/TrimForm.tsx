@@ -1,6 +1,6 @@
 import type { RunEntry } from '@athlete/core/api/training';
 import { trimmerOf, vehicleStartMs } from '@athlete/core/track/trim';
-import { formatClock } from '@athlete/core/units';
+import { describeClock } from '@athlete/core/units';
 import { useMutation } from '@tanstack/react-query';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -83,7 +83,7 @@ export function TrimForm({
       {vehicleSec > cuts.end && (
         <Notice
           icon="car-outline"
-          message={`The last ${formatClock(vehicleSec)} looks like a ride.`}
+          message={`The last ${describeClock(vehicleSec)} looks like a ride.`}
           action={{ label: 'Cut it', onPress: () => cut('end', vehicleSec) }}
         />
       )}

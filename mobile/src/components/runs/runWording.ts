@@ -1,7 +1,7 @@
 import type { RunEntry } from '@athlete/core/api/training';
 import { describeDate } from '@athlete/core/calendar';
 import type { RaceStanding } from '@athlete/core/track/race';
-import { formatClock, describeDistance, type DistanceUnit } from '@athlete/core/units';
+import { describeClock, describeDistance, type DistanceUnit } from '@athlete/core/units';
 
 /** "5.00 km on 4 Jan", or the run's own title. */
 export function nameRun(run: RunEntry, unit: DistanceUnit): string {
@@ -12,5 +12,5 @@ export function nameRun(run: RunEntry, unit: DistanceUnit): string {
 export function describeMargin({ secondsAhead }: RaceStanding): string {
   const seconds = Math.round(Math.abs(secondsAhead));
   if (seconds === 0) return 'Level';
-  return `${seconds < 60 ? `${seconds} s` : formatClock(seconds)} ${secondsAhead > 0 ? 'ahead' : 'behind'}`;
+  return `${seconds < 60 ? `${seconds} s` : describeClock(seconds)} ${secondsAhead > 0 ? 'ahead' : 'behind'}`;
 }

@@ -1,7 +1,7 @@
 import type { WorkoutSet } from '@athlete/core/api/workouts';
 import { describeDate } from '@athlete/core/calendar';
-import { formatClock, describeDistance, formatMinutes } from '@athlete/core/units';
-import { describeSet, type Units } from '@athlete/core/workouts/cells';
+import { describeClock, describeDistance, describeMinutes, type UnitChoice } from '@athlete/core/units';
+import { describeSet } from '@athlete/core/workouts/cells';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -9,11 +9,11 @@ import { useUnits } from '@/hooks/account';
 import type { Version } from '@/stores/training/records';
 import { colors, radius, space } from '@/theme';
 
-const setLine = (set: WorkoutSet, units: Units): string =>
+const setLine = (set: WorkoutSet, units: UnitChoice): string =>
   describeSet(set, units) + (set.warmup ? ' (warm-up)' : '');
 
 /** Everything that an edit can change, so that two versions can be told apart. */
-function linesOf(version: Version | undefined, units: Units): (string | undefined)[] {
+function linesOf(version: Version | undefined, units: UnitChoice): (string | undefined)[] {
   if (!version?.record) return ['Deleted'];
   const { title, date, notes } = version.record;
   const day = describeDate(date, 'full');
@@ -21,7 +21,7 @@ function linesOf(version: Version | undefined, units: Units): (string | undefine
     const { distanceM, movingSec } = version.record;
     return [
       title || 'Run',
-      `${day} · ${describeDistance(distanceM, units.units)} · ${formatClock(movingSec)}`,
+      `${day} · ${describeDistance(distanceM, units.units)} · ${describeClock(movingSec)}`,
       notes,
     ];
   }
@@ -29,7 +29,7 @@ function linesOf(version: Version | undefined, units: Units): (string | undefine
   const lifts = exercises.map(
     ({ name, sets }) => `${name}: ${sets.map((set) => setLine(set, units)).join(', ')}`,
   );
-  return [title, `${day} · ${type} · ${formatMinutes(durationMin)}`, ...lifts, notes];
+  return [title, `${day} · ${type} · ${describeMinutes(durationMin)}`, ...lifts, notes];
 }
 
 export function VersionSummary({

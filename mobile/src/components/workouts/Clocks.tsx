@@ -1,11 +1,11 @@
-import { formatClock } from '@athlete/core/units';
+import { describeClock } from '@athlete/core/units';
 import type { Rest } from '@athlete/core/workouts/draft';
 import { useNow } from '@/hooks/clock';
 
 // Each is text that ticks by itself inside any Text, so nothing around it is redrawn.
 
 export function Elapsed({ since }: { since: number }): string {
-  return formatClock(Math.max(0, (useNow() - since) / 1_000));
+  return describeClock(Math.max(0, (useNow() - since) / 1_000));
 }
 
 export function useRestLeftMs({ startedAt, endsAt }: Rest): number {
@@ -13,5 +13,5 @@ export function useRestLeftMs({ startedAt, endsAt }: Rest): number {
 }
 
 export function RestLeft({ rest }: { rest: Rest }): string {
-  return formatClock(useRestLeftMs(rest) / 1_000);
+  return describeClock(useRestLeftMs(rest) / 1_000);
 }

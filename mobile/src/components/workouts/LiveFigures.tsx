@@ -1,5 +1,5 @@
 import { volumeKg } from '@athlete/core/progress/strength';
-import { formatRoundedWeight } from '@athlete/core/progress/wording';
+import { describeRoundedWeight } from '@athlete/core/progress/wording';
 import { setsOf } from '@athlete/core/workouts/draft';
 import { tickedSoFar } from '@athlete/core/workouts/finish';
 import type { ReactElement, ReactNode } from 'react';
@@ -46,7 +46,7 @@ export function LiveFigures(): ReactElement | null {
         <Figure label="Time" ink="accent">
           <Elapsed since={since} />
         </Figure>
-        <Figure label="Volume">{formatRoundedWeight(volume, weightUnit)}</Figure>
+        <Figure label="Volume">{describeRoundedWeight(volume, weightUnit)}</Figure>
         <Figure label="Sets">{`${done} of ${total}`}</Figure>
       </Row>
       <ProgressBar label="Sets done" tone="success" share={total === 0 ? 0 : done / total} />

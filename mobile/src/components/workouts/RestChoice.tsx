@@ -1,4 +1,4 @@
-import { formatClock } from '@athlete/core/units';
+import { describeClock } from '@athlete/core/units';
 import { REST_CHOICES } from '@athlete/core/workouts/rest';
 import { useState, type ReactElement } from 'react';
 import { restSecFor } from '@/hooks/workoutDrafts';
@@ -9,7 +9,7 @@ import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-const describeRest = (seconds: number): string => (seconds === 0 ? 'Off' : formatClock(seconds));
+const describeRest = (seconds: number): string => (seconds === 0 ? 'Off' : describeClock(seconds));
 
 /** Shows and changes how long the rest after this exercise's sets lasts. */
 export function RestChoice({ name }: { name: string }): ReactElement {

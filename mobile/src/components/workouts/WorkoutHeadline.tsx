@@ -1,8 +1,8 @@
 import type { WorkoutEntry } from '@athlete/core/api/training';
 import { describeDate } from '@athlete/core/calendar';
 import { volumeKg } from '@athlete/core/progress/strength';
-import { formatRoundedWeight } from '@athlete/core/progress/wording';
-import { formatMinutes } from '@athlete/core/units';
+import { describeRoundedWeight } from '@athlete/core/progress/wording';
+import { describeMinutes } from '@athlete/core/units';
 import { TYPE_LABELS } from '@athlete/core/workouts/titles';
 import type { ReactElement } from 'react';
 import { useUnits } from '@/hooks/account';
@@ -16,10 +16,10 @@ export function WorkoutHeadline({ workout }: { workout: WorkoutEntry }): ReactEl
   const volume = volumeKg(exercises);
   const reps = sets.reduce((total, set) => total + (set.reps ?? 0), 0);
   const figures = {
-    Duration: durationMin > 0 ? formatMinutes(durationMin) : '–',
+    Duration: durationMin > 0 ? describeMinutes(durationMin) : '–',
     ...(volume === 0 && reps > 0
       ? { Reps: String(reps) }
-      : { Volume: volume > 0 ? formatRoundedWeight(volume, weightUnit) : '–' }),
+      : { Volume: volume > 0 ? describeRoundedWeight(volume, weightUnit) : '–' }),
     Exercises: String(exercises.length),
     Sets: String(sets.length),
   };

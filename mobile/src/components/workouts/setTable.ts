@@ -1,4 +1,5 @@
-import type { SetField, Units } from '@athlete/core/workouts/cells';
+import type { UnitChoice } from '@athlete/core/units';
+import type { SetField } from '@athlete/core/workouts/cells';
 import { StyleSheet } from 'react-native';
 import { space, TOUCH_TARGET } from '@/theme';
 
@@ -13,6 +14,6 @@ export const setTable = StyleSheet.create({
 /** With more columns than this, last time's numbers no longer fit beside them. */
 export const MAX_FIELDS_BESIDE_LAST_TIME = 2;
 
-export function columnName(field: SetField, { units, weightUnit }: Units): string {
+export function columnName(field: SetField, { units, weightUnit }: UnitChoice): string {
   return { weightKg: weightUnit, distanceM: units, reps: 'reps', seconds: 'time' }[field];
 }

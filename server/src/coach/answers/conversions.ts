@@ -1,4 +1,10 @@
-import { formatClock, formatPace, KILOGRAMS_PER, METRES_PER, type DistanceUnit } from '@athlete/core/units';
+import {
+  describeClock,
+  describePace,
+  KILOGRAMS_PER,
+  METRES_PER,
+  type DistanceUnit,
+} from '@athlete/core/units';
 import { raceName, roughDistance } from '../phrases';
 import type { Brief } from '../planning/brief';
 import { DISTANCE, metresOf, secondsOf, TIME } from '../understanding/distances';
@@ -17,7 +23,7 @@ const LENGTH = anyOf(DISTANCE);
 const FINISH = anyOf('how long|what time|finish\\w*|take|time for|whats? (?:is )?(?:that|my)');
 
 const bothPaces = (secPerKm: number, first: DistanceUnit): string =>
-  `${formatPace(secPerKm, first)}, or ${formatPace(secPerKm, first === 'km' ? 'mi' : 'km')}`;
+  `${describePace(secPerKm, first)}, or ${describePace(secPerKm, first === 'km' ? 'mi' : 'km')}`;
 
 function fromPace(
   secPerKm: number,
@@ -25,16 +31,16 @@ function fromPace(
   rest: string,
   units: DistanceUnit,
 ): string | undefined {
-  const pace = formatPace(secPerKm, given);
+  const pace = describePace(secPerKm, given);
   const other = given === 'km' ? 'mi' : 'km';
   const [length] = LENGTH.exec(rest.replace(/\b(?:a|the) mile\b/, '')) ?? [];
   if (length && FINISH.test(rest)) {
     const distanceM = metresOf(length);
-    return `At ${pace}, the ${raceName(distanceM, units)} takes ${formatClock((secPerKm * distanceM) / 1_000)}.`;
+    return `At ${pace}, the ${raceName(distanceM, units)} takes ${describeClock((secPerKm * distanceM) / 1_000)}.`;
   }
   if (!anyOf(`${other === 'mi' ? 'mile' : 'km'}|convert|kph|kmh|mph|speed`).test(rest)) return undefined;
   const speed = (unit: DistanceUnit): string => (3_600_000 / secPerKm / METRES_PER[unit]).toFixed(1);
-  return `${pace} is ${formatPace(secPerKm, other)}. On a treadmill that is ${speed('km')} km/h, or ${speed('mi')} mph.`;
+  return `${pace} is ${describePace(secPerKm, other)}. On a treadmill that is ${speed('km')} km/h, or ${speed('mi')} mph.`;
 }
 
 /** "What is 5:30 a kilometre in miles?", "what pace is a 4 hour marathon?", "225 lb in kg". */
@@ -71,7 +77,7 @@ export function convert({ text }: Wishes, { units }: Brief): string | undefined 
     ) &&
     !wording.has(anyOf('easy|tempo|threshold|intervals?|training|long run'))
   )
-    return `${formatClock(seconds)} for the ${raceName(distanceM, units)} is ${bothPaces((seconds * 1_000) / distanceM, units)}. Start a few seconds slower than that and finish faster.`;
+    return `${describeClock(seconds)} for the ${raceName(distanceM, units)} is ${bothPaces((seconds * 1_000) / distanceM, units)}. Start a few seconds slower than that and finish faster.`;
   const asksLength =
     wording.has(INTO('km|mile')) || /^how (?:far|long) is (?:an? |the )?#+[ .]*$/.test(wording.unread);
   return asksLength && !time && !wording.has(anyOf('should|week|need|train\\w*|before'))

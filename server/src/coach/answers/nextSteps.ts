@@ -4,7 +4,7 @@ import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
 import { wordsOf } from '@athlete/core/exercises/words';
 import { estimateOneRepMax } from '@athlete/core/progress/strength';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, formatPace, describeWeight, METRES_PER, weightIn } from '@athlete/core/units';
+import { describeClock, describePace, describeWeight, METRES_PER, weightIn } from '@athlete/core/units';
 import { listOf, paragraphs, raceName, sentences, roughDistance } from '../phrases';
 import type { Brief } from '../planning/brief';
 import { longRunCap } from '../planning/fitness';
@@ -158,11 +158,11 @@ const predictionAnswer: Answerer = ({ text, race }, { running, units, stated }) 
   const times = distances.map((distanceM) => {
     const seconds = raceSeconds(vdot, distanceM);
     // Formulas flatter most marathoners, often by ten minutes or more.
-    const range = distanceM > 30_000 ? ` to ${formatClock(seconds * 1.08)}` : '';
-    return `${formatClock(seconds)}${range} for the ${raceName(distanceM, units)}`;
+    const range = distanceM > 30_000 ? ` to ${describeClock(seconds * 1.08)}` : '';
+    return `${describeClock(seconds)}${range} for the ${raceName(distanceM, units)}`;
   });
   const basis = stated.recentResult
-    ? `Your ${formatClock(stated.recentResult.seconds)} ${raceName(stated.recentResult.distanceM, units)} points`
+    ? `Your ${describeClock(stated.recentResult.seconds)} ${raceName(stated.recentResult.distanceM, units)} points`
     : 'Your running points';
   return `${basis} to about ${listOf(times)}, given training for the distance.`;
 };
@@ -174,9 +174,9 @@ const paceAnswer: Answerer = ({ text }, { running, units, stated }) => {
   if (vdot === undefined) return undefined;
   const { recentResult } = stated;
   const basis = recentResult
-    ? `your ${formatClock(recentResult.seconds)} ${raceName(recentResult.distanceM, units)}`
-    : `your usual pace of ${formatPace(easyPace, units)}`;
-  return `Going by ${basis}: easy and long runs at about ${formatPace(easyPace, units)} or slower, tempo runs at ${formatPace(trainingPace(vdot, 'threshold'), units)} and intervals at ${formatPace(trainingPace(vdot, 'interval'), units)}.`;
+    ? `your ${describeClock(recentResult.seconds)} ${raceName(recentResult.distanceM, units)}`
+    : `your usual pace of ${describePace(easyPace, units)}`;
+  return `Going by ${basis}: easy and long runs at about ${describePace(easyPace, units)} or slower, tempo runs at ${describePace(trainingPace(vdot, 'threshold'), units)} and intervals at ${describePace(trainingPace(vdot, 'interval'), units)}.`;
 };
 
 const REVIEW =

@@ -1,5 +1,5 @@
 import { findExercise } from '@athlete/core/exercises/names';
-import { formatMinutes } from '@athlete/core/units';
+import { describeMinutes } from '@athlete/core/units';
 import { loadsPart } from '../planning/limits';
 import type { Wishes } from '../understanding/understand';
 import { equipmentPhrase } from '../phrases';
@@ -8,7 +8,7 @@ import { equipmentPhrase } from '../phrases';
 export function contradictionIn(wishes: Wishes): string | undefined {
   const { text, time, equipment, exercises, activities, race, counts, body } = wishes;
   if (time.minutes && time.leastMinutes && time.leastMinutes > time.minutes) {
-    return `Sessions can't both fit in ${formatMinutes(time.minutes)} and last at least ${formatMinutes(time.leastMinutes)}. Which should it be?`;
+    return `Sessions can't both fit in ${describeMinutes(time.minutes)} and last at least ${describeMinutes(time.leastMinutes)}. Which should it be?`;
   }
   const sessions = counts.days ?? (counts.runs ?? 0) + (counts.lifts ?? 0);
   if (sessions > (counts.mostDays ?? Infinity)) {

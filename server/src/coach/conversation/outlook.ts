@@ -3,7 +3,7 @@ import { daysBetween } from '@athlete/core/calendar';
 import { exerciseKey } from '@athlete/core/exercises/names';
 import { estimateOneRepMax } from '@athlete/core/progress/strength';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, formatPace, describeWeight, KILOGRAMS_PER } from '@athlete/core/units';
+import { describeClock, describePace, describeWeight, KILOGRAMS_PER } from '@athlete/core/units';
 import type { Brief } from '../planning/brief';
 import { raceDemands } from '../planning/outline';
 import { raceSeconds, vdotOf } from '../planning/vdot';
@@ -42,9 +42,9 @@ export function raceOutlook(plan: Plan, { running, today, units, memory }: Brief
       : `Running a whole ${name} in ${time} is unrealistic from ${running.source === 'assumed' ? 'the start I assumed' : 'where you are'}: building safely only gets the longest run to ${roughDistance(longest, units)}. ${longest < leastLongM / 2 ? 'Please pick' : 'Plan on walking parts of it, or pick'} a shorter or later race.`);
   if (!goalSec) return sentences(distanceWarning);
 
-  const goal = formatClock(goalSec);
+  const goal = describeClock(goalSec);
   const needed = vdotOf(distanceM, goalSec);
-  const pace = `${goal} means ${formatPace((goalSec * 1_000) / distanceM, units)}`;
+  const pace = `${goal} means ${describePace((goalSec * 1_000) / distanceM, units)}`;
   if (running.vdot === undefined) {
     const isFar = needed > OUT_OF_REACH[memory.level] || (running.walks && weeks < 12 && needed > 36);
     return sentences(
@@ -59,8 +59,8 @@ export function raceOutlook(plan: Plan, { running, today, units, memory }: Brief
   return sentences(
     distanceWarning,
     needed > reachable
-      ? `${goal} is unrealistic in ${time}. Today you could run about ${formatClock(now)}, and ${formatClock(best)} would be an excellent result, so the paces are set for where you are.`
-      : `${pace}. Today you could run about ${formatClock(now)}, so it is within reach${distanceM > 30_000 ? ' if the long runs go well' : ''}.`,
+      ? `${goal} is unrealistic in ${time}. Today you could run about ${describeClock(now)}, and ${describeClock(best)} would be an excellent result, so the paces are set for where you are.`
+      : `${pace}. Today you could run about ${describeClock(now)}, so it is within reach${distanceM > 30_000 ? ' if the long runs go well' : ''}.`,
   );
 }
 

@@ -2,7 +2,7 @@ import { type Plan, type PlanChange } from '@athlete/core/api/coachPlan';
 import { daysBetween, describeDate, describeDay, type LocalDate } from '@athlete/core/calendar';
 import { exerciseKey } from '@athlete/core/exercises/names';
 import { pluralize } from '@athlete/core/text';
-import { formatClock, formatMinutes, describeWeight } from '@athlete/core/units';
+import { describeClock, describeMinutes, describeWeight } from '@athlete/core/units';
 import type { Brief } from '../planning/brief';
 import { describeSession } from '../planning/changes';
 import { affectsRunning } from '../planning/limits';
@@ -79,7 +79,7 @@ export function overview(plan: Plan, brief: Brief, isSingle: boolean): string {
   const firstWeek = sessions.filter(({ date }) => daysBetween(today, date) < 7);
   const days = firstWeek.map(({ date }) => weekdayOn(date));
   const length = stated.minutesPerSession
-    ? `, within ${formatMinutes(stated.minutesPerSession)} each${stated.weekendMinutes ? ` (${formatMinutes(stated.weekendMinutes)} at weekends)` : ''}`
+    ? `, within ${describeMinutes(stated.minutesPerSession)} each${stated.weekendMinutes ? ` (${describeMinutes(stated.weekendMinutes)} at weekends)` : ''}`
     : '';
   const weeks = Math.ceil((daysBetween(today, sessions.at(-1)?.date ?? today) + 1) / 7);
   const rhythm = `${pluralize(firstWeek.length, 'session')}${weeks > 1 ? ' a week' : ''}, ${days.length === 7 ? 'one a day' : `on ${dayList(days)}`}${length}.`;
@@ -134,7 +134,7 @@ export function evidence(
       `I started from your ${stated.weeklyDistanceM ? `${roughDistance(running.weeklyM, units)} a week` : `longest run of ${roughDistance(running.longestM, units)}`}.`,
     recentResult &&
       hasRuns(plan) &&
-      `Paces come from your ${formatClock(recentResult.seconds)} ${raceName(recentResult.distanceM, units)}.`,
+      `Paces come from your ${describeClock(recentResult.seconds)} ${raceName(recentResult.distanceM, units)}.`,
     known.length > 0 &&
       `Weights follow on from your last ${known[0]?.date ? 'logged ' : ''}sets: ${liftList}.`,
     known.length === 0 &&

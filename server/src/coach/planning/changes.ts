@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PlanChange, PlanSession } from '@athlete/core/api/coachPlan';
-import { formatMinutes, type DistanceUnit } from '@athlete/core/units';
+import { describeMinutes, type DistanceUnit } from '@athlete/core/units';
 import { roughDistance } from '../phrases';
 
 /** "Long run, 12 km" or "Legs, 45 min". */
 export function describeSession({ title, distanceM, durationMin }: PlanSession, units: DistanceUnit): string {
-  return `${title}, ${distanceM ? roughDistance(distanceM, units) : formatMinutes(durationMin)}`;
+  return `${title}, ${distanceM ? roughDistance(distanceM, units) : describeMinutes(durationMin)}`;
 }
 
 function describeChange(before: PlanSession, after: PlanSession, units: DistanceUnit): string {
@@ -20,7 +20,7 @@ function describeChange(before: PlanSession, after: PlanSession, units: Distance
   if (come.length > 2) return `${now}, with other exercises`;
   if (come.length > 0 && gone.length > 0) return `${after.title}: ${gone.join(', ')} → ${come.join(', ')}`;
   if (setsOf(before) === setsOf(after)) return `${now}, with new targets`;
-  return `${after.title}: ${setsOf(before)} → ${setsOf(after)} sets, ${formatMinutes(after.durationMin)}`;
+  return `${after.title}: ${setsOf(before)} → ${setsOf(after)} sets, ${describeMinutes(after.durationMin)}`;
 }
 
 /** The days on which two lists of sessions differ. */

@@ -1,5 +1,5 @@
 import type { PlanSession, RunKind } from '@athlete/core/api/coachPlan';
-import { formatPace, METRES_PER, type DistanceUnit } from '@athlete/core/units';
+import { describePace, METRES_PER, type DistanceUnit } from '@athlete/core/units';
 import { roughDistance } from '../phrases';
 import type { Brief } from './brief';
 import type { DayLimits } from './limits';
@@ -47,7 +47,7 @@ function prescribe(kind: RunKind, distanceM: number, slot: Slot, { running, unit
       ? undefined
       : Math.min(running.easyPace, trainingPace(running.vdot, intensity));
   const at = (pace: number | undefined, feel: string): string =>
-    pace ? `at about ${formatPace(pace, units)}, ${feel}` : feel;
+    pace ? `at about ${describePace(pace, units)}, ${feel}` : feel;
   const show = (metres: number): string => roughDistance(metres, units);
 
   if (kind === 'run_walk') {

@@ -2,7 +2,7 @@ import type { Race } from '@athlete/core/api/coachPlan';
 import { shiftDate } from '@athlete/core/calendar';
 import { RACE_DISTANCES } from '@athlete/core/coach/planWording';
 import { readClock, readDecimal } from '@athlete/core/typedNumbers';
-import { formatClock } from '@athlete/core/units';
+import { describeClock } from '@athlete/core/units';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChip } from '@/components/ui/Chip';
@@ -121,7 +121,7 @@ export function RaceEditor({
   const today = useToday();
   const [distanceM, setDistanceM] = useState(stored?.distanceM ?? 10_000);
   const [date, setDate] = useState(stored?.date ?? shiftDate(today, USUAL_BUILD_UP_DAYS));
-  const [goal, setGoal] = useState(stored?.goalSec ? formatClock(stored.goalSec) : '');
+  const [goal, setGoal] = useState(stored?.goalSec ? describeClock(stored.goalSec) : '');
   const [goalProblem, setGoalProblem] = useState<string>();
   const dateProblem = date > today ? undefined : 'Choose a day after today.';
 

@@ -12,15 +12,15 @@ import { describeDate } from '@athlete/core/calendar';
 import { describeRace, nameRace } from '@athlete/core/coach/planWording';
 import { EQUIPMENT } from '@athlete/core/exercises/traits';
 import {
-  formatClock,
+  describeClock,
   describeDistance,
-  formatMinutes,
-  formatPace,
+  describeMinutes,
+  describePace,
   describeWeight,
   KILOGRAMS_PER,
   METRES_PER,
+  type UnitChoice,
 } from '@athlete/core/units';
-import type { Units } from '@athlete/core/workouts/cells';
 
 export type Option = string | number;
 
@@ -74,7 +74,7 @@ function describePassing({
     lighter && 'lighter',
     spare && `spare ${spare.join(', ')}`,
     equipment && nameEquipment(equipment).toLowerCase(),
-    minutesPerSession && formatMinutes(minutesPerSession),
+    minutesPerSession && describeMinutes(minutesPerSession),
   ];
   return `Until ${describeDate(until, 'weekday')}: ${terms.filter(Boolean).join(', ')}`;
 }
@@ -85,7 +85,7 @@ const DAY_COUNTS = [1, 2, 3, 4, 5, 6, 7];
 /** Everything that the coach can remember, in the groups that the page shows. */
 export function topicsOf(
   memory: CoachMemory,
-  { units, weightUnit }: Units,
+  { units, weightUnit }: UnitChoice,
 ): { title: string; topics: Topic[] }[] {
   function topic<Key extends keyof CoachMemory>(
     key: Key,
@@ -124,8 +124,8 @@ export function topicsOf(
     ],
     'Your week': [
       topic('daysPerWeek', 'Days a week', String, { kind: 'one', options: DAY_COUNTS }),
-      topic('minutesPerSession', 'Time per session', formatMinutes, minutes),
-      topic('weekendMinutes', 'Time at weekends', formatMinutes),
+      topic('minutesPerSession', 'Time per session', describeMinutes, minutes),
+      topic('weekendMinutes', 'Time at weekends', describeMinutes),
       topic('freeDays', 'Days to keep free', nameAll, { kind: 'many', options: WEEKDAYS }),
       topic('temporary', 'For now', (periods) => periods.map(describePassing).join('\n')),
     ],
@@ -165,11 +165,11 @@ export function topicsOf(
       topic('runsPerWeek', 'Runs a week', String),
       topic('runDays', 'Running days', nameAll),
       topic('maxRunM', 'No run longer than', distance),
-      topic('easyPaceSecPerKm', 'Easy pace', (pace) => formatPace(pace, units)),
+      topic('easyPaceSecPerKm', 'Easy pace', (pace) => describePace(pace, units)),
       topic(
         'recentResult',
         'Recent result',
-        ({ distanceM, seconds }) => `${nameRace(distanceM, units)} in ${formatClock(seconds)}`,
+        ({ distanceM, seconds }) => `${nameRace(distanceM, units)} in ${describeClock(seconds)}`,
       ),
     ],
   };
