@@ -19,7 +19,6 @@ const SET_HEADINGS = [
 /** Papa's own pattern lets through a formula that has a line break in it. */
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
 const BYTE_ORDER_MARK = '\uFEFF';
-const FIXES_PER_CHUNK = 2_000;
 
 const toCsv = (rows: unknown[][]): string =>
   `${Papa.unparse(rows, { escapeFormulae: FORMULA, quotes: (cell) => typeof cell === 'string' })}\r\n`;
@@ -47,24 +46,30 @@ const degrees = (value: number): string => value.toFixed(7);
 /** A pause starts a new segment. A run without a route has a track without points. */
 export function* runGpx(
   { title, notes, startedAt, pauses = [] }: RunSummary,
-  route: Fix[],
+  route: Iterable<Fix>,
 ): Generator<string> {
-  let chunk = `<?xml version="1.0" encoding="UTF-8"?>
+  yield `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Athlete Social Fitness" xmlns="http://www.topografix.com/GPX/1/1">
 <metadata><time>${toInstant(Date.parse(startedAt))}</time></metadata>
 <trk><name>${xmlText(title || 'Run')}</name>${notes ? `<desc>${xmlText(notes)}</desc>` : ''}<type>running</type><trkseg>\n`;
   const ahead = pauses.toSorted((a, b) => b.from - a.from);
-  for (const [index, { lat, lng, t }] of route.entries()) {
+  for (const { lat, lng, t } of route) {
     const pausesBefore = ahead.length;
     while ((ahead.at(-1)?.to ?? Infinity) <= t) ahead.pop();
-    if (ahead.length < pausesBefore) chunk += '</trkseg><trkseg>\n';
+    if (ahead.length < pausesBefore) yield '</trkseg><trkseg>\n';
     if ((ahead.at(-1)?.from ?? Infinity) >= t) {
-      chunk += `<trkpt lat="${degrees(lat)}" lon="${degrees(lng)}"><time>${toInstant(t)}</time></trkpt>\n`;
-    }
-    if ((index + 1) % FIXES_PER_CHUNK === 0) {
-      yield chunk;
-      chunk = '';
+      yield `<trkpt lat="${degrees(lat)}" lon="${degrees(lng)}"><time>${toInstant(t)}</time></trkpt>\n`;
     }
   }
-  yield `${chunk}</trkseg></trk>\n</gpx>\n`;
+  yield '</trkseg></trk>\n</gpx>\n';
+}
+
+export function* routeJson(route: Iterable<Fix>): Generator<string> {
+  let comma = '';
+  yield '[';
+  for (const fix of route) {
+    yield comma + JSON.stringify(fix);
+    comma = ',';
+  }
+  yield ']';
 }

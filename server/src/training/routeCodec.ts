@@ -26,12 +26,17 @@ export function packRoute(route: readonly Fix[]): Buffer {
   return Buffer.from(deflateRawSync(transpose(new Uint8Array(numbers.buffer), BYTES_PER_FIX), { level: 1 }));
 }
 
-export function unpackRoute(packed: Uint8Array): Fix[] {
+/** One fix at a time, for a reader that need not hold them all. */
+export function* fixesOf(packed: Uint8Array): Generator<Fix> {
   const planes = inflateRawSync(packed);
-  const length = planes.length / BYTES_PER_FIX;
-  const numbers = new Float64Array(transpose(planes, length).buffer);
-  return Array.from({ length }, (_, index) => {
-    const at = (offset: number): number => numbers[index * NUMBERS_PER_FIX + offset] ?? NaN;
-    return { lat: at(0), lng: at(1), t: at(2), acc: Number.isNaN(at(3)) ? null : at(3) };
-  });
+  const numbers = new Float64Array(transpose(planes, planes.length / BYTES_PER_FIX).buffer);
+  const at = (index: number): number => numbers[index] ?? NaN;
+  for (let first = 0; first < numbers.length; first += NUMBERS_PER_FIX) {
+    const acc = at(first + 3);
+    yield { lat: at(first), lng: at(first + 1), t: at(first + 2), acc: Number.isNaN(acc) ? null : acc };
+  }
+}
+
+export function unpackRoute(packed: Uint8Array): Fix[] {
+  return [...fixesOf(packed)];
 }
