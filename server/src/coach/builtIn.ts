@@ -9,7 +9,7 @@ import { makePlan, sessionsAhead } from './conversation/makePlan';
 import { onDay } from './conversation/planText';
 import { isEnoughToPlan, purposeOf, type Purpose } from './conversation/purpose';
 import { stillTrue } from './conversation/remember';
-import { describesTraining, reportsChange, setsLimits, shapesAWeek, some } from './conversation/signals';
+import { changesPlan, describesTraining, some } from './conversation/signals';
 import { readingsOfAnswer } from './conversation/unanswered';
 import { paragraphs, sentences } from './phrases';
 import { briefFor } from './planning/brief';
@@ -17,6 +17,7 @@ import { describeSession } from './planning/changes';
 import type { BrainRequest, Draft } from './request';
 import { sessionsIn } from './understanding/counts';
 import { understand, type Wishes } from './understanding/understand';
+import { subjectWords } from './understanding/vocabulary';
 import { anyOf, exactly } from './understanding/wording';
 
 const OFFER =
@@ -93,6 +94,7 @@ function wantsSessions(
     race.impossible,
     sessionsIn(counts),
     weekdays.off,
+    hasPlan && race.distanceM !== undefined && !asked,
     hasPlan && condition.effort !== undefined && wishes.exercises.named.length === 0 && !asked,
     weekdays.longRunDay && hasPlan,
     hasPlan && (condition.missed || condition.tired),
@@ -111,29 +113,33 @@ export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanI
 
   const hasPlan = sessionsAhead(request).length > 0;
   const intent = intentOf(wishes, !hasPlan ? 'none' : memory.workout ? 'workout' : 'plan');
-  const purpose = purposeOf(wishes, hasPlan);
+  const purpose = purposeOf(wishes, request.text, hasPlan);
   if (intent !== 'other' && wantsSessions(wishes, purpose, intent, hasPlan))
     return makePlan(request, wishes, intent);
   const brief = briefFor(request, { ...memory, ...wishes.facts });
-  const isQuestion = purpose.kind === 'question' || request.text.includes('?');
+  const isQuestion = purpose.kind === 'question';
   const answer =
     convert(wishes, brief) ??
-    answerWithNumbers(wishes, brief, isQuestion || purpose.kind === 'remark') ??
+    answerWithNumbers(
+      wishes,
+      brief,
+      purpose.kind !== 'request' || (!hasPlan && !/\b(?:workout|session|day|week)s?\b/.test(text)),
+    ) ??
     describeExercise(wishes) ??
     (hasPlan ? undefined : suggestAlternatives(wishes, brief));
   if (answer) return { text: answer, memory };
   if (purpose.kind === 'request' && intent !== 'other') return makePlan(request, wishes, intent);
 
   const note = findNote(text, purpose.asked);
-  if (note?.fits) return { text: note.answer, memory };
+  const review = isQuestion
+    ? reviewIfRelevant(wishes, brief, note?.fits ? note.answer : undefined)
+    : undefined;
+  if (review && !isEnoughToPlan(wishes)) return { text: review, memory };
+  if (note?.fits && (isQuestion || !hasPlan || subjectWords(text).length < 2))
+    return { text: note.answer, memory };
   const editsPlan =
-    intent === 'adjust' &&
-    hasPlan &&
-    !/\b(?:why|what|how)\b/.test(purpose.asked) &&
-    some(setsLimits(wishes), shapesAWeek(wishes), reportsChange(wishes), wishes.facts.level);
+    intent === 'adjust' && hasPlan && !/\b(?:why|what|how)\b/.test(purpose.asked) && changesPlan(wishes);
   if (intent !== 'other' && (editsPlan || isEnoughToPlan(wishes))) return makePlan(request, wishes, intent);
-  const review = isQuestion ? reviewIfRelevant(wishes, brief) : undefined;
-  if (review) return { text: review, memory };
   if (note && (isQuestion || !hasPlan)) return { text: paragraphs(NEAREST_NOTE, note.answer), memory };
   if (!isQuestion && ACHIEVED.test(text) && some(describesTraining(wishes), wishes.race.distanceM))
     return {

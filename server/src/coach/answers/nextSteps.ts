@@ -91,7 +91,7 @@ function liftStep(lift: LastLift, { weightUnit, afterBreak }: Brief): string {
 }
 
 const NEXT =
-  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for|(?:\\w+ )?target)|where am i|hows my|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for|(?:\\w+ )?target)|where am i|hows my|next(?= [,.]|$)|reckon|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
   progress|progressing|progression|how (?:much|heavy)|what weight|what load|how many (?:kg|lb)|bump|put on the bar|(?:stay|same weight)|ready for more|stalled|stuck|plateau|plateaued|where (?:do i go|to) from here`);
 
 const ABOUT_LOAD = anyOf(
@@ -212,12 +212,15 @@ const reviewAnswer: Answerer = ({ text, exercises }, brief) => {
 };
 
 const OWN_TRAINING = anyOf(
-  '(?:my|i|im|ive|me)\\b.*\\b(?:runs?|running|lifts?|lifting|training|progress\\w*|mileage|volume|km|mile|distance|weights?|month|doing|ready|improv\\w+)',
+  '(?:my|i|im|ive|me)\\b.*\\b(?:runs?|running|lifts?|lifting|training|progress\\w*|mileage|volume|km|mile|distance|weights?|month|days|doing|ready|improv\\w+|weak\\w*|more|enough)',
 );
+const HOW_MUCH = anyOf('my|me|am i|(?:should|can) i (?:add|do more|increase|be)');
 
-/** The logs summed up, for a question on the athlete's own training that nothing else answers. */
-export const reviewIfRelevant = ({ text }: Wishes, brief: Brief): string | undefined =>
-  hasLogs(brief) && OWN_TRAINING.test(text) ? review(brief) : undefined;
+/** For a question on the athlete's own training, the logs summed up, after the `note` on it if there is one. */
+export function reviewIfRelevant({ text }: Wishes, brief: Brief, note?: string): string | undefined {
+  const isRelevant = hasLogs(brief) && OWN_TRAINING.test(text) && (!note || HOW_MUCH.test(text));
+  return isRelevant ? paragraphs(note, review(brief)) : undefined;
+}
 
 /** An answer worked out from the athlete's own numbers, where the message asks for one. */
 export function answerWithNumbers(wishes: Wishes, brief: Brief, isOpen: boolean): string | undefined {

@@ -19,7 +19,7 @@ export function equipmentAfter(
     EQUIPMENT.filter((item) => term.startsWith(`${item.replace('_', ' ')} `) && item !== 'bench'),
   );
   let items: Equipment[] | undefined;
-  if (have) items = adds ? union(known, have) : have;
+  if (have) items = adds && !condition.travelling ? union(known, have) : have;
   else if (condition.travelling || (awayFromGym && (hasGym || !known))) items = [];
   else if (lack.length > 0)
     items = known ?? (lack.some((item) => /barbell|rack|machine|cable/.test(item)) ? [...EQUIPMENT] : []);

@@ -10,6 +10,8 @@ export function contradictionIn(wishes: Wishes): string | undefined {
   if (time.minutes && time.leastMinutes && time.leastMinutes > time.minutes) {
     return `Sessions can't both fit in ${describeMinutes(time.minutes)} and last at least ${describeMinutes(time.leastMinutes)}. Which should it be?`;
   }
+  if (race.isTooLong)
+    return 'That long run is over the limit that you gave for your runs. Which should it be?';
   const sessions = counts.days ?? (counts.runs ?? 0) + (counts.lifts ?? 0);
   if (sessions > (counts.mostDays ?? Infinity)) {
     return `I plan one session a day, so ${sessions} sessions don't fit in ${counts.mostDays} days. Shall I plan ${counts.mostDays} days?`;

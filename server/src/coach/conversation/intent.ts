@@ -1,4 +1,5 @@
 import type { Wishes } from '../understanding/understand';
+import { noWeekdays } from '../understanding/weekdays';
 import { anyOf } from '../understanding/wording';
 import { asksForWork } from './purpose';
 import { describesTraining, reportsChange, setsLimits, shapesAWeek, some } from './signals';
@@ -11,6 +12,9 @@ const SEVERAL_SESSIONS = anyOf(
 const ONE_SESSION =
   anyOf(`workout(?! (?:plan|program|programme|schedule|routine|week))|session|circuit|hiit|tabata|emom|amrap|finisher|stretch|stretches|stretching|warm ?up|cool ?down|
   (?:leg|legs|arm|arms|chest|back|push|pull|shoulder|upper|lower|body|glute|core|ab|abs|biceps|triceps) day|something|today|tomorrow|right now|quick|quickie|exercises|flow|pump|blast|burner|ideas?`);
+const SURELY_ONE = anyOf(
+  '(?:me|want|need|just|^) ?(?:an?|1) (?:\\w+ ){0,4}(?:workout|session)(?! plan| program| routine| schedule)|today|right now',
+);
 const STARTS_OVER =
   anyOf(`(?:new|another|different|fresh) (?:\\w+ )?(?:plan|program|programme|week|block)|start (?:over|again)|
   (?:plan|map out|sort out|program|schedule) (?:out )?(?:my|the|this|next|a|me)|(?:give|make|build|write|create|design) me (?:\\w+ ){0,6}(?:plan|program|programme|week)`);
@@ -26,10 +30,19 @@ const EVERY_SESSION = anyOf(
 /** `current` is what is left of the latest plan: none of it, one session, or more. */
 export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): PlanIntent | 'other' {
   const { text, body, activities, runM, condition, time, facts } = wishes;
+  // A day that is only named does not make a week of "a chest session".
+  const isSurelyOne =
+    time.minutes !== undefined &&
+    SURELY_ONE.test(text) &&
+    !shapesAWeek({ ...wishes, weekdays: noWeekdays() }) &&
+    current === 'none';
   const forWeeks =
-    shapesAWeek(wishes) ||
+    (shapesAWeek(wishes) && !isSurelyOne) ||
     SEVERAL_SESSIONS.test(
-      text.replace(/\b(?:last|next|this|all|per|a|for \d+) weeks?\b|\b(?:km|mile) week(?:ly|s)?\b/g, ''),
+      text.replace(
+        /\b(?:last|next|this|all|per|(?<!me )a|for \d+) weeks?\b|\b(?:km|mile) week(?:ly|s)?\b/g,
+        '',
+      ),
     );
   const namesWork = some(body.focus, activities.wanted, activities.runKind, runM, wishes.exercises.include);
   const hasContent =
@@ -43,7 +56,7 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   if (current !== 'none' && !STARTS_OVER.test(text)) {
     const isFreshWorkout =
       !forWeeks &&
-      !EDITS.test(text) &&
+      (!EDITS.test(text) || /\bgive me (?:an?|1)\b/.test(text)) &&
       !condition.missed &&
       !condition.rests &&
       !(condition.travelling && !forOneDay) &&
@@ -78,7 +91,8 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   ) {
     return /\broutine\b/.test(text) && time.minutes && !facts.goal ? 'workout' : 'plan';
   }
-  if (some(time.minutes, body.focus, activities.runKind) && !(condition.travelling && wishes.span))
+  const isForNow = activities.wanted.includes('mobility') || /\b(?:im|am) (?:at|in) the gym\b/.test(text);
+  if (some(time.minutes, body.focus, activities.runKind, isForNow) && !(condition.travelling && wishes.span))
     return 'workout';
   if (hasContent || /\broutine\b/.test(text)) return 'plan';
   return WHAT_TO_DO.test(text) ? 'workout' : 'other';

@@ -2,7 +2,7 @@ import { sessionsIn } from '../understanding/counts';
 import type { Wishes } from '../understanding/understand';
 import { otherWords, subjectWords } from '../understanding/vocabulary';
 import { anyOf, clausesOf, startsWith } from '../understanding/wording';
-import { describesTraining, howMany, reportsChange, setsLimits, shapesAWeek, some } from './signals';
+import { changesPlan, howMany, some } from './signals';
 
 // Whether a message asks for training, asks about it, or only tells of it.
 
@@ -17,11 +17,11 @@ const WORK = `workouts?|routine|sessions?|plan|program|programme|schedule|circui
 const MAKE =
   'plan|make|build|write|create|design|suggest|program|schedule|map out|put together|sort out|draw up|set up|prepare|provide|generate|come up with';
 const ASKS_FOR_WORK =
-  anyOf(`give me|(?:hit|surprise|prescribe|train|coach|challenge|get|sort) me(?! (?:faster|fitter|stronger))|
+  anyOf(`give me(?! (?:\\w+ )?(?:reasons?|tips?|advice|motivation|a pep))|(?:hit|surprise|prescribe|train|coach|challenge|get|sort) me(?! (?:faster|fitter|stronger))|
   (?<=^|[,.] |\\b(?:please|kindly|you|just|so|now|and|to|me) )(?:${MAKE}) (?:me|my|a|an|the|this|next|out|it|some|something|\\d)|
-  (?:want|need|like|after|fancy|looking for|get|have|recommend) (?:me )?(?:an?|some) (?:\\w+ ){0,4}(?:${WORK})|(?:want|need|like|fancy) something|
-  what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:be )?(?:do|doing|train|run|hit|work)(?! (?:about|if|when|before|between|during|on rest|on my rest|with my|instead of|differently))|what to (?:do|train)|
-  (?:good|best|some|any|quick|which|what|decent) (?:(?!is |are |does |do |time |way |for |to )\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves|circuit|(?:interval|tempo|hill) run)(?! (?:mean|is|are)\\b)|
+  (?:want|need|like|after|fancy|looking for|get|have|recommend) (?:me )?(?:an?|some) (?:\\w+ ){0,4}(?:${WORK})|can i (?:get|have) an? (?:\\w+ ){0,3}run|(?:want|need|like|fancy) something|
+  what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:be )?(?:do|doing|train|run|hit|work)(?! (?:about|if|when|before|the day before|between|during|on rest|on my rest|with my|instead of|differently))|what to (?:do|train)|
+  (?:(?<=^|[,.] |(?:whats?|what is|what are|know|got)(?: an?| some| any)? )(?:good|decent)|best|some|any|quick|which|what) (?:(?!is |are |does |do |time |way |for |to |pre |post )\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves|circuit|(?:interval|tempo|hill) run)(?! (?:mean|is|are)\\b)|
   what (?:would|might|should|could) (?:an?|my|the) (?:\\w+ ){0,3}(?:week|${WORK}) (?:\\w+ )?(?:look|be)|get back on track|
   (?:how (?:do|should|can|would) i|how to|help me) (?:train|prepare|get ready|build up|structure|split|plan|organi[sz]e) (?:for|to|this|next|my (?:week|training))|
   where (?:do|should) i (?:start|begin)|get started`);
@@ -30,16 +30,21 @@ export const asksForWork = (text: string): boolean => ASKS_FOR_WORK.test(text);
 const LEAD_IN =
   '(?:(?:so|ok|hey|hi|and|or|also|coach|sir|um|quick question|just wondering|like|then|lol|please) )*';
 const OPENS_A_QUESTION =
-  startsWith(`${LEAD_IN}(?:whats?|why|hows?|which|who|where|when (?:should|do|is|can|to|will)|(?:is|are|was)(?! (?:too|very|so|not|a bit)\\b)|isnt|am i|should(?! (?:mention|have|say|add|be)\\b)|shouldnt|does|doesnt|
+  startsWith(`${LEAD_IN}(?:whats?|for what|wtf|why|hows?|which|who|where|when (?:should|do|is|can|to|will)|(?:is|are|was)(?! (?:too|very|so|not|a bit)\\b)|isnt|am i|should(?! (?:mention|have|say|add|be)\\b)|shouldnt|does|doesnt|
   do (?:i|you|we|they|\\w+s (?:\\w+ )?(?:help|work|count|matter|build|make|need|burn))|did (?:i|you)|have i|will|would(?! like| love| prefer| rather| you| be)|
   can(?! (?:only|do|train|run|manage|make|go|get|spare|commit|give|fit|lift|also|now|we|barely|just|jog|hardly)\\b)|could i|
   explain|define|convert|tell me (?:about|what|why|how)|tips|advice|benefits|ok to|difference|thoughts on|meaning of)`);
 const HOLDS_A_QUESTION =
   anyOf(`how (?:many|much|often|long|do i|does|do you|can i|should i)|should i|is (?:it|that|this|there) (?:ok|okay|bad|normal|better|worth|true|safe|good|enough|too)|
   do i (?:really )?(?:need|have to)|any (?:tips|advice|way|guidelines)|vs|versus|worth it|explained|explain|difference between|what does|whats the (?:point|deal)|yes or no`);
+/** What makes a question of a few words and a question mark: "twice a week enough?" */
+const SHORT_QUESTION = anyOf(
+  '(?:enough|normal|useful|necessary|bad)$|before or after|(?:good|bad|ok|possible) for|worth',
+);
+const THIS_OR_THAT = /^(?!.*\b(?:no|not|without|only|\w+day|\d+)\b)(?:\w+ ){1,3}or(?: \w+){1,5}$/;
 /** "Can you…" asks a favour, unless it is the "you" of anyone: "can you overdo stretching?" */
 const ASKS_A_FAVOUR = startsWith(
-  `${LEAD_IN}(?:can|could|would|will) you(?! (?:explain|tell|overdo|really|actually|spot|lose|gain|get (?:fit|strong|big)|build muscle|recommend))`,
+  `${LEAD_IN}(?:can|could|would|will) (?:you|ya|ye)(?! (?:explain|tell|overdo|really|actually|spot|lose|gain|get (?:fit|strong|big)|build muscle|recommend))`,
 );
 /** What a question may hold and still be about nothing but the plan: "is that doable?", "how should I split it?" */
 const ABOUT_THE_PLAN =
@@ -53,7 +58,7 @@ const CAN_IT_BE_DONE = anyOf(
   '(?:can|could|will) i|ready|possible|doable|realistic|achievable|enough time|too (?:soon|late)',
 );
 const NAMES_WORK = anyOf(
-  `(?<!\\b(?:that|the|this|last|your|my|yesterdays|during|after|before|post|pre|first) (?:\\w+ )?)(?:${WORK})|adjust|update|redo|replan|rework|tweak`,
+  `(?<!\\b(?:that|the|this|last|your|my|yesterdays|during|after|before|post|pre|first) (?:\\w+ )?)(?:${WORK})|quick|adjust|update|redo|replan|rework|tweak`,
 );
 const WANTS = anyOf(
   'want|need|like to|love to|help|please|trying to|goal|time i|lets|looking to|hoping|signed up|training for|entered',
@@ -67,90 +72,95 @@ const ON_TOPIC = anyOf(
   'workouts?|train|training|exercises?|gym|runs?|running|lift|lifting|fitness|sessions?|dumbbell|bodyweight',
 );
 
-function isRequest(wishes: Wishes, hasPlan: boolean): boolean {
-  const {
-    text,
-    unread,
-    counts,
-    race,
-    weekdays,
-    time,
-    equipment,
-    facts,
-    body,
-    condition,
-    exercises,
-    activities,
-  } = wishes;
-  const isFirm = some(
-    sessionsIn(counts),
-    counts.weeks && race.distanceM,
-    race.date,
-    race.impossible,
-    weekdays.on.length > 1,
-    weekdays.off.length > 1,
-    time.minutes,
-    wishes.span && describesTraining(wishes) && !/\b(?:did|ran|was|had)\b/.test(text),
-    wishes.target,
-    body.sore,
-    condition.tired,
-    NAMES_WORK.test(text),
-    /\bquick\b/.test(text) && describesTraining(wishes),
-    hasPlan && (shapesAWeek(wishes) || setsLimits(wishes) || reportsChange(wishes)),
-  );
-  if (isFirm) return true;
-  if (!(shapesAWeek(wishes) || setsLimits(wishes) || reportsChange(wishes) || describesTraining(wishes)))
-    return otherWords(unread).length === 0;
-  // Anyone may mention a muscle or a barbell. It is a request where little else is being said.
-  const hints = howMany(
-    shapesAWeek(wishes),
+/** How strongly the parts of a message point to a request. Anyone may mention a muscle, but few a count of days. */
+function weightOf(wishes: Wishes): number {
+  const { text, counts, race, weekdays, time, equipment, facts, body, condition, exercises, activities } =
+    wishes;
+  const strong = howMany(
+    sessionsIn(counts) ?? counts.everyDay,
+    counts.weeks,
+    race.date ?? race.impossible,
     race.goalSec,
-    some(equipment.have !== undefined, equipment.awayFromGym, equipment.lack, equipment.maxLoadKg),
+    weekdays.on.length > 1,
+    weekdays.off,
+    time.minutes,
+    wishes.target,
+    equipment.have !== undefined || equipment.lack.length > 0,
+    some(body.sore, condition.tired, condition.missed),
+    some(body.spare, exercises.avoid),
+    NAMES_WORK.test(text),
+    WANTS.test(text),
+  );
+  const weak = howMany(
+    race.distanceM,
     facts.goal,
     facts.level,
-    condition.missed,
+    facts.split,
+    facts.weeklyDistanceM,
+    equipment.awayFromGym,
     condition.travelling,
-    body.spare,
-    exercises.avoid,
-    some(activities.unwanted, activities.wanted.includes('mobility')),
-    hasPlan,
+    activities.unwanted,
+    wishes.span,
+    some(body.focus, activities.wanted, activities.runKind, exercises.include, wishes.runM),
   );
-  const wants = WANTS.test(text);
-  return hints + Number(wants) > 1 || otherWords(unread).length <= 2 * (hints + Number(wants));
+  return 2 * strong + weak;
 }
 
-export function purposeOf(wishes: Wishes, hasPlan: boolean): Purpose {
-  const { text, condition, body } = wishes;
-  const questions = clausesOf(text).filter(
-    (clause) =>
-      (OPENS_A_QUESTION.test(clause) || HOLDS_A_QUESTION.test(clause)) && !ASKS_A_FAVOUR.test(clause),
-  );
-  const asked = questions.join(' , ');
-  if (ELSEWHERE.test(text) && !ON_TOPIC.test(text) && !hasPlan) return { kind: 'question', asked: text };
-  if (asksForWork(text) && !/\bwhy\b/.test(asked)) return { kind: 'request', asked };
+const SURELY_A_REQUEST = 4;
 
-  const isOpen = subjectWords(asked).every((word) => ABOUT_THE_PLAN.test(word));
-  const changesPlan = setsLimits(wishes) || shapesAWeek(wishes) || reportsChange(wishes);
-  const isProposal =
-    PROPOSES.test(asked) &&
-    !/\b(?:why|how (?:many|much|long|often))\b/.test(asked) &&
-    (hasPlan ? changesPlan : /\b(?:can|could) i (?:get|have)\b/.test(asked));
-  // "My legs are sore, should I still run?" has news for the plan, whatever it asks.
-  const bringsNews =
-    hasPlan &&
-    some(body.sore, condition.tired, condition.missed) &&
-    !/\b(?:why|if i|when i)\b/.test(asked) &&
-    !text.startsWith(asked);
-  // "Why are there deadlifts? I hate them" is a complaint, and "how about 14k today" a choice.
-  const complains =
-    hasPlan &&
-    some(wishes.exercises.avoid, wishes.exercises.include.length > 1, wishes.weekdays.off) &&
-    !text.endsWith(asked);
-  const asksIfReady = wishes.race.date !== undefined && !wishes.race.rough && CAN_IT_BE_DONE.test(asked);
-  if (isProposal || asksIfReady || bringsNews || complains || /^(?:how|what) about \d/.test(asked))
+/** A message is a request where what it asks for outweighs whatever else it is about. */
+function isRequest(wishes: Wishes, hasPlan: boolean, endsInQuestion: boolean): boolean {
+  if (hasPlan && (changesPlan(wishes) || wishes.facts.level)) return true;
+  const weight = weightOf(wishes) + Number(hasPlan);
+  const others = otherWords(wishes.unread).length;
+  const namesASession = some(wishes.time.minutes) && some(wishes.activities.wanted, wishes.body.focus);
+  if (endsInQuestion) return weight > SURELY_A_REQUEST || others <= weight / 2 || namesASession;
+  return (
+    weight >= SURELY_A_REQUEST ||
+    others <= weight * 1.5 ||
+    some(sessionsIn(wishes.counts), wishes.body.sore, wishes.condition.tired)
+  );
+}
+
+/** Whether a question is there for politeness, around something to do. */
+function wrapsARequest(wishes: Wishes, asked: string, hasPlan: boolean): boolean {
+  const { text, condition, body, exercises, weekdays, race } = wishes;
+  const wantsReasons = /\b(?:why|how (?:many|much|long|often))\b/.test(asked);
+  const saysMore = asked !== '' && !text.startsWith(asked);
+  if (race.date && !race.rough && CAN_IT_BE_DONE.test(asked)) return true;
+  if (/^(?:how|what) about \d/.test(asked)) return true;
+  if (!hasPlan) return false;
+  return (
+    (PROPOSES.test(asked) && !wantsReasons && (changesPlan(wishes) || wishes.facts.level !== undefined)) ||
+    // "My legs are sore, should I still run?" has news for the plan, whatever it asks.
+    (saysMore &&
+      !/\b(?:why|if i|when i)\b/.test(asked) &&
+      some(body.sore, condition.tired, condition.missed)) ||
+    // "Why are there deadlifts? I hate them."
+    (!text.endsWith(asked) && some(exercises.avoid, exercises.include.length > 1, weekdays.off))
+  );
+}
+
+export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purpose {
+  const { text } = wishes;
+  if (ELSEWHERE.test(text) && !ON_TOPIC.test(text) && !hasPlan) return { kind: 'question', asked: text };
+  const hasMark = typed.includes('?');
+  const isQuestion = (clause: string): boolean =>
+    OPENS_A_QUESTION.test(clause) ||
+    (clause === text && !hasPlan && THIS_OR_THAT.test(text) && !NAMES_WORK.test(text)) ||
+    HOLDS_A_QUESTION.test(clause) ||
+    (hasMark && !hasPlan && SHORT_QUESTION.test(clause));
+  const asked = clausesOf(text)
+    .filter((clause) => isQuestion(clause) && !ASKS_A_FAVOUR.test(clause))
+    .join(' , ');
+  const asksWhy = /\bwhy\b/.test(asked);
+  if ((asksForWork(text) && !asksWhy) || wrapsARequest(wishes, asked, hasPlan))
     return { kind: 'request', asked };
-  if (!isOpen || /\bwhy\b/.test(asked)) return { kind: 'question', asked };
-  return { kind: isRequest(wishes, hasPlan) ? 'request' : asked ? 'question' : 'remark', asked };
+
+  const isOpen =
+    !/\b(?:why|better|worse)\b/.test(asked) && subjectWords(asked).every((word) => ABOUT_THE_PLAN.test(word));
+  if (isOpen && isRequest(wishes, hasPlan, hasMark)) return { kind: 'request', asked };
+  return { kind: asked || hasMark ? 'question' : 'remark', asked };
 }
 
 /** Whether a question that no note answers holds enough to plan from: "is a half on 18 April too soon?" */

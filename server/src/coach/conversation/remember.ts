@@ -175,18 +175,8 @@ export function remember(wishes: Wishes, before: CoachMemory, situation: Situati
   if (activity) memory.activity = activity;
   else if (wishes.facts.goal && !now) delete memory.activity;
   const { distanceM, date } = wishes.race;
-  rememberRace(
-    {
-      ...wishes,
-      race: {
-        ...wishes.race,
-        date:
-          date ?? (distanceM && wishes.counts.weeks ? shiftDate(today, wishes.counts.weeks * 7) : undefined),
-      },
-    },
-    today,
-    update,
-  );
+  const planEnd = distanceM && wishes.counts.weeks ? shiftDate(today, wishes.counts.weeks * 7) : undefined;
+  rememberRace({ ...wishes.race, date: date ?? planEnd }, today, now !== undefined, update);
   if (distanceM && (activity === 'lift' || activity === 'both')) memory.activity = 'both';
   rememberDays(wishes, now, update);
   if (body.focus.includes('full')) memory.split = 'full_body';

@@ -5,6 +5,7 @@ import type { Brief } from '../planning/brief';
 import { raceDemands } from '../planning/outline';
 import { comingDate } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
+import type { RaceWish } from '../understanding/race';
 import { anyOf } from '../understanding/wording';
 import { dayList } from '../phrases';
 
@@ -21,11 +22,9 @@ const MOST_RACE_DAYS = 371;
 const SUPPORTS_RUNNING = anyOf(
   '(?:support|complement|alongside|help|improve) (?:my |the )?(?:running|it|marathon|half)|runners?|(?:just|only) (?:need |want )?the (?:strength|gym|lifting)',
 );
-const CHANGES_DISTANCE = anyOf(
-  'actually|instead|not|meant|chang\\w+|switch\\w*|swap\\w*|make it|same|upgrad\\w+|downgrad\\w+|(?:drop\\w*|mov\\w+|step\\w*|down|up) (?:down |up )?to|its',
-);
 
-export function rememberRace({ race: wish, text }: Wishes, today: LocalDate, update: Update): void {
+/** While a plan is being edited, a new distance with no date is the same day's race. */
+export function rememberRace(wish: RaceWish, today: LocalDate, isEdit: boolean, update: Update): void {
   const { memory, remarks } = update;
   if (wish.cancelled) {
     if (memory.race) memory.activity ??= 'run';
@@ -50,7 +49,7 @@ export function rememberRace({ race: wish, text }: Wishes, today: LocalDate, upd
   }
 
   const known = memory.race;
-  const isSameRace = known !== undefined && (known.distanceM === distanceM || CHANGES_DISTANCE.test(text));
+  const isSameRace = known !== undefined && (known.distanceM === distanceM || isEdit);
   let date = wish.date ?? (isSameRace ? shiftDate(known.date, wish.shiftDays ?? 0) : undefined);
   if (!date) {
     const weeks =
@@ -128,7 +127,10 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
         : 0;
   const liftsNow = now && now.activity !== 'run' ? now.daysPerWeek - runsNow : 0;
   const keepsOthers =
-    now !== undefined && !wishes.race.distanceM && !/\b(?:only|just|instead)\b/.test(wishes.text);
+    now !== undefined &&
+    !wishes.race.distanceM &&
+    activities.unwanted.length === 0 &&
+    !/\b(?:(?:only|just)(?! (?:\w+ ){0,2}\d)|instead)\b/.test(wishes.text);
 
   let { days, runs, lifts } = counts;
   if (counts.within) days ??= now?.daysPerWeek;
@@ -163,9 +165,14 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
   else days ??= runs || lifts;
   // Dropping one half of a mixed week leaves the days of the other.
   if (days === undefined && now?.activity === 'both' && !wishes.span) {
-    if (activities.unwanted.includes('lift')) days = runs = runsNow;
+    if (activities.unwanted.includes('lift') || /\b(?:just|only) (?:the |do )?run/.test(wishes.text))
+      days = runs = runsNow;
     else if (activities.unwanted.includes('run') && /\b(?:keep|just|only)\b/.test(wishes.text))
       days = lifts = liftsNow;
+  }
+  if (now?.activity === 'both' && counts.step === -1) {
+    if (counts.drops === 'runs') runs = runsNow - 1;
+    if (counts.drops === 'lifts') runs = runsNow;
   }
   if (counts.step)
     days = Math.max(1, Math.min(7, (now?.daysPerWeek ?? memory.daysPerWeek ?? 3) + counts.step));

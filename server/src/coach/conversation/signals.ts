@@ -24,6 +24,7 @@ export function shapesAWeek({ counts, race, weekdays, facts, time }: Wishes): bo
     race.shiftDays,
     race.cancelled,
     race.dropsGoal,
+    race.isTooLong,
     weekdays.on.length > 1,
     weekdays.exclusive,
     weekdays.off,
@@ -57,6 +58,9 @@ export function setsLimits({ time, equipment, exercises, body, activities, facts
     facts.maxRunM,
   );
 }
+
+export const changesPlan = (wishes: Wishes): boolean =>
+  setsLimits(wishes) || shapesAWeek(wishes) || reportsChange(wishes);
 
 export function describesTraining({ facts, exercises, activities, body, runM, weekdays }: Wishes): boolean {
   return some(

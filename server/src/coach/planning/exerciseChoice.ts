@@ -88,6 +88,7 @@ const ANYTHING: Place[] = [
   'core',
 ];
 const FEWEST_EXERCISES = 4;
+const HEAVY_PULL = /^(?:Sumo |Trap Bar )?Deadlift$/;
 
 const FOR_BEGINNERS: (Equipment | undefined)[] = [
   'dumbbell',
@@ -156,8 +157,10 @@ function choose(focus: Focus[], turn: number, isSingle: boolean, limits: DayLimi
     const cost = (exercise: CatalogueExercise): number => {
       if (asked.includes(exercise)) return -20;
       if (brief.lifts.has(exerciseKey(exercise.name))) return -10;
-      // A second heavy pull from the floor, or a deadlift straight after squats, is too much for one day.
-      const overloads = /^(?:Sumo |Trap Bar )?Deadlift$/.test(exercise.name) && chosen.length > 0;
+      // A second heavy pull from the floor, or deadlifts beside barbell squats, is too much for one day.
+      const overloads = HEAVY_PULL.test(exercise.name)
+        ? chosen.length > 0
+        : exercise.name === 'Squat' && chosen.some(({ name }) => HEAVY_PULL.test(name));
       const rank =
         place === 'core'
           ? 0

@@ -142,7 +142,10 @@ export function runFitness(request: BrainRequest, logs: SharedLogs, memory: Coac
       SHORTEST_COUNTED_M,
       longestRunM ||
         (weeklyDistanceM
-          ? Math.min(24_000, weeklyDistanceM * 0.37)
+          ? Math.min(
+              24_000,
+              weeklyDistanceM * ((memory.runsPerWeek ?? memory.daysPerWeek ?? 3) <= 2 ? 0.5 : 0.37),
+            )
           : Math.max(assumedLongest, Math.min(recentResult?.distanceM ?? 0, 12_000))),
     );
     distances = {

@@ -84,7 +84,9 @@ function runDistances(
   const long = grown(longStart, longPeak, stage, stages);
   const weekly = grown(weeklyStart, Math.max(weeklyPeak, weeklyStart * (demands ? 1.15 : 1)), stage, stages);
   if (runs === 1) return { long, other: long };
-  const shortest = Math.min(long * 0.85, Math.max(running.walks ? 4_000 : 3_000, long * 0.3));
+  // Runs may be shorter than usual where that keeps a known week from jumping.
+  const worthwhileM = running.walks ? 4_000 : running.source === 'assumed' ? 3_000 : 1_800;
+  const shortest = Math.min(long * 0.85, Math.max(worthwhileM, long * 0.3));
   return {
     long,
     other: Math.max(
@@ -144,7 +146,7 @@ export function outlinePlan(brief: Brief, lastDate: LocalDate, usedBefore: Weekd
       const isLong = role === 'long' && daysToRace > 5;
       const usual = isLong ? long : other;
       const eased = Math.max(
-        Math.min(usual * 0.8, 2_500),
+        Math.min(usual * (tapering ? 0.62 : 0.8), 2_500),
         usual * (tapering ? TAPER : isEasier(week) ? EASIER_WEEK : 1),
       );
       const isHard =

@@ -66,7 +66,7 @@ function prescribe(kind: RunKind, distanceM: number, slot: Slot, { running, unit
   }
   if (kind === 'intervals') {
     const pace = paceFor('interval');
-    const repeatM = distanceM < 3_500 ? 200 : distanceM < 7_000 ? 400 : distanceM < 11_000 ? 800 : 1_000;
+    const repeatM = distanceM < 3_500 ? 200 : distanceM < 8_500 ? 400 : distanceM < 12_000 ? 800 : 1_000;
     const repeats = Math.min(8, Math.floor((distanceM * 0.38) / repeatM));
     const work = `${repeats} × ${repeatM} m ${at(pace, 'hard but even')}`;
     const warmUpM = tidy(distanceM * 0.25, distanceM, units);

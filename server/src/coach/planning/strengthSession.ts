@@ -45,7 +45,7 @@ function usualSet(
       ? 2 + 2 * skill
       : isOneSided(exercise.name)
         ? 6 + 2 * skill
-        : 6 + 3 * skill;
+        : Math.max(10, 6 + 3 * skill);
     return { reps: Math.max(3, usual + progress + effort) };
   }
   if (exercise.name.includes('Swing')) return { reps: 15 };

@@ -106,7 +106,7 @@ export function shapeWeek(brief: Brief, usedBefore: Weekday[]): WeekShape {
         placed -
         2 * crowding(lifting) -
         crowding(option) -
-        (lifting.some((day) => dayAfter(day) === long) ? 1 : 0)
+        (lifting.some((day) => dayAfter(day) === long) ? 2.5 : 0)
       );
     }) ?? [];
 
@@ -135,12 +135,15 @@ export function shapeWeek(brief: Brief, usedBefore: Weekday[]): WeekShape {
     (option) => {
       const keyDays = [...option, long];
       const afterLifting = option.filter((day) => shape.get((day + 6) % 7) === 'lift').length;
+      // Lifting before a key run is upper body, and a runner's legs need one session at least.
+      const leavesLegsOut = lifting.length > 0 && lifting.every((day) => keyDays.includes(dayAfter(day)));
       return (
         Math.min(
           ...keyDays.flatMap((one, index) => keyDays.slice(index + 1).map((other) => gap(one, other))),
           3,
         ) -
-        afterLifting / 2
+        afterLifting / 2 -
+        (leavesLegsOut ? 1.25 : 0)
       );
     },
   );

@@ -22,7 +22,7 @@ export interface BodyReading {
 }
 
 const BACK = `(?<!\\b(?:get|getting|got|come|coming|came|go|going|im|am|cut|dial|ease|easing|bring|be|scale|it|them|pushed|are|is|step|bounce|way|just|now|build|jump|hold|day|back to|ease me|get me|back on|push|move|moved|put|add|pick it|weekend|\\w+day|running|welcome|drop|knock|put it) )
-  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down)\\b)|(?<=my |lower |upper )backs?|lats|spine|traps`;
+  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down)\\b)|(?<=my |lower |upper |bad |dodgy |sore |stiff )backs?|lats|spine|traps`;
 const UPPER = 'upper body|(?:top|upper) half';
 const LEGS = 'legs?|lower body|(?:bottom|lower) half|quads?|hamstrings?|hammies|hams|thighs?|calf|calves';
 const GLUTES = 'glutes?|butt|bum|booty';
@@ -88,7 +88,7 @@ const SPARE_AFTER = startsWith(
   `${MEASURE}(?:${FRAGILE}|friendly|safe|sparing|issues?|problems?|trouble|(?:not|arent|isnt) (?:great|the best)|(?:dont|doesnt) (?:like|love)|hates?|cant|alone|out of it|off limits|fresh for|
   plays? up|acts? up|acting up|playing up|a (?:rest|break|day off|breather)|complains?)`,
 );
-const NAMES_THE_WORK = startsWith('day|workout|session|only|focus|focused|instead|please');
+const NAMES_THE_WORK = startsWith('day|workout|session|only|focus|focused|instead|please|today');
 /** "So don't stress it", "leave them alone". */
 const SPARED_AFTER_ALL = anyOf(
   `(?:please|be) (?:careful|gentle)|go (?:easy|gently)|(?:${NOT}|nothing|avoid|without)(?: \\w+){0,3} (?:stress|load|strain|aggravat|annoy|upset|hammer|bother|us|work)\\w* (?:it|them)|(?:around|spare|protect|easy on|careful with|off|rest) (?:it|them)|(?:it|them) alone`,
@@ -97,9 +97,11 @@ const SPARED_AFTER_ALL = anyOf(
 function stanceBefore(words: string): Stance | undefined {
   if (SORE_BEFORE.test(words)) return 'sore';
   if (welcomes(words)) return 'focus';
-  if (SPARE_BEFORE.test(words)) return 'spare';
+  // In "elbow sparing back work" the word belongs to the part before.
+  if (SPARE_BEFORE.test(words) && words !== 'sparing') return 'spare';
   const near = words.split(/\b(?:and (?=\w+ )|just|only|focus|want(?<!dont want))/).at(-1) ?? '';
-  if (turnsDown(near) && !anyOf('equipment|weights|gym|lose').test(near)) return 'spare';
+  if (turnsDown(near) && !anyOf('(?:no|any|without) (?:equipment|weights|gym)(?! nothing)|lose').test(near))
+    return 'spare';
   return WANTS_WORK.test(lastWords(words, 6)) ? 'focus' : undefined;
 }
 

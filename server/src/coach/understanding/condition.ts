@@ -35,7 +35,7 @@ const RESTS = anyOf(`(?:cant|wont|not able to|unable to|no time to) (?:\\w+ ){0,
 const MISSED =
   anyOf(`missed|skipped|didnt (?:do|run|train|make|get|manage|go)|(?:fell|fallen|falling) (?:off|behind)|(?:im|got) behind|only (?:ran|trained|managed|did|made it|got)(?= (?:once|1|2)\\b(?! (?:min|days? a week|\\w+ a week|dumbbell|kettlebell|days?\\b(?! in))))|bailed|blew off|lost (?:a|\\d) weeks?|off the wagon|didnt happen|slacked|slacking|behind on|
   havent (?:trained|run|ran|lifted|done|worked out|been|exercised)|couldnt (?:train|run|make|do)|took (?:\\w+ ){1,3}off|been off|
-  (?:weeks?|months?|days|time|years?) off|(?:a|long) break|layoff|was (?:sick|ill|away)|been (?:sick|ill|away)|(?:had|with|after) (?:a cold|the flu|flu|covid|a bug)|getting back into`);
+  (?<!(?:my|on|your|rest) )(?:weeks?|months?|days|time|years?) off|(?:a|long) break|layoff|was (?:sick|ill|away)|been (?:sick|ill|away)|(?:had|with|after) (?:a cold|the flu|flu|covid|a bug)|getting back into`);
 
 const LONG_AGO = anyOf('since (?:my|high|school|college|i was)');
 

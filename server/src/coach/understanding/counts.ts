@@ -1,6 +1,10 @@
+import { isAside } from './asides';
 import { daysIn, PERIOD } from './dates';
+import { MONTH } from './normalise';
 import { NOT } from './stance';
 import { anyOf, endsWith, lastWords, startsWith, type Mention, type Wording } from './wording';
+
+type Kind = 'days' | 'runs' | 'lifts';
 
 export interface CountReading {
   days?: number;
@@ -10,6 +14,8 @@ export interface CountReading {
   extra: boolean;
   /** Days more, or fewer, than now. */
   step?: number;
+  /** The kind of session that a step down takes away. */
+  drops?: Kind;
   everyDay: boolean;
   restDays?: number;
   /** "But I only have 3 days." */
@@ -19,8 +25,6 @@ export interface CountReading {
   /** The length of the plan. */
   weeks?: number;
 }
-
-type Kind = 'days' | 'runs' | 'lifts';
 
 /** The sessions a week that are asked for, of every kind. */
 export const sessionsIn = ({ days, runs = 0, lifts = 0 }: CountReading): number | undefined =>
@@ -36,7 +40,7 @@ const KIND = `(?:easy|long|tempo|interval|free|spare|available|short|quick|hard|
 const OTHER_UNITS = 'percent|km|mile|min|kg|lb|rest|off|recovery|weeks?|months?|years?|sets|reps|[ap]m';
 const ANY_ADJECTIVE = `(?!(?:${OTHER_UNITS}|and|or|of|on|the|my|for|with|no)\\b)[a-z]+`;
 const SESSIONS = `days?|times|sessions?|workouts?|runs?|jogs?|lifts?|mornings|evenings|afternoons|nights|lunchtimes|walks|visits|slots|outings|
-  trips|classes|goes|of (?:those|these|the) days|things|blocks|trainings?|x(?! \\d+(?! min|\\d))`;
+  trips|classes|seances|circuits|goes|of (?:those|these|the) days|(?<=any \\d )of (?:those|these|them)|things|blocks|trainings?|x(?! \\d+(?! min|\\d))`;
 /** What can be counted only beside another count: "2 upper and 2 lower". */
 const IN_A_SUM = `(?<=\\d )(?:strength|lifting|weights|running|gym|cardio|upper|lower|easy|hard|tempo|weekday)(?= [,./]| and| plus| a week|$)|
   (?<=(?:and|plus) \\d )(?:morning|evening|night|time)`;
@@ -48,16 +52,16 @@ const LONE_FIGURE = anyOf(
   `(?<![.:/-])([1-7])(?= [,.]|$| (?:is|would|should|will|sounds|seems|feels|works|max|tops|please|instead|then|now|from now|after all|this week|at (?:best|most|a push)|is|but|if|and see|for now|though|again|really|tbh|actually|sorry|not|rather|thanks|i (?:think|mean|reckon|guess))\\b)`,
 );
 const NOT_A_FIGURE = endsWith(
-  `zone|rpe|level|week|day|phase|number|sub|under|age|aged|of|at|by|x|(?<!go |settle )for|till|until|before|after|than|from|im|set|round|[ap]m|#+|(?:is|are) (?:only )?`,
+  `zone|rpe|level|week|day|phase|number|sub|under|age|aged|of|at|by|x|(?<!go |settle )for|till|until|before|after|(?<!more )than|${MONTH}|from|im|set|round|[ap]m|#+|(?:is|are) (?:only )?`,
 );
 /** "One" is mostly a pronoun, so it needs a firm lead. */
 const LEADS_TO_ONE = endsWith('make (?:it|that)|(?:down|it|drop|cut) to|(?:only|just) (?:do|manage)');
 
 const NOT_A_COUNT_BEFORE = endsWith(
-  `in|missed|skipped|last|past|next|after|within|did|done|took|every|been|for the first|tried(?: \\w+)?`,
+  `in|missed|skipped|last|past|next|after|within|did|done|took|every|been|for the first|give (?:it|them)|(?:alone|off|rest|away|sore|it|them) for|tried(?: \\w+)?`,
 );
 const NOT_A_COUNT_AFTER = startsWith(
-  'ago|off|on \\d|in a row|straight|away|before(?! work| school| breakfast)|after(?! work| school)|later|rest|of rest|a day|a month|id|i would|i will|maybe',
+  'ago|off|on \\d|in a row|straight|away|before(?! work| school| breakfast)|after(?! work| school)|later|rest|of rest|a day|a month|the \\w+s|as|id|i would|i will|maybe',
 );
 
 // What a count is doing in its sentence. Only where none is wished for does a habit stand in.
@@ -68,7 +72,7 @@ const REJECTED_AFTER = startsWith(
   `(?:is|are|was|were|feels|seems|would be) (?:\\w+ ){0,2}too|is a (?:bit|lot|stretch)|isnt|is not|wont|doesnt|is (?:killing|unrealistic|impossible|pushing)`,
 );
 const OF_OTHER_THINGS = endsWith(
-  `(?:work|working|shifts?|office|commute|travel|teach|study|uni|school|away|play \\w+|football|tennis|yoga|climb|swim|cycle|sleep(?: \\w+){0,3}|friend \\w+|(?:wife|husband|partner|brother|sister|mate) \\w+s)(?: about| like)?`,
+  `(?:(?<!(?:nt|not) )work|working|shifts?|commute|travel|teach|study|uni|school|away|play \\w+|football|tennis|yoga|climb|swim|cycle|sleep(?: \\w+){0,3}|friend \\w+|(?:wife|husband|partner|brother|sister|mate) \\w+s)(?: about| like)?`,
 );
 const HABIT_BEFORE = anyOf('currently|usually|normally|used to|been|was|right now|at the moment|already');
 const HABIT_AFTER = startsWith('(?:right )?now(?= and| but)|currently|at the moment|atm|already');
@@ -77,6 +81,7 @@ const WISH = anyOf('want|like|need|give|plan|make|can|could|lets|up to|down to|g
 function roleOf({ before, after }: Mention): 'wish' | 'habit' | 'aside' {
   if (REJECTED_BEFORE.test(before) || REJECTED_AFTER.test(after) || OF_OTHER_THINGS.test(before))
     return 'aside';
+  if (isAside(before)) return 'habit';
   const lead = before.split(WISH).at(-1) ?? '';
   return HABIT_BEFORE.test(lead) || HABIT_AFTER.test(after) ? 'habit' : 'wish';
 }
@@ -94,13 +99,14 @@ function kindOf({ original: text, before, after }: Mention, kindsFollow: boolean
   return kindIn(text) ?? kindIn(leading) ?? kindIn(trailing) ?? 'days';
 }
 
-function isCount({ text, before, after }: Mention): boolean {
+function isCount({ text, original, before, after }: Mention): boolean {
   const isWeekly = /week(?:ly)?$/.test(text);
   if (NOT_A_COUNT_AFTER.test(after) && !isWeekly) return false;
   if (NOT_A_COUNT_BEFORE.test(before) && !(isWeekly && /\b(?:in|did|done|been)$/.test(before))) return false;
   // "1 run" asks for a workout, unless it is listed with more.
   const isOneSession =
-    /^1 (?:workout|session|(?:long |tempo )?run|x$)/.test(text) &&
+    /^1 (?:.*(?:workout|session)|(?:long |tempo )?run|x$)/.test(original) &&
+    !/\bgym\b/.test(original) &&
     !/^(?:\w+ ){0,3}(?:and|plus) \d/.test(after) &&
     !/\d.* (?:and|plus)\b/.test(before);
   const figure = parseInt(text.replace('x ', ''));
@@ -184,7 +190,7 @@ const NTH_SESSION = anyOf(
   `an? (${ORDINALS.join('|')})(?:(?: ${KIND})? (?:day|session|run|workout)|(?= [,.]|$| 1\\b))`,
 );
 const ONE_FEWER =
-  anyOf(`(?:drop|remove|cut|lose|take out|take away|take off|knock off|ditch|scrap) (?:a|1)(?: of the)?(?: (?:day|session|run|workout)s?|(?<=1)(?= [,.]|$))|
+  anyOf(`(?:drop|remove|cut|lose|take out|take away|take off|knock off|ditch|scrap) (?:a|1)(?: of the)?(?:(?: ${KIND})? (?:day|session|run|workout|lift)s?|(?<=1)(?= [,.]|$))|
   (?:1|a) (?:less|fewer) (?:day|session|run|workout)|(?:1|a) (?:day|session|run|workout) (?:less|fewer)|(?:fewer|less) (?:days|sessions|runs|often)|
   (?:another|an extra|extra|1 more|add a) (?:rest day|day off)|more (?:rest days|days off)|too many (?:days|sessions|runs|workouts)|1 too many`);
 const TOO_MANY = anyOf(
@@ -244,6 +250,7 @@ export function readCounts(wording: Wording): CountReading {
     [reading.step, reading.days] = [reading.days, undefined];
   else if (reading.days ?? reading.runs) delete reading.step;
 
+  reading.drops = fewer && kindOf(fewer, true);
   reading.restDays = rest && Number(rest.groups[0]);
   if (reading.restDays && !sessionsIn(reading)) reading.days = 7 - reading.restDays;
   if (wording.take(anyOf('every (?:other|second|2nd) day|alternate days')).length > 0) reading.days ??= 3;

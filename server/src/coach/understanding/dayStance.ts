@@ -1,3 +1,4 @@
+import { ABOUT_OTHERS, isAside } from './asides';
 import { DAY } from './normalise';
 import { isTakenBack, isTurnedDown, JUST_THESE, LINKING, NEGATION, NOT, turnsDown } from './stance';
 import { otherWords } from './vocabulary';
@@ -24,7 +25,7 @@ const COMMITMENT =
   lessons?|volunteer|block|blocked|late`);
 const OF_THE_DAY = `${LINKING}(?:(?:mornings?|evenings?|nights?|days?|non negotiable|full) ${LINKING})?`;
 const FOLLOWED_OFF =
-  startsWith(`(?!(?:are|is) back)${OF_THE_DAY}(?:off|out|rest|busy|bad|not|never|dont|doesnt|wont|arent|isnt|taken|booked|blocked|full(?! body| gym)|hard|tough|tricky|difficult|sacred|
+  startsWith(`and (?:mornings|evenings|nights) (?:are|is) (?:out|gone|off)|(?:now )?i (?:must|have to|need to) work|(?!(?:are|is) back)${OF_THE_DAY}(?:off|out|rest|busy|bad|not|never|dont|doesnt|wont|arent|isnt|taken|booked|blocked|full(?! body| gym)|hard|tough|tricky|difficult|sacred|
   no longer|reserved|spoken for|back$|alone|clear|empty|belongs?|myself|clash\\w*|conflict\\w*|for (?:rest|resting|family|recovery|the kids|the family)|
   no (?:training|running|workouts?|gym|time)|nothing$|(?<=\\b(?:is|are) )for (?!(?:the |my )?(?:run|lift|gym|train|\\d|an? |strength|weights|legs|cardio))\\w+)`);
 const FOLLOWED_FREED =
@@ -67,7 +68,9 @@ function stanceAfter(words: string): Stance | undefined {
   if (FOLLOWED_OFF.test(words) || isTurnedDown(words)) return 'off';
   if (FOLLOWED_FREED.test(words)) return 'freed';
   const opening = words.split(' ').slice(0, 7).join(' ');
-  if (!startsWith('i|im|is|are|ive|we').test(words)) return undefined;
+  // "My Thursday yoga".
+  if (!startsWith('i|im|is|are|ive|we').test(words))
+    return startsWith(COMMITMENT.source).test(words) ? 'off' : undefined;
   return FREEDOM.test(opening) ? 'on' : COMMITMENT.test(opening) ? 'off' : undefined;
 }
 
@@ -97,10 +100,24 @@ export function stanceOf(
   if (CLAIMED_FOR_TRAINING.test(afterthought) && !turnsDown(afterthought)) return 'on';
   // "can't train except on Mondays"
   if (/\b(?:cant|no time|never|not)\b.*\b(?:except|other than|apart from)\b/.test(before)) return 'on';
+  if (isAside(before) && ABOUT_OTHERS.test(before) && !FREEDOM.test(before)) return 'off';
   const trains = TRAINING.test(lastWords(before, 3));
-  if (OTHER_PURSUIT.test(before) && !trains && led !== 'on') return 'off';
+  if (
+    OTHER_PURSUIT.test(before) &&
+    otherWords(before).length > 0 &&
+    !trains &&
+    led !== 'on' &&
+    followed !== 'on'
+  )
+    return 'off';
+  // What was said before the days outweighs a new thought after them.
+  if (led === 'on' && /^(?:i|im|ive|we)\b/.test(after)) return 'on';
   if (led === 'off' || (followed === 'off' && led !== 'freed')) return 'off';
-  if (/\b(?:keep|leave|keeping|need|want|like)\b/.test(before) && /^(?:\w+ )?(?:free|open)\b/.test(after))
+  if (
+    /\b(?:keep|leave|keeping|need|want|like|with|and)\b/.test(before) &&
+    !/\b(?:have|got|im)\b/.test(before) &&
+    /^(?:\w+ )?(?:free|open)\b/.test(after)
+  )
     return 'off';
   const stance = anyOf(JUST_THESE).test(before) && led === 'on' ? led : (followed ?? led);
   if (stance) return stance;
@@ -108,5 +125,6 @@ export function stanceOf(
   // A day that comes with talk of something else is taken: "Sunday is for my grandmother".
   const clause = `${lastWords(before, 6)} ${after.split(' ').slice(0, 6).join(' ')}`;
   if (TRAINING.test(clause) || otherWords(clause).length === 0) return 'on';
+  if (/^and\b/.test(after) && otherWords(before).length === 0) return 'on';
   return areTooFew || TELLS_OF_LIFE.test(clause) ? 'off' : 'on';
 }

@@ -6,7 +6,7 @@ import { NUMBER } from './wording';
 const NOT_THE_RACE =
   'the|of|my|as|a|that|term|way|day|ironman|rack|run|runs|running|lift|lifting|gym|weights|strength|cardio|and half|half|hearted|asleep|dead|decent|term|an|past|time|price|body';
 const NAMED = `half marathons?|full marathon|marathons?|park ?run|13\\.1(?: mile)?|26\\.2(?: mile)?|
-  (?<=\\b(?:the|a) )full(?= [,.]|$| (?:not|instead|on|in)\\b)|
+  (?<=\\b(?:the|a|first) )full(?= [,.]|$| (?:not|instead|on|in)\\b)|
   (?<!\\b(?:in|by|second|other|cut|and a|and|half|top|upper|lower|bottom|back|latter|better|through|only|about|than|managed|nearly|almost) )half(?! (?:${NOT_THE_RACE})\\b)`;
 
 /** A race or run's length: "10 km", "the half", "parkrun". */

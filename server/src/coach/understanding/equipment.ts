@@ -1,6 +1,8 @@
 import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
 import { KILOGRAMS_PER } from '@athlete/core/units';
 import type { BrainRequest } from '../request';
+import { isAside } from './asides';
+import { otherWords } from './vocabulary';
 import { isTakenBack, isTurnedDown, LINKING, turnsDown } from './stance';
 import {
   allMatches,
@@ -28,14 +30,14 @@ export interface EquipmentReading {
 const NAMES: Record<Equipment, string> = {
   barbell:
     'barbell|olympic bar|bar and plates|(?<=(?:rack|bench) (?:, |and )?(?:an? )?)bar(?! to)|bar(?= (?:, |and )(?:an? )?(?:rack|bench|plates))(?<!(?:up|ups|chin|door) bar)|(?:ez|trap|hex) bar',
-  rack: '(?:squat |power |half )?(?:racks?|cage)|squat stands?',
+  rack: '(?:squat |power |half )?(?:racks?(?! of)|cage)|squat stands?',
   bench: '(?:weight |flat |incline )?bench(?:es)?',
   dumbbell:
     'dumbbell|(?:hand|free) weights|(?<=some |light |few |of |have |got )weights|adjustables|power ?blocks?|bowflex',
   kettlebell: 'kettlebell|bells',
-  machine: '(?<!rowing |cable |row |ski )machine',
+  machine: '(?<!rowing |cable |row |ski |washing |coffee |vending |sewing |time )machine',
   cable: 'cable(?: machine| stack| station)?|pulley',
-  band: '(?<!in a |my |rock |it )(?:resistance |mini |loop |exercise )?band(?! practice| rehearsal)|elastics|tubes',
+  band: '(?<!in a |my |rock |it )(?:resistance |mini |loop |exercise )?band(?! practice| rehearsal)|elastics?|tubes',
   pullup_bar:
     '(?:(?:pull|chin) ?ups?|door(?:way| frame)?|chin) bars?|bars? to hang (?:from|on)|monkey bars|(?:park with|playground with|outdoor) bars',
   medicine_ball: '(?:medicine|med|slam) ?balls?',
@@ -46,7 +48,7 @@ const GYM =
 const ADJECTIVES = `(?:(?:#+|pair of|set of|adjustable|light|heavy|single|full) )*`;
 
 const NOTHING =
-  anyOf(`bodyweight|calisthenics|(?:no|without|0|dont have|dont own|havent got|not got|wont have)(?: access to)?(?: any| gym| special)? (?:equipment|weights)|
+  anyOf(`bodyweight|calisthenics|(?:no|nae|without|0|havent|dont have|dont own|havent got|not got|wont have)(?: access to)?(?: any| gym| special)? (?:equipment|weights|material)|
   (?:dont|havent) (?:have|own|got) anything|equipment free|nothing to (?:lift|train with)|(?:doesnt|dont) (?:need|require|use) (?:any )?equipment|(?:have|got|own|with) nothing(?! but| on| planned| booked| against)|nothing that (?:needs|uses|requires) (?:any )?(?:weights|equipment)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
   (?:everything|all my \\w+)(?: i own)? (?:is|are) (?:in (?:a )?storage|packed|in boxes)|nothing (?:at home|but (?:my body|the floor|a mat))|equipment , none`);
 const AT_HOME = anyOf(
@@ -62,12 +64,16 @@ const LACKS = endsWith(
   `(?:swap|replace|left(?! with)|forgot(?! to)|returned|broke|nicked|stole|hogging|cancell?ed|away from|lent(?! me)|gave away|used to (?:have|own|go)|wish i had|(?:about|of|on) (?:buying|getting|joining)|
   (?:might|will|may|to) (?:buy|join)|saving (?:up )?for|(?:wife|husband|partner|son|daughter|roommate|flatmate|brother|sister) (?:uses|took|has taken|borrowed))(?: \\w+){0,4}`,
 );
-const SEEMS_TO_LACK = /\bnever (?:been|set foot|used|touched|lifted)|\bno time\b/;
+const SEEMS_TO_LACK = /\bnever (?:been|set foot|used|touched|lifted)|\bno time\b|\b(?:havent|not) been\b/;
 const OUT_OF_USE = startsWith(`(?:membership |its |theyre )?${LINKING}
   (?:closed?|closing|shut|broken|broke|taken|busy|packed|expired|lapsed|ran out|ended|frozen|cancell?ed|stolen|rusted|flooded|snapped|sold|missing|in storage|on order|far|(?:[4-9]\\d|\\d{3}) min away|expensive|pricey|
   not|isnt|arent|havent (?:arrived|come))(?!(?: \\w+){0,2} (?:\\w+day|weekend|heavy)\\b)`);
 const SMALL_GYM_WITH = anyOf(
   '(?:tiny|small|little|basic|building|condo|work|office)(?: \\w+){0,3} gym (?:with|that)',
+);
+const GOES_TO = endsWith('(?:at|in|to|of|have|got|use|joined|full|and)(?: an?| the| my)?(?: \\w+)?');
+const NEWLY = anyOf(
+  'also|too(?= ,|$)|as well|bought|new|add|now have|now got|(?:have|got)\\b.*\\bnow|picked up|got myself|(?:gave|lent|brought|got) me|arrived|ordered|found|borrowed|invested|inherited',
 );
 const AT_HAND = startsWith('only|is all|are all|is fine|are fine|instead');
 const NAMES_THE_PLAN = startsWith(
@@ -108,7 +114,7 @@ const BODY_WEIGHT = {
 function readMaxLoad(wording: Wording, { weightUnit, memory }: BrainRequest): number | undefined {
   const stated = wording
     .take(WEIGHT, ({ before, after }) => {
-      if (BODY_WEIGHT.before.test(before) || BODY_WEIGHT.after.test(after)) return false;
+      if (isAside(before) || BODY_WEIGHT.before.test(before) || BODY_WEIGHT.after.test(after)) return false;
       return (
         HAND_WEIGHT.test(wording.whole) ||
         (memory.equipment !== undefined && anyOf('they|theyre|them|mine|only').test(before)) ||
@@ -142,10 +148,23 @@ export function readEquipment(wording: Wording, request: BrainRequest): Equipmen
   let gym: string | undefined;
   let awayFromGym = wording.has(AT_HOME);
   let isLimited = false;
+  let isNew = false;
+  let goesToGym = false;
 
   for (const { text, led, followed, before, after, next } of readLists(wording)) {
     const place = anyOf(GYM).exec(text)?.[0];
     const items = allMatches(text, PATTERNS) as Equipment[];
+    // "I don't like the gym when it's busy" is said by someone who goes.
+    if (
+      place &&
+      items.length === 0 &&
+      led === 'lack' &&
+      /^(?:when|on|at|before|after|in the)\b/.test(after) &&
+      !/^(?:at the moment|at all)/.test(after)
+    ) {
+      gym ??= request.memory.equipment ? undefined : place;
+      continue;
+    }
     if (
       place &&
       /^(?:days?|sessions?|workouts?)\b/.test(after) &&
@@ -172,23 +191,31 @@ export function readEquipment(wording: Wording, request: BrainRequest): Equipmen
       awayFromGym ||= place !== undefined;
       continue;
     }
-    if (hasNothing && /^(?:included|too)$/.test(after)) continue;
+    // "No equipment" outweighs a thing that is only spoken of.
+    if (
+      hasNothing &&
+      !led &&
+      !followed &&
+      !NAMES_THE_PLAN.test(after) &&
+      (/^(?:included|too)$/.test(after) || otherWords(`${before} ${after}`).length > 1)
+    )
+      continue;
+    // "It is really just dumbbells" puts right what was said before.
+    if (/\b(?:really|actually|now) (?:just|only)$/.test(before)) have.length = 0;
     have.push(...items);
     if (NAMES_THE_PLAN.test(after)) asked.push(...items);
     gym ??= place;
+    goesToGym ||=
+      place !== undefined &&
+      (GOES_TO.test(before) || !/^(?!days?|sessions?|plan|with|and|has|access|member)[a-z]/.test(after));
+    isNew ||= items.length > 0 && NEWLY.test(`${before} # ${after} , ${next}`);
     isLimited ||=
       items.length > 0 &&
       (anyOf('only|just|has|nothing but|all').test(`${before} ${after}`) ||
         SMALL_GYM_WITH.test(wording.whole));
   }
 
-  const adds =
-    !isLimited &&
-    (anyOf(
-      'also|too(?= [,.]|$)|as well|bought|new|add|now have|now got|picked up|got myself|(?:gave|lent|brought|got) me|arrived|ordered|found|borrowed|invested',
-    ).test(wording.whole) ||
-      /\b(?:have|got)\b.*\bnow\b/.test(wording.whole) ||
-      have.every((item) => item === 'bench' || item === 'rack'));
+  const adds = !isLimited && (isNew || have.every((item) => item === 'bench' || item === 'rack'));
   const reading = {
     lack,
     adds: adds && have.length > 0 && !hasNothing,
@@ -199,7 +226,7 @@ export function readEquipment(wording: Wording, request: BrainRequest): Equipmen
     ),
   };
   const isSmallGym = gym !== undefined && /home|garage|basement|hotel|apartment/.test(gym);
-  if (have.length > 0 && (!gym || isSmallGym || isLimited)) return { ...reading, have };
+  if (have.length > 0 && (!goesToGym || isSmallGym || isLimited)) return { ...reading, have };
   if (hasNothing) return { ...reading, have: [] };
   if (!gym) return reading;
   if (!isSmallGym) return { ...reading, have: [...EQUIPMENT] };

@@ -28,18 +28,18 @@ type Stance = 'avoid' | 'include' | 'aside';
 const RECALLS = endsWith('(?:from|after|did|doing|missed|during|yesterdays)(?: \\w+){0,2}');
 const BRINGS_BACK = anyOf('bring back|put back|(?<!(?:dont|doesnt|not) (?:really )?)love');
 const TURNS_TO_ANOTHER =
-  /\b(?:and (?=\w+ )|(?<=(?:equipment|weights|gym|plan|workout|session|them|it) )with(?= |$)|just|only|add|more(?<!no more))/;
+  /\b(?:and (?=\w+ )|(?<!(?:nt|not|never) )include|(?<=(?:equipment|weights|gym|plan|workout|session|them|it) )with(?= |$)|just|only|add|more(?<!no more))/;
 const SWAPS = anyOf(
   `swap|swapping|replace|replacing|substitute|sub|switch|change|alternatives?|away from|cut|fewer|less|in place of|something else`,
 );
 const SWAPS_IN = /^(?:out |over )?(?:for|with|to)(?: an?| some| the)?$/;
 const ASKS =
   anyOf(`with|include|including|add|want|more|like|for|do|need|keep|must|(?:built|based|cent\\w+) (?:about|on)|focus|improve|get|first|practi[cs]e|work on|learn|build|
-  better|enjoy|obsessed|fan|lots|some|plenty|heavy|give|throw|put|increase|stronger|bigger|mainly|mostly|prefer|can|into|start|use|just|only`);
+  make sure|feature|contain|involve|gotta|have to|should|better|enjoy|obsessed|fan|lots|some|plenty|heavy|give|throw|put|increase|stronger|bigger|mainly|mostly|prefer|can|into|start|use|just|only`);
 
 // Words after it.
 const REJECTED = startsWith(
-  `${LINKING}(?:not|arent|isnt|dont|doesnt|too hard|hard|boring|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|replacements?|free|make me|feels? (?:\\w+ )?(?:weird|awkward|wrong|bad|off|uncomfortable))`,
+  `${LINKING}(?:not|arent|isnt|dont|doesnt|too hard|hard|boring|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|replacements?|free|ma[kd]es? me|feels? (?:\\w+ )?(?:weird|awkward|wrong|bad|off|uncomfortable))`,
 );
 const ACCEPTED = startsWith(
   `${LINKING}(?:fine|ok|okay|good|great|instead|again|back|yes|in|for|please|only|included|workout|session|day|plan|program|progression|focus|focused|practice|challenge|based)`,
@@ -64,10 +64,14 @@ const CUES: Cues<Stance> = {
 };
 
 const IS_A_SENTENCE = anyOf('i|im|ive|ill|me|is|are|r|was|can|will|makes?|gives?|leaves?|feels?');
+const ASKS_FOR_ANOTHER = anyOf(
+  '(?:anything|something) (?:else|different)|(?:any|an) (?:alternatives?|substitutes?|swaps?)|i (?:just |really )?dont want to$',
+);
 const PURSUITS = /cycl|bik|swim|walk|rowing/;
 
 function stanceOf({ text, led, followed, before, after, next }: Listing<Stance>): Stance {
-  if (led === 'avoid' || followed === 'avoid' || isTakenBack(next)) return 'avoid';
+  if (led === 'avoid' || followed === 'avoid' || isTakenBack(next) || ASKS_FOR_ANOTHER.test(next))
+    return 'avoid';
   const stance = led ?? followed;
   if (stance) return stance;
   // A remark on an exercise that is neither a wish nor praise is a complaint: "burpees are the devil".
@@ -82,6 +86,9 @@ const NO_IMPACT =
   anyOf(`(?:low|no|0|minimal|without) (?:impact|noise)|neighbou?rs?(?! (?:lent|gave|has|is running))|(?<!to |is |its |are |gym )quiet|quietly|silent|(?:apartment|joint) friendly|my joints|
   (?:upstairs|top floor|\\w+ floor) (?:flat|apartment)|downstairs|thin (?:floors|walls)|bouncy|bouncing|noisy|feet (?:\\w+ )?on the (?:ground|floor)|wake (?:up )?(?:the|my|anyone)|
   (?:im|i am|aged?) [6-9]\\d(?= [,.]|$| and| years| yo)|[6-9]\\d (?:yo|years? old)`);
+const FIRST_PULL_UP = anyOf(
+  '(?:first|learn(?: \\w+){0,3}|(?:work|build) (?:up )?to(?:wards)? an?) pull ?ups?|pull ?ups? (?:\\w+ )?from (?:0|scratch)',
+);
 const NO_FLOOR = anyOf(
   'standing (?:\\w+ )?only|(?:only|all|just) standing|standing (?:workout|exercises|routine)',
 );
@@ -108,6 +115,8 @@ export function readExercises(wording: Wording, weightUnit: MassUnit): ExerciseR
   if (reading.avoid.includes('intervals') && /\bspeed|\b(?:just|only) easy\b/.test(wording.whole))
     reading.avoid.push('tempo');
   if (avoidsImpact && !reading.avoid.includes('jump')) reading.avoid.push('jump');
+  if (FIRST_PULL_UP.test(wording.whole))
+    reading.include = reading.include.map((term) => (term === 'pull-up' ? 'negative pull-up' : term));
   if (wording.has(NO_FLOOR)) reading.avoid.push('floor');
   return reading;
 }

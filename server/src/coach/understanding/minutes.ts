@@ -1,3 +1,4 @@
+import { isAside } from './asides';
 import { DAY } from './normalise';
 import { anyOf, endsWith, startsWith, type Wording } from './wording';
 
@@ -16,7 +17,7 @@ export interface TimeReading {
 const MINUTES = anyOf('(?:\\d+(?:-| to | or | and | min to | min or ))?(\\d+)(?: ish| or so)? min');
 const OTHER_TIME_BEFORE =
   endsWith(`(?:slept|sleep|sleeping|sit|sitting|commute|drive|drove|flew|instead of|rather than|not|
-  from|cant (?:do|manage|spare)|rest|(?<!before |after )work|working|took|(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in)(?: for| only| about| like| just| maybe| under| barely)*`);
+  from|cant (?:do|manage|spare)|rest|(?<!before |after )work|working|took|(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in)(?: for| only| about| like| just| maybe| under| barely| is| was)*`);
 const OTHER_TIME_AFTER = startsWith(
   '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|away|each way|chunks|to shower|ago|days? at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
 );
@@ -29,7 +30,7 @@ const NOT_MINUTES = endsWith(
 );
 /** "I get an hour, so call it 40". */
 const SETTLES_ON = endsWith(
-  'call it|make (?:it|that)|i mean|more like|realistically|leaves(?: me)?|(?:only|just) (?:have|got)',
+  '(?:done|finished|out|home) (?:in|by|within)|call it|make (?:it|that)|i mean|more like|realistically|leaves(?: me)?|(?:only|just) (?:have|got)',
 );
 const WEEKEND = `weekend|saturday|sunday|long runs?|long 1`;
 
@@ -39,6 +40,7 @@ export function readTime(wording: Wording): TimeReading {
   const lengths = wording.take(
     MINUTES,
     ({ before, after }) =>
+      !isAside(before) &&
       !OTHER_TIME_BEFORE.test(before) &&
       !OTHER_TIME_AFTER.test(after) &&
       !endsWith('can (?:run|jog)(?: for)?(?: about)?').test(before),
@@ -59,7 +61,7 @@ export function readTime(wording: Wording): TimeReading {
     if (startsWith('(?:total |in total |of training )?(?:a week|weekly)').test(after))
       reading.weeklyMinutes = minutes;
     else if (
-      startsWith('shorter|less|off').test(after) ||
+      startsWith('shorter|less|fewer|off').test(after) ||
       endsWith('(?:cut|shorten|reduce)\\b.* by|shave|knock').test(before)
     )
       reading.step = -minutes;
@@ -97,7 +99,7 @@ export function readTime(wording: Wording): TimeReading {
     .at(-1);
   if (bare) reading.minutes = Number(bare.groups[0]);
   if (lengths.length === 0 && !bare) {
-    if (wording.has(anyOf('half (?:the (?:time|length)|as long)'))) reading.scale = 0.5;
+    if (wording.has(anyOf('half (?:the (?:time|length)|as long|that|of that)'))) reading.scale = 0.5;
     else if (
       wording.has(
         anyOf(

@@ -1,6 +1,8 @@
 import type { CoachMemory, RunKind } from '@athlete/core/api/coachPlan';
+import { isAside } from './asides';
+import { otherWords } from './vocabulary';
 import { isTurnedDown, NEGATION } from './stance';
-import { anyOf, endsWith, firstMatch, NUMBER, type Wording } from './wording';
+import { anyOf, endsWith, firstMatch, lastWords, NUMBER, type Wording } from './wording';
 
 type Named<Field extends keyof CoachMemory> = Partial<Record<Extract<CoachMemory[Field], string>, RegExp>>;
 
@@ -10,7 +12,7 @@ const LEVELS: Named<'level'> = {
   ),
   beginner:
     anyOf(`beginners?|debutants?|newb|newbie|noob|novice|rookie|(?:new|brand new) to|im new|couch|(?:just|only) (?:starting|started|getting started|began)|
-    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|complete (?:amateur|potato)|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
+    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|complete (?:amateur|potato)|day 1 for me|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
     never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|done (?:any|this|sport)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
     (?:havent|not|done nothing) (?:\\w+ ){0,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working)|
     (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
@@ -55,7 +57,7 @@ const RUN_KINDS: Partial<Record<RunKind, RegExp>> = {
 
 const ACTIVITIES = {
   run: anyOf(
-    '(?<!long )runs?(?! down)|running(?! (?:on (?:empty|fumes)|late|out|low)\\b)|runner|jogs?|treadmill|mileage',
+    '(?<!long |school |nursery |coffee |beer |dry )runs?(?! down| (?:an?|my own|the) (?:\\w+ )?(?:business|company|shop|bakery|cafe|pub|team|farm|charity|household|restaurant)| errands| out)|running(?! (?:on (?:empty|fumes)|late|out|low)\\b)|runner|jogs?|treadmill|mileage',
   ),
   lift: anyOf(
     'lift|lifts|lifting|lifter|strength|weights|weight training|weightlifting|resistance training|powerlifting|bodybuilding|(?<=(?:day|gym|#) )split(?! over| across| between| into)',
@@ -89,6 +91,15 @@ const YEARS_TRAINED = anyOf(
   `(?:lifting|running|training|lifted|trained)(?: \\w+){0,3}? (${NUMBER}|a) years?|(${NUMBER}) years? (?:of )?(?:lifting|running|training|experience)`,
 );
 
+const DOES = anyOf(
+  'want|like|love|need|prefer|start|add|keep|some|mix|also|plus|more|only|just|into|new to|for|plan|program|give|days?|week|weekly|x|times|been|beginner|workout|session|routine|me|again|back|get|do|try|can',
+);
+/** "I work in a warehouse lifting boxes": a word for training, amid talk of something else. */
+const isInPassing = (before: string, after: string): boolean =>
+  otherWords(`${before} ${after}`).length > 1 &&
+  !DOES.test(`${lastWords(before, 4)} ${after.split(' ', 2).join(' ')}`) &&
+  !/\b(?:i|min)$/.test(before);
+
 /** Split names hold words that are also body parts, so they are taken early. */
 export function readSplit(wording: Wording): CoachMemory['split'] {
   const split = firstMatch(wording.unread, SPLITS);
@@ -117,8 +128,13 @@ export function readProfile(wording: Wording): ProfileReading {
     runKind: firstMatch(wording.unread, RUN_KINDS),
   };
 
+  const counted = wording.find(/#+(?= |$)/).filter(({ original }) => /^\d/.test(original));
   for (const [activity, pattern] of Object.entries(ACTIVITIES) as [Activity, RegExp][]) {
-    for (const { before, after } of wording.take(pattern)) {
+    // A count such as "4 mobility sessions" has been taken with the word in it.
+    const isCounted =
+      activity !== 'run' && activity !== 'lift' && counted.some(({ original }) => pattern.test(original));
+    if (isCounted) reading.wanted.push(activity);
+    for (const { text, before, after } of wording.take(pattern)) {
       // "I do yoga on Sundays" is what the plan goes around.
       if (
         activity !== 'run' &&
@@ -127,13 +143,20 @@ export function readProfile(wording: Wording): ProfileReading {
         !/\bcan\b/.test(before)
       )
         continue;
-      if (activity === 'mobility' && IS_PART_OF_IT.test(before)) continue;
+      if (/^(?:warm|cool)/.test(text) && IS_PART_OF_IT.test(before)) continue;
+      if (
+        isAside(before) ||
+        (/^(?:run|lift)$/.test(activity) &&
+          isInPassing(before, after) &&
+          !NEGATION.test(`${before} ${after}`))
+      )
+        continue;
       const isRefused = endsWith(
         `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of|interested in|keen on|bothered about|need|be|make me|much|of|for|have|a))*(?: \\w+(?: ,)? n?or)?`,
       ).test(before);
       const isOutright = isRefused
         ? OUTRIGHT.test(after) && !endsWith('never|havent|lose').test(before)
-        : /^(?:is|isnt|bores|sucks) /.test(after) && isTurnedDown(after) && !/day|weekend/.test(after);
+        : /^(?:is|isnt|bores|sucks)\b/.test(after) && isTurnedDown(after) && !/day|weekend/.test(after);
       if (isOutright) reading.unwanted.push(activity);
       else if (isRefused && !/\bnever\b/.test(before)) continue;
       else if (

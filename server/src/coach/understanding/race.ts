@@ -1,8 +1,9 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import type { BrainRequest } from '../request';
+import { isAside } from './asides';
 import { daysIn, PERIOD, readDate, type DateReading } from './dates';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
-import { ACHIEVEMENT, SESSION_LENGTH, type RunningReading } from './running';
+import { ACHIEVEMENT, IS_DATED, SESSION_LENGTH, type RunningReading } from './running';
 import { MONTH } from './normalise';
 import { otherWords } from './vocabulary';
 import { anyOf, endsWith, lastWords, startsWith, type Mention, type Wording } from './wording';
@@ -13,6 +14,8 @@ export interface RaceWish extends DateReading {
   /** "Pushed back two weeks". */
   shiftDays?: number;
   cancelled: boolean;
+  /** A long run is asked for that is over the limit given for runs. */
+  isTooLong?: boolean;
   /** "I just want to finish". */
   dropsGoal?: boolean;
   /** The word "race", or one like it, was used. */
@@ -29,9 +32,9 @@ export interface RaceReading {
 
 const RACE_WORD = anyOf('race|event|racing|time trial|fun run');
 const NO_RACE =
-  anyOf(`no (?:\\w+ )?(?:races?|events?)|not (?:racing|(?:training|signed up) for (?:a|an|any)\\w*(?: race)?)|
+  anyOf(`no (?:\\w+ )?(?:races?|events?)|no (?:more )?marathons?|not (?:racing|(?:training|signed up) for (?:a|an|any)\\w*(?: race)?)|
   nothing (?:on the calendar|booked|planned|coming up)(?: race wise)?|(?:dont|havent) (?:have|got) (?:a|any) (?:races?|events?)|
-  (?:race|marathon|half|km|event)s? (?:is |was |got |has been |been )?(?:cancell?ed|off|called off)|
+  (?:didnt|couldnt) get (?:a place|in\\b)|(?:race|marathon|half|km|event)s? (?:is |was |got |has been |been )?(?:cancell?ed|off|called off)|
   (?:forget|cancel|drop|dropping|scrap|skip|skipping|not doing|not running|pulled out of|pulling out of|dropped out of|withdrawn from|withdrew from|deferred|no longer doing|bailing on)(?: about)? (?:the|my) (?:race|${DISTANCE})`);
 const NO_GOAL = anyOf(
   '(?:forget|drop|scrap|no|without)(?: about)?(?: the| a| my)? (?:time )?(?:goal|target)|just (?:want to )?(?:finish|get round)',
@@ -45,20 +48,20 @@ const CORRECTS_DATE = anyOf(
 const NEAR_RACE_DAY = endsWith(`(?:${DISTANCE}|race|event)(?: ,)?(?: which)?(?: is| was| coming up)?`);
 
 const LEADS_ELSEWHERE =
-  endsWith(`(?:not|instead of|rather than|(?<!out |away |weeks |days |months )from|after|ran|did|done|finished|since|raced|used to \\w+|not (?:\\w+ ){1,2}for|tune up)(?: an?| the| my)?(?: \\d| last| first)?|
+  endsWith(`(?:no|not|instead of|rather than|(?<!out |away |weeks |days |months )from|after|ran|did|done|finished|since|raced|used to \\w+|not (?:\\w+ ){1,2}for|tune up)(?: an?| the| my)?(?: \\d| last| first)?|
   (?:1 day|someday|eventually|(?:wife|husband|partner|friend|sister|brother|mate|dad|mum|mom) is)(?: (?!and )\\w+){0,5}|
   (?:warm ?up|cool ?down|stretch\\w*) (?:\\w+ ){0,2}(?:for|before|after)(?: an?| the| my)?`);
 const FOLLOWS_ELSEWHERE = startsWith(
-  'runners?|marathoners?|pace|repeats|reps|splits?|yesterday|last(?! \\w+day| weekend)|every|eventually|someday|1 day|next year',
+  'long run|runners?|marathoners?|pace|repeats|reps|splits?|yesterday|last(?! \\w+day| weekend)|every|eventually|someday|1 day|next year',
 );
 const OTHER_SPORT = anyOf(
-  'walk|walking|hike|hiking|ride|cycle|cycling|bike|sportive|swim|row|erg|commute|drive|steps|away',
+  'walk|walking|hike|hiking|ride|cycle|cycling|bike|sportive|swim|row|erg|commute|drive|steps|away|volunteer\\w*|marshal\\w*|every',
 );
-const ONE_RUN_NOW = anyOf('today|tomorrow|easy|tempo|recovery|steady|workout|session|long run');
+const ONE_RUN_NOW = anyOf('a run|today|tomorrow|easy|tempo|recovery|steady|workout|session|long run');
 const ONE_SESSION_NOW = anyOf('(?:workout|session)(?! plan)');
 const BUILDS_UP =
   anyOf(`race|event|signed up|entered|registered|train|training|prepare|prep|ready|couch|first|
-  goal|plan (?:for|to)|program|programme|sub|break|faster|improve|pb|pr|weeks|months?|finish|marathon|half|a week`);
+  goal|plan (?:for|to)|program|programme|sub|break|faster|improve|pb|pr|weeks|months?|finish|marathon|half|a week|\\d runs`);
 
 const RUN_KIND = 'easy|tempo|recovery|steady|slow|gentle|shakeout|progression';
 const ASKS_FOR_WEEKS = anyOf('plan|program|programme|schedule|days|times|runs|prepare|build|sub|goal');
@@ -102,7 +105,7 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
   const [standing] = wording.take(STANDING, (mention) => {
     const [time = ''] = mention.groups;
     // "Can run 30 min" says how long, not how fast, and a bare number needs a firmer lead than "was".
-    const isClear = new RegExp(CLOCK).test(time) || /\b(?:pb|pr|best|at|on|in)\b/.test(mention.text);
+    const isClear = new RegExp(CLOCK).test(time) || /\b(?:pb|pr|best|at|on|in|ran)\b/.test(mention.text);
     return isClear && isRaceTime(time, mention);
   });
   const [goal] = wording.take(GOAL, (mention) => {
@@ -110,7 +113,7 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
     const isWished =
       /\b(?:want|like|get|to)(?: an?)?$/.test(mention.before) &&
       time.length > 1 &&
-      (!/ min$/.test(time) || /^by\b/.test(mention.after));
+      (!/ min$/.test(time) || /^(?:by\b|$)/.test(mention.after));
     const isClear =
       cue ??
       (isWished ||
@@ -129,22 +132,30 @@ export function readRace(wording: Wording, request: BrainRequest, running: Runni
   const known = request.memory.race;
   const cancelled = wording.take(NO_RACE).length > 0;
   const distances = wording.take(anyOf(DISTANCE));
-  const oneRun = distances.find(namesOneRun);
+  const long = distances.find(({ after }) => after.startsWith('long run'));
+  const isTooLong = long !== undefined && metresOf(long.text) > (running.maxRunM ?? Infinity);
+  // After one run was asked for, "make it 8k" is its new length.
+  const editsRun = request.memory.workout?.kind === 'run' && otherWords(wording.unread).length === 0;
+  const oneRun = distances.find(
+    (distance) => namesOneRun(distance) || (editsRun && /^\d/.test(distance.text)),
+  );
   if (oneRun && !wording.has(ASKS_FOR_WEEKS))
     return { race: { cancelled, named: false }, runM: metresOf(oneRun.text) };
   // Of several distances, the longest is the one that is still ahead.
   const [mention] = distances
     .filter(({ before, after }) => !LEADS_ELSEWHERE.test(before) && !FOLLOWS_ELSEWHERE.test(after))
     .filter(({ before, after }) => !OTHER_SPORT.test(`${lastWords(before, 2)} ${after.split(' ')[0]}`))
+    .filter(({ before, after }) => !isAside(before) || IS_DATED.test(after))
     .filter(() => !cancelled || known !== undefined)
     .sort((one, other) => metresOf(other.text) - metresOf(one.text));
   // "Gym session, I race on Sunday" asks for the session.
-  const isAside = !mention && !known && wording.has(ONE_SESSION_NOW);
-  const named = wording.has(RACE_WORD) && !isAside && (mention !== undefined || distances.length === 0);
-  const race: RaceWish = { cancelled, named, distanceM: mention && metresOf(mention.text) };
+  const asksForSession = !mention && !known && wording.has(ONE_SESSION_NOW);
+  const named =
+    wording.has(RACE_WORD) && !asksForSession && (mention !== undefined || distances.length === 0);
+  const race: RaceWish = { cancelled, named, isTooLong, distanceM: mention && metresOf(mention.text) };
 
   const isOneRun = mention && (ONE_RUN_NOW.test(wording.whole) || /^(?:run|jog)\b/.test(mention.after));
-  if (isOneRun && !BUILDS_UP.test(`${wording.unread} ${mention.text}`))
+  if (isOneRun && !IS_DATED.test(mention.after) && !BUILDS_UP.test(`${wording.unread} ${mention.text}`))
     return { race: { cancelled, named }, runM: race.distanceM };
 
   const distanceM = race.distanceM ?? known?.distanceM ?? running.recentResult?.distanceM;

@@ -1,7 +1,7 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import { METRES_PER, type DistanceUnit } from '@athlete/core/units';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
-import { MONTH } from './normalise';
+import { DAY, MONTH } from './normalise';
 import { anyOf, endsWith, lastWords, NUMBER, startsWith, type Mention, type Wording } from './wording';
 
 const MEASURED = `(?:\\d+(?:-| to | or ))?(${NUMBER}) (km|mile)`;
@@ -19,7 +19,7 @@ const WEEKLY = [
 ];
 
 const WEEK_TOTAL = anyOf(
-  `(?<=\\b(?:runs|times|days)(?: a week)?(?: [,.])? (?:(?:i|do|run|doing|about|currently|usually|totall?ing) )*)(?=(?:1[2-9]|[2-9]\\d)\\b)(?!21|42|13\\.|26\\.)${MEASURED}(?= \\.|$| total| in total| ,(?! (?:on |in )?(?:\\d|${MONTH})))`,
+  `(?<=\\b(?:runs|times|days)(?: a week| weekly)?(?: [,.])? (?:(?:i|do|run|doing|about|currently|usually|totall?ing) )*)(?=(?:1[2-9]|[2-9]\\d)\\b)(?!21|42|13\\.|26\\.)${MEASURED}(?= \\.|$| total| in total| like| same| at the moment| currently| now| ,(?! (?:on |in )?(?:\\d|${MONTH})))`,
 );
 
 const AMBITION = `want|goal|aim|aiming|target|targeting|hope|hoping|break|breaking|sub|under|get|like|love|need|trying|
@@ -49,7 +49,11 @@ const RESULTS = [
 
 const ABILITY =
   anyOf(`longest|furthest|farthest|long runs?|can(?! you| i\\b| we)|could(?! you| i\\b)|able to|manage|managed|up to|comfortable|
-  comfortably|currently|usually|ran|did|done|i run|i do|i jog|most ive|so far|finished|completed|after|recovering from|gone|puffed|gassed`);
+  comfortably|currently|usually|normally|typically|regularly|tend to|ran|did|done|i run|i do|i jog|most ive|so far|finished|completed|after|recovering from|gone|puffed|gassed`);
+/** What follows a distance that is a race to come. */
+export const IS_DATED = startsWith(
+  `(?:race )?(?:(?:on|in|is|the|${DAY}) )*(?:${MONTH}|\\d\\d?\\w* (?:of )?${MONTH}|(?<=in )\\d+ (?:weeks|months))`,
+);
 const IS_EACH_RUN = startsWith(
   'each|a time|at a time|per run|a run|(?:about )?\\d (?:x|times)|every (?:\\w*day|morning|week)',
 );
@@ -138,6 +142,7 @@ export function readRunning(wording: Wording, units: DistanceUnit): RunningReadi
         !/\b(?:want|like|hope|goal|need|plan)\b/.test(lead) &&
         !/\bnever\b/.test(lead)) ||
       /^(?:is |was )?(?:about )?(?:my |the )?(?:longest|furthest|most|limit|as far as)/.test(after);
+    if (IS_DATED.test(after) && !/\b(?:did|ran|finished|completed)\b/.test(lead)) return false;
     if (NEVER_FURTHER.test(before)) facts.longestRunM = distanceM;
     else if (CEILING.test(before) || /^(?:max|maximum|at most|tops)\b/.test(after)) facts.maxRunM = distanceM;
     else if (isAbility || IS_EACH_RUN.test(after)) facts.longestRunM = distanceM;

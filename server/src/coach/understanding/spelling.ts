@@ -5,6 +5,7 @@ const SPELLINGS = `
   min: mins minute minutes mn mns minuts minz minuets
   hour: hours hr hrs h hourse
   week: wk wek weeek weel wekk
+  weekly: wkly
   weeks: wks weks weeeks
   days: dayz dyas dys
   month: mth mnth
@@ -37,6 +38,9 @@ const SPELLINGS = `
   gym: gyms gymn gim
   plan: pln plna paln
   run: rnu
+  runs: rnus runz
+  long: lnog lng
+  the: teh
   running: runing runnin jogging
   only: onyl olny ony
   sore: soar soreness
@@ -108,7 +112,7 @@ const CORRECTABLE = `monday mondays tuesday tuesdays wednesday wednesdays thursd
 /** Real words that lie one slip from a correctable one. */
 const REAL_WORDS = new Set(
   `weakened minuet barrel marathoner marathons beginners beginning advance advances workup programs programmed
-  routines scheduled stranger strongest strongly strengthen strengths muscles ruining internal internals interval
+  routines scheduled runnings stranger strongest strongly strengthen strengths muscles ruining internal internals interval
   morality motility stretched stretches cardiac hamstring glute bicep tricep lunge lunged lunches lungs lounges
   squat squads squash squats burpee overheat overheard overheads exercised exhaust traveling vocation holidays
   easter eastern earlier harden hardest harper hardly shorten shorts shortest shooter shouted replaced expect
@@ -137,7 +141,7 @@ function correct(word: string): string {
 /** Short words, which only a dropped, doubled or swapped letter can safely stand for. */
 const SLIPPED = new Map(
   `another instead between because remove change please something anything nothing around during morning evening hotel
-  weekly month months hours times weeks bands bench chest knees wrists ankles tired missed longer quick`
+  weekly month months hours times weeks bands bench chest knees wrists ankles tired missed longer quick squat lunge plank`
     .split(/\s+/)
     .flatMap((word) =>
       [...word].slice(1, -1).flatMap((letter, before) => {

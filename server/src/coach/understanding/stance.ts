@@ -4,7 +4,7 @@ import { anyOf, endsWith, exactly, startsWith } from './wording';
 
 export const NOT =
   'no|not|never|cant|dont|doesnt|didnt|isnt|arent|wasnt|wont|havent|couldnt|wouldnt|shouldnt|mustnt|aint';
-const EXCEPTS = `without|sans|except|excluding|apart from|other than|aside from|besides|minus|instead of|rather than|
+const EXCEPTS = `(?:anything|everything) but|without|sans|except|excluding|apart from|other than|aside from|besides|minus|instead of|rather than|
   (?:sooner|rather) (?:\\w+ ){1,7}than|nothing|none|nowhere|neither|nor|unable|0`;
 const REMOVES = `(?:avoid|skip|drop|ditch|scrap|scratch|omit|ban|veto|nix|axe)(?:s|[a-z]?ing)?|(?:exclud|remov|eliminat|ignor)(?:es?|ing)|lose|bin|
   forget|stop|quit|cut the|hold the|spare me|pass on|give up|gave up|(?:cut|take|leave|rule|miss|cross|count)s? out|(?:cutting|taking|leaving) out|
@@ -24,7 +24,8 @@ const UNDONE = anyOf(`(?:${NOT})(?: (?:want|to|really|ever|please|you|dare|going
 /** Negatives that are about something else. */
 const BESIDE_THE_POINT = new RegExp(
   anyOf(`(?:no|not a|havent a) (?:idea|clue|experience|race|excuses?|matter|more than|longer than|wait)|not (?:sure|fussy|bothered|picky|much of)|dont (?:know|care)|
-    nothing (?:fancy|crazy|special|major|serious)|lose (?:\\w+ ){0,2}(?:weight|fat|kg|lb)|if not|why not`),
+    nothing (?:fancy|crazy|special|major|serious)|lose (?:\\w+ ){0,2}(?:weight|fat|kg|lb)|if not|why not|
+    never (?:\\w+ )?(?:trained|lifted|run|ran|exercised|worked out)(?: before)|not (?:very |that )?(?:sporty|fit|strong|athletic)|^(?:is |are )?(?:no good|(?:doesnt|dont) work)`),
   'g',
 );
 
@@ -39,11 +40,11 @@ export const LINKING = `(?:(?:is|are|r|was|were|i|im|its|it|now|also|both|all|al
   has|have|got|get|will|must|should|to|needs?|stays?|kept|become|becomes|completely|totally|absolutely|definitely|strictly|pretty|very|way|basically|
   still|too|so|sadly|unfortunately|often|simply|def|total|complete|big|hard(?= no| pass)|the) )*`;
 
-const VERDICTS = `(?:out|off)(?! (?:of (?:the|my|a) (?!question|picture|plan|program)|of storage|(?:of )?(?:marketplace|ebay|amazon|facebook|a friend|my \\w+|the (?!table|menu|cards|list|plan))))|banned|no go|no good|no thanks|no thank you|no way|no chance|no can|no possible|no(?=$| from| for| please| sorry)|nope|nah|pass|
+const VERDICTS = `(?:out|off)(?! (?:of (?:the|my|a) (?!question|picture|plan|program)|of storage|(?:of )?(?:marketplace|ebay|amazon|facebook|a friend|my \\w+|the (?!table|menu|cards|list|plan))))|banned|no go|no no|no good|no thanks|no thank you|no way|no chance|no can|no possible|no(?=$| from| for| please| sorry)|nope|nah|pass|
   (?:not|never|isnt|arent|aint)(?=$| (?:for me|my thing|an option|happening|possible|good|great|ok|okay|going|again|really|on|allowed|welcome|available|doable|work\\w*|ideal|please|thanks|at all|ever|any ?more|in|that|so|the|free|you)\\b)|
   (?:dont|doesnt|wont|didnt|never|no longer) (?:really )?(?:work|suit|agree|feel|like|happen|do|sit|fit|get)|cant|impossible|unavailable|gone|useless|awful|horrible|terrible|worst|evil|
   nightmare|sucks?|write off|non starter|forbidden|problem|struggle|(?:can|must|(?:have|has|needs?) to) (?:go|do 1|get (?:in|lost|stuffed)|die)`;
-const VERDICT = startsWith(`${LINKING}(?:${VERDICTS})|
+const VERDICT = startsWith(`(?!(?:i|im) (?:\\w+ )?(?:free|not (?:very|that|a|so) ))${LINKING}(?:${VERDICTS})|
   (?:(?!and )\\w+ ){0,2}(?:scare|intimidate|terrif(?:y|ie)|frighten|bore|annoy|wreck|ruin|irritate|freak|bother|kill|destroy)s? m[ey]|
   and (?:me|i) (?:dont|arent|never|have) (?:\\w+ )?(?:get|mix|agree|friends|history|got|been|on)`);
 
@@ -61,7 +62,7 @@ const TAKES_BACK = [
     `(?:(?:thats(?: that days?| those)?|theyre|its|they|those(?: days)?|that(?: days?)?|these|which|it|both) ${LINKING})(?:${VERDICTS})`,
   ),
   exactly(
-    `${LINKING}(?:no|nope|nah|never|not|no (?:thanks|thank you|way|chance|good|go|can do)|never again|pass|out|impossible|not happening|not for me|ugh|yuck)(?: please)?`,
+    `${LINKING}(?:no|nope|nah|never|not|no (?:thanks|thank you|way|chance|good|go|can do)|never again|pass|out|gone|impossible|not happening|not for me|ugh|yuck)(?: please)?`,
   ),
 ];
 

@@ -21,7 +21,7 @@ const TRAINING_TALK = wordSet(`
   lifting lifts light long lunch lunchtime lunchtimes mile min morning mornings move night nights per plan pm program
   programme quick routine run running runs schedule session sessions short split stick strength switch time times today
   tomorrow train training week weekday weekend weekly weeks weights workout workouts works monday tuesday wednesday
-  thursday friday saturday sunday band barbell equipment body`);
+  thursday friday saturday sunday band barbell bench equipment body beginner intermediate advanced`);
 
 const wordsIn = (text: string): string[] => text.match(/\b[a-z]+\b/g) ?? [];
 

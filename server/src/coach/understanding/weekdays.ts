@@ -1,9 +1,10 @@
 import { WEEKDAYS, type Weekday } from '@athlete/core/api/coachPlan';
+import { isAside } from './asides';
 import { weekdayNamed } from './dates';
 import { readDayLists, stanceOf } from './dayStance';
 import { DAY, normalise } from './normalise';
-import { JUST_THESE } from './stance';
-import { anyOf, endsWith, startsWith, Wording } from './wording';
+import { isTurnedDown, JUST_THESE } from './stance';
+import { anyOf, endsWith, startsWith, Wording, type Mention } from './wording';
 
 export interface Move {
   /** "today", "tomorrow", a weekday, or words from the session's title. */
@@ -28,6 +29,16 @@ export interface WeekdayReading {
   move?: Move;
 }
 
+export const noWeekdays = (): WeekdayReading => ({
+  on: [],
+  exclusive: false,
+  each: false,
+  off: [],
+  freed: [],
+  runDays: [],
+  liftDays: [],
+});
+
 const RANGE = `(${DAY}) (?:to|through|thru|till|until) (${DAY})`;
 
 function daysIn(text: string): Weekday[] {
@@ -45,7 +56,7 @@ function daysIn(text: string): Weekday[] {
 const NEAR = `${DAY}|today|tomorrow`;
 const MOVES = [
   anyOf(
-    `(?:move|shift|push|reschedule|bump|put|postpone|do|switch|change) (?:my |the |this )*(${NEAR}|\\w+)(?: \\w+){0,3}? (?:to|until|on|onto) (?:this |next )?(${NEAR})`,
+    `(?:move|shift|push|reschedule|bump|put|postpone|do|switch|change) (?:my |the |this )*(${NEAR}|[\\w#]+)(?: [\\w#]+){0,3}? (?:to|until|on|onto) (?:this |next )?(${NEAR})`,
   ),
   anyOf(
     `(?:swap|switch|flip|exchange|trade) (?:my |the |this )*(${NEAR})(?: \\w+){0,2}? (?:and|with|for) (?:the )?(${NEAR})`,
@@ -56,12 +67,18 @@ const MOVES = [
   anyOf(`do (?:my |the )*(${NEAR})(?: \\w+){0,2}? (${NEAR}) instead`),
 ];
 const MOVABLE = anyOf(`${NEAR}|legs?|upper|lower|push|pull|tempo|intervals?|hills?|it|that`);
+/** What a move speaks of. An earlier reader may have taken the word, as in "move leg day". */
+function movedIn({ text, original, groups: [from = ''] }: Mention): string {
+  const start = text.indexOf(from, text.indexOf(' '));
+  return original.slice(start, start + from.length);
+}
+
 const LONG_RUN = [
   anyOf(
-    `long (?:runs?|day(?! at| in| of))(?: (?:from|on) ${DAY}(?= to))?(?: (?:is|are|on|to|for|day|should|be|must|always|go|goes|needs?|has|stays?|the|a|,|#+|moved?|preferably|ideally|over|happen|every|each|please|do|it|put|works?|best|falls?|lands?|weekday|weekend|at|only|can|i|will|would|like|want|prefer|usually|kept|of|week))* (${DAY})(?: (?:instead of|not|rather than) ${DAY})?`,
+    `long (?:runs?|day(?! at| in| of))(?: (?:from|on) ${DAY}(?= to))?(?: (?:is|are|on|to|for|day|should|be|must|always|go|goes|needs?|has|stays?|the|a|,|#+|moved?|preferably|ideally|over|happen|every|each|please|do|it|put|works?|best|falls?|lands?|weekday|weekend|at|only|can|i|will|would|like|want|prefer|usually|kept|of|week|have))* (${DAY})(?: (?:instead of|not|rather than) ${DAY})?`,
   ),
   anyOf(
-    `(${DAY})(?: (?:is|are|for|my|the|as|mornings?|works?|would|be|suits?|me|better|best|#+|i|do|to|a|being|good|easiest|ideal|day|when|can|fit|in|free|only|usually|always|reserved|kept))* long (?:runs?|day(?! at| in| of))`,
+    `(${DAY})(?: (?:is|are|for|my|the|as|mornings?|works?|would|be|suits?|me|better|best|#+|i|do|to|a|being|good|easiest|ideal|day|when|can|fit|in|free|only|usually|always|reserved|kept))* long(?: runs?| day(?! at| in| of)|(?= [,.]|$))`,
   ),
   anyOf(`(${DAY})(?: (?!${DAY})[\\w,]+){0,12} long runs? (?:there|then|(?:on )?that day)`),
 ];
@@ -76,7 +93,10 @@ const OTHER_DAYS = anyOf(
   '(?:on|the|\\d) (?:other|remaining) days(?! (?:are )?(?:off|rest))|around (?:that|those|them|it)|not (?:those|these|then)|(?:nothing|no \\w+|cant \\w+)(?: on)? (?:that day|those days)',
 );
 const LIFTS_OR_RUNS = anyOf('run|runs|lift|gym|train|only|workout');
-const RECALLS = anyOf('did|ran|was|were|had|went|trained|raced|lifted|played|used to|benched|squatted');
+const TRAINS = anyOf('run|runs|lift|gym|train|workout|sessions?|days?|plan|x|times');
+const RECALLS = anyOf(
+  'did|ran|was|were|had|went|(?<!never )trained|raced|lifted|played|used to|benched|squatted',
+);
 
 /** "Or Thursdays" carries on from "no Mondays". */
 function continuesExclusion(text: string, previous?: string): boolean {
@@ -86,23 +106,19 @@ function continuesExclusion(text: string, previous?: string): boolean {
 
 /** `sessions` is how many a week the message asks for, and `previous` is the athlete's last one, as typed. */
 export function readWeekdays(wording: Wording, sessions = 2, previous?: string): WeekdayReading {
-  const reading: WeekdayReading = {
-    on: [],
-    exclusive: false,
-    each: false,
-    off: [],
-    freed: [],
-    runDays: [],
-    liftDays: [],
-  };
-
-  if (/\blong runs?\b/.test(wording.unread)) wording.take(anyOf(`(?:than|instead of|not on|from) ${DAY}`));
+  const reading = noWeekdays();
+  if (/\blong runs?\b/.test(wording.unread))
+    wording.take(anyOf(`(?:than|instead of|from) ${DAY}|(?<=long runs? )not on ${DAY}`));
   const [longRun] = LONG_RUN.flatMap((pattern) =>
     wording.take(
       pattern,
       ({ before, after, text }) =>
+        !isAside(before) &&
         !endsWith('no|missed(?: \\w+)?|skipped(?: \\w+)?|after|from').test(before) &&
-        !(text.includes(',') && startsWith('(?:is )?(?:off|out|rest)').test(after)),
+        !(
+          text.includes(',') &&
+          (/#|,.*,/.test(text) || isTurnedDown(after) || startsWith('(?:is )?rest').test(after))
+        ),
     ),
   );
   if (longRun) reading.longRunDay = weekdayNamed(longRun.groups[0] ?? '');
@@ -110,27 +126,36 @@ export function readWeekdays(wording: Wording, sessions = 2, previous?: string):
   const [move] = MOVES.flatMap((pattern) =>
     wording.take(
       pattern,
-      ({ groups: [from = ''], text }) =>
-        MOVABLE.test(from) && !new RegExp(`^do ${DAY} (?:to|until) `).test(text),
+      (mention) =>
+        MOVABLE.test(movedIn(mention)) && !new RegExp(`^do ${DAY} (?:to|until) `).test(mention.text),
     ),
   );
   if (move) {
-    const [from = '', to = ''] = move.groups;
     reading.move = {
-      from,
-      to,
+      from: movedIn(move),
+      to: move.groups[1] ?? '',
       everyWeek: !anyOf('this|today|tomorrow|it|that').test(`${move.text} ${move.after}`),
     };
   }
 
   wording.take(NOT_A_PLAN_DAY);
+  // "Camping this weekend" sets the scene.
+  wording.take(
+    anyOf('this weekend'),
+    ({ before, after }) =>
+      !/\b(?:cant|no|not|off|out|away|busy|only)\b/.test(`${before} ${after}`) &&
+      !TRAINS.test(`${before} ${after}`),
+  );
   const listings = readDayLists(wording);
   // In "Monday gym, Tuesday run" the kind comes after its days, as the first of them shows.
   const kindsFollow = listings.length > 1 && listings[0]?.before === '';
+  const unmarked: Weekday[] = [];
   for (const listing of listings) {
     const days = daysIn(listing.text);
     const isTaken =
       continuesExclusion(wording.whole, previous) ||
+      // "Fridays are fine, it's Mondays".
+      (reading.freed.length > 0 && /^its(?: actually)?$/.test(listing.before)) ||
       (reading.off.length === 0 &&
         OTHER_DAYS.test(wording.whole) &&
         !LIFTS_OR_RUNS.test(listing.before) &&
@@ -144,6 +169,13 @@ export function readWeekdays(wording: Wording, sessions = 2, previous?: string):
       !/\b(?:only|thinking|hoping|can)\b/.test(listing.before)
     )
       continue;
+    if (
+      stance === 'on' &&
+      !listing.led &&
+      !listing.followed &&
+      !TRAINS.test(`${listing.before} ${listing.after}`)
+    )
+      unmarked.push(...days);
     reading[stance].push(...days);
     if (stance !== 'on') continue;
     const clause = `${listing.before} ${listing.after}`;
@@ -158,6 +190,16 @@ export function readWeekdays(wording: Wording, sessions = 2, previous?: string):
     if (isFor('lift|lifts|lifting|gym|weights|strength')) reading.liftDays.push(...days);
     if (isFor('run|runs|running')) reading.runDays.push(...days);
   }
+  // A day that is ruled out is not asked for by merely being named again.
+  reading.on = reading.on.filter(
+    (day) =>
+      !(
+        unmarked.includes(day) &&
+        reading.off.includes(day) &&
+        listings.length > 1 &&
+        unmarked.every((each) => reading.off.includes(each))
+      ),
+  );
   if (reading.longRunDay && reading.on.length > 0) reading.on.push(reading.longRunDay);
   reading.on = WEEKDAYS.filter((day) => reading.on.includes(day));
   return reading;

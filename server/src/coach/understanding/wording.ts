@@ -124,6 +124,29 @@ export interface Listing<Stance> extends Mention {
   followed?: Stance;
 }
 
+// Dictated or hurried messages run their thoughts together, so a thought also ends where the next plainly begins.
+const NEW_SUBJECT = compiled(
+  `(?<!\\b(?:that|if|when|which|where|what|all|can|could|should|do|days?|evenings?|mornings?|nights?|times?|thing|anything|nothing|wish|think|way|as|^and)) (?=(?:i|im|ive|id|we)\\b(?! mean)|my \\w+ (?:is|are|go|goes)\\b)`,
+);
+const ANOTHER_THING = compiled(
+  `^.*(?:(?<!^(?:i|we) (?:(?!hate|love|want)\\w+ )?#*)#|(?:mon|tues|wednes|thurs|fri|satur|sun)day|weekend)(?= |$)(?! ?(?:or|nor|but|bar|on|with|for|at|in|using|from|to|of|every|is|are)\\b)`,
+);
+const ABOUT_ANOTHER_THING = compiled(
+  `^(?:(?:i|im|ive) (?:\\w+ )?(?:dont|cant|only|have|got|hate|love|want)|ive|no|nothing|without|not on)\\b(?: [a-z]+){0,4} #|^(?:i|im|ive) #{12}`,
+);
+
+/** The words before and after a mention that are about it, and not about something that another reader took. */
+function ownWords({ index, text, before, after }: Mention, unread: string): [before: string, after: string] {
+  const thought = before.split(NEW_SUBJECT).at(-1) ?? '';
+  const spoken = ANOTHER_THING.exec(unread.slice(0, index).trimEnd().slice(-thought.length))?.[0] ?? '';
+  const [rest = ''] = after.split(NEW_SUBJECT);
+  const start = index + text.length + 1;
+  const isElsewhere = ABOUT_ANOTHER_THING.test(unread.slice(start, start + rest.length));
+  return [thought.slice(spoken.length).trim(), isElsewhere ? '' : rest];
+}
+
+const LEAD_IN = /\b(?:and|with|no(?! (?:good|go)\b)|not|never|without|except|just|instead of)\b.*$/;
+
 /** Makes a reader of lists such as "monday , wednesday or friday", which share what is said about them. */
 export function listReader<Stance>(
   item: string,
@@ -135,15 +158,17 @@ export function listReader<Stance>(
   const list = new RegExp(`${one}(?:${joint}${one})*`);
   const anItem = new RegExp(one);
 
-  return (wording) =>
-    wording.take(list).flatMap((whole): Listing<Stance>[] => {
+  return (wording) => {
+    const { unread } = wording;
+    return wording.take(list).flatMap((whole): Listing<Stance>[] => {
       // "no monday , i mean tuesday" says of the second what was said of the first.
       const mention = { ...whole, text: whole.text.replace(/^.* i mean /, '') };
+      const [ownBefore, ownAfter] = ownWords(whole, unread);
       // The words between two lists in one clause lead to the second if they can: "no monday only friday".
-      const before = (mention.before.split(anItem).at(-1) ?? '').trim();
-      const [untilNext = '', ...later] = mention.after.split(anItem);
+      const before = (ownBefore.split(anItem).at(-1) ?? '').trim();
+      const [untilNext = '', ...later] = ownAfter.split(anItem);
       const after = (later.length > 0 ? untilNext.replace(LEAD_IN, '') : untilNext).trim();
-      const next = later.length > 0 || anItem.test(mention.next) ? '' : mention.next;
+      const next = later.length > 0 || anItem.test(whole.next) ? '' : whole.next;
       const led = cues.before(before);
       const followed = cues.after(after);
 
@@ -157,6 +182,5 @@ export function listReader<Stance>(
         { ...mention, text: mention.text.slice(comma + 3), before: '', after, next, followed },
       ];
     });
+  };
 }
-
-const LEAD_IN = /\b(?:and|with|no(?! (?:good|go)\b)|not|never|without|except|just|instead of)\b.*$/;
