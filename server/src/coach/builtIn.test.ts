@@ -2,7 +2,7 @@ import { coachMemorySchema } from '@athlete/core/api/coachPlan';
 import { daysBetween } from '@athlete/core/calendar';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { ask, followUp } from '../../test/coach/conversation';
+import { ask, converse, followUp } from '../../test/coach/conversation';
 import { findNote, NOTES } from './answers/findNote';
 import { givesMedicalAdvice } from './guard/modelOutput';
 import { normalise } from './understanding/normalise';
@@ -34,6 +34,16 @@ describe('what a coach would expect', () => {
     );
     const distances = longRuns?.map(({ distanceM = 0 }) => distanceM) ?? [];
     expect(distances.at(-1)).toBe(Math.max(...distances));
+  });
+
+  it("trains a runner's legs on one of two gym days", () => {
+    const { plan } = ask('half marathon on April 18, 3 runs and 2 gym days, 25 km a week');
+    expect(plan!.sessions.slice(0, 5).map(({ title }) => title)).toContain('Full body');
+  });
+
+  it('works towards a first pull-up with negatives', () => {
+    const names = exercisesOf('3 days, pull up bar, want my first pull up').map(({ name }) => name);
+    expect(names[0]).toBe('Negative Pull-Up');
   });
 
   it('gives five sets of five for 5x5', () => {
@@ -180,6 +190,47 @@ describe('race plans', () => {
     const { text, plan } = ask('3 runs a week, I do 15 miles a week at 9:30/mile', { units: 'mi' });
     expect([text, ...plan!.sessions.map(({ note }) => note)].join(' ')).not.toMatch(/\bkm\b/);
     expect(plan!.sessions.find(({ runKind }) => runKind === 'long')!.note).toContain('9:30 /mi');
+  });
+});
+
+describe('answering the question that the coach asked', () => {
+  it('takes a yes as the offer, and keeps the rest of the request', () => {
+    const [, reply] = converse(['5 days a week, weekends only, dumbbells, 30 min', 'yes please']);
+    expect(reply!.memory).toMatchObject({ daysPerWeek: 2, minutesPerSession: 30, equipment: ['dumbbell'] });
+  });
+
+  it('starts afresh where the answer is a new request that settles nothing', () => {
+    const [, reply] = converse(['10k on Feb 30', 'what is a tempo run?']);
+    expect(reply).toMatchObject({ text: expect.stringContaining('comfortably hard'), memory: {} });
+  });
+});
+
+describe('questions', () => {
+  it.each([
+    ['whats 5:30 per km in miles', '8:51 /mi'],
+    ['what pace is 12 km/h?', '5:00 /km'],
+    ['what pace is a 4 hour marathon', '5:41 /km'],
+    ['if I run 5:00/km how long will a half take', '1:45:29'],
+    ['how many km is 10 miles', '16.1 km'],
+    ['225 lb in kg', '102.1 kg'],
+    ['how do I do a bird dog', 'hands and knees'],
+  ])('answers %j with %j', (question, answer) => {
+    expect(ask(question).text).toContain(answer);
+  });
+
+  it.each([
+    'Is 3 days a week with dumbbells enough to build muscle?',
+    'How do I stop nipple rub in a marathon?',
+    'Butt wink: does it matter?',
+    'Can I have chocolate every day and still lose weight?',
+  ])('plans and remembers nothing for %j', (question) => {
+    expect(ask(question)).toEqual({ text: expect.any(String), memory: {} });
+  });
+
+  it('says so when its note is only near the question', () => {
+    expect(ask('Do magnetic bracelets or copper socks improve sleep?').text).toMatch(
+      /^I have no note on exactly that/,
+    );
   });
 });
 

@@ -13,3 +13,18 @@ export function followUp(earlier: Draft, text: string, overrides: Partial<BrainR
 
 export const ask = (text: string, overrides: Partial<BrainRequest> = {}): Draft =>
   builtInReply(aRequest(text, overrides));
+
+/** The reply to each of `messages`, with the memory, plan and turns carried along as the route carries them. */
+export function converse(messages: string[], overrides: Partial<BrainRequest> = {}): Draft[] {
+  let request = aRequest('', overrides);
+  return messages.map((text) => {
+    const reply = builtInReply({ ...request, text });
+    request = {
+      ...request,
+      memory: reply.memory,
+      plan: reply.plan ?? request.plan,
+      turns: [...(request.turns ?? []), { role: 'user', text }, { role: 'coach', text: reply.text }],
+    };
+    return reply;
+  });
+}
