@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { leg } from '../core/test/traces';
 import { aWorkout } from '../server/test/training';
+import { accessFaults } from './support/access';
 import { button, createAthlete, enterEmailAndCode, shown, signIn, tab } from './support/athletes';
 import { expect, test } from './support/fixtures';
 import { openRecorder, playFixes, simulateGps, startRun } from './support/gps';
@@ -59,6 +60,7 @@ test('a second tab leaves a run alone, reads posts, and takes over once the firs
   await tab(second, 'Train').click();
   await expect(inUseElsewhere(second)).toBeVisible();
   await expect(button(second, /Run interrupted/)).toBeHidden();
+  await expect.poll(() => accessFaults(second)).toEqual([]);
 
   const fixes = leg({ metres: 200, seconds: 60 });
   await playFixes(page, fixes);

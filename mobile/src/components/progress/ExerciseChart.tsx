@@ -3,7 +3,7 @@ import { daysBetween, describeDate } from '@athlete/core/calendar';
 import { exerciseKey } from '@athlete/core/exercises/names';
 import { EXERCISE_MEASURES, type ExerciseMeasure } from '@athlete/core/progress/records';
 import { describeMeasure, MEASURE_LABELS } from '@athlete/core/progress/wording';
-import { weightIn } from '@athlete/core/units';
+import { METRES_PER, weightIn, type UnitChoice } from '@athlete/core/units';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { AxisKind } from '@/components/charts/axis';
 import { Chart } from '@/components/charts/Chart';
@@ -13,13 +13,42 @@ import { useUnits } from '@/hooks/account';
 import { useOpenEntry } from '@/hooks/openEntry';
 import { TrendChooser } from './TrendChooser';
 
-const AXES: Record<ExerciseMeasure, AxisKind> = {
-  weightKg: 'decimal',
-  estimatedMaxKg: 'decimal',
-  reps: 'whole',
-  seconds: 'clock',
-  distanceM: 'whole',
-};
+interface Scale {
+  title: string;
+  axis: AxisKind;
+  plot: (value: number) => number;
+}
+
+const asItIs = (value: number): number => value;
+
+/** The axis is in the unit of the readings: a carry's distance in metres, and a ride's in kilometres or miles. */
+function scaleFor(
+  measure: ExerciseMeasure,
+  trend: ExerciseTrend | undefined,
+  { units, weightUnit }: UnitChoice,
+): Scale {
+  switch (measure) {
+    case 'weightKg':
+    case 'estimatedMaxKg':
+      return {
+        title: `Exercise weight (${weightUnit})`,
+        axis: 'decimal',
+        plot: (kg) => weightIn(kg, weightUnit),
+      };
+    case 'reps':
+      return { title: 'Exercise reps', axis: 'whole', plot: asItIs };
+    case 'seconds':
+      return { title: 'Exercise time', axis: 'clock', plot: asItIs };
+    case 'distanceM':
+      return trend?.points.some(({ distanceM = 0 }) => distanceM >= METRES_PER.km)
+        ? {
+            title: `Exercise distance (${units})`,
+            axis: 'decimal',
+            plot: (metres) => metres / METRES_PER[units],
+          }
+        : { title: 'Exercise distance (m)', axis: 'whole', plot: asItIs };
+  }
+}
 
 export function ExerciseChart({ trends }: { trends: readonly ExerciseTrend[] }): ReactElement {
   const choice = useUnits();
@@ -30,7 +59,7 @@ export function ExerciseChart({ trends }: { trends: readonly ExerciseTrend[] }):
   const trend = trends.find(({ name }) => exerciseKey(name) === exerciseKey(wantedName)) ?? trends[0];
   const measures = EXERCISE_MEASURES.filter((measure) => trend?.points.some((point) => measure in point));
   const measure = measures.find((offered) => offered === wantedMeasure) ?? measures[0] ?? 'weightKg';
-  const isWeight = AXES[measure] === 'decimal';
+  const { title, axis, plot } = useMemo(() => scaleFor(measure, trend, choice), [measure, trend, choice]);
 
   const points = useMemo(() => {
     const sessions = trend?.points ?? [];
@@ -42,7 +71,7 @@ export function ExerciseChart({ trends }: { trends: readonly ExerciseTrend[] }):
         : {
             workoutId,
             x: daysBetween(first, date),
-            y: isWeight ? weightIn(value, choice.weightUnit) : value,
+            y: plot(value),
             get tick() {
               return describeDate(date, tickStyle);
             },
@@ -54,13 +83,13 @@ export function ExerciseChart({ trends }: { trends: readonly ExerciseTrend[] }):
             },
           },
     );
-  }, [trend, measure, isWeight, choice]);
+  }, [trend, measure, plot, choice]);
 
   return (
     <Chart
-      title={isWeight ? `Exercise weight (${choice.weightUnit})` : 'Exercise progress'}
+      title={title}
       form="line"
-      axis={AXES[measure]}
+      axis={axis}
       tone="accent"
       points={points}
       emptyMessage="Log some sets in this period to follow an exercise here."

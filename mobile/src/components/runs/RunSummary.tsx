@@ -18,7 +18,7 @@ import { FinishedMap } from './FinishedMap';
 import { RaceCard } from './RaceCard';
 import { WriteWarning } from './RecordingWarnings';
 import { RouteAnalysis } from './RouteAnalysis';
-import { RunHeadline } from './RunTotals';
+import { RunHeadline } from './RunFigures';
 
 /** With less of the time measured than this, the distance is in doubt. */
 const TRUSTED_SHARE = 0.75;

@@ -13,7 +13,7 @@ import { showFailure, showToast } from '@/stores/toast';
 import { training } from '@/stores/training/store';
 import { CutSlider } from './CutSlider';
 import { FinishedMap } from './FinishedMap';
-import { RunTotals } from './RunTotals';
+import { RunTotals } from './RunFigures';
 
 const LEAST_KEPT_SEC = 10;
 

@@ -21,7 +21,7 @@ export function InAnotherTab({ title, isTab }: { title: string; isTab: boolean }
       <EmptyNotice
         icon="browsers-outline"
         title="In use in another tab"
-        message="Training works in one tab at a time. A workout in progress comes with you, and a run waits for Resume."
+        message="Training, drafts and settings work in one tab at a time. A workout in progress comes with you, and a run waits for Resume."
       >
         <Button label="Use here" onPress={() => tabs.takeOverStore()} />
       </EmptyNotice>

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '@/hooks/account';
 import { space } from '@/theme';
-import { Card } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 
 export function DoneExercise({ name, sets }: WorkoutExercise): ReactElement {
   const units = useUnits();

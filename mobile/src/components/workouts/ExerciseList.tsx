@@ -7,11 +7,11 @@ import { StyleSheet } from 'react-native';
 import { useDraft, usePastExercises } from '@/hooks/workoutDrafts';
 import { useTrainingStore } from '@/stores/training/store';
 import { changeDraft } from '@/stores/workoutDrafts';
-import { Button } from '../ui/Button';
-import { ChoiceChip } from '../ui/Chip';
-import { EmptyNotice } from '../ui/EmptyNotice';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { ChoiceChip } from '@/components/ui/Chip';
+import { EmptyNotice } from '@/components/ui/EmptyNotice';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { ExerciseTable } from './ExerciseTable';
 
 const SUGGESTIONS = { toBegin: 10, toGoOn: 3 };

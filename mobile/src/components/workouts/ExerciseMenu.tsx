@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { editExercise, useDraft, type ExercisePlace } from '@/hooks/workoutDrafts';
 import { changeDraft } from '@/stores/workoutDrafts';
-import { MenuSheet } from '../ui/MenuSheet';
+import { MenuSheet } from '@/components/ui/MenuSheet';
 import { listActions } from './listActions';
 
 type MenuProps = ExercisePlace & { onClose: () => void };

@@ -8,9 +8,9 @@ import { useUnits } from '@/hooks/account';
 import { useDraft } from '@/hooks/workoutDrafts';
 import { LIVE_SLOT } from '@/stores/workoutDrafts';
 import { space, TEXT_GROWTH, type Ink } from '@/theme';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { Elapsed } from './Clocks';
 
 function Figure({ label, ink, children }: { label: string; ink?: Ink; children: ReactNode }): ReactElement {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { LIVE_SLOT, useDraftStore } from '@/stores/workoutDrafts';
-import { ActivityBanner } from '../ui/ActivityBanner';
+import { ActivityBanner } from '@/components/ui/ActivityBanner';
 import { Elapsed, RestLeft } from './Clocks';
 
 export function LiveWorkoutBanner(): ReactElement | null {

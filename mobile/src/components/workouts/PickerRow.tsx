@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUnits } from '@/hooks/account';
 import { colors, space } from '@/theme';
-import { Chip } from '../ui/Chip';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 
 function describeTraits(name: string): string {
   const known = findExercise(name);

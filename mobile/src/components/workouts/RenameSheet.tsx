@@ -12,12 +12,12 @@ import { useState, type ReactElement } from 'react';
 import { showFailure, showToast } from '@/stores/toast';
 import { training, useTrainingStore } from '@/stores/training/store';
 import { changeDraft, LIVE_SLOT } from '@/stores/workoutDrafts';
-import { Button } from '../ui/Button';
-import { ChoiceChip } from '../ui/Chip';
-import { Field } from '../ui/Field';
-import { Notice } from '../ui/Notice';
-import { Row } from '../ui/Row';
-import { Sheet } from '../ui/Sheet';
+import { Button } from '@/components/ui/Button';
+import { ChoiceChip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
 
 const MAX_SUGGESTIONS = 4;
 

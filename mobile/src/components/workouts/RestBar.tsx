@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDraft } from '@/hooks/workoutDrafts';
 import { changeDraft, LIVE_SLOT } from '@/stores/workoutDrafts';
 import { colors, radius, space, TEXT_GROWTH, tones } from '@/theme';
-import { Button } from '../ui/Button';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Fill, Row } from '../ui/Row';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Fill, Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { RestLeft, useRestLeftMs } from './Clocks';
 
 const STEP_SEC = 15;

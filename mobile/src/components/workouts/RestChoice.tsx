@@ -3,11 +3,11 @@ import { REST_CHOICES } from '@athlete/core/workouts/rest';
 import { useState, type ReactElement } from 'react';
 import { restSecFor } from '@/hooks/workoutDrafts';
 import { chooseRest, useDraftStore } from '@/stores/workoutDrafts';
-import { Button } from '../ui/Button';
-import { ChoiceChip } from '../ui/Chip';
-import { Row } from '../ui/Row';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Button } from '@/components/ui/Button';
+import { ChoiceChip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 
 const describeRest = (seconds: number): string => (seconds === 0 ? 'Off' : describeClock(seconds));
 

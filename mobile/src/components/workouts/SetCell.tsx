@@ -5,8 +5,8 @@ import { Platform, StyleSheet } from 'react-native';
 import { useUnits } from '@/hooks/account';
 import { editExercise, type ExercisePlace } from '@/hooks/workoutDrafts';
 import { draftIn } from '@/stores/workoutDrafts';
-import { colors, space, TEXT_GROWTH } from '@/theme';
-import { Input } from '../ui/Input';
+import { colors, space, TEXT_GROWTH, typeScale } from '@/theme';
+import { Input } from '@/components/ui/Input';
 import { columnName, setTable } from './setTable';
 
 // Number pads have no colon, which a time needs.
@@ -20,6 +20,9 @@ const KEYPADS = {
 // On Android, a drag that begins on a centred single-line box does not scroll the page.
 const LETS_PAGE_SCROLL =
   Platform.OS === 'android' && ({ multiline: true, submitBehavior: 'blurAndSubmit' } as const);
+
+/** Longer text, such as 1:35:00, is set smaller to fit a narrow phone. */
+const ROOMY_LENGTH = 5;
 
 interface SetCellProps extends ExercisePlace {
   setId: number;
@@ -45,6 +48,7 @@ export function SetCell({
 }: SetCellProps): ReactElement {
   const units = useUnits();
   const scale = scaleOf(field, fields, units);
+  const shown = cellText(field, cell, scale);
   // Chosen at the first keystroke, since half a number may match other sets by chance.
   const followers = useRef<number[]>(undefined);
 
@@ -67,7 +71,7 @@ export function SetCell({
       label={`${setName} ${columnName(field, units)}`}
       {...KEYPADS[field]}
       {...LETS_PAGE_SCROLL}
-      value={cellText(field, cell, scale)}
+      value={shown}
       placeholder={field === 'seconds' ? (scale === 1 ? 'sec' : 'min') : '–'}
       invalid={invalid}
       selectTextOnFocus
@@ -77,7 +81,7 @@ export function SetCell({
       onChangeText={type}
       onFocus={() => onTyping(true)}
       onBlur={leave}
-      style={[setTable.cell, styles.input, done && styles.done]}
+      style={[setTable.cell, styles.input, shown.length > ROOMY_LENGTH && styles.long, done && styles.done]}
     />
   );
 }
@@ -90,5 +94,6 @@ const styles = StyleSheet.create({
     fontWeight: '700',
     fontVariant: ['tabular-nums'],
   },
+  long: { fontSize: typeScale.small.fontSize },
   done: { backgroundColor: colors.clear, borderColor: colors.clear },
 });

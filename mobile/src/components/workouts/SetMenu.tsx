@@ -1,7 +1,7 @@
 import { changeSet } from '@athlete/core/workouts/edits';
 import type { ReactElement } from 'react';
 import { editExercise, useDraftExercise, type ExercisePlace } from '@/hooks/workoutDrafts';
-import { MenuSheet } from '../ui/MenuSheet';
+import { MenuSheet } from '@/components/ui/MenuSheet';
 import { listActions } from './listActions';
 
 interface SetMenuProps extends ExercisePlace {

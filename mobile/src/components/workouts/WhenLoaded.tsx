@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { training, useTrainingStore } from '@/stores/training/store';
 import { loadDrafts, useDraftStore } from '@/stores/workoutDrafts';
-import { LoadFailure } from '../ui/LoadFailure';
-import { Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
+import { LoadFailure } from '@/components/ui/LoadFailure';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 
 const UNREADABLE = new Error('The training on this device could not be read.');
 

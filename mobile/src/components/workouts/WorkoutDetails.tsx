@@ -7,12 +7,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDraft } from '@/hooks/workoutDrafts';
 import { changeDraft, LIVE_SLOT } from '@/stores/workoutDrafts';
 import { space } from '@/theme';
-import { Card } from '../ui/Card';
-import { ChoiceChip } from '../ui/Chip';
-import { DateField } from '../ui/DateField';
-import { Field } from '../ui/Field';
-import { Labelled } from '../ui/Labelled';
-import { Row } from '../ui/Row';
+import { Card } from '@/components/ui/Card';
+import { ChoiceChip } from '@/components/ui/Chip';
+import { DateField } from '@/components/ui/DateField';
+import { Field } from '@/components/ui/Field';
+import { Labelled } from '@/components/ui/Labelled';
+import { Row } from '@/components/ui/Row';
 
 export function WorkoutDetails({ slot }: { slot: string }): ReactElement | null {
   const problems = useDraft(slot, detailProblems);

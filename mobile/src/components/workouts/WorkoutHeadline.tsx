@@ -6,7 +6,7 @@ import { describeMinutes } from '@athlete/core/units';
 import { TYPE_LABELS } from '@athlete/core/workouts/titles';
 import type { ReactElement } from 'react';
 import { useUnits } from '@/hooks/account';
-import { EntryHeadline } from '../log/EntryHeadline';
+import { EntryHeadline } from '@/components/log/EntryHeadline';
 
 /** A workout's title and its four figures. */
 export function WorkoutHeadline({ workout }: { workout: WorkoutEntry }): ReactElement {

@@ -1,6 +1,6 @@
 import { moveItem, removeItem, restoreItem } from '@athlete/core/workouts/edits';
 import { showToast } from '@/stores/toast';
-import type { MenuItem } from '../ui/MenuSheet';
+import type { MenuItem } from '@/components/ui/MenuSheet';
 
 /** The menu entries that sets and exercises share: move up, move down, and remove with Undo. */
 export function listActions<Item extends { id: number }>(

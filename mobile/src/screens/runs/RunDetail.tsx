@@ -7,7 +7,7 @@ import { FinishedMap } from '@/components/runs/FinishedMap';
 import { MissingEntry } from '@/components/log/MissingEntry';
 import { RouteAnalysis } from '@/components/runs/RouteAnalysis';
 import { MAP_HEIGHT } from '@/components/runs/RouteMap';
-import { RunHeadline } from '@/components/runs/RunTotals';
+import { RunHeadline } from '@/components/runs/RunFigures';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';

@@ -1,5 +1,6 @@
 import { shiftDate } from '@athlete/core/calendar';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { METRES_PER } from '@athlete/core/units';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { training } from '@/stores/training/store';
 import { runOn, workoutOn } from '../../../../core/test/entries';
 import { launchApp, press, signInNewAthlete, typeInto } from '../../../test/app';
@@ -47,6 +48,20 @@ test('Progress hands Skia its marks, and a tap reads a point', async () => {
   fireEvent(plot, 'responderGrant', touch);
   fireEvent(plot, 'responderRelease', touch);
   expect(screen.getByText('Wed 30 Dec 2026')).toBeOnTheScreen();
+});
+
+test('an exercise’s distance is charted in the athlete’s unit', async () => {
+  await openTrainWithHistory();
+  const ride = (date: string, miles: number) =>
+    workoutOn(date, [{ name: 'Cycling', sets: [{ distanceM: miles * METRES_PER.mi, seconds: 3_600 }] }]);
+  await act(() =>
+    training.saveWorkouts([ride('2027-01-02', 11), ride('2027-01-03', 14), ride('2027-01-04', 19)]),
+  );
+  await press('Progress', 'tab');
+
+  const plot = await screen.findByRole('img', { name: /^Exercise distance \(mi\)/ });
+  fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  expect(within(plot).getByText('20', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('the calendar marks the days trained, and Records lists the bests', async () => {
