@@ -5,11 +5,24 @@ import { failover } from './failover';
 import { fuzz } from './fuzz';
 import { kills } from './kills';
 import { database, disk, mail, media, model } from './outages';
+import { proxy, tls } from './proxy';
 import { sockets } from './sockets';
 import type { Drill } from './support';
 
 const DRILL_LIMIT_MS = 5 * 60_000;
-const drills: Record<string, Drill> = { kills, database, media, mail, model, disk, failover, sockets, fuzz };
+const drills: Record<string, Drill> = {
+  kills,
+  database,
+  media,
+  mail,
+  model,
+  disk,
+  failover,
+  sockets,
+  fuzz,
+  proxy,
+  tls,
+};
 
 const named = process.argv.slice(2);
 if (named.some((name) => !(name in drills))) {

@@ -1,14 +1,15 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function startMailbox(port: number) {
+export async function startMailbox(port: number, options?: SMTPServerOptions) {
   const mails: { to: string; raw: string }[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    ...options,
     onData(stream, { envelope }, done) {
       void text(stream).then((raw) => {
         mails.push({ to: envelope.rcptTo.map(({ address }) => address).join(), raw });
@@ -16,6 +17,8 @@ export async function startMailbox(port: number) {
       });
     },
   });
+  // Such as a client's refusal of the certificate.
+  smtp.on('error', () => {});
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
   return {
     port,
