@@ -2,7 +2,7 @@ import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import { suggestAlternatives } from './answers/alternatives';
 import { convert } from './answers/conversions';
 import { describeExercise } from './answers/exerciseFacts';
-import { findNote } from './answers/findNote';
+import { findNote, type Found } from './answers/findNote';
 import { answerWithNumbers, reviewIfRelevant } from './answers/nextSteps';
 import { intentOf, type PlanIntent } from './conversation/intent';
 import { makePlan, sessionsAhead } from './conversation/makePlan';
@@ -12,10 +12,10 @@ import { stillTrue } from './conversation/remember';
 import { changesPlan, describesTraining, some } from './conversation/signals';
 import { readingsOfAnswer } from './conversation/unanswered';
 import { paragraphs, sentences } from './phrases';
-import { briefFor } from './planning/brief';
+import { briefFor, type Brief } from './planning/brief';
 import { describeSession } from './planning/changes';
 import type { BrainRequest, Draft } from './request';
-import { sessionsIn } from './understanding/counts';
+import { sessionsIn } from './understanding/figures';
 import { understand, type Wishes } from './understanding/understand';
 import { subjectWords } from './understanding/vocabulary';
 import { anyOf, exactly } from './understanding/wording';
@@ -28,6 +28,7 @@ const CANNOT_ANSWER = `I can't help with that one. ${OFFER}\n\nFor anything abou
 const NO_CHANGE_FOUND =
   'I didn\'t catch a change to the plan there. What would you like different? I understand things like "make it 3 days", "no Fridays", "30 minutes", "easier" and "swap the lunges".';
 
+const WELL_DONE = 'Well done. Log it so that it counts towards your records, and ask me for the next step.';
 const NEAREST_NOTE = 'I have no note on exactly that. This is the nearest:';
 
 const GREETING = exactly(
@@ -78,75 +79,85 @@ function nextSession(request: BrainRequest, text: string): Draft | undefined {
   };
 }
 
+/** A message with all that has been made of it. */
+interface Turn {
+  wishes: Wishes;
+  purpose: Purpose;
+  hasPlan: boolean;
+}
+
 /** Whether the message is after sessions to do, even if it holds words such as "next" or "progress". */
-function wantsSessions(
-  wishes: Wishes,
-  { kind, asked }: Purpose,
-  intent: PlanIntent,
-  hasPlan: boolean,
-): boolean {
-  const { text, race, counts, condition, time, body, weekdays } = wishes;
+function wantsSessions({ wishes, purpose, hasPlan }: Turn, intent: PlanIntent): boolean {
+  const { text, race, counts, condition, time, body, weekdays, exercises } = wishes;
   if (intent === 'workout' && /\b(?:session|workout) today\b/.test(text)) return true;
-  if (kind !== 'request') return false;
+  if (purpose.kind !== 'request') return false;
+  const tellsOfChange = some(race.distanceM, condition.effort !== undefined && exercises.named.length === 0);
   return some(
     /\b(?:plan|program|programme|schedule)\b/.test(text),
-    race.date,
-    race.impossible,
+    race.date ?? race.impossible,
     sessionsIn(counts),
-    weekdays.off,
-    hasPlan && race.distanceM !== undefined && !asked,
-    hasPlan && condition.effort !== undefined && wishes.exercises.named.length === 0 && !asked,
-    weekdays.longRunDay && hasPlan,
-    hasPlan && (condition.missed || condition.tired),
+    weekdays.off.length > 0 && !purpose.asked,
+    body.sore,
+    hasPlan && some(weekdays.longRunDay, condition.missed, condition.tired, tellsOfChange && !purpose.asked),
     intent === 'workout' && some(time.minutes, body.focus),
   );
+}
+
+/** An answer that code works out: a sum, a next step, or a fact of the catalogue. */
+function workedAnswer({ wishes, purpose, hasPlan }: Turn, brief: Brief): string | undefined {
+  const isOpen =
+    purpose.kind !== 'request' || (!hasPlan && !/\b(?:workout|session|day|week)s?\b/.test(wishes.text));
+  return (
+    convert(wishes, brief) ??
+    answerWithNumbers(wishes, brief, isOpen) ??
+    describeExercise(wishes) ??
+    (hasPlan ? undefined : suggestAlternatives(wishes, brief))
+  );
+}
+
+/** The note that fits, with the athlete's own figures where they ask about themselves. */
+function notedAnswer({ wishes, purpose, hasPlan }: Turn, brief: Brief, note?: Found): string | undefined {
+  const answer = note?.fits ? note.answer : undefined;
+  if (purpose.kind === 'question' || purpose.asked)
+    return (isEnoughToPlan(wishes, purpose) ? undefined : reviewIfRelevant(wishes, brief, answer)) ?? answer;
+  // A remark on a plan is not a question about whatever word it holds.
+  return !hasPlan || subjectWords(wishes.text).length < 2 ? answer : undefined;
+}
+
+function lastResort({ wishes, purpose, hasPlan }: Turn, note?: Found): string {
+  const isQuestion = purpose.kind === 'question';
+  if (note && (isQuestion || !hasPlan)) return paragraphs(NEAREST_NOTE, note.answer);
+  if (isQuestion) return CANNOT_ANSWER;
+  if (ACHIEVED.test(wishes.text) && some(describesTraining(wishes), wishes.race.distanceM)) return WELL_DONE;
+  return hasPlan ? NO_CHANGE_FOUND : CANNOT_ANSWER;
 }
 
 /** The built-in coach's reply to what has been read from a message. A model may have told its `knownIntent`. */
 export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanIntent): Draft {
   const request = { ...asked, memory: stillTrue(asked.memory, asked.today) };
   const { memory } = request;
-  const { text } = wishes;
   if (knownIntent) return makePlan(request, wishes, knownIntent);
-  const ready = smallTalk(text, memory) ?? nextSession(request, text);
+  const ready = smallTalk(wishes.text, memory) ?? nextSession(request, wishes.text);
   if (ready) return ready;
 
   const hasPlan = sessionsAhead(request).length > 0;
-  const intent = intentOf(wishes, !hasPlan ? 'none' : memory.workout ? 'workout' : 'plan');
   const purpose = purposeOf(wishes, request.text, hasPlan);
-  if (intent !== 'other' && wantsSessions(wishes, purpose, intent, hasPlan))
-    return makePlan(request, wishes, intent);
-  const brief = briefFor(request, { ...memory, ...wishes.facts });
-  const isQuestion = purpose.kind === 'question';
-  const answer =
-    convert(wishes, brief) ??
-    answerWithNumbers(
-      wishes,
-      brief,
-      purpose.kind !== 'request' || (!hasPlan && !/\b(?:workout|session|day|week)s?\b/.test(text)),
-    ) ??
-    describeExercise(wishes) ??
-    (hasPlan ? undefined : suggestAlternatives(wishes, brief));
-  if (answer) return { text: answer, memory };
-  if (purpose.kind === 'request' && intent !== 'other') return makePlan(request, wishes, intent);
+  const turn = { wishes, purpose, hasPlan };
+  const intent = intentOf(wishes, !hasPlan ? 'none' : memory.workout ? 'workout' : 'plan');
+  if (intent && wantsSessions(turn, intent)) return makePlan(request, wishes, intent);
 
-  const note = findNote(text, purpose.asked);
-  const review = isQuestion
-    ? reviewIfRelevant(wishes, brief, note?.fits ? note.answer : undefined)
-    : undefined;
-  if (review && !isEnoughToPlan(wishes)) return { text: review, memory };
-  if (note?.fits && (isQuestion || !hasPlan || subjectWords(text).length < 2))
-    return { text: note.answer, memory };
+  const brief = briefFor(request, { ...memory, ...wishes.facts });
+  const worked = workedAnswer(turn, brief);
+  if (worked) return { text: worked, memory };
+  if (intent && purpose.kind === 'request') return makePlan(request, wishes, intent);
+
+  const note = findNote(wishes.text, purpose.asked);
+  const noted = notedAnswer(turn, brief, note);
+  if (noted) return { text: noted, memory };
   const editsPlan =
-    intent === 'adjust' && hasPlan && !/\b(?:why|what|how)\b/.test(purpose.asked) && changesPlan(wishes);
-  if (intent !== 'other' && (editsPlan || isEnoughToPlan(wishes))) return makePlan(request, wishes, intent);
-  if (note && (isQuestion || !hasPlan)) return { text: paragraphs(NEAREST_NOTE, note.answer), memory };
-  if (!isQuestion && ACHIEVED.test(text) && some(describesTraining(wishes), wishes.race.distanceM))
-    return {
-      text: 'Well done. Log it so that it counts towards your records, and ask me for the next step.',
-      memory,
-    };
-  return { text: hasPlan && !isQuestion ? NO_CHANGE_FOUND : CANNOT_ANSWER, memory };
+    hasPlan && intent === 'adjust' && changesPlan(wishes) && !/\b(?:why|what|how)\b/.test(purpose.asked);
+  if (intent && (editsPlan || isEnoughToPlan(wishes, purpose))) return makePlan(request, wishes, intent);
+  return { text: lastResort(turn, note), memory };
 }
 
 /** What the message says. An answer to the coach's own question is read along with the request that it settles. */

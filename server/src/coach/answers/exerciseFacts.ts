@@ -51,7 +51,7 @@ const THE_EXERCISE = '(?:an? |the )?#+';
 /** Matched against what is unread, where the exercise's name has been blanked out. */
 const ASKS = new RegExp(
   [
-    `\\b(?:whats?|what is|what are|explain|describe|how (?:do i|do you|to)(?: do| perform)?) ${THE_EXERCISE}(?: (?:exactly|again|for|good for|properly|correctly))?(?: [,.]|$)`,
+    `\\b(?:whats?|what is|what are|explain|describe|(?:how (?:do i|do you|to)|way to)(?: do| perform)?) ${THE_EXERCISE}(?: (?:exactly|again|for|good for|properly|correctly))?(?: [,.]|$)`,
     `\\b(?:what|which) muscles?\\b`,
     `\\bwhat (?:do|does) ${THE_EXERCISE} (?:work|train|target|do)\\b`,
     '# (?:form|technique|cues)\\b',

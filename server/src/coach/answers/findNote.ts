@@ -2,6 +2,7 @@ import { wordsOf } from '@athlete/core/exercises/words';
 import MiniSearch from 'minisearch';
 import { normalise } from '../understanding/normalise';
 import { otherWords, subjectWords } from '../understanding/vocabulary';
+import { anyOf } from '../understanding/wording';
 import { GENERAL_NOTES } from './generalNotes';
 import { RUNNING_NOTES } from './runningNotes';
 import { STRENGTH_NOTES } from './strengthNotes';
@@ -14,7 +15,9 @@ export const NOTES = [...RUNNING_NOTES, ...STRENGTH_NOTES, ...GENERAL_NOTES];
 /** Crude, but the same for a question and a topic: "stretching", "stretches" and "stretched" all meet. */
 const stems = (text: string): string[] =>
   wordsOf(text).map((word) =>
-    word.length > 4 ? word.replace(/(?:ing|ed|e)$/, '').replace(/(.)\1$/, '$1') : word,
+    word.length > 4 && !word.startsWith('fast')
+      ? word.replace(/(?:ing|ed|e)$/, '').replace(/(.)\1$/, '$1')
+      : word,
   );
 
 const topics = NOTES.flatMap(([phrases, answer]) => {
@@ -36,8 +39,12 @@ fullText.addAll(
 );
 
 /** The words of one topic stand about this near each other. */
-const WINDOW = 9;
+const WINDOW = 7;
 const MOST_WORDS = 80;
+
+const WHAT_IS_IT =
+  anyOf(`what(?:s| is| are| does| do)(?: actually| exactly| even| on earth| the hell| the heck)? (?:it|that|they|those|this|he|she|1)|what (?:actually|exactly|even|on earth) (?:is|are)|
+  (?:no idea|no clue|dont know|not sure) what|(?:dont|never) (?:get|got|understand|understood)|(?:is|does) (?:that|it|he|she) (?:true|right|matter|work)|explain|translate|whats the point`);
 
 export interface Found {
   answer: string;
@@ -45,7 +52,8 @@ export interface Found {
   fits: boolean;
 }
 
-function searchIn(text: string): Found | undefined {
+/** `isNamed` says that the message asks what something in it is, so that the rest of it is beside the point. */
+function searchIn(text: string, isNamed = false): Found | undefined {
   const words = stems(text).slice(-MOST_WORDS);
   const subject = otherWords(text).flatMap(stems);
   const hits = index.search([...new Set(words)].join(' '), {
@@ -64,7 +72,10 @@ function searchIn(text: string): Found | undefined {
       return [{ answer: topic.answer, met, rank: score * (1 + met) }];
     })
     .sort((one, other) => other.rank - one.rank);
-  return best && { answer: best.answer, fits: subject.length - best.met <= best.met + 1 };
+  if (!best) return undefined;
+  const unmet = isNamed ? 0 : subject.length - best.met;
+  // One word in common with a long message is chance.
+  return unmet > 3 * best.met + 2 ? undefined : { answer: best.answer, fits: unmet <= Math.max(1, best.met) };
 }
 
 /** Where no topic is named, the note whose own words hold most of the question's. */
@@ -80,6 +91,7 @@ function nearestTo(question: string): Found | undefined {
 export function findNote(message: string, asked = ''): Found | undefined {
   const direct = asked ? searchIn(asked) : undefined;
   if (direct) return direct;
+  if (WHAT_IS_IT.test(message)) return searchIn(message, true);
   const found = searchIn(message);
   // A question with a subject of its own is not answered by what led up to it.
   return found ? { ...found, fits: found.fits && otherWords(asked).length < 2 } : nearestTo(asked);

@@ -11,6 +11,7 @@ import { longRunCap } from '../planning/fitness';
 import { nextTarget, type LastLift } from '../planning/loads';
 import { raceSeconds, trainingPace } from '../planning/vdot';
 import type { Wishes } from '../understanding/understand';
+import { otherWords } from '../understanding/vocabulary';
 import { anyOf } from '../understanding/wording';
 
 /** `isOpen` says that the message asks for no sessions, so that naming a lift is enough to ask about it. */
@@ -25,12 +26,12 @@ function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
     ({ reps }) => reps > 1 || /\b(?:single|1 rm|max|x 1|for 1)\b/.test(text),
   );
   if (given.length > 0)
-    return given.map(({ name, weightKg, reps }) => ({
-      name,
-      weightKg,
-      reps: [reps],
-      stalledFor: 0,
-    }));
+    return given.map(({ name, weightKg, reps }) => {
+      // The log of that same set also holds the sets around it.
+      const logged = lifts.get(exerciseKey(name));
+      const isLogged = logged?.weightKg === weightKg && Math.max(...logged.reps) === reps;
+      return isLogged ? logged : { name, weightKg, reps: [reps], stalledFor: 0 };
+    });
   const terms = /\bbench\b/.test(text) ? [...new Set([...exercises.named, 'bench press'])] : exercises.named;
   return terms.flatMap((term) => {
     const words = wordsOf(term);
@@ -45,7 +46,7 @@ function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
 const oneRepMaxAnswer: Answerer = (wishes, brief) => {
   if (
     !anyOf(
-      '1 rm|1 rep max\\w*|maximum|what max|max (?:be|is|at)|(?:my|a|the|true) (?:\\w+ ){0,2}max|max out|e 1 rm|estimated max|for 1|single',
+      '1 rm|1 rep max\\w*|maximum|what max|max (?:from|for|if|be|is|at)|max(?= [,.]|$)|lift 1 (?:time|x)|(?:my|a|the|true) (?:\\w+ ){0,2}max|max out|e 1 rm|estimated max|for 1|single',
     ).test(wishes.text)
   )
     return undefined;
@@ -91,11 +92,11 @@ function liftStep(lift: LastLift, { weightUnit, afterBreak }: Brief): string {
 }
 
 const NEXT =
-  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for|(?:\\w+ )?target)|where am i|hows my|next(?= [,.]|$)|reckon|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for|(?:\\w+ ){0,2}(?:target|numbers?|session))|where am i|hows my|next(?= [,.]|$)|reckon|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
   progress|progressing|progression|how (?:much|heavy)|what weight|what load|how many (?:kg|lb)|bump|put on the bar|(?:stay|same weight)|ready for more|stalled|stuck|plateau|plateaued|where (?:do i go|to) from here`);
 
 const ABOUT_LOAD = anyOf(
-  'weight|load|kg|lb|plates?|reps?|sets|heavy|light|easy|hard|up|down|more|same|stay|deload|fail\\w*|miss\\w*|grind\\w*|today|tomorrow|what (?:should|do|can) i \\w+|aim|go for|going|doing',
+  'weight|load|kg|lb|plates?|reps?|sets|heavy|light|easy|hard|up|down|more|same|stay|deload|fail\\w*|miss\\w*|grind\\w*|today|tomorrow|what (?:should|do|can) i \\w+|aim|go for|going|doing|restart|start|time|numbers?',
 );
 const ABOUT_SOMETHING_ELSE = anyOf(
   'form|technique|depth|grip|stance|cues?|muscles?|belt|shoes|breath\\w*|warm ?up|how often|times a week|difference|instead|alternatives?|vs|why (?:do|are|does)|how long|mean',
@@ -125,11 +126,11 @@ function longRunStep({ running, today, units, afterBreak, stated }: Brief): stri
 }
 
 const HOW_FAR =
-  anyOf(`how (?:far|long|much (?:longer|further)|many (?:km|mile))\\b.*\\b(?:run|go)|(?:can|could|should) i (?:handle|manage|run|do|try|attempt) (?:a )?\\d+ (?:km|mile)|
-  how far|long run\\b.*\\bhow long|what should (?:my |the |\\w+day )*long run be|long(?:est)? run\\b.*\\b(?:should|what)|next long run|
+  anyOf(`how (?:far|long|much (?:longer|further)|many (?:km|mile))\\b.*\\b(?:run|i go)|(?:can|could|should) i (?:handle|manage|run|do|try|attempt) (?:a )?\\d+ (?:km|mile)|
+  how far(?! (?:into|down|apart|back|forward|is an?))|\\d (?:km|mile)\\b.*\\btoo (?:much|far|big)|long run\\b.*\\bnext|long run\\b.*\\bhow long|what should (?:my |the |\\w+day )*long run be|long(?:est)? run\\b.*\\b(?:should|what)|next long run|
   (?:add|adding|increase|increasing|up|upping|more|build|bump|raise|extend) (?:up |more |my |the |weekly )*(?:distance|mileage|km|mile|long run|running volume)|
   (?:can|should|am) i\\b.*\\b(?:run|go) (?:further|farther|longer)|(?:distance|length)\\b.*\\blong run|long run (?:distance|length)|
-  (?:pick|start|ease) (?:\\w+ ){0,2}running (?:back|again|up)`);
+  (?:my|the) (?:long )?runs? longer|(?:pick|start|ease) (?:\\w+ ){0,2}running (?:back|again|up)`);
 
 const longRunAnswer: Answerer = ({ text, race }, brief) => {
   if (race.named || race.goalSec) return undefined;
@@ -147,7 +148,7 @@ const longRunAnswer: Answerer = ({ text, race }, brief) => {
 const predictionAnswer: Answerer = ({ text, race }, { running, units, stated }) => {
   if (
     !anyOf(
-      'predict\\w*|what (?:time )?(?:could|can|would|will) i (?:run|do|get|expect)|how fast (?:could|can|would)|equivalent|what time|realistic|expect|capable|translate|whats my (?:\\w+ ){1,2}time',
+      'predict\\w*|what (?:\\w+ ){0,3}(?:could|would|will) i (?:run|do)|what (?:time )?(?:could|can|would|will) i (?:run|do|get|expect)|how fast (?:could|can|would)|equivalent|what time|realistic|expect|capable|translate|whats my (?:\\w+ ){1,2}time',
     ).test(text)
   )
     return undefined;
@@ -180,10 +181,10 @@ const paceAnswer: Answerer = ({ text }, { running, units, stated }) => {
 };
 
 const REVIEW =
-  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:steps?|goal|target|objective)|am i overdoing|my (?:recent )?training (?:say|look|show)\\w*|what now|now what|what should i (?:do next|work on|focus on|improve|change)|how am i doing|
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:steps?|goal|target|objective)|am i overdoing|my (?:recent )?training (?:say|look|show)\\w*|what now|now what|what should i (?:do next|work on|focus on|improve|change)|how am i|
   hows my (?:training|progress|running|lifting|month)|(?:review|analy[sz]e|diagnose|assess|look at|check|summari[sz]e) my|whats missing|am i (?:improving|progressing|doing enough|on track|making progress)|
   how (?:did i do|was my)|from here|my (?:logs?|last month|numbers|data)|(?:ive|i have|i) logged|am i ready|have i been|am i (?:\\w+ ){1,2}(?:enough|too much)|
-  where (?:do|should) i (?:pick|go|stand)|how (?:is|has) my`);
+  where (?:do|should) i (?:pick|go|stand)|how (?:is|has) my (?:training|running|lifting|progress|month)`);
 
 const hasLogs = ({ logs }: Brief): boolean => logs.runs.length + logs.workouts.length > 0;
 
@@ -212,13 +213,18 @@ const reviewAnswer: Answerer = ({ text, exercises }, brief) => {
 };
 
 const OWN_TRAINING = anyOf(
-  '(?:my|i|im|ive|me)\\b.*\\b(?:runs?|running|lifts?|lifting|training|progress\\w*|mileage|volume|km|mile|distance|weights?|month|days|doing|ready|improv\\w+|weak\\w*|more|enough)',
+  '(?:my|i|im|ive|me)\\b.*\\b(?:runs?|running|lifts?|lifting|training|progress\\w*|mileage|volume|km|mile|distance|weights?|month|days|doing|ready|improv\\w+|weak\\w*|more|enough|rest|deload|break)',
 );
-const HOW_MUCH = anyOf('my|me|am i|(?:should|can) i (?:add|do more|increase|be)');
+const HOW_MUCH = anyOf(
+  'my|me|am i|do i need a (?:rest|deload|break)|(?:should|can) i (?:add|do more|increase|be|deload)',
+);
 
 /** For a question on the athlete's own training, the logs summed up, after the `note` on it if there is one. */
 export function reviewIfRelevant({ text }: Wishes, brief: Brief, note?: string): string | undefined {
-  const isRelevant = hasLogs(brief) && OWN_TRAINING.test(text) && (!note || HOW_MUCH.test(text));
+  const isPlainlyOwn = /\b(?:i|my)\b/.test(text) && otherWords(text).length <= 1;
+  const isRelevant =
+    hasLogs(brief) &&
+    (note ? OWN_TRAINING.test(text) && HOW_MUCH.test(text) : OWN_TRAINING.test(text) || isPlainlyOwn);
   return isRelevant ? paragraphs(note, review(brief)) : undefined;
 }
 

@@ -1,4 +1,5 @@
 import type { Wishes } from '../understanding/understand';
+import { otherWords } from '../understanding/vocabulary';
 import { noWeekdays } from '../understanding/weekdays';
 import { anyOf } from '../understanding/wording';
 import { asksForWork } from './purpose';
@@ -28,7 +29,7 @@ const EVERY_SESSION = anyOf(
   'sessions|workouts|runs|each|per|min a \\w+|a day|mornings|evenings|max|cap|keep|limit|from now',
 );
 /** `current` is what is left of the latest plan: none of it, one session, or more. */
-export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): PlanIntent | 'other' {
+export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): PlanIntent | undefined {
   const { text, body, activities, runM, condition, time, facts } = wishes;
   // A day that is only named does not make a week of "a chest session".
   const isSurelyOne =
@@ -95,5 +96,6 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   if (some(time.minutes, body.focus, activities.runKind, isForNow) && !(condition.travelling && wishes.span))
     return 'workout';
   if (hasContent || /\broutine\b/.test(text)) return 'plan';
-  return WHAT_TO_DO.test(text) ? 'workout' : 'other';
+  if (WHAT_TO_DO.test(text)) return 'workout';
+  return current === 'none' && asksForWork(text) && otherWords(text).length <= 1 ? 'plan' : undefined;
 }

@@ -1,4 +1,4 @@
-import { sessionsIn } from '../understanding/counts';
+import { sessionsIn } from '../understanding/figures';
 import type { Wishes } from '../understanding/understand';
 import { otherWords, subjectWords } from '../understanding/vocabulary';
 import { anyOf, clausesOf, startsWith } from '../understanding/wording';
@@ -18,25 +18,26 @@ const MAKE =
   'plan|make|build|write|create|design|suggest|program|schedule|map out|put together|sort out|draw up|set up|prepare|provide|generate|come up with';
 const ASKS_FOR_WORK =
   anyOf(`give me(?! (?:\\w+ )?(?:reasons?|tips?|advice|motivation|a pep))|(?:hit|surprise|prescribe|train|coach|challenge|get|sort) me(?! (?:faster|fitter|stronger))|
-  (?<=^|[,.] |\\b(?:please|kindly|you|just|so|now|and|to|me) )(?:${MAKE}) (?:me|my|a|an|the|this|next|out|it|some|something|\\d)|
+  (?<=^|[,.] |\\b(?:please|kindly|you|just|so|now|and|you to|me) )(?:${MAKE}) (?:me|my|a|an|the|this|next|out|it|some|something|\\d)|
   (?:want|need|like|after|fancy|looking for|get|have|recommend) (?:me )?(?:an?|some) (?:\\w+ ){0,4}(?:${WORK})|can i (?:get|have) an? (?:\\w+ ){0,3}run|(?:want|need|like|fancy) something|
-  what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:be )?(?:do|doing|train|run|hit|work)(?! (?:about|if|when|before|the day before|between|during|on rest|on my rest|with my|instead of|differently))|what to (?:do|train)|
+  what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:be )?(?:do|doing|train|run|hit|work)(?! (?:about|if|when|before|the day before|between|during|on (?:an? |my )?rest|with my|instead of|differently))|what to (?:do|train)|
   (?:(?<=^|[,.] |(?:whats?|what is|what are|know|got)(?: an?| some| any)? )(?:good|decent)|best|some|any|quick|which|what) (?:(?!is |are |does |do |time |way |for |to |pre |post )\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves|circuit|(?:interval|tempo|hill) run)(?! (?:mean|is|are)\\b)|
   what (?:would|might|should|could) (?:an?|my|the) (?:\\w+ ){0,3}(?:week|${WORK}) (?:\\w+ )?(?:look|be)|get back on track|
   (?:how (?:do|should|can|would) i|how to|help me) (?:train|prepare|get ready|build up|structure|split|plan|organi[sz]e) (?:for|to|this|next|my (?:week|training))|
-  where (?:do|should) i (?:start|begin)|get started`);
+  where (?:do|should) i (?:start|begin)|get started|what (?:do|would) you (?:recommend|suggest)(?: for me)?(?= [,.]|$)|be my (?:trainer|coach)|^make me|^something for`);
 export const asksForWork = (text: string): boolean => ASKS_FOR_WORK.test(text);
 
 const LEAD_IN =
   '(?:(?:so|ok|hey|hi|and|or|also|coach|sir|um|quick question|just wondering|like|then|lol|please) )*';
 const OPENS_A_QUESTION =
-  startsWith(`${LEAD_IN}(?:whats?|for what|wtf|why|hows?|which|who|where|when (?:should|do|is|can|to|will)|(?:is|are|was)(?! (?:too|very|so|not|a bit)\\b)|isnt|am i|should(?! (?:mention|have|say|add|be)\\b)|shouldnt|does|doesnt|
-  do (?:i|you|we|they|\\w+s (?:\\w+ )?(?:help|work|count|matter|build|make|need|burn))|did (?:i|you)|have i|will|would(?! like| love| prefer| rather| you| be)|
+  startsWith(`${LEAD_IN}(?:whats?|for what|wtf|why(?! not)|hows?|where|when (?:should|do|is|can|to|will)|(?:is|are|was)(?! (?:too|very|so|not|a bit)\\b)|isnt|am i|should(?! (?:mention|have|say|add|be)\\b)|shouldnt|does|doesnt|
+  do (?:i|you|we|they|\\w+s (?:\\w+ )?(?:help|work|count|matter|build|make|need|burn))|did (?:i|you)|have i|will(?! (?:be|have|do|need|only)\\b)|would(?! like| love| prefer| rather| you| be)|
   can(?! (?:only|do|train|run|manage|make|go|get|spare|commit|give|fit|lift|also|now|we|barely|just|jog|hardly)\\b)|could i|
   explain|define|convert|tell me (?:about|what|why|how)|tips|advice|benefits|ok to|difference|thoughts on|meaning of)`);
 const HOLDS_A_QUESTION =
   anyOf(`how (?:many|much|often|long|do i|does|do you|can i|should i)|should i|is (?:it|that|this|there) (?:ok|okay|bad|normal|better|worth|true|safe|good|enough|too)|
-  do i (?:really )?(?:need|have to)|any (?:tips|advice|way|guidelines)|vs|versus|worth it|explained|explain|difference between|what does|whats the (?:point|deal)|yes or no`);
+  do i (?:really )?(?:need|have to)|any (?:tips|advice|way|guidelines)|vs|versus|worth it|explained|explain|difference between|what does|whats the (?:point|deal)|which (?:1 )?(?:is|are) (?:better|best)|yes or no|will i|what is (?:an?|the)|dunno (?:if|what)|best way to|wondering (?:if|whether)(?! you)|
+  (?:no idea|no clue|dont know|not sure) what (?:that|it|they|those|an?|\\w+ (?:is|are|means))|(?:dont|never) (?:get|understand|understood) (?:it|what|why|the)|what (?:is|are) (?:it|that|they|those)|meaning`);
 /** What makes a question of a few words and a question mark: "twice a week enough?" */
 const SHORT_QUESTION = anyOf(
   '(?:enough|normal|useful|necessary|bad)$|before or after|(?:good|bad|ok|possible) for|worth',
@@ -66,7 +67,7 @@ const WANTS = anyOf(
 
 /** Other things that people ask to have planned or written. */
 const ELSEWHERE = anyOf(
-  '(?:plan|book|organi[sz]e) (?:my|a|an|our|me a) (?:\\w+ )?(?:trip|holiday|vacation|party|wedding|table|flight|date|meals?|diet|budget|revision)|budget plan|(?:meal|diet|business|study|lesson|revision) (?:plan|schedule)|homework|essay|poem|story|song|joke|recipe|letter|email|itinerary',
+  '(?:plan|book|organi[sz]e) (?:my|a|an|our|me a) (?:\\w+ )?(?:trip|holiday|vacation|party|wedding|table|flight|date|meals?|diet|budget|revision)|budget plan|(?:meal|diet|business|study|lesson|revision) (?:plan|schedule)|homework|essay|poem|recipe|itinerary|playlist|(?:write|tell)(?: me)? an? (?:\\w+ )?(?:story|song|joke|letter|email)',
 );
 const ON_TOPIC = anyOf(
   'workouts?|train|training|exercises?|gym|runs?|running|lift|lifting|fitness|sessions?|dumbbell|bodyweight',
@@ -147,6 +148,8 @@ export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purp
   const hasMark = typed.includes('?');
   const isQuestion = (clause: string): boolean =>
     OPENS_A_QUESTION.test(clause) ||
+    // Within a sentence these words only tell more: "a commute, which ate my mornings".
+    (/^(?:which|who)\b/.test(clause) && `. ${text}`.includes(`. ${clause}`)) ||
     (clause === text && !hasPlan && THIS_OR_THAT.test(text) && !NAMES_WORK.test(text)) ||
     HOLDS_A_QUESTION.test(clause) ||
     (hasMark && !hasPlan && SHORT_QUESTION.test(clause));
@@ -164,7 +167,9 @@ export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purp
 }
 
 /** Whether a question that no note answers holds enough to plan from: "is a half on 18 April too soon?" */
-export function isEnoughToPlan({ race, counts, time, equipment, weekdays, target, facts }: Wishes): boolean {
+export function isEnoughToPlan(wishes: Wishes, { asked }: Purpose): boolean {
+  const { race, counts, time, equipment, weekdays, target, facts } = wishes;
+  if (/^(?:why|will|does|which)\b/.test(asked)) return false;
   return (
     some(race.distanceM && (race.date ?? race.impossible), target) ||
     howMany(

@@ -4,7 +4,7 @@ import { exerciseKey, findExercise } from '@athlete/core/exercises/names';
 import { EQUIPMENT } from '@athlete/core/exercises/traits';
 import type { Brief } from '../planning/brief';
 import { affectsRunning } from '../planning/limits';
-import type { Span } from '../understanding/dates';
+import type { Span } from '../understanding/spans';
 import type { Wishes } from '../understanding/understand';
 import { activityAfter, equipmentAfter, minutesAfter, union, workoutKind } from './afterMessage';
 import { rememberDays, rememberRace, type Update } from './rememberSchedule';

@@ -160,7 +160,12 @@ export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, u
     if (days !== undefined && runs + lifts > days) {
       update.question = `${pluralize(runs, 'run')} and ${pluralize(lifts, 'lifting session')} need ${runs + lifts} days, as I plan one session a day, but you asked for ${days}. Which should give?`;
     }
-    days = runs + lifts;
+    days = Math.max(
+      runs + lifts,
+      counts.within || activities.wanted.some((each) => each === 'mobility' || each === 'cardio')
+        ? (days ?? 0)
+        : 0,
+    );
   } else if (days !== undefined && lifts && lifts < days) runs = days - lifts;
   else days ??= runs || lifts;
   // Dropping one half of a mixed week leaves the days of the other.

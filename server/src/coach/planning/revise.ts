@@ -1,7 +1,7 @@
 import type { PlanSession } from '@athlete/core/api/coachPlan';
 import { daysBetween, shiftDate, type LocalDate } from '@athlete/core/calendar';
 import { nearDate, weekdayOn } from '../understanding/dates';
-import type { Move } from '../understanding/weekdays';
+import type { Move } from '../understanding/placing';
 import type { Brief } from './brief';
 import { limitsOn } from './limits';
 import type { Slot } from './outline';

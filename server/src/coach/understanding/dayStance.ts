@@ -6,7 +6,8 @@ import { anyOf, endsWith, lastWords, listReader, startsWith, type Listing } from
 
 // Whether the days that a message names are for training, are taken, or are given back.
 
-type Stance = 'on' | 'off' | 'freed';
+export type DayStance = 'on' | 'off' | 'freed';
+export type DayListing = Listing<DayStance>;
 
 const TRAIN = 'train|run|jog|lift|gym|workout|exercise';
 const TRAINING =
@@ -16,12 +17,12 @@ const TRAINING =
 const FREEDOM =
   anyOf(`(?<!(?:keep|leave|keeping) (?:\\w+ )?)free|window|spare|(?:have|got|get) (?:the |more |most |some )*time|(?:finish|off|home|out) early|early finish|
   (?:im|am|i get|ive got|i have) off|off work|days? off (?:work|are|is)|(?:dont|not) work(?:ing)? on|work(?:ing)? from home|wfh|(?:have|got) (?:childcare|a sitter|a babysitter)|
-  (?:at|in) (?:nursery|daycare|preschool|their (?:dads|mums|moms))|opens?|quiet`);
+  (?:can|will) (?:watch|take|have|mind|look after) the|creche|(?:at|in) (?:nursery|daycare|preschool|their (?:dads|mums|moms))|opens?|quiet`);
 const COMMITMENT =
   anyOf(`rest|resting|busy|away|unavailable|off on|off(?= ?$)|(?<!before |after |off |that |which |days )work(?! for| best| well)|working|shuts?|clos(?:ed|es|ing)|
   shifts?|(?:on|do|doing) (?:nights|lates|earlies|doubles|call)|class|classes|church|mass|mosque|temple|sabbath|shabbat|family|kids|childcare|
-  football|soccer|tennis|basketball|netball|hockey|bjj|judo|karate|boxing|dance|pilates|padel|squash|golf|volleyball|cricket|rugby|climbing|yoga|choir|
-  match|game|team|practice|play|coach|teach|school|uni|lectures|travel|date night|commute|meetings?|sleep|office|overtime|oncall|appointments?|
+  football|soccer|tennis|basketball|netball|hockey|bjj|jiu jitsu|muay thai|crossfit|judo|karate|boxing|dance|pilates|padel|squash|golf|volleyball|cricket|rugby|climbing|yoga|choir|
+  match|games?|ref|team|practice|play|coach|teach|school|uni|lectures|travel|date night|commute|meetings?|sleep|office|overtime|oncall|appointments?|
   lessons?|volunteer|block|blocked|late`);
 const OF_THE_DAY = `${LINKING}(?:(?:mornings?|evenings?|nights?|days?|non negotiable|full) ${LINKING})?`;
 const FOLLOWED_OFF =
@@ -32,7 +33,7 @@ const FOLLOWED_FREED =
   startsWith(`${OF_THE_DAY}(?:(?:fine|ok|okay|good|possible|available|open|free|works?|doable)\\b.*\\b(?:now|again|too|after all|as well)|
   (?<=now )(?:fine|ok|okay|good|free|open|available|works?)|(?<=are |is )back|fine|ok|okay|too$|as well|again|now$|opened up|freed up)`);
 const FOLLOWED_ON = startsWith(
-  `${OF_THE_DAY}(?:only|(?:work|suit)s?(?: best| well| me| for me)*$)|it is$|warrior|(?:are|is) (?:my |the )?(?:only )?(?:training|gym|workout|running|run|lifting|free) days?`,
+  `${OF_THE_DAY}(?:only|easiest|best|ideal|perfect|most convenient|all (?:i|ive)|when im not work\\w+|(?:work|suit)s?(?: best| well| me| for me)*$)|it is$|warrior|(?:are|is) (?:my |the )?(?:only )?(?:training|gym|workout|running|run|lifting|free) days?`,
 );
 
 const ONLY = endsWith(`(?:${JUST_THESE})(?: \\w+){0,3}`);
@@ -40,7 +41,9 @@ const NEGATED = endsWith(`${NEGATION.source}(?: on)?`);
 const GIVES_BACK = endsWith(
   'can (?:also|now) \\w+(?: on)?|add|also do|bring back|include|including|(?:dont|no longer) (?:need|mind|work)(?: on)?',
 );
-const ALL_BUT = endsWith('(?:days?|all|week|anything|everything) (?:but|bar|save)(?: the| on| for)?');
+const ALL_BUT = endsWith(
+  '(?:days?|all|week|anything|everything|anywhere|any ?time|whenever) (?:but|bar|save)(?: the| on| for)?',
+);
 const TRAINS_ON = endsWith(`(?:${TRAIN}|free|available)(?: on)?`);
 /** "The only day I can't do", whichever side of the day it stands. */
 const THE_BAD_DAYS = anyOf(`(?:only|1|the) days? (?:\\w+ ){0,2}(?:${NOT}|busy|out|unavailable|away)`);
@@ -48,7 +51,7 @@ const THE_GOOD_DAYS = anyOf(
   '(?:only|the) (?:\\w+ )?(?:days?|evenings?|mornings?|nights?|times?|slots?) (?:that|which|i|ive|im|when)',
 );
 
-function stanceBefore(words: string): Stance | undefined {
+function stanceBefore(words: string): DayStance | undefined {
   if (THE_BAD_DAYS.test(words)) return 'off';
   if ((THE_GOOD_DAYS.test(words) && !/\bi work\b/.test(words)) || (ONLY.test(words) && !NEGATED.test(words)))
     return 'on';
@@ -61,7 +64,7 @@ function stanceBefore(words: string): Stance | undefined {
   return anyOf('can|available|train|run|lift').test(near) ? 'on' : undefined;
 }
 
-function stanceAfter(words: string): Stance | undefined {
+function stanceAfter(words: string): DayStance | undefined {
   if (THE_BAD_DAYS.test(words)) return 'off';
   if (FOLLOWED_ON.test(words) && !/\bi work/.test(words)) return 'on';
   if (startsWith('off work|(?:are|is) my (?:days off$|days$|only)').test(words)) return 'on';
@@ -74,7 +77,7 @@ function stanceAfter(words: string): Stance | undefined {
   return FREEDOM.test(opening) ? 'on' : COMMITMENT.test(opening) ? 'off' : undefined;
 }
 
-export const readDayLists = listReader<Stance>(
+export const readDayLists = listReader<DayStance>(
   `(?:${DAY}(?: (?:to|through|thru|till|until) ${DAY})?|weekend|weekday)(?: (?:mornings?|afternoons?|evenings?|nights?|(?:after|before) (?:work|school)|(?:at )?(?:\\d\\d? [ap]m|lunch\\w*))(?= (?:(?:and|or|plus|maybe|on|also|,) )+${DAY}))?`,
   { before: stanceBefore, after: stanceAfter },
 );
@@ -91,10 +94,7 @@ const TELLS_OF_LIFE = anyOf(
 );
 
 /** `areTooFew` says that these days alone could not hold the sessions that are asked for. */
-export function stanceOf(
-  { led, followed, before, after, next }: Listing<Stance>,
-  areTooFew: boolean,
-): Stance {
+export function stanceOf({ led, followed, before, after, next }: DayListing, areTooFew: boolean): DayStance {
   if (isTakenBack(next)) return 'off';
   const afterthought = `${after} , ${next}`;
   if (CLAIMED_FOR_TRAINING.test(afterthought) && !turnsDown(afterthought)) return 'on';
@@ -116,7 +116,7 @@ export function stanceOf(
   if (
     /\b(?:keep|leave|keeping|need|want|like|with|and)\b/.test(before) &&
     !/\b(?:have|got|im)\b/.test(before) &&
-    /^(?:\w+ )?(?:free|open)\b/.test(after)
+    /^(?:\w+ )?(?:free|open|for (?:myself|me|rest|family))\b/.test(after)
   )
     return 'off';
   const stance = anyOf(JUST_THESE).test(before) && led === 'on' ? led : (followed ?? led);

@@ -4,7 +4,7 @@ import { MONTH } from './normalise';
 import { NUMBER } from './wording';
 
 const NOT_THE_RACE =
-  'the|of|my|as|a|that|term|way|day|ironman|rack|run|runs|running|lift|lifting|gym|weights|strength|cardio|and half|half|hearted|asleep|dead|decent|term|an|past|time|price|body';
+  'the|of|my|as|a|that|term|way|day|ironman|rack|run|runs|running|lift|lifting|gym|weights|strength|cardio|and half|half|hearted|asleep|dead|decent|term|an|past|time|price|body|home|my';
 const NAMED = `half marathons?|full marathon|marathons?|park ?run|13\\.1(?: mile)?|26\\.2(?: mile)?|
   (?<=\\b(?:the|a|first) )full(?= [,.]|$| (?:not|instead|on|in)\\b)|
   (?<!\\b(?:in|by|second|other|cut|and a|and|half|top|upper|lower|bottom|back|latter|better|through|only|about|than|managed|nearly|almost) )half(?! (?:${NOT_THE_RACE})\\b)`;

@@ -11,7 +11,8 @@ const SOME = '(?:(?:the|my|some|a|bit|little|lot|of|on|up|down|back|overall|week
 const VERY =
   '(?:(?:a|bit|little|pretty|quite|really|so|very|way|far|kinda|kind of|much|all|just|super|rather|tad) )*';
 const IT = '(?:it|things|this|that|them|everything|the plan|the week)';
-const IS = '(?:is|are|was|were|its|thats|theyre|feels?|felt|looks?|seems?|found (?:it|that|this))';
+const IS =
+  '(?:is|are|was|were|its|thats|theyre|feels?|felt|looks?|seems?|(?:found|find|finding) (?:it|that|this|them))';
 
 const EASIER =
   anyOf(`easier|lighter|gentler|simpler|milder|softer|lighten|halve|less (?:${HARD}|running)|too (?:${HARD}|much(?! easy)|far(?! away)|many (?:sets|reps|exercises|km|mile))|like a lot|(?:wrecked|broken|destroyed|sore) for days|

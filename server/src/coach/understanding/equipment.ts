@@ -1,17 +1,16 @@
 import { EQUIPMENT, type Equipment } from '@athlete/core/exercises/traits';
-import { KILOGRAMS_PER } from '@athlete/core/units';
 import type { BrainRequest } from '../request';
-import { isAside } from './asides';
-import { otherWords } from './vocabulary';
+import { readMaxLoad } from './maxLoad';
 import { isTakenBack, isTurnedDown, LINKING, turnsDown } from './stance';
+import { otherWords } from './vocabulary';
 import {
   allMatches,
   anyOf,
   endsWith,
-  listReader,
   lastWords,
-  NUMBER,
+  listReader,
   startsWith,
+  type Listing,
   type Wording,
 } from './wording';
 
@@ -33,11 +32,11 @@ const NAMES: Record<Equipment, string> = {
   rack: '(?:squat |power |half )?(?:racks?(?! of)|cage)|squat stands?',
   bench: '(?:weight |flat |incline )?bench(?:es)?',
   dumbbell:
-    'dumbbell|(?:hand|free) weights|(?<=some |light |few |of |have |got )weights|adjustables|power ?blocks?|bowflex',
+    'dumbbell|(?:hand|free) weights|(?<=some |light |few |(?:set|pair|couple|bunch) of |have |got )weights|adjustables|power ?blocks?|bowflex',
   kettlebell: 'kettlebell|bells',
   machine: '(?<!rowing |cable |row |ski |washing |coffee |vending |sewing |time )machine',
   cable: 'cable(?: machine| stack| station)?|pulley',
-  band: '(?<!in a |my |rock |it )(?:resistance |mini |loop |exercise )?band(?! practice| rehearsal)|elastics?|tubes',
+  band: '(?<!in a |in my |rock |wedding )(?:resistance |mini |loop |exercise )?band(?! practice| rehearsal)|elastics?|tubes',
   pullup_bar:
     '(?:(?:pull|chin) ?ups?|door(?:way| frame)?|chin) bars?|bars? to hang (?:from|on)|monkey bars|(?:park with|playground with|outdoor) bars',
   medicine_ball: '(?:medicine|med|slam) ?balls?',
@@ -80,158 +79,137 @@ const NAMES_THE_PLAN = startsWith(
   '(?:\\w+ ){0,2}(?:program|programme|plan|routine|workout|session|training)',
 );
 
-function stanceBefore(words: string): 'have' | 'lack' | undefined {
+const OWNS_NOTHING = anyOf(
+  '(?:(?:have|got|own) (?:no equipment|0 equipment|nothing)|dont (?:have|own) any equipment)(?! (?:but|except|apart|other|besides|else))',
+);
+/** "I don't like the gym when it's busy" rules out a time, and "swap a gym day" a session. */
+const NOT_THE_PLACE = startsWith('when|on|at(?! the moment| all)|before|after|in the|day|session');
+const TELLS_OF_THE_GYM = /^(?!days?|sessions?|plan|with|and|has|access|member)[a-z]/;
+const PUTS_RIGHT = endsWith('(?:really|actually|now) (?:just|only)');
+const IS_ALL = anyOf('only|just|has|nothing but|all');
+
+type Stance = 'have' | 'lack';
+
+function stanceBefore(words: string): Stance | undefined {
   if (LIMITS_TO.test(words) && !SEEMS_TO_LIMIT.test(words)) return 'have';
   const near = words.split(/\b(?:and|(?<!thing )with) (?=\w+ )/).at(-1) ?? '';
-  if (
-    (LACKS.test(near) || turnsDown(lastWords(near, 6)) || /\brather\b.*\bthan\b|^than\b/.test(words)) &&
-    !SEEMS_TO_LACK.test(near)
-  )
-    return 'lack';
+  const lacks =
+    LACKS.test(near) || turnsDown(lastWords(near, 6)) || /\brather\b.*\bthan\b|^than\b/.test(words);
+  if (lacks && !SEEMS_TO_LACK.test(near)) return 'lack';
   return anyOf('have|got|own|has|bought').test(near) ? 'have' : undefined;
+}
+
+function stanceAfter(words: string): Stance | undefined {
+  if (OUT_OF_USE.test(words) || (isTurnedDown(words) && !/\b(?:\w+day|weekend)\b/.test(words))) return 'lack';
+  return AT_HAND.test(words) ? 'have' : undefined;
 }
 
 const readLists = listReader(`${ADJECTIVES}(?:${GYM}|${Object.values(NAMES).join('|')})`, {
   before: stanceBefore,
-  after: (words) =>
-    OUT_OF_USE.test(words) || (isTurnedDown(words) && !/\b(?:\w+day|weekend)\b/.test(words))
-      ? 'lack'
-      : AT_HAND.test(words)
-        ? 'have'
-        : undefined,
+  after: stanceAfter,
 });
 
-const WEIGHT = anyOf(`(?:\\d+(?:-| to | and | , ))?(${NUMBER}) (kg|lb)`);
-const HAND_WEIGHT = anyOf('dumbbell|kettlebell|bells|weights|ball|plates|adjustables?');
-const BODY_WEIGHT = {
-  before: endsWith(
-    '(?:lose|drop|gain|weigh|weight|shed|lost|im|am|cut|currently|get to|down to|\\d+ cm|male|female)(?: about| like| is| ,)*',
-  ),
-  after: startsWith('male|female|man|woman|guy|bloke|overweight|trying|and want'),
-};
+const isLacking = ({ led, followed, next }: Listing<Stance>): boolean =>
+  led === 'lack' ||
+  followed === 'lack' ||
+  (/^(?:its|theyre) /.test(next) && OUT_OF_USE.test(next)) ||
+  (isTakenBack(next) && !/\bday|then\b/.test(next));
 
-/** The heaviest weight at hand. Lifts that the athlete described have been taken by now. */
-function readMaxLoad(wording: Wording, { weightUnit, memory }: BrainRequest): number | undefined {
-  const stated = wording
-    .take(WEIGHT, ({ before, after }) => {
-      if (isAside(before) || BODY_WEIGHT.before.test(before) || BODY_WEIGHT.after.test(after)) return false;
-      return (
-        HAND_WEIGHT.test(wording.whole) ||
-        (memory.equipment !== undefined && anyOf('they|theyre|them|mine|only').test(before)) ||
-        anyOf('over|than|max|maximum|up to|heaviest|limit|under').test(`${before} ${after}`)
-      );
-    })
-    .map(({ groups: [figure, unit] }) => Number(figure) * KILOGRAMS_PER[unit === 'lb' ? 'lb' : 'kg']);
-  const bare = wording
-    .take(
-      anyOf(
-        `(?:(?<=(?:dumbbell|kettlebell) (?:\\w+ ){0,3})(?:up to|max(?: out)?(?: at)?|stop at)|(?<=heaviest (?:\\w+ ){0,3})is) (\\d+)(?! min| days| x|\\d)|(?<=pair of )(\\d+) s`,
-      ),
-    )
-    .map(({ groups: [upTo, pair] }) => Number(upTo ?? pair) * KILOGRAMS_PER[weightUnit]);
-  const loads = [...stated, ...bare];
-  return loads.length > 0 ? Math.max(...loads) : undefined;
+/** Only spoken of, which "no equipment" outweighs. */
+const isInPassing = ({ led, followed, before, after }: Listing<Stance>): boolean =>
+  !led &&
+  !followed &&
+  !NAMES_THE_PLAN.test(after) &&
+  (/^(?:included|too)$/.test(after) || otherWords(`${before} ${after}`).length > 1);
+
+/** What the lists of a message come to. */
+interface Stock {
+  have: Equipment[];
+  lack: Equipment[];
+  /** Named as the kind of plan. */
+  asked: Equipment[];
+  gym?: string;
+  /** The gym is where they train, and not only something that they tell of. */
+  goesToGym: boolean;
+  lacksGym: boolean;
+  isAll: boolean;
+  isNew: boolean;
+}
+
+function addLacking(
+  { text, led, followed, after }: Listing<Stance>,
+  items: Equipment[],
+  place: string | undefined,
+  stock: Stock,
+): void {
+  // "No machines, gym 4 days": the place is not among what is ruled out.
+  const keepsPlace =
+    led === 'lack' &&
+    !followed &&
+    (items.length > 0 ? text.endsWith(` , ${place}`) : NOT_THE_PLACE.test(after));
+  // "No gym, dumbbells": the place is ruled out, and what follows the comma is at hand.
+  const areAtHand = place !== undefined && !keepsPlace && text.includes(' , ') && !/\bn?or\b/.test(text);
+  (areAtHand ? stock.have : stock.lack).push(...items);
+  if (!areAtHand && text.includes('free weights')) stock.lack.push('barbell', 'kettlebell');
+  if (keepsPlace) stock.gym ??= place;
+  else stock.lacksGym ||= place !== undefined;
+}
+
+function addAtHand(
+  { before, after, next }: Listing<Stance>,
+  items: Equipment[],
+  place: string | undefined,
+  stock: Stock,
+): void {
+  if (PUTS_RIGHT.test(before)) stock.have = [];
+  stock.have.push(...items);
+  if (NAMES_THE_PLAN.test(after)) stock.asked.push(...items);
+  stock.gym ??= place;
+  stock.goesToGym ||= place !== undefined && (GOES_TO.test(before) || !TELLS_OF_THE_GYM.test(after));
+  stock.isNew ||= items.length > 0 && NEWLY.test(`${before} # ${after} , ${next}`);
+  stock.isAll ||= items.length > 0 && IS_ALL.test(`${before} ${after}`);
+}
+
+function equipmentOf({ have, gym, goesToGym, isAll }: Stock, hasNothing: boolean): Equipment[] | undefined {
+  const isSmallGym = gym !== undefined && /home|garage|basement|hotel|apartment/.test(gym);
+  if (have.length > 0 && (!goesToGym || isSmallGym || isAll)) return have;
+  if (hasNothing) return [];
+  if (!gym) return undefined;
+  if (!isSmallGym) return [...EQUIPMENT];
+  return /hotel|apartment/.test(gym) ? ['dumbbell'] : ['barbell', 'rack', 'bench', 'dumbbell'];
 }
 
 export function readEquipment(wording: Wording, request: BrainRequest): EquipmentReading {
+  const { whole } = wording;
   const maxLoadKg = readMaxLoad(wording, request);
-  // "A couple of 5 kg weights" are dumbbells.
-  const hasHandWeights = /\d (?:kg|lb) weights\b/.test(wording.whole);
   const hasNothing = wording.take(NOTHING, ({ before }) => !endsWith('my|x|times').test(before)).length > 0;
-  const have: Equipment[] = hasHandWeights ? ['dumbbell'] : [];
-  const lack: Equipment[] = [];
-  const asked: Equipment[] = [];
-  const ownsNothing =
-    /\b(?:(?:have|got|own) (?:no equipment|0 equipment|nothing)|dont (?:have|own) any equipment)(?! (?:but|except|apart|other|besides|else))/.test(
-      wording.whole,
-    );
-  let gym: string | undefined;
-  let awayFromGym = wording.has(AT_HOME);
-  let isLimited = false;
-  let isNew = false;
-  let goesToGym = false;
-
-  for (const { text, led, followed, before, after, next } of readLists(wording)) {
-    const place = anyOf(GYM).exec(text)?.[0];
-    const items = allMatches(text, PATTERNS) as Equipment[];
-    // "I don't like the gym when it's busy" is said by someone who goes.
-    if (
-      place &&
-      items.length === 0 &&
-      led === 'lack' &&
-      /^(?:when|on|at|before|after|in the)\b/.test(after) &&
-      !/^(?:at the moment|at all)/.test(after)
-    ) {
-      gym ??= request.memory.equipment ? undefined : place;
-      continue;
-    }
-    if (
-      place &&
-      /^(?:days?|sessions?|workouts?)\b/.test(after) &&
-      led === 'lack' &&
-      /\b(?:swap|replace) /.test(before)
-    )
-      continue;
-    if (led === 'lack' && !followed && place !== undefined && text.endsWith(` , ${place}`)) {
-      // "No machines, gym 4 days": the place is not among what is ruled out.
-      lack.push(...items);
-      gym ??= place;
-      continue;
-    }
-    if (
-      led === 'lack' ||
-      followed === 'lack' ||
-      (/^(?:its|theyre) /.test(next) && OUT_OF_USE.test(next)) ||
-      (isTakenBack(next) && !/\bday|then\b/.test(next))
-    ) {
-      // "No gym, dumbbells": the place is ruled out, and what follows the comma is at hand.
-      const areAtHand = place !== undefined && text.includes(' , ') && !/\bn?or\b/.test(text);
-      (areAtHand ? have : lack).push(...items);
-      if (!areAtHand && text.includes('free weights')) lack.push('barbell', 'kettlebell');
-      awayFromGym ||= place !== undefined;
-      continue;
-    }
-    // "No equipment" outweighs a thing that is only spoken of.
-    if (
-      hasNothing &&
-      !led &&
-      !followed &&
-      !NAMES_THE_PLAN.test(after) &&
-      (/^(?:included|too)$/.test(after) || otherWords(`${before} ${after}`).length > 1)
-    )
-      continue;
-    // "It is really just dumbbells" puts right what was said before.
-    if (/\b(?:really|actually|now) (?:just|only)$/.test(before)) have.length = 0;
-    have.push(...items);
-    if (NAMES_THE_PLAN.test(after)) asked.push(...items);
-    gym ??= place;
-    goesToGym ||=
-      place !== undefined &&
-      (GOES_TO.test(before) || !/^(?!days?|sessions?|plan|with|and|has|access|member)[a-z]/.test(after));
-    isNew ||= items.length > 0 && NEWLY.test(`${before} # ${after} , ${next}`);
-    isLimited ||=
-      items.length > 0 &&
-      (anyOf('only|just|has|nothing but|all').test(`${before} ${after}`) ||
-        SMALL_GYM_WITH.test(wording.whole));
+  const isAtHome = wording.has(AT_HOME);
+  const stock: Stock = {
+    // "A couple of 5 kg weights" are dumbbells.
+    have: /\d (?:kg|lb) weights\b/.test(whole) ? ['dumbbell'] : [],
+    lack: [],
+    asked: [],
+    goesToGym: false,
+    lacksGym: false,
+    isAll: SMALL_GYM_WITH.test(whole),
+    isNew: false,
+  };
+  for (const listing of readLists(wording)) {
+    const place = anyOf(GYM).exec(listing.text)?.[0];
+    const items = allMatches(listing.text, PATTERNS) as Equipment[];
+    if (isLacking(listing)) addLacking(listing, items, place, stock);
+    else if (!hasNothing || !isInPassing(listing)) addAtHand(listing, items, place, stock);
   }
 
-  const adds = !isLimited && (isNew || have.every((item) => item === 'bench' || item === 'rack'));
-  const reading = {
-    lack,
-    adds: adds && have.length > 0 && !hasNothing,
-    awayFromGym,
-    maxLoadKg,
-    wantedWithout: asked.filter(
-      (item) => ownsNothing || lack.includes(item) || (hasNothing && /\bbut\b/.test(wording.whole)),
-    ),
-  };
-  const isSmallGym = gym !== undefined && /home|garage|basement|hotel|apartment/.test(gym);
-  if (have.length > 0 && (!goesToGym || isSmallGym || isLimited)) return { ...reading, have };
-  if (hasNothing) return { ...reading, have: [] };
-  if (!gym) return reading;
-  if (!isSmallGym) return { ...reading, have: [...EQUIPMENT] };
+  const { have, lack, asked, isAll, isNew, lacksGym } = stock;
+  const isFurniture = have.every((item) => item === 'bench' || item === 'rack');
+  const rulesOutAll = OWNS_NOTHING.test(whole) || (hasNothing && /\bbut\b/.test(whole));
   return {
-    ...reading,
-    have: /hotel|apartment/.test(gym) ? ['dumbbell'] : ['barbell', 'rack', 'bench', 'dumbbell'],
+    have: equipmentOf(stock, hasNothing),
+    lack,
+    adds: have.length > 0 && !hasNothing && !isAll && (isNew || isFurniture),
+    awayFromGym: isAtHome || lacksGym,
+    maxLoadKg,
+    wantedWithout: asked.filter((item) => rulesOutAll || lack.includes(item)),
   };
 }

@@ -77,7 +77,9 @@ function stanceOf({ text, led, followed, before, after, next }: Listing<Stance>)
   // A remark on an exercise that is neither a wish nor praise is a complaint: "burpees are the devil".
   const clause = `${lastWords(before, 5)} ${after}`;
   const isRemark = IS_A_SENTENCE.test(clause) && otherWords(clause).length > 0;
-  const isOwn = /\bmy(?: \w+)?$/.test(before) || PURSUITS.test(text);
+  if (PURSUITS.test(text))
+    return otherWords(clause).length > 0 && !/\b(?:min|days?|x|times)\b/.test(clause) ? 'aside' : 'include';
+  const isOwn = /\bmy(?: \w+)?$/.test(before);
   return isRemark && !isOwn && !PRAISE.test(`${before} ${after}`) ? 'avoid' : 'include';
 }
 

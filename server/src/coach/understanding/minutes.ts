@@ -1,6 +1,6 @@
 import { isAside } from './asides';
 import { DAY } from './normalise';
-import { anyOf, endsWith, startsWith, type Wording } from './wording';
+import { anyOf, endsWith, startsWith, type Mention, type Wording } from './wording';
 
 export interface TimeReading {
   minutes?: number;
@@ -17,9 +17,9 @@ export interface TimeReading {
 const MINUTES = anyOf('(?:\\d+(?:-| to | or | and | min to | min or ))?(\\d+)(?: ish| or so)? min');
 const OTHER_TIME_BEFORE =
   endsWith(`(?:slept|sleep|sleeping|sit|sitting|commute|drive|drove|flew|instead of|rather than|not|
-  from|cant (?:do|manage|spare)|rest|(?<!before |after )work|working|took|(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in)(?: for| only| about| like| just| maybe| under| barely| is| was)*`);
+  from|cant (?:do|manage|spare)|rest|i (?:already |also )?(?:walk|cycle|stand)|live|(?<!before |after )work|working|took|(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in)(?: for| only| about| like| just| maybe| under| barely| is| was)*`);
 const OTHER_TIME_AFTER = startsWith(
-  '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|away|each way|chunks|to shower|ago|days? at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
+  '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|away|from (?:the|my|home|work)|rests?|warm ?up included|each way|chunks|to shower|ago|days? at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
 );
 /** A round number left with no unit: "done in under 40". */
 const BARE_MINUTES = anyOf(
@@ -32,88 +32,86 @@ const NOT_MINUTES = endsWith(
 const SETTLES_ON = endsWith(
   '(?:done|finished|out|home) (?:in|by|within)|call it|make (?:it|that)|i mean|more like|realistically|leaves(?: me)?|(?:only|just) (?:have|got)',
 );
-const WEEKEND = `weekend|saturday|sunday|long runs?|long 1`;
+const WEEKEND = `weekend|saturday|sunday|long runs?`;
+
+const ON_WEEKEND = {
+  before: endsWith(`(?:${WEEKEND})(?: [a-z]+){0,5}`),
+  after: startsWith(`(?:\\w+ ){0,3}?(?:${WEEKEND})`),
+};
+const SHORTER =
+  anyOf(`shorter|shorten|too long|less time|quicker|(?:short|tight|pushed) (?:on|for) time|(?:takes?|took) (?:forever|ages)|
+  (?:dont|havent) (?:have|got) (?:that much|the|enough) time`);
+const SCALES: [RegExp, number][] = [
+  [anyOf('half (?:the (?:time|length)|as long|that|of that)'), 0.5],
+  [SHORTER, 0.7],
+  [anyOf('(?:it|them|sessions?|workouts?|bit) longer|longer (?:sessions|workouts)|too short|more time'), 1.3],
+];
+
+const isSessionTime = ({ before, after }: Mention): boolean =>
+  !isAside(before) && !OTHER_TIME_BEFORE.test(before) && !OTHER_TIME_AFTER.test(after);
+
+function isForWeekend({ before, after }: Mention): boolean {
+  const [rest = ''] = after.split(/\band\b|\d/);
+  return (
+    (ON_WEEKEND.after.test(rest) && !endsWith('weekday(?: \\w+)?').test(before)) ||
+    (ON_WEEKEND.before.test(before) && !/\bweekday\b/.test(rest))
+  );
+}
+
+/** What a length is of. `isAlone` says that the message gives no other. */
+function roleOf(
+  length: Mention,
+  isAlone: boolean,
+): 'weeklyMinutes' | 'shorter' | 'longer' | 'leastMinutes' | 'weekendMinutes' | 'minutes' {
+  const { before, after } = length;
+  if (startsWith('(?:total |in total |of training )?(?:a week|weekly)').test(after)) return 'weeklyMinutes';
+  if (startsWith('shorter|less|fewer|off').test(after)) return 'shorter';
+  if (endsWith('(?:cut|shorten|reduce)\\b.* by|shave|knock').test(before)) return 'shorter';
+  if (startsWith('longer|more|extra').test(after) || endsWith('add|extra|another').test(before))
+    return 'longer';
+  if (isForWeekend(length) && (!isAlone || /\blong run/.test(`${before} ${after}`))) return 'weekendMinutes';
+  const isLeast = endsWith('at least|minimum(?: of)?|no less than|(?:has|containing) an?').test(before);
+  return isLeast && !isAlone ? 'leastMinutes' : 'minutes';
+}
+
+/** "A 45 minute workout, but I only have 20 minutes" insists on both. */
+const insistsOnBoth = (first: Mention, second: Mention): boolean =>
+  /^(?:\w+ )?(?:workout|session|run)\b/.test(first.after) &&
+  !/\b(?:usual\w*|normal\w*|was|my|the|that)\b/.test(first.before) &&
+  /\b(?:only (?:have|got)|that (?:\w+ ){0,4}(?:than|under|in))$/.test(second.before);
 
 /** How long a session may last. Race times have been taken by now. */
 export function readTime(wording: Wording): TimeReading {
   const reading: TimeReading = {};
   const lengths = wording.take(
     MINUTES,
-    ({ before, after }) =>
-      !isAside(before) &&
-      !OTHER_TIME_BEFORE.test(before) &&
-      !OTHER_TIME_AFTER.test(after) &&
-      !endsWith('can (?:run|jog)(?: for)?(?: about)?').test(before),
+    (length) => isSessionTime(length) && !endsWith('can (?:run|jog)(?: for)?(?: about)?').test(length.before),
   );
-  // "A 45 minute workout, but I only have 20" needs asking about.
-  const [first] = lengths;
-  const insists =
-    first &&
-    /^(?:\w+ )?(?:workout|session|run)\b/.test(first.after) &&
-    !/\b(?:usual\w*|normal\w*|was|my|the|that)\b/.test(first.before);
-  for (const { groups, before, after } of lengths) {
-    const minutes = Number(groups[0]);
-    const onWeekend =
-      (startsWith(`(?:\\w+ ){0,3}?(?:${WEEKEND})`).test(after.split(/\band\b|\d/)[0] ?? '') &&
-        !endsWith('weekday(?: \\w+)?').test(before)) ||
-      (endsWith(`(?:${WEEKEND})(?: [a-z]+){0,5}`).test(before) &&
-        !/\bweekday\b/.test(after.split(/\band\b|\d/)[0] ?? ''));
-    if (startsWith('(?:total |in total |of training )?(?:a week|weekly)').test(after))
-      reading.weeklyMinutes = minutes;
-    else if (
-      startsWith('shorter|less|fewer|off').test(after) ||
-      endsWith('(?:cut|shorten|reduce)\\b.* by|shave|knock').test(before)
-    )
-      reading.step = -minutes;
-    else if (startsWith('longer|more|extra').test(after) || endsWith('add|extra|another').test(before))
-      reading.step = minutes;
-    else if (endsWith('at least|minimum(?: of)?|no less than').test(before) && lengths.length > 1)
-      reading.leastMinutes = minutes;
-    else if (onWeekend && (lengths.length > 1 || /\blong (?:run|1)/.test(`${before} ${after}`)))
-      reading.weekendMinutes = minutes;
-    else if (
-      reading.minutes &&
-      minutes > reading.minutes &&
-      endsWith('(?:with|has|including|include|containing) an?').test(before)
-    )
-      reading.leastMinutes = minutes;
-    else if (reading.minutes && minutes < reading.minutes && insists && /\bonly (?:have|got)$/.test(before))
-      Object.assign(reading, { minutes, leastMinutes: reading.minutes });
-    else reading.minutes = minutes;
+  for (const length of lengths) {
+    const minutes = Number(length.groups[0]);
+    const role = roleOf(length, lengths.length === 1);
+    if (role === 'shorter' || role === 'longer') reading.step = role === 'longer' ? minutes : -minutes;
+    else reading[role] = minutes;
   }
+  const [first, second] = lengths;
+  if (first && second && insistsOnBoth(first, second)) reading.leastMinutes = Number(first.groups[0]);
   if (reading.weekendMinutes && reading.minutes) {
     // These day names only said when each length applies.
-    wording.take(anyOf(`weekday|during the week|weekend|${DAY}`), ({ before, after }) =>
+    wording.take(anyOf(`weekday|weekend|${DAY}`), ({ before, after }) =>
       /\bmin\b/.test(`${before} ${after}`),
     );
   }
+
   const bare = wording
     .take(
       BARE_MINUTES,
-      ({ before, after }) =>
-        (lengths.length === 0 || SETTLES_ON.test(before)) &&
-        !NOT_MINUTES.test(before) &&
-        !OTHER_TIME_BEFORE.test(before) &&
-        !OTHER_TIME_AFTER.test(after),
+      (figure) =>
+        (!first || SETTLES_ON.test(figure.before)) &&
+        !NOT_MINUTES.test(figure.before) &&
+        isSessionTime(figure),
     )
     .at(-1);
   if (bare) reading.minutes = Number(bare.groups[0]);
-  if (lengths.length === 0 && !bare) {
-    if (wording.has(anyOf('half (?:the (?:time|length)|as long|that|of that)'))) reading.scale = 0.5;
-    else if (
-      wording.has(
-        anyOf(
-          'shorter|shorten|too long|less time|quicker|(?:short|tight|pushed) (?:on|for) time|(?:takes?|took) (?:forever|ages)|(?:dont|havent) (?:have|got) (?:that much|the|enough) time',
-        ),
-      )
-    )
-      reading.scale = 0.7;
-    else if (
-      wording.has(
-        anyOf('(?:it|them|sessions?|workouts?|bit) longer|longer (?:sessions|workouts)|too short|more time'),
-      )
-    )
-      reading.scale = 1.3;
-  }
+  else if (!first) reading.scale = SCALES.find(([pattern]) => wording.has(pattern))?.[1];
   return reading;
 }

@@ -79,7 +79,8 @@ const SYMBOLS: Rewrite[] = [
   ],
   [/\bw\/ ?| w (?=\w)/g, ' with '],
   [/\bn\/a\b/g, 'none'],
-  [/ ?\(((?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)\)/g, ' $1'],
+  // Days after a colon or in brackets belong to the words before them.
+  [/(?<=[a-z]) ?[:(] ?(?=(?:mon|tue|wed|thu|fri|sat|sun)(?:[a-z]*days?|s|rs)?\b)/g, ' '],
   [/\bp\/?w\b/g, ' a week'],
   [/\bc25k\b/g, 'couch to 5k'],
   [/(?<=\d) 1[/⁄]2\b(?! ?\/)/g, ' and a half'],
@@ -93,6 +94,7 @@ const SYMBOLS: Rewrite[] = [
   [/\bb4\b/g, 'before'],
   [/(\d) ?%/g, '$1 percent'],
   [/(\d)\+/g, '$1 '],
+  [/^\+ ?/g, 'add '],
   [/[&+]/g, ' and '],
   [/@/g, ' at '],
   [/<=?|≤/g, ' under '],
@@ -125,7 +127,9 @@ const PHRASES: Rewrite[] = [
   [/\ba trio of\b/g, '3'],
   [/\ba pair of(?= (?:\w+ )?(?:sessions|runs|workouts|days))/g, '2'],
   [/\bhump days?\b/g, 'wednesday'],
+  [new RegExp(`(?: ,)? which (?=(?:is|are) (?:on )?${DAY})`, 'g'), ' '],
   [/(?<=^|[,.] )y(?= (?:do|does|is|are|am|cant)\b)/g, 'why'],
+  [/(?<=\s|^)r(?= [a-z])/g, 'are'],
   [
     /\bppl(?= (?:keep|say|are|who|always|talk|tell|do|go|think|at)\b)|(?<=\b(?:why do|some|most|other|many) )ppl\b/g,
     'people',
@@ -183,10 +187,15 @@ const PHRASES: Rewrite[] = [
   [/\bthis (?:morning|afternoon|evening)\b/g, 'today'],
   [/ \/ (week|day|session)\b/g, ' a $1'],
   [
-    /\b(?:per|each|every|in a|in the|of the|(?<=(?:times?|days?|x|sessions|trainings?|km|mile) )(?:in|by|for)) week\b/g,
+    /\b(?:per|each|every|in a|in the|of the|(?<=(?:times?|days?|x|sessions|trainings?|km|mile) )(?:in|by|for|the)) week\b/g,
     'a week',
   ],
   [/\b([1-7]) d\b/g, '$1 days'],
+  // "Lift 3 run 2" with each figure before its kind, as the readers expect.
+  [
+    /(?<=^|[,.] )(run|lift|gym) ([1-7])(?: x)? (run|lift|gym) ([1-7])(?: x)?(?! x| days| times)/g,
+    '$2 $1 sessions and $4 $3 sessions',
+  ],
   // Sessions by their minutes, where no lift is being described.
   [/\b([1-7]) x ([2-9][05])(?= [,.]|$| please| a week| with| at (?:the|home))/g, '$1 x $2 min'],
   [

@@ -1,7 +1,7 @@
 import type { CoachMemory, RunKind } from '@athlete/core/api/coachPlan';
 import { isAside } from './asides';
 import { otherWords } from './vocabulary';
-import { isTurnedDown, NEGATION } from './stance';
+import { isTurnedDown, NEGATION, welcomes } from './stance';
 import { anyOf, endsWith, firstMatch, lastWords, NUMBER, type Wording } from './wording';
 
 type Named<Field extends keyof CoachMemory> = Partial<Record<Extract<CoachMemory[Field], string>, RegExp>>;
@@ -11,7 +11,7 @@ const LEVELS: Named<'level'> = {
     'intermediate|(?:not|no) (?:a |an |exactly a )?(?:total |complete )?(?:beginner|newbie|novice|new to)|some experience|(?:fairly|reasonably|pretty) fit|decent shape',
   ),
   beginner:
-    anyOf(`beginners?|debutants?|newb|newbie|noob|novice|rookie|(?:new|brand new) to|im new|couch|(?:just|only) (?:starting|started|getting started|began)|
+    anyOf(`beginners?|debutants?|newb|newbie|noob|novice|rookie|(?:new|brand new) (?:to|at|in (?:running|lifting|the gym|gym|sport))|im new|couch|(?:just|only) (?:starting|started|getting started|began)|
     starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|complete (?:amateur|potato)|day 1 for me|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
     never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|done (?:any|this|sport)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
     (?:havent|not|done nothing) (?:\\w+ ){0,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working)|
@@ -151,9 +151,11 @@ export function readProfile(wording: Wording): ProfileReading {
           !NEGATION.test(`${before} ${after}`))
       )
         continue;
-      const isRefused = endsWith(
-        `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of|interested in|keen on|bothered about|need|be|make me|much|of|for|have|a))*(?: \\w+(?: ,)? n?or)?`,
-      ).test(before);
+      const isRefused =
+        !welcomes(before) &&
+        endsWith(
+          `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of|interested in|keen on|bothered about|need|be|make me|much|of|for|have|a))*(?: \\w+(?: ,)? n?or)?`,
+        ).test(before);
       const isOutright = isRefused
         ? OUTRIGHT.test(after) && !endsWith('never|havent|lose').test(before)
         : /^(?:is|isnt|bores|sucks)\b/.test(after) && isTurnedDown(after) && !/day|weekend/.test(after);

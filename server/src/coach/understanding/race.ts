@@ -1,8 +1,9 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import type { BrainRequest } from '../request';
 import { isAside } from './asides';
-import { daysIn, PERIOD, readDate, type DateReading } from './dates';
+import { daysIn, PERIOD } from './dates';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
+import { readDate, type DateReading } from './raceDates';
 import { ACHIEVEMENT, IS_DATED, SESSION_LENGTH, type RunningReading } from './running';
 import { MONTH } from './normalise';
 import { otherWords } from './vocabulary';
@@ -52,7 +53,7 @@ const LEADS_ELSEWHERE =
   (?:1 day|someday|eventually|(?:wife|husband|partner|friend|sister|brother|mate|dad|mum|mom) is)(?: (?!and )\\w+){0,5}|
   (?:warm ?up|cool ?down|stretch\\w*) (?:\\w+ ){0,2}(?:for|before|after)(?: an?| the| my)?`);
 const FOLLOWS_ELSEWHERE = startsWith(
-  'long run|runners?|marathoners?|pace|repeats|reps|splits?|yesterday|last(?! \\w+day| weekend)|every|eventually|someday|1 day|next year',
+  'not a sprint|long run|runners?|marathoners?|pace|repeats|reps|splits?|yesterday|last(?! \\w+day| weekend)|every|eventually|someday|1 day|next year',
 );
 const OTHER_SPORT = anyOf(
   'walk|walking|hike|hiking|ride|cycle|cycling|bike|sportive|swim|row|erg|commute|drive|steps|away|volunteer\\w*|marshal\\w*|every',
@@ -75,7 +76,7 @@ const namesOneRun = ({ text, before, after }: Mention): boolean =>
 const FROM_TO = anyOf(`(?:from|my) (?:about )?(${TIME}) (?:down )?to (?:about |under |sub )?(${TIME})`);
 const STANDING = anyOf(`(?:${ACHIEVEMENT})(?: (?:is|was|of|at|a|about|in|time|it|run|running|,))* (${TIME})`);
 const FIRM_GOAL =
-  'sub|under|below|break|breaking|beat|crack|goal|objective|ambition|target|targeting|aim|aiming|hoping|shooting|finish|down to|chasing|inside|dream|(?:happy|thrilled|pleased|delighted) with|(?:need|going for|go for)(?! \\d\\b(?![:.]\\d))|bq|qualify|dip under';
+  'sub|under|below|break|breaking|beat|crack|goal|objective|ambition|target|targeting|aim|aiming|hoping|shooting|finish|down to|chasing|inside|in less than|(?:faster|quicker|better) than|time(?= (?:of |is |about )*\\d)|(?:trying|looking) for|dream|(?:happy|thrilled|pleased|delighted) with|(?:need|going for|go for)(?! \\d\\b(?![:.]\\d))|bq|qualify|dip under';
 const GOAL = anyOf(`(?:(${FIRM_GOAL})(?: (?:time|is|of|for|a|to|in|about|go|run|do|it|,))* )?(${TIME})`);
 const FOLLOWS_GOAL = startsWith(
   `${DISTANCE}|or bust|goal|finish|target|is the|is my|would (?:be|make|do)|flat|or (?:better|faster|quicker|under)`,

@@ -9,9 +9,10 @@ export const PACE = anyOf(
   '(\\d\\d?)(?:[:.](\\d\\d))?(?: min)? (?:(?:/|per|a) (km|mile)|(?<=min |\\d:\\d\\d )(km|mile)(?<!(?:pb|best|ran|run) an? \\S+ mile)|pace)(?: pace)?',
 );
 const WEEKLY = [
+  anyOf(`(?<=\\btotal(?:ling)? (?:of )?(?:about )?)${MEASURED}`),
   anyOf(`(?<=\\bweek of (?:about )?)${MEASURED}`),
   anyOf(
-    `${MEASURED}(?: or so| total| ish| in total)? (?:a week|weekly|weeks|most weeks|(?:across|over|through) (?:a|the) week|a month|(?=(?:spread |split )?(?:across|over|between) \\d (?:runs|days|sessions)))`,
+    `${MEASURED}(?: or so| total| ish| in total)? (?:a week|weekly|weeks?|most weeks|(?:across|over|through) (?:a|the) week|a month|(?=(?:spread |split )?(?:across|over|between) \\d (?:runs|days|sessions)))`,
   ),
   anyOf(
     `(?:weekly(?: \\w+)?|mileage|volume|averaging|average)(?: is| of| at| about| currently| ,)* (${NUMBER})(?: (km|mile))?(?![:.]\\d| min)`,

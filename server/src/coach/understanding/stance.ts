@@ -23,7 +23,7 @@ const UNDONE = anyOf(`(?:${NOT})(?: (?:want|to|really|ever|please|you|dare|going
   (?:mind|forget|skip|drop|remove|lose|cut|hate|give up|leave out|take out|(?:live|do|go) without|get enough|wait|problems?|issues?|trouble|objection|afraid|scared)`);
 /** Negatives that are about something else. */
 const BESIDE_THE_POINT = new RegExp(
-  anyOf(`(?:no|not a|havent a) (?:idea|clue|experience|race|excuses?|matter|more than|longer than|wait)|not (?:sure|fussy|bothered|picky|much of)|dont (?:know|care)|
+  anyOf(`(?:no|not a|havent a) (?:idea|clue|experience|race|excuses?|nonsense|frills|fuss|bs|rush|pressure(?! on)|judge?ment|joke|kidding|worries|matter|more than|longer than|wait)|not (?:sure|fussy|bothered|picky|much of)|dont (?:know|care)|
     nothing (?:fancy|crazy|special|major|serious)|lose (?:\\w+ ){0,2}(?:weight|fat|kg|lb)|if not|why not|
     never (?:\\w+ )?(?:trained|lifted|run|ran|exercised|worked out)(?: before)|not (?:very |that )?(?:sporty|fit|strong|athletic)|^(?:is |are )?(?:no good|(?:doesnt|dont) work)`),
   'g',

@@ -1,7 +1,8 @@
 import { daysBetween } from '@athlete/core/calendar';
 import { KILOGRAMS_PER } from '@athlete/core/units';
 import type { BrainRequest } from '../request';
-import { daysIn, PERIOD, readDate } from './dates';
+import { daysIn, PERIOD } from './dates';
+import { readDate } from './raceDates';
 import { anyOf, NUMBER, Wording } from './wording';
 
 /** A weight to lose, to add to a lift or to the body, or to reach on a lift, by a deadline. */

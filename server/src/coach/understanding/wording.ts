@@ -55,8 +55,8 @@ export interface Mention {
 }
 
 const CLAUSE_BREAK =
-  compiled(`(?:(?:^| )(?:[,.]|(?<!(?:(?:any|every|all) ?days?|thing|\\ball|all week) )but|however|though|because|cos|coz|since|
-  otherwise|whereas|(?=which (?:is|are) )|(?<!\\b(?:is|are|am|im|was|feel|feels|feeling|or|not|still|been|get|its) )so(?! (?:much|far|many|long))))+(?: |$)`);
+  compiled(`(?:(?:^| )(?:[,.]|(?<!(?:(?:any|every|all) ?days?|thing|\\ball|all week|anywhere|any ?time|whenever) )but|however|though|because|cos|coz|since|
+  otherwise|whereas|(?<!\\b(?:is|are|am|im|was|feel|feels|feeling|or|not|still|been|get|its) )so(?! (?:much|far|many|long))))+(?: |$)`);
 const CONTEXT_LENGTH = 120;
 const READ = '#';
 // Holding on to these keeps their compiled code alive.

@@ -1,0 +1,176 @@
+import { isAside } from './asides';
+import { MONTH } from './normalise';
+import { NOT } from './stance';
+import { anyOf, endsWith, lastWords, startsWith, type Mention, type Wording } from './wording';
+
+// Which of the small numbers in a message count sessions, and which of those are being asked for.
+
+export type Kind = 'days' | 'runs' | 'lifts';
+
+export interface Figures extends Partial<Record<Kind, number>> {
+  /** The sessions come on top of those already planned. */
+  extra: boolean;
+  /** "But I only have 3 days." */
+  mostDays?: number;
+}
+
+/** The sessions a week that are asked for, of every kind. */
+export const sessionsIn = ({ days, runs = 0, lifts = 0 }: Figures): number | undefined =>
+  days ?? (runs + lifts || undefined);
+
+export const RUN_WORD = anyOf('runs?|running|jogs?|jogging');
+const LIFT_WORD = anyOf(
+  'lifts?|lifting|strength|gym|weights?|resistance|full body|bodyweight|dumbbell|kettlebell|upper|lower|split',
+);
+export const KIND = `(?:easy|long|tempo|interval|free|spare|available|short|quick|hard|good|more|extra|training|workout|running|run|gym|lifting|lift|strength|weights?|
+  full body|cardio|home|total|light|solid|bodyweight|dumbbell|kettlebell|band|upper body|mobility|yoga|hiit|weekly|weekday|weekend|#+)`;
+const OTHER_UNITS = 'percent|km|mile|min|kg|lb|rest|off|recovery|weeks?|months?|years?|sets|reps|[ap]m';
+const ANY_ADJECTIVE = `(?!(?:${OTHER_UNITS}|and|or|of|on|the|my|for|with|no)\\b)[a-z]+`;
+const SESSIONS = `days?|times|sessions?|workouts?|runs?|jogs?|lifts?|mornings|evenings|afternoons|nights|lunchtimes|walks|visits|slots|outings|
+  trips|classes|seances|circuits|goes|of (?:those|these|the) days|(?<=any \\d )of (?:those|these|them)|things|blocks|trainings?|x(?! \\d+(?! min|\\d))`;
+/** What can be counted only beside another count: "2 upper and 2 lower". */
+const IN_A_SUM = `(?<=\\d )(?:(?:of )?(?:strength|lifting|weights|running|cardio|yoga|mobility)|(?<=and \\d )at home|
+  gym|upper|lower|easy|hard|tempo|short|long|weekday)(?= [,./]| and| plus| a week| in| on|$)|
+  (?<=(?:and|plus) \\d )(?:morning|evening|night|time)`;
+const COUNT = anyOf(`(?<![.:/\\d])(?:(?:(?<!\\d )x |(?=\\d ###(?: [,.]| and| a week|$)))(\\d)(?! x)|
+  (\\d\\d?)(?:(?:-|/| to | or | , maybe | maybe |(?<=between \\d) and )(\\d))?(?: x)?(?:(?: ${KIND}){0,3}| ${ANY_ADJECTIVE}(?= days| sessions| workouts| runs))[ ]
+  (?:${SESSIONS}|(?!${OTHER_UNITS})[a-z]+(?= a week)|(?=a week\\b|weekly\\b)|${IN_A_SUM}))(?: ?(?:a week|weekly))?`);
+/** A figure with no unit, where it ends a thought: "I can commit to four", "3 is plenty". */
+const LONE_FIGURE = anyOf(
+  `(?<![.:/-])([1-7])(?= [,.]|$| (?:is|would|should|will|sounds|seems|feels|works|max|tops|please|instead|then|now|from now|after all|this week|
+  at (?:best|most|a push)|but|if|and see|for now|though|again|really|tbh|and (?=i|im|no|keep|make)\\w+|actually|sorry|not|rather|thanks|i (?:think|mean|reckon|guess))\\b)`,
+);
+const NOT_A_FIGURE = endsWith(
+  `zone|vo|rpe|level|week|day|phase|number|sub|under|age|aged|of|at|by|x|\\d to|(?<!go |settle )for|till|until|before|after|(?<!more )than|${MONTH}|from|im|set|round|[ap]m|#+|(?:is|are) (?:only )?`,
+);
+/** "One" is mostly a pronoun, so it needs a firm lead. */
+const LEADS_TO_ONE = endsWith('make (?:it|that)|(?:down|it|drop|cut) to|(?:only|just) (?:do|manage)');
+
+const NOT_A_COUNT_BEFORE = endsWith(
+  `in|missed|skipped|last|past|next|after|within|did|done|took|every|been|for the first|is the|give (?:it|them)|(?:alone|off|rest|away|sore|it|them) for|tried(?: \\w+)?`,
+);
+const NOT_A_COUNT_AFTER = startsWith(
+  'ago|off|on \\d|in a row|straight|away|before(?! work| school| breakfast)|after(?! work| school)|later|rest|of rest|a day|a month|the \\w+s|as|id|i would|i will|maybe',
+);
+
+// What a count is doing in its sentence. Only where none is wished for does a habit stand in.
+const REJECTED_BEFORE = endsWith(
+  `instead of|not|(?<!(?:more|less|fewer) )than|from|(?:${NOT}|no way (?:can|could) i|no way i can)(?: (?:really|realistically|possibly|do|manage|make|want|need|handle|fit|in|commit|to|train|run|keep up|think))*`,
+);
+const REJECTED_AFTER = startsWith(
+  `(?:is|are|was|were|feels|seems|would be) (?:\\w+ ){0,2}too|is a (?:bit|lot|stretch)|isnt|is not|wont|doesnt|is (?:killing|unrealistic|impossible|pushing)|i (?:work|commute|travel)$`,
+);
+const OF_OTHER_THINGS = endsWith(
+  `(?:(?<!(?:nt|not) )work|working|shifts?|commute|travel|teach|study|uni|school|away|play \\w+|football|tennis|yoga|climb|swim|cycle|sleep(?: \\w+){0,3}|friend \\w+|(?:wife|husband|partner|brother|sister|mate) \\w+s)(?: about| like)?`,
+);
+const HABIT_BEFORE = anyOf('currently|usually|normally|used to|been|was|right now|at the moment|already');
+const HABIT_AFTER = startsWith('(?:right )?now(?= and| but)|currently|at the moment|atm|already');
+const WISH = anyOf('want|like|need|give|plan|make|can|could|lets|up to|down to|go to|these days');
+
+function roleOf({ before, after }: Mention): 'wish' | 'habit' | 'aside' {
+  if (REJECTED_BEFORE.test(before) || REJECTED_AFTER.test(after) || OF_OTHER_THINGS.test(before))
+    return 'aside';
+  if (isAside(before)) return 'habit';
+  const lead = before.split(WISH).at(-1) ?? '';
+  return HABIT_BEFORE.test(lead) || HABIT_AFTER.test(after) ? 'habit' : 'wish';
+}
+
+/** In "4 days gym 2 days running" the kind comes after each count, as the first of them shows. */
+export function kindOf({ original: text, before, after }: Mention, kindsFollow: boolean): Kind {
+  const kindIn = (words: string): Kind | undefined => {
+    const [runs, lifts] = [RUN_WORD.test(words), LIFT_WORD.test(words)];
+    return runs === lifts ? undefined : runs ? 'runs' : 'lifts';
+  };
+  const leading = lastWords(before.split(/\d (?:x|days?|times)|\bweek\b/).at(-1) ?? '', 4);
+  const trailing = /^(?:of |in the |at the |for )?\w+/.exec(after)?.[0] ?? '';
+  if (kindsFollow || text.length === 1) return kindIn(text) ?? kindIn(trailing) ?? 'days';
+  if (RUN_WORD.test(leading) && LIFT_WORD.test(leading)) return kindIn(text) ?? 'days';
+  return kindIn(text) ?? kindIn(leading) ?? kindIn(trailing) ?? 'days';
+}
+
+function isCount({ text, original, before, after }: Mention, isAlone: boolean): boolean {
+  const isWeekly = /week(?:ly)?$/.test(text);
+  if (NOT_A_COUNT_AFTER.test(after) && !isWeekly) return false;
+  if (NOT_A_COUNT_BEFORE.test(before) && !(isWeekly && /\b(?:in|did|done|been)$/.test(before))) return false;
+  // "1 run" asks for a workout, unless it is listed with more.
+  const isOneSession =
+    isAlone && /^1 (?:(?!.*gym).*(?:workout|session)|(?:long |tempo )?run|x$)/.test(original);
+  const figure = parseInt(text.replace('x ', ''));
+  return isWeekly ? figure <= 14 : figure <= 7 && !isOneSession;
+}
+
+const COMES_ON_TOP = {
+  before: endsWith(
+    '(?:add|adding|plus|another|extra|(?:throw|chuck|squeeze|fit|slot|work|mix) in|tack on|include)(?: in| on| some)?|also (?:want|like|need|do)(?: to \\w+)?',
+  ),
+  after: startsWith('(?:\\w+ ){0,3}(?:on top|as well|too$|alongside)|more'),
+};
+const NAMES_A_KIND =
+  /(?:^|\band )(run|runs|lift|lifts|gym|weights|strength)(?: on)?(?: the other| the remaining)?$/;
+// "I want 5 days but can only do 3" needs asking about, where "ideally 5" has already given way.
+const ALL_THERE_IS = endsWith('only(?: have| got| do| train| free| available)?(?: on)?');
+const INSISTS = anyOf('(?<!ideally i )want|need|give me|plan');
+const PART_OF_A_SUM = /\d(?: \w+){1,5} (?:and|plus)$|^(?:and|plus)$/;
+const OTHER_KIND = anyOf('cardio|mobility|yoga');
+const QUALIFIED = anyOf('long|easy|tempo|interval|hard|short|upper|lower');
+
+const REVISES =
+  anyOf(`realistic\\w*|more like|prefer|rather|preferably|probably|honestly|actually|only|just|now|want|need|make (?:it|that)|mean|meant|sorry|say|lets|
+  call it|manage|plenty|enough|better|doable|manageable|my limit|(?:up|down|go|back|stretch|push) to|then`);
+
+/** "1 long run and 2 easy" is three, and "twice in the week and once at the weekend" too. */
+const continuesList = ({ before, original }: Mention, previous?: Mention): boolean =>
+  PART_OF_A_SUM.test(before) ||
+  (before === '' && QUALIFIED.test(original) && QUALIFIED.test(previous?.original ?? ''));
+
+function addUp(counts: Mention[], kinds: Kind[]): Figures {
+  const figures: Figures = { extra: COMES_ON_TOP.before.test(counts[0]?.before ?? '') };
+  let previous: Kind | undefined;
+  counts.forEach((count, place) => {
+    const { text, before, after, groups } = count;
+    const figure = Number(groups[0] ?? groups[1]);
+    const kind = kinds[place] ?? 'days';
+    figures.extra ||= /\b(?:more|extra)\b/.test(text) || COMES_ON_TOP.after.test(after);
+    if (previous && kind === 'days' && ALL_THERE_IS.test(before) && INSISTS.test(counts[0]?.before ?? '')) {
+      figures.mostDays = figure;
+    } else if (previous && OTHER_KIND.test(text)) {
+      figures.days = (sessionsIn(figures) ?? 0) + figure;
+    } else if (
+      previous &&
+      (kind === previous || kind === 'days') &&
+      continuesList(count, counts[place - 1])
+    ) {
+      figures[previous] = (figures[previous] ?? 0) + figure;
+    } else {
+      figures[kind] = figure;
+      previous = kind;
+    }
+  });
+  return figures;
+}
+
+export function readFigures(wording: Wording): Figures {
+  const isAlone = wording.find(COUNT).length === 1;
+  const counts = wording.take(COUNT, (count) => isCount(count, isAlone));
+  const lone = wording.take(
+    LONE_FIGURE,
+    ({ text, before }) => !NOT_A_FIGURE.test(before) && (text !== '1' || LEADS_TO_ONE.test(before)),
+  );
+  const wished = counts.filter((count) => roleOf(count) === 'wish');
+  const chosen = wished.length > 0 ? wished : counts.filter((count) => roleOf(count) === 'habit');
+  const [first] = counts;
+  const kindsFollow = counts.length > 1 && first?.before === '' && kindOf(first, true) !== 'days';
+  const kinds = chosen.map((count) => kindOf(count, kindsFollow));
+  const figures = addUp(chosen, kinds);
+
+  const last = lone.findLast((figure) => roleOf(figure) === 'wish');
+  if (!last || last.index < (wished.at(-1)?.index ?? 0)) return figures;
+  // "Run three days and lift two".
+  const [, activity] = NAMES_A_KIND.exec(last.before) ?? [];
+  if (activity) return { ...figures, [RUN_WORD.test(activity) ? 'runs' : 'lifts']: Number(last.text) };
+  // Otherwise a figure alone has the last word: "ideally 5 days but realistically 3".
+  const revises = wished.length === 0 || REVISES.test(`${last.before} ${last.text} ${last.after}`);
+  return revises && new Set(kinds).size <= 1
+    ? { ...figures, [kinds[0] ?? 'days']: Number(last.text) }
+    : figures;
+}

@@ -1,0 +1,36 @@
+import { KILOGRAMS_PER } from '@athlete/core/units';
+import type { BrainRequest } from '../request';
+import { isAside } from './asides';
+import { anyOf, endsWith, NUMBER, startsWith, type Wording } from './wording';
+
+const WEIGHT = anyOf(`(?:\\d+(?:-| to | and | , ))?(${NUMBER}) (kg|lb)`);
+const HAND_WEIGHT = anyOf('dumbbell|kettlebell|bells|weights|ball|plates|adjustables?');
+const BODY_WEIGHT = {
+  before: endsWith(
+    '(?:lose|drop|gain|weigh|weight|shed|lost|im|am|cut|currently|get to|down to|\\d+ cm|male|female)(?: about| like| is| ,)*',
+  ),
+  after: startsWith('male|female|man|woman|guy|bloke|overweight|trying|and want'),
+};
+
+/** The heaviest weight at hand. Lifts that the athlete described have been taken by now. */
+export function readMaxLoad(wording: Wording, { weightUnit, memory }: BrainRequest): number | undefined {
+  const stated = wording
+    .take(WEIGHT, ({ before, after }) => {
+      if (isAside(before) || BODY_WEIGHT.before.test(before) || BODY_WEIGHT.after.test(after)) return false;
+      return (
+        HAND_WEIGHT.test(wording.whole) ||
+        (memory.equipment !== undefined && anyOf('they|theyre|them|mine|only').test(before)) ||
+        anyOf('over|than|max|maximum|up to|heaviest|limit|under').test(`${before} ${after}`)
+      );
+    })
+    .map(({ groups: [figure, unit] }) => Number(figure) * KILOGRAMS_PER[unit === 'lb' ? 'lb' : 'kg']);
+  const bare = wording
+    .take(
+      anyOf(
+        `(?:(?<=(?:dumbbell|kettlebell) (?:\\w+ ){0,3})(?:up to|max(?: out)?(?: at)?|stop at)|(?<=heaviest (?:\\w+ ){0,3})is) (\\d+)(?! min| days| x|\\d)|(?<=pair of )(\\d+) s`,
+      ),
+    )
+    .map(({ groups: [upTo, pair] }) => Number(upTo ?? pair) * KILOGRAMS_PER[weightUnit]);
+  const loads = [...stated, ...bare];
+  return loads.length > 0 ? Math.max(...loads) : undefined;
+}

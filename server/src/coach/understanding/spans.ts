@@ -1,0 +1,38 @@
+import { mondayOf, shiftDate, type LocalDate } from '@athlete/core/calendar';
+import { daysIn, nearDate, PERIOD } from './dates';
+import { DAY } from './normalise';
+import { anyOf, endsWith, type Wording } from './wording';
+
+export interface Span {
+  from: LocalDate;
+  until: LocalDate;
+}
+
+const FOR_PERIOD = anyOf(`(?:for|next|away|travell?ing) (?:the )?(?:next )?${PERIOD}(?! a week)`);
+const UNTIL_DAY = anyOf(`(?:until|till|til) (?:next |this )?(${DAY}|tomorrow)`);
+
+/** The days that a passing circumstance covers: "today", "all week", "for 10 days". */
+export function readSpan(wording: Wording, today: LocalDate, isPassing: boolean): Span | undefined {
+  const lasting = (days: number, from = today): Span => ({ from, until: shiftDate(from, days - 1) });
+  if (isPassing) {
+    const [period] = wording.take(FOR_PERIOD);
+    if (period) return lasting(daysIn(period.groups));
+  }
+  const [end] = wording.take(
+    UNTIL_DAY,
+    ({ before }) => !endsWith(`${DAY}|move.*|postpone.*|push.*`).test(before),
+  );
+  if (end) return { from: today, until: nearDate(end.groups[0] ?? 'today', today) };
+  if (wording.has(/\bnext week\b/)) return lasting(7, shiftDate(mondayOf(today), 7));
+  if (
+    wording.has(
+      anyOf(
+        '(?:this|all|(?<!across |over |through )the|easy|easier|light|lighter|recovery|deload|down) week',
+      ),
+    )
+  )
+    return lasting(7);
+  if (wording.has(/\btomorrow\b/))
+    return wording.has(/\btoday\b/) ? lasting(2) : lasting(1, shiftDate(today, 1));
+  return wording.has(anyOf('today|right now')) ? lasting(1) : undefined;
+}
