@@ -1,4 +1,4 @@
-import { shutOutOtherTabs } from './storage.web';
+import { shutOutOtherTabs } from './browserRecords';
 import type { DeviceTabs } from './tabsShape';
 
 const STORE_LOCK = 'athlete-store';
