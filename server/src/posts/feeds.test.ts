@@ -25,6 +25,8 @@ test.each(['explore', 'following'])('%s neither skips nor repeats while posts ar
 
 test('a change made through one server shows in the very next page from another', async () => {
   const other = await startServer({ beside: server });
+  // As at a real start; SQLite gives no change mark before a process's first write.
+  await other.signIn();
   async function newest() {
     const [here, there] = await Promise.all([server, other].map(({ guest }) => guest.get('/feed')));
     expect(here!.body).toEqual(there!.body);
@@ -73,7 +75,7 @@ test('one athlete’s page is never sent to another', async () => {
   expect(likedBy).toEqual([true, false, undefined]);
 });
 
-test('Following is the visible posts of those followed and oneself, in order, across weeks and when times tie', async () => {
+test('Following is the visible posts of those followed and oneself, in order, across days and when times tie', async () => {
   const { db } = server;
   const viewer = await server.signIn();
   const mediaId = uploadIdOf((await uploadPhoto(viewer)).mediaUrl);

@@ -1,22 +1,12 @@
 import type { Page } from '@athlete/core/api/envelope';
 import { PAGE_SIZE } from '@athlete/core/api/limits';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { decodeCursor, numberAndId, toPage } from '../http/paging';
+import { toPage } from '../http/paging';
 import { followingPage } from './following';
+import { isOlder, positionOf, type Position } from './position';
 import { unpack, visiblePosts, type PackedPost, type PostQuery } from './postRows';
-
-/** A viewer, and the last post that they were sent. */
-interface Position {
-  viewerId: string;
-  time: number;
-  id: string;
-}
-
-function isOlder({ time, id }: Position): RawBuilder<SqlBool> {
-  return sql`(posts."createdAt", posts.id) < (${time}, ${id})`;
-}
 
 function newestFirst(posts: PostQuery): PostQuery {
   return posts.orderBy('posts.createdAt', 'desc').orderBy('posts.id', 'desc');
@@ -35,19 +25,8 @@ const selectByAuthor = prepared((db, position: Position & { authorId: string }) 
 );
 
 const selectFollowing = prepared((db, position: Position) =>
-  newestFirst(
-    visiblePosts(db, position.viewerId).where(
-      'posts.id',
-      'in',
-      followingPage(position.viewerId, isOlder(position)),
-    ),
-  ),
+  newestFirst(visiblePosts(db, position.viewerId).where('posts.id', 'in', followingPage(position))),
 );
-
-function positionOf(viewerId: string, cursor: string | undefined): Position {
-  const [time, id] = decodeCursor(cursor, numberAndId) ?? [Number.MAX_SAFE_INTEGER, ''];
-  return { viewerId, time, id };
-}
 
 function toPostPage(rows: PackedPost[]): Page<PackedPost> {
   const positionOfRow = (row: PackedPost): [number, string] => {

@@ -1,30 +1,34 @@
 // Which posts fill a page of Following. Each query costs one index look-up for each athlete followed, however
 // many posts exist. Blocking ends follows and deleting an account unpublishes its posts, so all are visible.
 import { PAGE_SIZE } from '@athlete/core/api/limits';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { isPublished } from '../people/visibility';
+import { isOlder, type Position } from './position';
 
 type Ids = RawBuilder<string>;
-type Condition = RawBuilder<SqlBool>;
 
-const WEEK_MS = sql.lit(604_800_000);
+/** As in the index `postsBySpan`, where the posts of each two days lie together, so the latest stay in memory. */
+const SPAN_MS = sql.lit(172_800_000);
+const RECENT_SPANS = 3;
+const span = sql`posts."createdAt" / ${SPAN_MS}`;
 const pageSize = sql.lit(PAGE_SIZE);
 const newestPage = sql`order by posts."createdAt" desc, posts.id desc limit ${sql.lit(PAGE_SIZE + 1)}`;
-/** Written as in the index `postsByWeek`, where one week's posts lie together and so stay in memory. */
-const week = sql<number>`posts."createdAt" / ${WEEK_MS}`;
 
-/** The newest that `authors` posted in one week. */
-function fromWeek(authors: Ids, number: RawBuilder<number>, isOlder: Condition): Ids {
+/** The newest that `authors` posted in one span. */
+function fromSpan(authors: Ids, number: RawBuilder<number>, position: Position): Ids {
+  // The sum keeps the position out of the look-up's key, as most look-ups find nothing to compare it with.
   return sql`
     select posts.id from ${authors} as followed cross join posts
-    where ${week} = ${number} and "authorId" = followed.id and ${isPublished} and ${isOlder} ${newestPage}`;
+    where ${span} = ${number} and "authorId" = followed.id and ${isPublished}
+      and ${isOlder(position, sql`posts."createdAt" + 0`)}
+    ${newestPage}`;
 }
 
-/** The same from any time. A page cannot reach back past the 21st author's newest post, nor any author's 21st. */
-function fromAnyTime(authors: Ids, isOlder: Condition): Ids {
+/** The same before a time. A page cannot reach back past the 21st author's newest post, nor any author's 21st. */
+function fromBefore(authors: Ids, end: RawBuilder<number>): Ids {
   const timesOf = (author: string): RawBuilder<number> => sql`
     select "createdAt" from posts
-    where "authorId" = ${sql.ref(author)} and ${isPublished} and ${isOlder}
+    where "authorId" = ${sql.ref(author)} and ${isPublished} and "createdAt" < ${end}
     order by "createdAt" desc limit 1`;
   return sql`
     with authors as materialized (select id, (${timesOf('followed.id')}) as newest from ${authors} as followed),
@@ -40,23 +44,23 @@ function fromAnyTime(authors: Ids, isOlder: Condition): Ids {
       ) as times
     )
     select posts.id from recent cross join posts
-    where "authorId" = recent.id and ${isPublished} and ${isOlder} and "createdAt" >= (select time from reach)
+    where "authorId" = recent.id and ${isPublished} and "createdAt" < ${end} and "createdAt" >= (select time from reach)
     ${newestPage}`;
 }
 
-/** The latest week, the week before, then all earlier time. Both engines run these in turn until the page is full. */
-export function followingPage(viewerId: string, isOlder: Condition): Ids {
+/** Recent spans, then all earlier time. Both engines run these in turn, and stop when the page is full. */
+export function followingPage(position: Position): Ids {
+  const { viewerId } = position;
   const authors: Ids = sql`(
     select "followeeId" as id from follows where "followerId" = ${viewerId} union all select ${viewerId}
   )`;
-  const weekAgo = (weeks: number): RawBuilder<number> => sql`(
-    select ${week} - ${sql.lit(weeks)} from posts where ${isPublished} and ${isOlder}
+  const spansBack = (count: number): RawBuilder<number> => sql`(
+    select ${span} - ${sql.lit(count)} from posts where ${isPublished} and ${isOlder(position)}
     order by "createdAt" desc limit 1
   )`;
-  return sql`(
-    select id from (${fromWeek(authors, weekAgo(0), isOlder)}) as latest
-    union all select id from (${fromWeek(authors, weekAgo(1), isOlder)}) as previous
-    union all select id from (${fromAnyTime(authors, sql`posts."createdAt" < ${weekAgo(1)} * ${WEEK_MS}`)}) as earlier
-    limit ${pageSize} + 1
-  )`;
+  const parts = [
+    ...Array.from({ length: RECENT_SPANS }, (_, count) => fromSpan(authors, spansBack(count), position)),
+    fromBefore(authors, sql`${spansBack(RECENT_SPANS - 1)} * ${SPAN_MS}`),
+  ].map((part) => sql`select id from (${part}) as part`);
+  return sql`(${sql.join(parts, sql` union all `)} limit ${pageSize} + 1)`;
 }

@@ -5,15 +5,17 @@ import { feedQuery, likeStateSchema, newPost, postChanges, postSchema } from '@a
 import { athleteOf } from '../http/access';
 import { sendJson, type Routes } from '../http/routes';
 import { readProfile } from '../people/profiles';
-import { viewerIdOf } from '../people/visibility';
+import { GUEST, viewerIdOf } from '../people/visibility';
 import { exploreFeed, followingFeed, postsByAuthor } from './feeds';
 import { setLike } from './likes';
+import { createPageCache } from './pageCache';
 import { createPageWriter } from './pageWriter';
 import { readPost } from './postRows';
 import { deletePost, editCaption, publishPost } from './publishing';
 
 export const postRoutes: Routes = (app, services) => {
   const { db } = services;
+  const cached = createPageCache(db);
   const writePage = createPageWriter();
   const page = { 200: pageOf(postSchema) };
 
@@ -21,10 +23,12 @@ export const postRoutes: Routes = (app, services) => {
     '/feed',
     { config: { access: 'guest' }, schema: { querystring: feedQuery, response: page } },
     async (request, reply) => {
-      const { segment, cursor } = request.query;
+      const { segment, cursor = '' } = request.query;
       const [feed, viewerId] =
         segment === 'following' ? [followingFeed, athleteOf(request).id] : [exploreFeed, viewerIdOf(request)];
-      return sendJson(reply, writePage(await feed(db, viewerId, cursor)));
+      const read = async (): Promise<string> => writePage(await feed(db, viewerId, cursor));
+      // Only guests are sent the same page as one another.
+      return sendJson(reply, await (viewerId === GUEST ? cached(cursor, read) : read()));
     },
   );
 
