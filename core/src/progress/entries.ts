@@ -6,6 +6,11 @@ import type { LocalDate } from '../calendar';
 export type CountedWorkout = Pick<Workout, 'id' | 'date' | 'startedAt' | 'durationMin' | 'exercises'>;
 export type CountedRun = Pick<RunSummary, 'id' | 'date' | 'startedAt' | 'distanceM' | 'movingSec'>;
 
+export interface CountedHistory {
+  workouts: readonly CountedWorkout[];
+  runs: readonly CountedRun[];
+}
+
 export interface Dated {
   id: string;
   date: LocalDate;

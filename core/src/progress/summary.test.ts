@@ -5,7 +5,8 @@ import { PROGRESS_RANGES, progressSchema } from '../api/progress';
 import { localDateOf, mondayOf } from '../calendar';
 import { bandOf } from './bands';
 import { currentStreak, longestStreak } from './streak';
-import { openingRange, rangeStart, summarizeProgress } from './summary';
+import { summarizePeriod } from './periods';
+import { joinPeriods, openingRange, rangeFilter, rangeStart, summarizeProgress } from './summary';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -185,15 +186,16 @@ describe('for any history', () => {
       ).toEqual(summarizeProgress({ workouts, runs }, range, today));
     }));
 
-  it('needs only the dates of what came before the range', () =>
+  it('is the same when joined from single weeks, with only the dates of what came before the range', () =>
     check(({ workouts, runs }, range, today) => {
-      const inRange = ({ date }: { date: string }) => date >= rangeStart(range, today);
-      const trimmed = {
-        workouts: workouts.filter(inRange),
-        runs: runs.filter(inRange),
-        earlierDates: [...workouts, ...runs].filter((entry) => !inRange(entry)).map(({ date }) => date),
-      };
-      expect(summarizeProgress(trimmed, range, today)).toEqual(
+      const entries = [...workouts, ...runs];
+      const mondays = new Set(entries.filter(rangeFilter(range, today)).map(({ date }) => mondayOf(date)));
+      const periods = [...mondays].sort().map((monday) => {
+        const isInWeek = ({ date }: { date: string }) => mondayOf(date) === monday;
+        return summarizePeriod({ workouts: workouts.filter(isInWeek), runs: runs.filter(isInWeek) });
+      });
+      const earlierDates = entries.map(({ date }) => date).filter((date) => date < rangeStart(range, today));
+      expect(joinPeriods(periods, earlierDates, range, today)).toEqual(
         summarizeProgress({ workouts, runs }, range, today),
       );
     }));

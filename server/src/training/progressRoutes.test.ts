@@ -61,7 +61,7 @@ test('gives what the phone works out after any edits, moves across the range and
   const edit = fc.record({
     slot: fc.integer({ min: 0, max: 5 }),
     /** Null deletes. */
-    daysAgo: fc.option(fc.integer({ min: -10, max: 60 }), { freq: 4 }),
+    daysAgo: fc.option(fc.integer({ min: -10, max: 200 }), { freq: 4 }),
     isRead: fc.boolean(),
   });
   await fc.assert(
@@ -88,7 +88,7 @@ test('gives what the phone works out after any edits, moves across the range and
           workouts: live.filter((entry) => 'exercises' in entry),
           runs: live.filter((entry) => 'movingSec' in entry),
         };
-        for (const range of ['4', 'all'] as const) {
+        for (const range of ['12', 'all'] as const) {
           const { body } = await athlete.get(`/progress?weeks=${range}&today=${TODAY}`);
           expect(body).toEqual(summarizeProgress(now, range, TODAY));
         }

@@ -1,35 +1,55 @@
-import { progressQuery, progressSchema, type ProgressRange } from '@athlete/core/api/progress';
+import { progressQuery, progressSchema } from '@athlete/core/api/progress';
 import { localDateOf, weekIndexOf, type LocalDate } from '@athlete/core/calendar';
-import { rangeStart, summarizeProgress } from '@athlete/core/progress/summary';
 import { TZDate } from '@date-fns/tz';
 import { LRUCache } from 'lru-cache';
 import { athleteOf } from '../http/access';
 import { sendJson, type Routes } from '../http/routes';
-import { readEarlierDates, readEntries, type KnownEntries } from './progressQueries';
+import {
+  readPeriods,
+  updatePeriods,
+  writeProgress,
+  type KeptPeriod,
+  type ProgressRequest,
+} from './progressPeriods';
 import { isRewound } from './queries';
 import { currentRevision } from './revisions';
 
-const CACHE_CHARACTERS = 20_000_000;
+const CACHE_BYTES = 32 * 1024 * 1024;
+
+interface KeptReply {
+  rev: number;
+  readAt: number;
+  periods: KeptPeriod[];
+  json: Buffer;
+}
 
 export const progressRoutes: Routes = (app, { db, now }) => {
   // A reply serves until the athlete's revision moves, which every process sees in the database.
-  const replies = new LRUCache<string, { entries: KnownEntries; readAt: number; json: Buffer }>({
-    maxSize: CACHE_CHARACTERS,
-    sizeCalculation: ({ entries, json }) => entries.characters + json.length + 256,
+  const replies = new LRUCache<string, KeptReply>({
+    maxSize: CACHE_BYTES,
+    // As measured, a reply and its periods take up to four times the reply's length.
+    sizeCalculation: ({ json }) => 4 * json.length,
   });
 
-  async function progressJson(userId: string, weeks: ProgressRange, today: LocalDate): Promise<Buffer> {
-    const key = `${userId} ${weeks} ${weekIndexOf(today)}`;
-    const kept = replies.get(key);
-    const rev = await currentRevision(db, userId);
-    if (kept?.entries.rev === rev) return kept.json;
+  async function periodsAt(rev: number, request: ProgressRequest, kept?: KeptReply): Promise<KeptPeriod[]> {
+    const { userId } = request;
+    if (kept && !(await isRewound(db, userId, kept.rev, kept.readAt))) {
+      const periods = await updatePeriods(db, request, kept.periods, kept.rev);
+      // An entry that moved meanwhile could be in two periods.
+      if (rev === (await currentRevision(db, userId))) return periods;
+    }
+    return readPeriods(db, request);
+  }
 
-    const range = { userId, from: rangeStart(weeks, today) };
-    const canCatchUp = kept && !(await isRewound(db, userId, kept.entries.rev, kept.readAt));
-    const entries = await readEntries(db, range, rev, canCatchUp ? kept.entries : undefined);
-    const history = { ...entries, earlierDates: await readEarlierDates(db, range) };
-    const json = Buffer.from(JSON.stringify(summarizeProgress(history, weeks, today)));
-    replies.set(key, { entries, readAt: now(), json });
+  async function progressJson(request: ProgressRequest): Promise<Buffer> {
+    const key = `${request.userId} ${request.weeks} ${weekIndexOf(request.today)}`;
+    const kept = replies.get(key);
+    // Read before the entries, so that a save in between is caught up with next time.
+    const rev = await currentRevision(db, request.userId);
+    if (kept?.rev === rev) return kept.json;
+    const periods = await periodsAt(rev, request, kept);
+    const json = await writeProgress(db, request, periods);
+    replies.set(key, { rev, readAt: now(), periods, json });
     return json;
   }
 
@@ -51,7 +71,7 @@ export const progressRoutes: Routes = (app, { db, now }) => {
     async (request, reply) => {
       const userId = athleteOf(request).id;
       const { weeks, today = await todayFor(userId) } = request.query;
-      return sendJson(reply, await progressJson(userId, weeks, today));
+      return sendJson(reply, await progressJson({ userId, weeks, today }));
     },
   );
 };
