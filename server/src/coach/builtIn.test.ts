@@ -18,6 +18,8 @@ describe('normalise', () => {
     ['twenty-five mins 3x/wk', '25 min 3 x a week'],
     ['beginer w/ dumbels', 'beginner with dumbbell'],
     ['21,1km', '21.1 km'],
+    ['fvie rnus, lnogest on thrus', '5 runs , long run on thursday'],
+    ["there's lats work I shouldn't have seen", 'theres lats work i shouldnt have seen'],
     ['should my deadline overload a stroller', 'should my deadline overload a stroller'],
   ])('writes %j as %j', (typed, plain) => {
     expect(normalise(typed)).toBe(plain);

@@ -119,7 +119,9 @@ function workedAnswer({ wishes, purpose, hasPlan }: Turn, brief: Brief): string 
 function notedAnswer({ wishes, purpose, hasPlan }: Turn, brief: Brief, note?: Found): string | undefined {
   const answer = note?.fits ? note.answer : undefined;
   if (purpose.kind === 'question' || purpose.asked)
-    return (isEnoughToPlan(wishes, purpose) ? undefined : reviewIfRelevant(wishes, brief, answer)) ?? answer;
+    return (
+      (isEnoughToPlan(wishes, purpose.asked) ? undefined : reviewIfRelevant(wishes, brief, answer)) ?? answer
+    );
   // A remark on a plan is not a question about whatever word it holds.
   return !hasPlan || subjectWords(wishes.text).length < 2 ? answer : undefined;
 }
@@ -156,7 +158,8 @@ export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanI
   if (noted) return { text: noted, memory };
   const editsPlan =
     hasPlan && intent === 'adjust' && changesPlan(wishes) && !/\b(?:why|what|how)\b/.test(purpose.asked);
-  if (intent && (editsPlan || isEnoughToPlan(wishes, purpose))) return makePlan(request, wishes, intent);
+  if (intent && (editsPlan || isEnoughToPlan(wishes, purpose.asked)))
+    return makePlan(request, wishes, intent);
   return { text: lastResort(turn, note), memory };
 }
 

@@ -92,7 +92,7 @@ function liftStep(lift: LastLift, { weightUnit, afterBreak }: Brief): string {
 }
 
 const NEXT =
-  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for|(?:\\w+ ){0,2}(?:target|numbers?|session))|where am i|hows my|next(?= [,.]|$)|reckon|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for|(?:\\w+ ){0,2}(?:target|numbers?|session))|where am i|hows my|my \\w+ target|next(?= [,.]|$)|reckon|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
   progress|progressing|progression|how (?:much|heavy)|what weight|what load|how many (?:kg|lb)|bump|put on the bar|(?:stay|same weight)|ready for more|stalled|stuck|plateau|plateaued|where (?:do i go|to) from here`);
 
 const ABOUT_LOAD = anyOf(

@@ -51,20 +51,19 @@ export function activityAfter(
     exercises.include.some((term) => findExercise(term)?.pattern === 'cardio' && term !== 'burpee');
   const adds =
     now !== undefined && /\b(?:add|also|too|as well|some|more|throw in|mix in|include)\b/.test(text);
+  const replaces =
+    unwanted.length > 0 || /\b(?:instead|only|just|switch|swap|replace|change|make it)\b/.test(text);
   if (lifts && (runs || cardio)) return 'both';
   if (lifts) return adds && now !== 'lift' ? 'both' : 'lift';
   if (runs || cardio) {
-    if (facts.goal === 'muscle' || facts.goal === 'strength' || (adds && (now === 'lift' || now === 'both')))
-      return 'both';
-    return runs ? 'run' : 'cardio';
+    const keepsLifting = (adds || (!runs && !replaces)) && (now === 'lift' || now === 'both');
+    if (facts.goal === 'muscle' || facts.goal === 'strength' || keepsLifting) return 'both';
+    return runs || (now === 'run' && !replaces) ? 'run' : 'cardio';
   }
   if (wanted.includes('mobility')) return adds ? undefined : 'mobility';
   if (unwanted.includes('lift')) return 'run';
-  return unwanted.includes('cardio') || (unwanted.includes('run') && now === 'run')
-    ? unwanted.includes('cardio')
-      ? 'lift'
-      : 'cardio'
-    : undefined;
+  if (unwanted.includes('cardio')) return 'lift';
+  return unwanted.includes('run') && now === 'run' ? 'cardio' : undefined;
 }
 
 export function workoutKind({

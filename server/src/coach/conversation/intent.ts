@@ -1,6 +1,6 @@
+import { sessionsIn } from '../understanding/figures';
 import type { Wishes } from '../understanding/understand';
 import { otherWords } from '../understanding/vocabulary';
-import { noWeekdays } from '../understanding/weekdays';
 import { anyOf } from '../understanding/wording';
 import { asksForWork } from './purpose';
 import { describesTraining, reportsChange, setsLimits, shapesAWeek, some } from './signals';
@@ -14,7 +14,7 @@ const ONE_SESSION =
   anyOf(`workout(?! (?:plan|program|programme|schedule|routine|week))|session|circuit|hiit|tabata|emom|amrap|finisher|stretch|stretches|stretching|warm ?up|cool ?down|
   (?:leg|legs|arm|arms|chest|back|push|pull|shoulder|upper|lower|body|glute|core|ab|abs|biceps|triceps) day|something|today|tomorrow|right now|quick|quickie|exercises|flow|pump|blast|burner|ideas?`);
 const SURELY_ONE = anyOf(
-  '(?:me|want|need|just|^) ?(?:an?|1) (?:\\w+ ){0,4}(?:workout|session)(?! plan| program| routine| schedule)|today|right now',
+  '(?:me|want|need|just|^) ?(?:an?|1) (?:\\w+ ){0,4}(?:workout|session|(?:km|mile|min) run)(?! plan| program| routine| schedule)|for today',
 );
 const STARTS_OVER =
   anyOf(`(?:new|another|different|fresh) (?:\\w+ )?(?:plan|program|programme|week|block)|start (?:over|again)|
@@ -28,23 +28,39 @@ const WHAT_TO_DO = anyOf(
 const EVERY_SESSION = anyOf(
   'sessions|workouts|runs|each|per|min a \\w+|a day|mornings|evenings|max|cap|keep|limit|from now',
 );
+const NOT_THE_PLANS_WEEK =
+  /\b(?:last|next|this|all|per|(?<!me )a|for \d+) weeks?\b|\b(?:km|mile) week(?:ly|s)?\b/g;
+const PLAN_WORD = anyOf(
+  'plan(?! (?:me )?(?:an?|my|1|todays?) )|program|programme|schedule|weekly|a week|each|sessions|workouts|runs',
+);
+
+/** One session is asked for in so many words, so that a day, a race or some weeks in the same message are only its setting. */
+function asksForOne({ text, counts, race, weekdays, facts, time, target }: Wishes): boolean {
+  const isOne =
+    SURELY_ONE.test(text) || (time.minutes !== undefined && /\b(?:workout|session|right now)\b/.test(text));
+  const isWeekly = some(
+    sessionsIn(counts),
+    counts.step,
+    counts.everyDay,
+    facts.split,
+    race.distanceM && race.date,
+    race.impossible,
+    target,
+  );
+  return (
+    isOne &&
+    !isWeekly &&
+    !PLAN_WORD.test(text) &&
+    !some(weekdays.on.length > 1, weekdays.move, weekdays.longRunDay)
+  );
+}
+
 /** `current` is what is left of the latest plan: none of it, one session, or more. */
 export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): PlanIntent | undefined {
   const { text, body, activities, runM, condition, time, facts } = wishes;
-  // A day that is only named does not make a week of "a chest session".
-  const isSurelyOne =
-    time.minutes !== undefined &&
-    SURELY_ONE.test(text) &&
-    !shapesAWeek({ ...wishes, weekdays: noWeekdays() }) &&
-    current === 'none';
   const forWeeks =
-    (shapesAWeek(wishes) && !isSurelyOne) ||
-    SEVERAL_SESSIONS.test(
-      text.replace(
-        /\b(?:last|next|this|all|per|(?<!me )a|for \d+) weeks?\b|\b(?:km|mile) week(?:ly|s)?\b/g,
-        '',
-      ),
-    );
+    !(current !== 'plan' && asksForOne(wishes)) &&
+    (shapesAWeek(wishes) || SEVERAL_SESSIONS.test(text.replace(NOT_THE_PLANS_WEEK, '')));
   const namesWork = some(body.focus, activities.wanted, activities.runKind, runM, wishes.exercises.include);
   const hasContent =
     shapesAWeek(wishes) || reportsChange(wishes) || setsLimits(wishes) || describesTraining(wishes);

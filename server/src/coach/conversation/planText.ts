@@ -60,6 +60,8 @@ export function overview(plan: Plan, brief: Brief, isSingle: boolean): string {
   const kit =
     hasLifting(plan) &&
     stated.equipment &&
+    (stated.equipment.length === 0 ||
+      sessions.some(({ exercises }) => exercises?.some(({ equipment }) => equipment.length > 0))) &&
     `It uses ${equipmentPhrase(stated.equipment)}${stated.maxLoadKg && stated.equipment.length > 0 ? `, up to ${statedWeight(stated.maxLoadKg, weightUnit)}` : ''}.`;
   const leftOut = stated.avoid && `It leaves out ${termList(stated.avoid)}.`;
   const spared =

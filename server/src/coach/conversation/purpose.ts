@@ -12,14 +12,14 @@ export interface Purpose {
   asked: string;
 }
 
-const WORK = `workouts?|routine|sessions?|plan|program|programme|schedule|circuit|exercises|stretches|moves|drills|regimen?|warm ?up|cool ?down|finisher|
+const WORK = `workouts?|routines?|sessions?|plan|program|programme|schedule|circuit|exercises|stretches|moves|drills|regimen?|warm ?up|cool ?down|finisher|\\d+ (?:min|km|mile) (?:\\w+ )?(?:run|jog)|
   (?:legs?|arms?|chest|back|push|pull|shoulders?|upper|lower|glutes?|core|body) day`;
 const MAKE =
   'plan|make|build|write|create|design|suggest|program|schedule|map out|put together|sort out|draw up|set up|prepare|provide|generate|come up with';
 const ASKS_FOR_WORK =
   anyOf(`give me(?! (?:\\w+ )?(?:reasons?|tips?|advice|motivation|a pep))|(?:hit|surprise|prescribe|train|coach|challenge|get|sort) me(?! (?:faster|fitter|stronger))|
   (?<=^|[,.] |\\b(?:please|kindly|you|just|so|now|and|you to|me) )(?:${MAKE}) (?:me|my|a|an|the|this|next|out|it|some|something|\\d)|
-  (?:want|need|like|after|fancy|looking for|get|have|recommend) (?:me )?(?:an?|some) (?:\\w+ ){0,4}(?:${WORK})|can i (?:get|have) an? (?:\\w+ ){0,3}run|(?:want|need|like|fancy) something|
+  (?:want|(?<!do i |do you |really )need|like|after|fancy|looking for|get|have|recommend|(?:how|what) about|is there|be a good|chance of|mind \\w+ing) (?:me )?(?:an? |some |(?<=good ))(?:\\w+ ){0,4}(?:${WORK})|can i (?:get|have) an? (?:\\w+ ){0,3}run|(?:want|need|like|fancy) something|
   what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:be )?(?:do|doing|train|run|hit|work)(?! (?:about|if|when|before|the day before|between|during|on (?:an? |my )?rest|with my|instead of|differently))|what to (?:do|train)|
   (?:(?<=^|[,.] |(?:whats?|what is|what are|know|got)(?: an?| some| any)? )(?:good|decent)|best|some|any|quick|which|what) (?:(?!is |are |does |do |time |way |for |to |pre |post )\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves|circuit|(?:interval|tempo|hill) run)(?! (?:mean|is|are)\\b)|
   what (?:would|might|should|could) (?:an?|my|the) (?:\\w+ ){0,3}(?:week|${WORK}) (?:\\w+ )?(?:look|be)|get back on track|
@@ -30,7 +30,7 @@ export const asksForWork = (text: string): boolean => ASKS_FOR_WORK.test(text);
 const LEAD_IN =
   '(?:(?:so|ok|hey|hi|and|or|also|coach|sir|um|quick question|just wondering|like|then|lol|please) )*';
 const OPENS_A_QUESTION =
-  startsWith(`${LEAD_IN}(?:whats?|for what|wtf|why(?! not)|hows?|where|when (?:should|do|is|can|to|will)|(?:is|are|was)(?! (?:too|very|so|not|a bit)\\b)|isnt|am i|should(?! (?:mention|have|say|add|be)\\b)|shouldnt|does|doesnt|
+  startsWith(`${LEAD_IN}(?:whats?(?! (?:i|id|im|ive|we)\\b)|for what|wtf|why(?! not)|hows?|where|when (?:should|do|is|can|to|will)|(?:is|are|was)(?! (?:too|very|so|not|a bit)\\b)|isnt|am i|should(?! (?:mention|have|say|add|be)\\b)|shouldnt|does|doesnt|
   do (?:i|you|we|they|\\w+s (?:\\w+ )?(?:help|work|count|matter|build|make|need|burn))|did (?:i|you)|have i|will(?! (?:be|have|do|need|only)\\b)|would(?! like| love| prefer| rather| you| be)|
   can(?! (?:only|do|train|run|manage|make|go|get|spare|commit|give|fit|lift|also|now|we|barely|just|jog|hardly)\\b)|could i|
   explain|define|convert|tell me (?:about|what|why|how)|tips|advice|benefits|ok to|difference|thoughts on|meaning of)`);
@@ -41,6 +41,9 @@ const HOLDS_A_QUESTION =
 /** What makes a question of a few words and a question mark: "twice a week enough?" */
 const SHORT_QUESTION = anyOf(
   '(?:enough|normal|useful|necessary|bad)$|before or after|(?:good|bad|ok|possible) for|worth',
+);
+const ASKS_WHAT_IT_IS = anyOf(
+  'what (?:is|are) (?:it|that|they|those)(?= [,.]|$)|what does (?:\\w+ ){1,5}mean|tell me what (?:\\w+ ){1,6}(?:is|are|means)|dont understand',
 );
 const THIS_OR_THAT = /^(?!.*\b(?:no|not|without|only|\w+day|\d+)\b)(?:\w+ ){1,3}or(?: \w+){1,5}$/;
 /** "Can you…" asks a favour, unless it is the "you" of anyone: "can you overdo stretching?" */
@@ -114,11 +117,18 @@ function isRequest(wishes: Wishes, hasPlan: boolean, endsInQuestion: boolean): b
   if (hasPlan && (changesPlan(wishes) || wishes.facts.level)) return true;
   const weight = weightOf(wishes) + Number(hasPlan);
   const others = otherWords(wishes.unread).length;
-  const namesASession = some(wishes.time.minutes) && some(wishes.activities.wanted, wishes.body.focus);
+  const namesASession =
+    some(wishes.time.minutes) &&
+    some(wishes.activities.wanted, wishes.body.focus, NAMES_WORK.test(wishes.text));
+  // A term alone with a question mark asks what it is.
+  if (endsInQuestion && weight === 1 && wishes.text.split(' ').length <= 4 && wishes.body.focus.length === 0)
+    return false;
   if (endsInQuestion) return weight > SURELY_A_REQUEST || others <= weight / 2 || namesASession;
   return (
     weight >= SURELY_A_REQUEST ||
     others <= weight * 1.5 ||
+    // A length that has a sentence to itself: "Stuck in a hotel. 20 minutes."
+    (some(wishes.time.minutes) && clausesOf(wishes.unread).some((clause) => /^#+$/.test(clause))) ||
     some(sessionsIn(wishes.counts), wishes.body.sore, wishes.condition.tired)
   );
 }
@@ -130,9 +140,21 @@ function wrapsARequest(wishes: Wishes, asked: string, hasPlan: boolean): boolean
   const saysMore = asked !== '' && !text.startsWith(asked);
   if (race.date && !race.rough && CAN_IT_BE_DONE.test(asked)) return true;
   if (/^(?:how|what) about \d/.test(asked)) return true;
+  if (
+    wishes.time.minutes &&
+    /^(?:is there|whats|what is) an? /.test(asked) &&
+    !/\b(?:pace|time|mile|km)\b/.test(asked)
+  )
+    return true;
   if (!hasPlan) return false;
   return (
-    (PROPOSES.test(asked) && !wantsReasons && (changesPlan(wishes) || wishes.facts.level !== undefined)) ||
+    (PROPOSES.test(asked) &&
+      !wantsReasons &&
+      some(
+        changesPlan(wishes),
+        wishes.facts.level,
+        /\b(?:have|add|get|put|include)\b/.test(asked) && exercises.include,
+      )) ||
     // "My legs are sore, should I still run?" has news for the plan, whatever it asks.
     (saysMore &&
       !/\b(?:why|if i|when i)\b/.test(asked) &&
@@ -156,18 +178,20 @@ export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purp
   const asked = clausesOf(text)
     .filter((clause) => isQuestion(clause) && !ASKS_A_FAVOUR.test(clause))
     .join(' , ');
-  const asksWhy = /\bwhy\b/.test(asked);
-  if ((asksForWork(text) && !asksWhy) || wrapsARequest(wishes, asked, hasPlan))
+  if (ASKS_WHAT_IT_IS.test(text) && !isEnoughToPlan(wishes, ''))
+    return { kind: 'question', asked: asked || text };
+  if (asksForWork(text.replace(/\bwhy\b[^,.]*/g, '')) || wrapsARequest(wishes, asked, hasPlan))
     return { kind: 'request', asked };
 
   const isOpen =
-    !/\b(?:why|better|worse)\b/.test(asked) && subjectWords(asked).every((word) => ABOUT_THE_PLAN.test(word));
+    !/\b(?:why|better|worse)\b|^whats? (?:is )?\d/.test(asked) &&
+    subjectWords(asked).every((word) => ABOUT_THE_PLAN.test(word));
   if (isOpen && isRequest(wishes, hasPlan, hasMark)) return { kind: 'request', asked };
   return { kind: asked || hasMark ? 'question' : 'remark', asked };
 }
 
 /** Whether a question that no note answers holds enough to plan from: "is a half on 18 April too soon?" */
-export function isEnoughToPlan(wishes: Wishes, { asked }: Purpose): boolean {
+export function isEnoughToPlan(wishes: Wishes, asked: string): boolean {
   const { race, counts, time, equipment, weekdays, target, facts } = wishes;
   if (/^(?:why|will|does|which)\b/.test(asked)) return false;
   return (

@@ -1,4 +1,4 @@
-import { WEEKDAYS, type CoachMemory } from '@athlete/core/api/coachPlan';
+import { WEEKDAYS, type CoachMemory, type Weekday } from '@athlete/core/api/coachPlan';
 import { daysBetween, describeDate, shiftDate, type LocalDate } from '@athlete/core/calendar';
 import { pluralize } from '@athlete/core/text';
 import type { Brief } from '../planning/brief';
@@ -8,6 +8,7 @@ import type { Wishes } from '../understanding/understand';
 import type { RaceWish } from '../understanding/race';
 import { anyOf } from '../understanding/wording';
 import { dayList } from '../phrases';
+import { askedMix, type Mix } from './weekMix';
 
 /** A memory being brought up to date with one message. */
 export interface Update {
@@ -115,97 +116,82 @@ function rememberFreeDays({ weekdays, text }: Wishes, asked: number | undefined,
   }
 }
 
+function daysOf(
+  { days, runs, lifts }: Mix,
+  { counts, activities }: Wishes,
+  daysNow: number,
+): number | undefined {
+  if (counts.step) return Math.max(1, Math.min(7, daysNow + counts.step));
+  if (!runs || !lifts) return days ?? (runs || lifts);
+  // Days beyond the runs and lifts are for whatever else was asked for.
+  const hasOthers = activities.wanted.includes('mobility') || activities.wanted.includes('cardio');
+  return Math.max(runs + lifts, hasOthers ? (days ?? 0) : 0);
+}
+
+function questionAbout(
+  days: number,
+  { runs, lifts, days: stated }: Mix,
+  restDays: number | undefined,
+  open: Weekday[],
+): string | undefined {
+  if (runs && lifts && stated !== undefined && runs + lifts > stated)
+    return `${pluralize(runs, 'run')} and ${pluralize(lifts, 'lifting session')} need ${runs + lifts} days, as I plan one session a day, but you asked for ${stated}. Which should give?`;
+  if (restDays && days + restDays > 7)
+    return `${days} training days and ${pluralize(restDays, 'rest day')} don't fit in a week. Which should give?`;
+  if (days > 7 || days < 1)
+    return `I plan one session a day, so between 1 and 7 a week, and you asked for ${days}. How many days can you train?`;
+  if (days > open.length)
+    return `You asked for ${days} days a week, but that conflicts with having only ${dayList(open)} to train on. Shall I plan ${pluralize(open.length, 'day')}, or can you free up another?`;
+  return undefined;
+}
+
+/** For a week whose count names one kind of session: whether the other kind has a place in it too. */
+function rememberOneKind(
+  runs: number | undefined,
+  wishes: Wishes,
+  openDays: number,
+  memory: CoachMemory,
+): void {
+  const {
+    activities: { wanted },
+    counts,
+    race,
+    text,
+  } = wishes;
+  delete memory.runsPerWeek;
+  if (!runs) {
+    // "Two strength sessions to support my running" leaves the running to the athlete.
+    const alsoRuns = (wanted.includes('run') || race.distanceM !== undefined) && !SUPPORTS_RUNNING.test(text);
+    memory.activity = alsoRuns || wanted.includes('cardio') ? 'both' : 'lift';
+    return;
+  }
+  // "Three runs and some strength" is still three runs.
+  const alsoLifts = wanted.includes('lift') && counts.days === undefined && !/\balready\b/.test(text);
+  const daysPerWeek = Math.min(openDays, runs + (runs >= 5 ? 1 : 2));
+  if (alsoLifts && daysPerWeek > runs)
+    Object.assign(memory, { activity: 'both', daysPerWeek, runsPerWeek: runs });
+  else memory.activity = 'run';
+}
+
 /** Days a week, which days, and how they divide between running and lifting. `now` is the plan being edited. */
 export function rememberDays(wishes: Wishes, now: Brief['memory'] | undefined, update: Update): void {
   const { memory, remarks } = update;
-  const { counts, activities } = wishes;
-  const runsNow =
-    now?.activity === 'run'
-      ? now.daysPerWeek
-      : now?.activity === 'both'
-        ? (now.runsPerWeek ?? Math.ceil(now.daysPerWeek / 2))
-        : 0;
-  const liftsNow = now && now.activity !== 'run' ? now.daysPerWeek - runsNow : 0;
-  const keepsOthers =
-    now !== undefined &&
-    !wishes.race.distanceM &&
-    activities.unwanted.length === 0 &&
-    !/\b(?:(?:only|just)(?! (?:\w+ ){0,2}\d)|instead)\b/.test(wishes.text);
-
-  let { days, runs, lifts } = counts;
-  if (counts.within) days ??= now?.daysPerWeek;
-  if (counts.within === 'instead') [runs, lifts] = [runs && runs + runsNow, lifts && lifts + liftsNow];
-  // "I lift on Tuesdays and Fridays and want two runs" counts one kind by its days.
-  const { runDays, liftDays } = wishes.weekdays;
-  if (runs && liftDays.length > 0) lifts ??= liftDays.length;
-  if (lifts && runDays.length > 0) runs ??= runDays.length;
-  if (
-    runs !== undefined &&
-    lifts === undefined &&
-    days === undefined &&
-    keepsOthers &&
-    (counts.extra || now.activity === 'both')
-  ) {
-    [runs, lifts] = [counts.extra ? runsNow + runs : runs, liftsNow];
-  } else if (
-    lifts !== undefined &&
-    runs === undefined &&
-    days === undefined &&
-    keepsOthers &&
-    (counts.extra || runsNow > 0)
-  ) {
-    [runs, lifts] = [runsNow, counts.extra ? liftsNow + lifts : lifts];
-  }
-  if (runs && lifts) {
-    if (days !== undefined && runs + lifts > days) {
-      update.question = `${pluralize(runs, 'run')} and ${pluralize(lifts, 'lifting session')} need ${runs + lifts} days, as I plan one session a day, but you asked for ${days}. Which should give?`;
-    }
-    days = Math.max(
-      runs + lifts,
-      counts.within || activities.wanted.some((each) => each === 'mobility' || each === 'cardio')
-        ? (days ?? 0)
-        : 0,
-    );
-  } else if (days !== undefined && lifts && lifts < days) runs = days - lifts;
-  else days ??= runs || lifts;
-  // Dropping one half of a mixed week leaves the days of the other.
-  if (days === undefined && now?.activity === 'both' && !wishes.span) {
-    if (activities.unwanted.includes('lift') || /\b(?:just|only) (?:the |do )?run/.test(wishes.text))
-      days = runs = runsNow;
-    else if (activities.unwanted.includes('run') && /\b(?:keep|just|only)\b/.test(wishes.text))
-      days = lifts = liftsNow;
-  }
-  if (now?.activity === 'both' && counts.step === -1) {
-    if (counts.drops === 'runs') runs = runsNow - 1;
-    if (counts.drops === 'lifts') runs = runsNow;
-  }
-  if (counts.step)
-    days = Math.max(1, Math.min(7, (now?.daysPerWeek ?? memory.daysPerWeek ?? 3) + counts.step));
-
-  rememberFreeDays(wishes, days, update);
+  const { counts, weekdays } = wishes;
+  const mix = askedMix(wishes, now);
+  const asked = daysOf(mix, wishes, now?.daysPerWeek ?? memory.daysPerWeek ?? 3);
+  rememberFreeDays(wishes, asked, update);
   const open = WEEKDAYS.filter((day) => !memory.freeDays?.includes(day));
-  if (days === undefined && counts.everyDay && wishes.weekdays.on.length === 0) days = open.length;
-  if (days !== undefined && days + (counts.restDays ?? 0) > 7 && counts.restDays) {
-    update.question ??= `${days} training days and ${pluralize(counts.restDays, 'rest day')} don't fit in a week. Which should give?`;
-  } else if (days !== undefined && (days > 7 || days < 1)) {
-    update.question ??= `I plan one session a day, so between 1 and 7 a week, and you asked for ${days}. How many days can you train?`;
-  } else if (days !== undefined && days > open.length) {
-    update.question ??= `You asked for ${days} days a week, but that conflicts with having only ${dayList(open)} to train on. Shall I plan ${pluralize(open.length, 'day')}, or can you free up another?`;
-  } else if (days !== undefined) memory.daysPerWeek = days;
-  else if ((memory.daysPerWeek ?? 0) > open.length) {
+  const days = asked ?? (counts.everyDay && weekdays.on.length === 0 ? open.length : undefined);
+  if (days === undefined) {
+    if ((memory.daysPerWeek ?? 0) <= open.length) return;
     memory.daysPerWeek = open.length;
     remarks.push(`That leaves ${pluralize(open.length, 'day')} a week to train on.`);
+    return;
   }
 
-  if (runs && days && runs < days) Object.assign(memory, { activity: 'both', runsPerWeek: runs });
-  else if (runs || lifts) {
-    // "Two strength sessions to support my running" leaves the running to the athlete.
-    const onlySupports = !runs && SUPPORTS_RUNNING.test(wishes.text);
-    const alsoOther =
-      (activities.wanted.includes(runs ? 'lift' : 'run') && !onlySupports) ||
-      activities.wanted.includes('cardio') ||
-      (!runs && !onlySupports && memory.race !== undefined && wishes.race.distanceM !== undefined);
-    memory.activity = alsoOther ? 'both' : runs ? 'run' : 'lift';
-    delete memory.runsPerWeek;
-  }
+  update.question ??= questionAbout(days, mix, counts.restDays, open);
+  memory.daysPerWeek = days;
+  const runs = mix.runs ?? (mix.lifts && days - mix.lifts);
+  if (runs && runs < days) Object.assign(memory, { activity: 'both', runsPerWeek: runs });
+  else if (runs || mix.lifts) rememberOneKind(runs, wishes, open.length, memory);
 }

@@ -30,7 +30,8 @@ const BREAK_DAYS = 14;
 function assumedActivity(memory: CoachMemory, logs: SharedLogs): Brief['memory']['activity'] {
   const { race, goal, equipment, split, emphasis, avoid, spare, include } = memory;
   const lifts = logs.workouts.some(({ type }) => type === 'strength');
-  if (race || goal === 'running') return lifts ? 'both' : 'run';
+  if (race) return lifts ? 'both' : 'run';
+  if (goal === 'running') return lifts || equipment?.length ? 'both' : 'run';
   if (goal === 'mobility') return 'mobility';
   if (goal === 'strength' || goal === 'muscle' || split || emphasis?.length) return 'lift';
   if (equipment) return goal === 'weight_loss' ? 'both' : 'lift';

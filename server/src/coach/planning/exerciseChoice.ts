@@ -39,6 +39,10 @@ const PLACES = {
   hips: [isolates('glutes'), isolates('hips')],
   calves: [isolates('calves')],
   core: [({ pattern, muscles }) => pattern === 'core' && muscles[0] === 'core'],
+  loadedCore: [
+    ({ pattern, muscles, equipment }) =>
+      (pattern === 'carry' || pattern === 'core') && muscles.includes('core') && equipment.length > 0,
+  ],
 } satisfies Record<string, Test[]>;
 type Place = keyof typeof PLACES;
 
@@ -66,7 +70,7 @@ const LAYOUTS: Record<Focus, Place[][]> = {
   biceps: [['biceps', 'biceps', 'biceps', 'row']],
   triceps: [['triceps', 'triceps', 'triceps', 'press']],
   glutes: [['bridge', 'hinge', 'lunge', 'squat', 'hips', 'bridge', 'hips']],
-  core: [['core', 'core', 'core', 'core', 'core', 'core']],
+  core: [['core', 'loadedCore', 'core', 'core', 'core', 'core', 'core']],
 };
 
 /** What is left to train when the focus itself is ruled out. */
@@ -219,6 +223,8 @@ function choose(focus: Focus[], turn: number, isSingle: boolean, limits: DayLimi
   // What was asked for by name must survive when time cuts the list short.
   const belongs = ({ muscles: [main] }: CatalogueExercise): boolean =>
     isSingle ||
+    focus.includes('full') ||
+    (main === 'forearms' && focus.some((each) => ['upper', 'pull', 'back', 'arms'].includes(each))) ||
     chosen.some(
       ({ muscles, compound }) =>
         muscles[0] === main || (compound && main === 'glutes' && muscles.includes(main)),

@@ -90,7 +90,9 @@ function prescribe(kind: RunKind, distanceM: number, slot: Slot, { running, unit
 /** The run for a slot, cut to the time there is and to `capM`. */
 export function runSession(slot: Slot, limits: DayLimits, capM: number, brief: Brief): PlanSession {
   const { running, units, memory } = brief;
-  const timeM = limits.minutes ? ((limits.minutes * 60) / running.easyPace) * 1_000 : Infinity;
+  // Runs that fill their time would otherwise stay the same when made easier.
+  const usedShare = 1 + 0.1 * Math.min(0, memory.effort ?? 0);
+  const timeM = limits.minutes ? ((limits.minutes * usedShare * 60) / running.easyPace) * 1_000 : Infinity;
   const mostM = Math.min(capM, timeM, memory.maxRunM ?? Infinity);
   const fitted = Math.min(slot.distanceM ?? running.longestM * 0.7, mostM);
   // A distance asked for in the other unit is tidy as it stands.

@@ -175,6 +175,7 @@ export function strengthSession(
   const minutes = limits.minutes ?? USUAL_MINUTES[style];
   const warmUp = warmUpMinutes(minutes);
   const budgetSec = (minutes - warmUp) * 60;
+  const fillSec = budgetSec * (effort > 0 ? 1 : USUAL_FILL);
   const focus = slot.focus ?? ['full'];
   const emphasis = focus.includes('full') && !isSingle ? (memory.emphasis ?? []) : [];
   const choice = chooseExercises([...focus, ...emphasis], slot.turn, isSingle, limits, brief);
@@ -190,7 +191,7 @@ export function strengthSession(
       sets: repeated(setCount(exercise, set, isMain, minutes, brief), set),
       restSec: restAfter(exercise, set, minutes),
     };
-    if (exercises.length >= 3 && secondsFor([...exercises, planned]) > budgetSec * USUAL_FILL) continue;
+    if (exercises.length >= 3 && secondsFor([...exercises, planned]) > fillSec) continue;
     exercises.push(planned);
     used.push(exercise);
   }

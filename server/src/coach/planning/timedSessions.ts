@@ -50,11 +50,11 @@ export function cardioSession(slot: Slot, limits: DayLimits, brief: Brief): Plan
 // Legs, upper body and trunk take turns, and those that use equipment come first.
 // prettier-ignore
 const STATIONS = [
-  ['Kettlebell Swing', 'Dumbbell Thruster', 'Wall Ball', 'Kettlebell Goblet Squat', 'Goblet Squat', 'Medicine Ball Squat', 'Jump Squat', 'Bodyweight Squat', 'Glute Bridge'],
-  ['Medicine Ball Chest Pass', 'Push-Up', 'Shadow Boxing'],
+  ['Kettlebell Swing', 'Dumbbell Thruster', 'Wall Ball', 'Kettlebell Goblet Squat', 'Goblet Squat', 'Medicine Ball Squat', 'Band Squat', 'Romanian Deadlift', 'Jump Squat', 'Bodyweight Squat', 'Glute Bridge'],
+  ['Medicine Ball Chest Pass', 'Dumbbell Floor Press', 'Push-Up', 'Shadow Boxing'],
   ['Medicine Ball Slam', 'Mountain Climbers', 'Bicycle Crunch', 'Dead Bug'],
   ['Skater Jump', 'Jumping Jacks', 'Marching in Place'],
-  ['Kettlebell Row', 'Dumbbell Row', 'Band Row', 'Burpee', 'Superman'],
+  ['Kettlebell Row', 'Dumbbell Row', 'Band Row', 'Barbell Row', 'Negative Pull-Up', 'Burpee', 'Superman'],
   ['Medicine Ball Twist', 'Plank', 'Reverse Crunch'],
 ];
 const MOST_ROUNDS = 6;

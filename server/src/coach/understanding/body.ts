@@ -31,7 +31,7 @@ const PARTS: Record<BodyPart, RegExp> = {
   legs: anyOf(`${LEGS}|${GLUTES}`),
   knees: anyOf('knees?'),
   hips: anyOf('hips?|hip flexors?|groin'),
-  ankles: anyOf('ankles?|(?<!\\d |on )(?:feet|foot)|shins?|achilles'),
+  ankles: anyOf('ankles?|(?<!\\d |on |on my )(?:feet|foot)|shins?|achilles'),
   back: anyOf(`${BACK}|${UPPER}`),
   core: anyOf(
     'core|abs?|abdominals|(?<!empty |full )stomach|tummy|(?<!lose |lose my |reduce )belly(?! fat)|obliques|6 pack|midsection',
@@ -60,7 +60,7 @@ export const SORE = `sore|doms|fried|wrecked|trashed|toast|cooked|smoked|destroy
   knackered|spent|done in|ruined|torched|burning|like lead|like concrete|like bricks|worn out|thrashed|blasted|sensitive today`;
 const FRAGILE = `bad|dodgy|cranky|creaky|sensitive|dicky|gammy|iffy|wonky|grumpy|temperamental|tweaky|niggly|old|fragile|delicate`;
 const MEASURE =
-  '(?:(?:is|are|was|were|feel|feels|feeling|felt|still|so|really|super|very|pretty|a|bit|little|kinda|kind of|totally|completely|absolutely|quite|crazy|too|all|both|got|get|gets|been|have|has|r|just|way|mad|hella|muscles?|now|much|proper|properly|extremely|insanely|rather) )*';
+  '(?:(?:is|are|was|were|feel|feels|feeling|felt|still|so|really|super|very|pretty|a|bit|little|kinda|kind of|totally|completely|absolutely|quite|crazy|too|all|both|got|get|gets|been|have|has|r|just|way|mad|hella|muscles?|now|much|proper|properly|extremely|insanely|rather|can|be|tends?|to|sometimes|often) )*';
 
 type Stance = 'sore' | 'spare' | 'recovered' | 'focus';
 
@@ -70,8 +70,8 @@ const SORE_BEFORE = endsWith(
   recover\\w* from|(?<!stretch\\w* |cool ?down |look |looking )after(?: yesterdays| my)?(?= ?$)|yesterday was|cant (?:feel|lift|move|raise|straighten) my`,
 );
 const SPARE_BEFORE =
-  endsWith(`(?:${FRAGILE})(?: left| right)?|(?:eas(?:y|ier)|gentle|gentler|kind|nice|light|careful|soft|mindful|cautious|history|issues?|trouble|problems?) (?:on|to|with|for|of)(?: my| the)?(?: \\w+)?|
-  (?:spare|sparing|spares|protect|protecting|rest|resting|save|saving|mind|watch|baby|off|around|about|look after|minimal|low)(?: my| the| of)*(?: left| right)?`);
+  endsWith(`(?:${FRAGILE})(?: left| right)?|(?:eas(?:y|ier)|gentle|gently|gentler|kind|nice|light|careful|soft|mindful|cautious|history|issues?|trouble|problems?) (?:on|to|with|for|of)(?: my| the)?(?: \\w+)?|
+  (?:spare|sparing|spares|protect|protecting|rest|resting|save|saving|mind|watch|baby|off|around|about|look after|(?:take )?care of|minimal|low)(?: my| the| of)*(?: left| right)?`);
 const WANTS_WORK =
   anyOf(`focus\\w*|bigger|stronger|strong|grow|growing|build|building|train|hit|hits|work|working|more|extra|target\\w*|do|give me|for|want|tone|
   strengthen|improve|develop|emphasi\\w+|prioriti\\w+|priority|blast|smash|destroy|torch|burn|pump|sculpt|stretch\\w*|loosen|mobility|open\\w*|
@@ -120,7 +120,9 @@ const readLists = listReader<Stance>(
 );
 
 const JOINT = anyOf('knees?|hips?|ankles?|wrists?|elbows?|back|shoulders?|neck|spine|achilles');
-const IS_RECENT = anyOf('today|yesterday|yesterdays|last night|still|after|from|right now|few days|\\d days');
+const IS_RECENT = anyOf(
+  'today|yesterday|yesterdays|last night|still|after|from|right now|(?:few|for \\d) days',
+);
 const DESCRIBED = startsWith(
   'is|are|r|was|were|feel|feels|feeling|felt|like|have|has|still|took|got|wont|dont|doesnt|arent|isnt|never|hurts?|keeps?|would',
 );
@@ -150,7 +152,9 @@ export function readBody(wording: Wording): BodyReading {
     else reading[stance].push(...allMatches(parts, PARTS));
   }
   if (
-    anyOf('upper body only|only upper body').test(wording.whole) &&
+    anyOf('upper body only|(?:only|just)(?: want)?(?: to \\w+)?(?: my| the)? upper body').test(
+      wording.whole,
+    ) &&
     !/\b(?:today|tomorrow|workout|session)\b/.test(wording.whole) &&
     reading.sore.length === 0
   )
@@ -176,8 +180,8 @@ export function readBody(wording: Wording): BodyReading {
       full: anyOf('(?:full|whole|total) body'),
       push: anyOf('push (?:day|workout|session)'),
       pull: anyOf('pull(?:ing)? (?:day|workout|session|exercises)'),
-      upper: anyOf('upper (?:day|workout|session)'),
-      legs: anyOf('lower (?:day|workout|session)'),
+      upper: anyOf('upper (?:day|workout|session|only|instead)|(?:just|only|do) upper'),
+      legs: anyOf('lower (?:day|workout|session|only|instead)|(?:just|only|do) lower'),
     }),
   );
   reading.focus = [...new Set(reading.focus)];

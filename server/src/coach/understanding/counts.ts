@@ -1,3 +1,4 @@
+import { isInPassing } from './asides';
 import { daysIn, PERIOD } from './dates';
 import { KIND, kindOf, readFigures, RUN_WORD, sessionsIn, type Figures, type Kind } from './figures';
 import { anyOf, startsWith, type Wording } from './wording';
@@ -42,23 +43,24 @@ const EXCHANGE = anyOf(
 const EVERY_DAY = anyOf('every ?day|daily|each day|every single day|every morning|every evening|every night');
 const PLAN_LENGTH = anyOf(`(?:(?<=for |over |next |plan |me )|(?=\\d))${PERIOD}(?! ago| off| old)`);
 
-function readWeeks(wording: Wording): number | undefined {
+function readWeeks(wording: Wording, isForARace: boolean): number | undefined {
   const [length] = wording.take(
     PLAN_LENGTH,
     ({ groups, before, after }) =>
       daysIn(groups) >= 14 &&
+      !/^(?:apart|old|of)\b/.test(after) &&
       groups[1] !== 'year' &&
       (startsWith('(?:\\w+ ){0,3}(?:plan|program|programme|block|cycle|routine|schedule)').test(after) ||
         !anyOf('been|havent|missed|off|last|past|lifted|ran|stopped|stuck|stalled|after|baby|is').test(
           before,
         )),
   );
-  if (length) return Math.round(daysIn(length.groups) / 7);
+  if (length && (!isInPassing(length) || isForARace)) return Math.round(daysIn(length.groups) / 7);
   return wording.has(anyOf('(?:my|the|this|next|a) month|monthly|month long')) ? 4 : undefined;
 }
 
 /** How often to train, and for how many weeks. */
-export function readCounts(wording: Wording): CountReading {
+export function readCounts(wording: Wording, isForARace: boolean): CountReading {
   const [fewer] = wording.take(ONE_FEWER);
   const [nth] = wording.take(NTH_SESSION);
   const [more] = wording.take(ONE_MORE);
@@ -79,7 +81,7 @@ export function readCounts(wording: Wording): CountReading {
     else Object.assign(reading, { [kind]: 1, extra: sessionsIn(reading) === undefined });
   }
   if (fewer ?? TOO_MANY.test(wording.whole)) reading.step = -1;
-  if (reading.days && /\d (?:more|extra) /.test(wording.whole))
+  if (reading.days && /\d (?:more|extra) (?:days?|sessions?|workouts?)\b/.test(wording.whole))
     [reading.step, reading.days] = [reading.days, undefined];
   else if (reading.days ?? reading.runs) delete reading.step;
 
@@ -90,6 +92,6 @@ export function readCounts(wording: Wording): CountReading {
   reading.everyDay =
     wording.take(EVERY_DAY, ({ before }) => !anyOf('not|cant|dont|sit|work|walk|commute').test(before))
       .length > 0;
-  reading.weeks = readWeeks(wording);
+  reading.weeks = readWeeks(wording, isForARace);
   return reading;
 }

@@ -18,7 +18,7 @@ const FREEDOM =
   anyOf(`(?<!(?:keep|leave|keeping) (?:\\w+ )?)free|window|spare|(?:have|got|get) (?:the |more |most |some )*time|(?:finish|off|home|out) early|early finish|
   (?:im|am|i get|ive got|i have) off|off work|days? off (?:work|are|is)|(?:dont|not) work(?:ing)? on|work(?:ing)? from home|wfh|(?:have|got) (?:childcare|a sitter|a babysitter)|
   (?:can|will) (?:watch|take|have|mind|look after) the|creche|(?:at|in) (?:nursery|daycare|preschool|their (?:dads|mums|moms))|opens?|quiet`);
-const COMMITMENT =
+export const COMMITMENT =
   anyOf(`rest|resting|busy|away|unavailable|off on|off(?= ?$)|(?<!before |after |off |that |which |days )work(?! for| best| well)|working|shuts?|clos(?:ed|es|ing)|
   shifts?|(?:on|do|doing) (?:nights|lates|earlies|doubles|call)|class|classes|church|mass|mosque|temple|sabbath|shabbat|family|kids|childcare|
   football|soccer|tennis|basketball|netball|hockey|bjj|jiu jitsu|muay thai|crossfit|judo|karate|boxing|dance|pilates|padel|squash|golf|volleyball|cricket|rugby|climbing|yoga|choir|
@@ -27,7 +27,7 @@ const COMMITMENT =
 const OF_THE_DAY = `${LINKING}(?:(?:mornings?|evenings?|nights?|days?|non negotiable|full) ${LINKING})?`;
 const FOLLOWED_OFF =
   startsWith(`and (?:mornings|evenings|nights) (?:are|is) (?:out|gone|off)|(?:now )?i (?:must|have to|need to) work|(?!(?:are|is) back)${OF_THE_DAY}(?:off|out|rest|busy|bad|not|never|dont|doesnt|wont|arent|isnt|taken|booked|blocked|full(?! body| gym)|hard|tough|tricky|difficult|sacred|
-  no longer|reserved|spoken for|back$|alone|clear|empty|belongs?|myself|clash\\w*|conflict\\w*|for (?:rest|resting|family|recovery|the kids|the family)|
+  no longer|reserved|(?<=(?:stay|stays|kept|remain|must be|to be) )free|spoken for|back$|alone|clear|empty|belongs?|myself|clash\\w*|conflict\\w*|for (?:rest|resting|family|recovery|the kids|the family)|
   no (?:training|running|workouts?|gym|time)|nothing$|(?<=\\b(?:is|are) )for (?!(?:the |my )?(?:run|lift|gym|train|\\d|an? |strength|weights|legs|cardio))\\w+)`);
 const FOLLOWED_FREED =
   startsWith(`${OF_THE_DAY}(?:(?:fine|ok|okay|good|possible|available|open|free|works?|doable)\\b.*\\b(?:now|again|too|after all|as well)|

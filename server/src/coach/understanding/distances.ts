@@ -7,12 +7,12 @@ const NOT_THE_RACE =
   'the|of|my|as|a|that|term|way|day|ironman|rack|run|runs|running|lift|lifting|gym|weights|strength|cardio|and half|half|hearted|asleep|dead|decent|term|an|past|time|price|body|home|my';
 const NAMED = `half marathons?|full marathon|marathons?|park ?run|13\\.1(?: mile)?|26\\.2(?: mile)?|
   (?<=\\b(?:the|a|first) )full(?= [,.]|$| (?:not|instead|on|in)\\b)|
-  (?<!\\b(?:in|by|second|other|cut|and a|and|half|top|upper|lower|bottom|back|latter|better|through|only|about|than|managed|nearly|almost) )half(?! (?:${NOT_THE_RACE})\\b)`;
+  (?<!\\b(?:in|by|second|other|cut|(?:\\d|min|months?|weeks?|years?) and a|half and|half|top|upper|lower|bottom|back|latter|better|through|only|about|than|managed|nearly|almost) )half(?! (?:${NOT_THE_RACE})\\b)`;
 
 /** A race or run's length: "10 km", "the half", "parkrun". */
 export const DISTANCE = `(?:${NAMED}|${NUMBER} (?:km|mile)|(?<=\\b(?:a|the|my) )mile|mile(?= (?:pb|pr|race|time)))`;
 export const CLOCK = '\\d{1,3}[:.]\\d\\d(?::\\d\\d)?(?: min)?(?! (?:[ap]m|km|mile)\\b)';
-const BARE = `\\d+(?![.:/-]?\\d|st|nd|rd|th| (?:km|mile|weeks?|months?|days?|x|times|runs|sessions|years?|kg|lb|a week|of|${MONTH}(?! \\d\\d?\\b))\\b)`;
+const BARE = `(?<!\\b${MONTH} )\\d+(?![.:/-]?\\d|st|nd|rd|th| (?:km|mile|weeks?|months?|days?|x|times|runs|sessions|years?|kg|lb|a week|of|${MONTH}(?! \\d\\d?\\b))\\b)`;
 /** A finishing time: "24:30", "50 min", or the "50" of "sub 50". */
 export const TIME = `(?:${CLOCK}|\\d+ min|${BARE})`;
 

@@ -48,7 +48,7 @@ const ADJECTIVES = `(?:(?:#+|pair of|set of|adjustable|light|heavy|single|full) 
 
 const NOTHING =
   anyOf(`bodyweight|calisthenics|(?:no|nae|without|0|havent|dont have|dont own|havent got|not got|wont have)(?: access to)?(?: any| gym| special)? (?:equipment|weights|material)|
-  (?:dont|havent) (?:have|own|got) anything|equipment free|nothing to (?:lift|train with)|(?:doesnt|dont) (?:need|require|use) (?:any )?equipment|(?:have|got|own|with) nothing(?! but| on| planned| booked| against)|nothing that (?:needs|uses|requires) (?:any )?(?:weights|equipment)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
+  (?:dont|havent) (?:have|own|got) anything(?! (?:but|except|apart|other|besides))|equipment free|nothing to (?:lift|train with)|(?:doesnt|dont) (?:need|require|use) (?:any )?equipment|(?:have|got|own|with) nothing(?! but| except| other| apart| besides| on| planned| booked| against)|nothing that (?:needs|uses|requires) (?:any )?(?:weights|equipment)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
   (?:everything|all my \\w+)(?: i own)? (?:is|are) (?:in (?:a )?storage|packed|in boxes)|nothing (?:at home|but (?:my body|the floor|a mat))|equipment , none`);
 const AT_HOME = anyOf(
   'at home|from home|home (?:workouts?|plan|routine|only|sessions?|training|based)|living room|bedroom|hotel room|dorm|in the park|outdoors|home$|(?<=[,.] )home(?= [,.])|apartment|office|snowed in|stuck (?:indoors|inside)',
@@ -57,18 +57,22 @@ const AT_HOME = anyOf(
 const LIMITS_TO = endsWith(
   '(?:only|just|nothing but|except|other than|apart from|besides|with|using|use)(?: an?| my| some| the| have| got| few)*',
 );
+const ALL_THERE_IS = endsWith(
+  '(?:nothing|(?:dont|havent) \\w+ anything|no equipment) (?:but|except|other than|apart from|besides)(?: \\w+){0,3}',
+);
 const SEEMS_TO_LIMIT =
   /\b(?:cant|dont|doesnt|not|never|wont|without) (?:\w+ ){0,2}(?:use|using|have)\b|\b(?:gym|everything|anything) except|\b(?:nothing|anything|everything|exercises|done|up) (?:with|using)(?: an?| the)?$/;
 const LACKS = endsWith(
   `(?:swap|replace|left(?! with)|forgot(?! to)|returned|broke|nicked|stole|hogging|cancell?ed|away from|lent(?! me)|gave away|used to (?:have|own|go)|wish i had|(?:about|of|on) (?:buying|getting|joining)|
   (?:might|will|may|to) (?:buy|join)|saving (?:up )?for|(?:wife|husband|partner|son|daughter|roommate|flatmate|brother|sister) (?:uses|took|has taken|borrowed))(?: \\w+){0,4}`,
 );
-const SEEMS_TO_LACK = /\bnever (?:been|set foot|used|touched|lifted)|\bno time\b|\b(?:havent|not) been\b/;
+const SEEMS_TO_LACK =
+  /\bnever (?:been|set foot|used|touched|lifted)|\bno time\b|\b(?:havent|not) been\b|(?<!\b(?:train|workout|be|lift|exercise|not|it|foot)) (?:in|at) the$/;
 const OUT_OF_USE = startsWith(`(?:membership |its |theyre )?${LINKING}
-  (?:closed?|closing|shut|broken|broke|taken|busy|packed|expired|lapsed|ran out|ended|frozen|cancell?ed|stolen|rusted|flooded|snapped|sold|missing|in storage|on order|far|(?:[4-9]\\d|\\d{3}) min away|expensive|pricey|
+  (?:closed?|closing|shut|broken|broke|taken|busy|packed|expired|lapsed|ran out|ended|frozen|cancell?ed|stolen|rusted|flooded|snapped|sold|missing|boxed|locked|lost|in storage|in boxes|on order|far|(?:[4-9]\\d|\\d{3}) min away|expensive|pricey|
   not|isnt|arent|havent (?:arrived|come))(?!(?: \\w+){0,2} (?:\\w+day|weekend|heavy)\\b)`);
 const SMALL_GYM_WITH = anyOf(
-  '(?:tiny|small|little|basic|building|condo|work|office)(?: \\w+){0,3} gym (?:with|that)',
+  '(?:tiny|small|little|basic|building|condo|work|office)(?: \\w+){0,3} gym (?:with|that)|gym (?:in|at) (?:my|the|our|work)(?: \\w+)? with',
 );
 const GOES_TO = endsWith('(?:at|in|to|of|have|got|use|joined|full|and)(?: an?| the| my)?(?: \\w+)?');
 const NEWLY = anyOf(
@@ -91,7 +95,7 @@ const IS_ALL = anyOf('only|just|has|nothing but|all');
 type Stance = 'have' | 'lack';
 
 function stanceBefore(words: string): Stance | undefined {
-  if (LIMITS_TO.test(words) && !SEEMS_TO_LIMIT.test(words)) return 'have';
+  if (ALL_THERE_IS.test(words) || (LIMITS_TO.test(words) && !SEEMS_TO_LIMIT.test(words))) return 'have';
   const near = words.split(/\b(?:and|(?<!thing )with) (?=\w+ )/).at(-1) ?? '';
   const lacks =
     LACKS.test(near) || turnsDown(lastWords(near, 6)) || /\brather\b.*\bthan\b|^than\b/.test(words);

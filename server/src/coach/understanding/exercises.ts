@@ -42,7 +42,7 @@ const REJECTED = startsWith(
   `${LINKING}(?:not|arent|isnt|dont|doesnt|too hard|hard|boring|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|replacements?|free|ma[kd]es? me|feels? (?:\\w+ )?(?:weird|awkward|wrong|bad|off|uncomfortable))`,
 );
 const ACCEPTED = startsWith(
-  `${LINKING}(?:fine|ok|okay|good|great|instead|again|back|yes|in|for|please|only|included|workout|session|day|plan|program|progression|focus|focused|practice|challenge|based)`,
+  `${LINKING}(?:fine|ok|okay|good|great|instead|again|back|yes|in|please|only|included|workout|session|day|plan|program|progression|focus|focused|practice|challenge|based)`,
 );
 const PRAISE =
   anyOf(`love|favou?rites?|best|fun|must|priority|focus|goal|essential|welcome|allowed|weak|stuck|stalled|
@@ -72,6 +72,8 @@ const PURSUITS = /cycl|bik|swim|walk|rowing/;
 function stanceOf({ text, led, followed, before, after, next }: Listing<Stance>): Stance {
   if (led === 'avoid' || followed === 'avoid' || isTakenBack(next) || ASKS_FOR_ANOTHER.test(next))
     return 'avoid';
+  // "I walk all week" tells of a habit.
+  if (PURSUITS.test(text) && /\bi(?: already| also)?$/.test(before)) return 'aside';
   const stance = led ?? followed;
   if (stance) return stance;
   // A remark on an exercise that is neither a wish nor praise is a complaint: "burpees are the devil".

@@ -1,4 +1,4 @@
-import { isAside } from './asides';
+import { isAside, isInPassing } from './asides';
 import { MONTH } from './normalise';
 import { NOT } from './stance';
 import { anyOf, endsWith, lastWords, startsWith, type Mention, type Wording } from './wording';
@@ -20,14 +20,14 @@ export const sessionsIn = ({ days, runs = 0, lifts = 0 }: Figures): number | und
 
 export const RUN_WORD = anyOf('runs?|running|jogs?|jogging');
 const LIFT_WORD = anyOf(
-  'lifts?|lifting|strength|gym|weights?|resistance|full body|bodyweight|dumbbell|kettlebell|upper|lower|split',
+  'lifts?|lifting|strength|gym|weights?|resistance|full body|bodyweight|dumbbell|kettlebell|upper|lower|split(?! (?:evenly|between|over|across))',
 );
 export const KIND = `(?:easy|long|tempo|interval|free|spare|available|short|quick|hard|good|more|extra|training|workout|running|run|gym|lifting|lift|strength|weights?|
   full body|cardio|home|total|light|solid|bodyweight|dumbbell|kettlebell|band|upper body|mobility|yoga|hiit|weekly|weekday|weekend|#+)`;
 const OTHER_UNITS = 'percent|km|mile|min|kg|lb|rest|off|recovery|weeks?|months?|years?|sets|reps|[ap]m';
 const ANY_ADJECTIVE = `(?!(?:${OTHER_UNITS}|and|or|of|on|the|my|for|with|no)\\b)[a-z]+`;
 const SESSIONS = `days?|times|sessions?|workouts?|runs?|jogs?|lifts?|mornings|evenings|afternoons|nights|lunchtimes|walks|visits|slots|outings|
-  trips|classes|seances|circuits|goes|of (?:those|these|the) days|(?<=any \\d )of (?:those|these|them)|things|blocks|trainings?|x(?! \\d+(?! min|\\d))`;
+  trips|classes|seances|circuits|routines|goes|of (?:those|these|the) days|(?<=(?:any|pick) \\d )of|things|blocks|trainings?|x(?! \\d+(?! min|\\d))`;
 /** What can be counted only beside another count: "2 upper and 2 lower". */
 const IN_A_SUM = `(?<=\\d )(?:(?:of )?(?:strength|lifting|weights|running|cardio|yoga|mobility)|(?<=and \\d )at home|
   gym|upper|lower|easy|hard|tempo|short|long|weekday)(?= [,./]| and| plus| a week| in| on|$)|
@@ -67,10 +67,10 @@ const HABIT_BEFORE = anyOf('currently|usually|normally|used to|been|was|right no
 const HABIT_AFTER = startsWith('(?:right )?now(?= and| but)|currently|at the moment|atm|already');
 const WISH = anyOf('want|like|need|give|plan|make|can|could|lets|up to|down to|go to|these days');
 
-function roleOf({ before, after }: Mention): 'wish' | 'habit' | 'aside' {
+function roleOf({ text, before, after }: Mention): 'wish' | 'habit' | 'aside' {
   if (REJECTED_BEFORE.test(before) || REJECTED_AFTER.test(after) || OF_OTHER_THINGS.test(before))
     return 'aside';
-  if (isAside(before)) return 'habit';
+  if (isAside(before)) return /week(?:ly)?$/.test(text) ? 'habit' : 'aside';
   const lead = before.split(WISH).at(-1) ?? '';
   return HABIT_BEFORE.test(lead) || HABIT_AFTER.test(after) ? 'habit' : 'wish';
 }
@@ -82,7 +82,7 @@ export function kindOf({ original: text, before, after }: Mention, kindsFollow: 
     return runs === lifts ? undefined : runs ? 'runs' : 'lifts';
   };
   const leading = lastWords(before.split(/\d (?:x|days?|times)|\bweek\b/).at(-1) ?? '', 4);
-  const trailing = /^(?:of |in the |at the |for )?\w+/.exec(after)?.[0] ?? '';
+  const trailing = /^(?:of |in the |at the |for |split )?\w+/.exec(after)?.[0] ?? '';
   if (kindsFollow || text.length === 1) return kindIn(text) ?? kindIn(trailing) ?? 'days';
   if (RUN_WORD.test(leading) && LIFT_WORD.test(leading)) return kindIn(text) ?? 'days';
   return kindIn(text) ?? kindIn(leading) ?? kindIn(trailing) ?? 'days';
@@ -91,7 +91,8 @@ export function kindOf({ original: text, before, after }: Mention, kindsFollow: 
 function isCount({ text, original, before, after }: Mention, isAlone: boolean): boolean {
   const isWeekly = /week(?:ly)?$/.test(text);
   if (NOT_A_COUNT_AFTER.test(after) && !isWeekly) return false;
-  if (NOT_A_COUNT_BEFORE.test(before) && !(isWeekly && /\b(?:in|did|done|been)$/.test(before))) return false;
+  if (NOT_A_COUNT_BEFORE.test(before) && !(isWeekly && /\b(?:in|did|done|been|it)$/.test(before)))
+    return false;
   // "1 run" asks for a workout, unless it is listed with more.
   const isOneSession =
     isAlone && /^1 (?:(?!.*gym).*(?:workout|session)|(?:long |tempo )?run|x$)/.test(original);
@@ -149,6 +150,15 @@ function addUp(counts: Mention[], kinds: Kind[]): Figures {
   return figures;
 }
 
+/** "Fish and chips twice this week": bare days or times in passing count no sessions, nor do any beside a firmer count. */
+function isLoose(count: Mention, counts: Mention[]): boolean {
+  if (!isInPassing(count) || kindOf(count, false) !== 'days') return false;
+  return (
+    /^\d (?:x|times)$/.test(count.text) ||
+    counts.some((other) => !isInPassing(other) && roleOf(other) === 'wish')
+  );
+}
+
 export function readFigures(wording: Wording): Figures {
   const isAlone = wording.find(COUNT).length === 1;
   const counts = wording.take(COUNT, (count) => isCount(count, isAlone));
@@ -156,7 +166,7 @@ export function readFigures(wording: Wording): Figures {
     LONE_FIGURE,
     ({ text, before }) => !NOT_A_FIGURE.test(before) && (text !== '1' || LEADS_TO_ONE.test(before)),
   );
-  const wished = counts.filter((count) => roleOf(count) === 'wish');
+  const wished = counts.filter((count) => roleOf(count) === 'wish' && !isLoose(count, counts));
   const chosen = wished.length > 0 ? wished : counts.filter((count) => roleOf(count) === 'habit');
   const [first] = counts;
   const kindsFollow = counts.length > 1 && first?.before === '' && kindOf(first, true) !== 'days';

@@ -36,6 +36,8 @@ export function readLifts(wording: Wording, weightUnit: MassUnit): StatedLifts {
         .replace(/\bpulled\b/, 'deadlift');
       const term =
         termsIn(lead).at(-1) ?? termsIn(`${text} ${after}`.replace(/\bbench\b(?! press)/, 'bench press'))[0];
+      // "10 kg dumbbells x 2" counts the weights.
+      if (!term && /dumbbell|kettlebell|plates/.test(text)) return false;
       if (pattern === LOAD_THEN_TIMES && !groups[1]) return false;
       const isBare = pattern === LOAD_ALONE;
       if (

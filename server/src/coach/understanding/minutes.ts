@@ -1,4 +1,4 @@
-import { isAside } from './asides';
+import { inEarnest, isAside } from './asides';
 import { DAY } from './normalise';
 import { anyOf, endsWith, startsWith, type Mention, type Wording } from './wording';
 
@@ -17,9 +17,9 @@ export interface TimeReading {
 const MINUTES = anyOf('(?:\\d+(?:-| to | or | and | min to | min or ))?(\\d+)(?: ish| or so)? min');
 const OTHER_TIME_BEFORE =
   endsWith(`(?:slept|sleep|sleeping|sit|sitting|commute|drive|drove|flew|instead of|rather than|not|
-  from|cant (?:do|manage|spare)|rest|i (?:already |also )?(?:walk|cycle|stand)|live|(?<!before |after )work|working|took|(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in)(?: for| only| about| like| just| maybe| under| barely| is| was)*`);
+  from|cant (?:do|manage|spare)|rest|i (?:already |also )?(?:walk|cycle|stand)|live|(?<!before |after )work|working|took|not going to do|(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in)(?: for| only| about| like| just| maybe| under| barely| is| was)*`);
 const OTHER_TIME_AFTER = startsWith(
-  '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|away|from (?:the|my|home|work)|rests?|warm ?up included|each way|chunks|to shower|ago|days? at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
+  '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|away|from (?:the|my|home|work)|rests?|warm ?up included|each way|chunks|to shower|later|relay|ago|days\\b|day at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
 );
 /** A round number left with no unit: "done in under 40". */
 const BARE_MINUTES = anyOf(
@@ -32,6 +32,8 @@ const NOT_MINUTES = endsWith(
 const SETTLES_ON = endsWith(
   '(?:done|finished|out|home) (?:in|by|within)|call it|make (?:it|that)|i mean|more like|realistically|leaves(?: me)?|(?:only|just) (?:have|got)',
 );
+/** Less than this is a rest, a round or a hold. */
+const SHORTEST_SESSION = 4;
 const WEEKEND = `weekend|saturday|sunday|long runs?`;
 
 const ON_WEEKEND = {
@@ -42,7 +44,7 @@ const SHORTER =
   anyOf(`shorter|shorten|too long|less time|quicker|(?:short|tight|pushed) (?:on|for) time|(?:takes?|took) (?:forever|ages)|
   (?:dont|havent) (?:have|got) (?:that much|the|enough) time`);
 const SCALES: [RegExp, number][] = [
-  [anyOf('half (?:the (?:time|length)|as long|that|of that)'), 0.5],
+  [anyOf('half (?:the (?:time|length)|as long|that|of that)|halve the (?:time|length)'), 0.5],
   [SHORTER, 0.7],
   [anyOf('(?:it|them|sessions?|workouts?|bit) longer|longer (?:sessions|workouts)|too short|more time'), 1.3],
 ];
@@ -85,9 +87,12 @@ export function readTime(wording: Wording): TimeReading {
   const reading: TimeReading = {};
   const lengths = wording.take(
     MINUTES,
-    (length) => isSessionTime(length) && !endsWith('can (?:run|jog)(?: for)?(?: about)?').test(length.before),
+    (length) =>
+      Number(length.groups[0]) >= SHORTEST_SESSION &&
+      isSessionTime(length) &&
+      !endsWith('can (?:run|jog)(?: for)?(?: about)?').test(length.before),
   );
-  for (const length of lengths) {
+  for (const length of inEarnest(lengths)) {
     const minutes = Number(length.groups[0]);
     const role = roleOf(length, lengths.length === 1);
     if (role === 'shorter' || role === 'longer') reading.step = role === 'longer' ? minutes : -minutes;

@@ -1,8 +1,7 @@
 import type { CoachMemory, RunKind } from '@athlete/core/api/coachPlan';
-import { isAside } from './asides';
-import { otherWords } from './vocabulary';
+import { isAside, isInPassing } from './asides';
 import { isTurnedDown, NEGATION, welcomes } from './stance';
-import { anyOf, endsWith, firstMatch, lastWords, NUMBER, type Wording } from './wording';
+import { anyOf, endsWith, firstMatch, lastWords, NUMBER, Wording } from './wording';
 
 type Named<Field extends keyof CoachMemory> = Partial<Record<Extract<CoachMemory[Field], string>, RegExp>>;
 
@@ -15,7 +14,7 @@ const LEVELS: Named<'level'> = {
     starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|complete (?:amateur|potato)|day 1 for me|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
     never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|done (?:any|this|sport)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
     (?:havent|not|done nothing) (?:\\w+ ){0,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working)|
-    (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
+    (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|do 0 (?:running|exercise)|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
   advanced: anyOf('advanced|experienced|seasoned|competitive|elite|veteran|very fit'),
 };
 
@@ -91,14 +90,18 @@ const YEARS_TRAINED = anyOf(
   `(?:lifting|running|training|lifted|trained)(?: \\w+){0,3}? (${NUMBER}|a) years?|(${NUMBER}) years? (?:of )?(?:lifting|running|training|experience)`,
 );
 
-const DOES = anyOf(
-  'want|like|love|need|prefer|start|add|keep|some|mix|also|plus|more|only|just|into|new to|for|plan|program|give|days?|week|weekly|x|times|been|beginner|workout|session|routine|me|again|back|get|do|try|can',
+const TAKES_UP = anyOf(
+  'i|some|also|plus|more|into|new to|for|days?|week|weekly|x|times|min|been|beginner|me|again|back|get|do|try',
 );
-/** "I work in a warehouse lifting boxes": a word for training, amid talk of something else. */
-const isInPassing = (before: string, after: string): boolean =>
-  otherWords(`${before} ${after}`).length > 1 &&
-  !DOES.test(`${lastWords(before, 4)} ${after.split(' ', 2).join(' ')}`) &&
-  !/\b(?:i|min)$/.test(before);
+
+/** The first name whose pattern is found outside a story. */
+const firstMeant = <Name extends string>(
+  wording: Wording,
+  patterns: Partial<Record<Name, RegExp>>,
+): Name | undefined =>
+  (Object.entries(patterns) as [Name, RegExp][]).find(([, pattern]) =>
+    wording.find(pattern).some((mention) => !isAside(mention.before) && !isInPassing(mention)),
+  )?.[0];
 
 /** Split names hold words that are also body parts, so they are taken early. */
 export function readSplit(wording: Wording): CoachMemory['split'] {
@@ -109,10 +112,12 @@ export function readSplit(wording: Wording): CoachMemory['split'] {
 }
 
 /** Who the athlete is and what they want to do. */
-export function readProfile(wording: Wording): ProfileReading {
+export function readProfile(wording: Wording, hasPlan: boolean): ProfileReading {
   const [years] = wording.take(YEARS_TRAINED, ({ before }) => !NEGATION.test(before));
   const yearsTrained = years && (Number(years.groups[0] ?? years.groups[1]) || 1);
-  const named = firstMatch(wording.whole, LEVELS);
+  const named = /\b(?:im|am|an) advanced\b/.test(wording.whole)
+    ? 'advanced'
+    : firstMatch(wording.whole, LEVELS);
   const byYears = yearsTrained ? (yearsTrained >= 4 ? 'advanced' : 'intermediate') : undefined;
   // "No beginner" says less than the years do.
   const level =
@@ -120,12 +125,12 @@ export function readProfile(wording: Wording): ProfileReading {
       ? (byYears ?? named)
       : (named ?? byYears);
   const hasNeverRun = level === 'beginner' && NEVER_RUN.test(wording.whole);
-  const goal = firstMatch(wording.whole, GOALS);
+  const goal = firstMeant(new Wording(wording.whole), GOALS);
   const reading: ProfileReading = {
     facts: { ...(level && { level }), ...(goal && { goal }), ...(hasNeverRun && { weeklyDistanceM: 0 }) },
     wanted: [],
     unwanted: [],
-    runKind: firstMatch(wording.unread, RUN_KINDS),
+    runKind: firstMeant(wording, RUN_KINDS),
   };
 
   const counted = wording.find(/#+(?= |$)/).filter(({ original }) => /^\d/.test(original));
@@ -134,21 +139,23 @@ export function readProfile(wording: Wording): ProfileReading {
     const isCounted =
       activity !== 'run' && activity !== 'lift' && counted.some(({ original }) => pattern.test(original));
     if (isCounted) reading.wanted.push(activity);
-    for (const { text, before, after } of wording.take(pattern)) {
+    for (const mention of wording.take(pattern)) {
+      const { text, before, after } = mention;
       // "I do yoga on Sundays" is what the plan goes around.
       if (
         activity !== 'run' &&
         activity !== 'lift' &&
         /\b(?:i|we) (?:already |also )?(?:do|have|teach|take|go)\b/.test(before) &&
-        !/\bcan\b/.test(before)
+        !/\b(?:can|could|may)\b/.test(before)
       )
         continue;
       if (/^(?:warm|cool)/.test(text) && IS_PART_OF_IT.test(before)) continue;
+      const isTakenUp =
+        TAKES_UP.test(`${lastWords(before, 3)} ${after.split(' ', 2).join(' ')}`) ||
+        NEGATION.test(`${before} ${after}`);
       if (
         isAside(before) ||
-        (/^(?:run|lift)$/.test(activity) &&
-          isInPassing(before, after) &&
-          !NEGATION.test(`${before} ${after}`))
+        (isInPassing(mention) && !isTakenUp && (hasPlan || activity === 'run' || activity === 'lift'))
       )
         continue;
       const isRefused =

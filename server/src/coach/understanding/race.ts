@@ -1,6 +1,6 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import type { BrainRequest } from '../request';
-import { isAside } from './asides';
+import { isAside, isInPassing } from './asides';
 import { daysIn, PERIOD } from './dates';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
 import { readDate, type DateReading } from './raceDates';
@@ -56,7 +56,7 @@ const FOLLOWS_ELSEWHERE = startsWith(
   'not a sprint|long run|runners?|marathoners?|pace|repeats|reps|splits?|yesterday|last(?! \\w+day| weekend)|every|eventually|someday|1 day|next year',
 );
 const OTHER_SPORT = anyOf(
-  'walk|walking|hike|hiking|ride|cycle|cycling|bike|sportive|swim|row|erg|commute|drive|steps|away|volunteer\\w*|marshal\\w*|every',
+  'walk|walking|hike|hiking|ride|cycle|cycling|bike|sportive|swim|row|erg|commute|drive|steps|away|volunteer\\w*|marshal\\w*|every|(?:my|usual|weekly) (?:\\w+day|local)',
 );
 const ONE_RUN_NOW = anyOf('a run|today|tomorrow|easy|tempo|recovery|steady|workout|session|long run');
 const ONE_SESSION_NOW = anyOf('(?:workout|session)(?! plan)');
@@ -72,6 +72,11 @@ const namesOneRun = ({ text, before, after }: Mention): boolean =>
   /^\d/.test(text) &&
   !LEADS_ELSEWHERE.test(before) &&
   (endsWith(RUN_KIND).test(before) || startsWith(`(?:${RUN_KIND})(?! pace)`).test(after));
+
+const isDated = ({ after, next }: Mention): number => Number(IS_DATED.test(after || next));
+const NAMES_A_TIME = anyOf(
+  `${MONTH}|\\d+[/-]\\d+|weeks|months?|easter|spring|summer|autumn|fall|(?:this|next) \\w+day`,
+);
 
 const FROM_TO = anyOf(`(?:from|my) (?:about )?(${TIME}) (?:down )?to (?:about |under |sub )?(${TIME})`);
 const STANDING = anyOf(`(?:${ACHIEVEMENT})(?: (?:is|was|of|at|a|about|in|time|it|run|running|,))* (${TIME})`);
@@ -120,7 +125,7 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
       (isWished ||
         isNoSessionLength(time, distanceM) ||
         /^(?:at|in|for|on) (?:my|the) race/.test(mention.after) ||
-        time.includes(':') ||
+        /[:.]\d\d/.test(time) ||
         FOLLOWS_GOAL.test(mention.after) ||
         LEADS_TO_GOAL.test(mention.before));
     return Boolean(isClear) && isRaceTime(time, mention);
@@ -142,13 +147,14 @@ export function readRace(wording: Wording, request: BrainRequest, running: Runni
   );
   if (oneRun && !wording.has(ASKS_FOR_WEEKS))
     return { race: { cancelled, named: false }, runM: metresOf(oneRun.text) };
-  // Of several distances, the longest is the one that is still ahead.
+  // Of several distances, one with a date, or else the longest, is the one that is still ahead.
   const [mention] = distances
     .filter(({ before, after }) => !LEADS_ELSEWHERE.test(before) && !FOLLOWS_ELSEWHERE.test(after))
     .filter(({ before, after }) => !OTHER_SPORT.test(`${lastWords(before, 2)} ${after.split(' ')[0]}`))
     .filter(({ before, after }) => !isAside(before) || IS_DATED.test(after))
+    .filter((distance) => NAMES_A_TIME.test(wording.unread) || !isInPassing(distance))
     .filter(() => !cancelled || known !== undefined)
-    .sort((one, other) => metresOf(other.text) - metresOf(one.text));
+    .sort((one, other) => isDated(other) - isDated(one) || metresOf(other.text) - metresOf(one.text));
   // "Gym session, I race on Sunday" asks for the session.
   const asksForSession = !mention && !known && wording.has(ONE_SESSION_NOW);
   const named =

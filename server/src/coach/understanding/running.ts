@@ -15,7 +15,7 @@ const WEEKLY = [
     `${MEASURED}(?: or so| total| ish| in total)? (?:a week|weekly|weeks?|most weeks|(?:across|over|through) (?:a|the) week|a month|(?=(?:spread |split )?(?:across|over|between) \\d (?:runs|days|sessions)))`,
   ),
   anyOf(
-    `(?:weekly(?: \\w+)?|mileage|volume|averaging|average)(?: is| of| at| about| currently| ,)* (${NUMBER})(?: (km|mile))?(?![:.]\\d| min)`,
+    `(?:weekly(?: (?:km|mile|distance|total|mileage|volume|i \\w+))?|(?:^|(?<=[,.] ))a week i \\w+|mileage|volume|averaging|average)(?: is| of| at| about| currently| ,)* (${NUMBER})(?: (km|mile))?(?![:.]?\\d| (?:min|runs?|days?|times|x|sessions?|workouts?)\\b)`,
   ),
 ];
 
@@ -53,7 +53,7 @@ const ABILITY =
   comfortably|currently|usually|normally|typically|regularly|tend to|ran|did|done|i run|i do|i jog|most ive|so far|finished|completed|after|recovering from|gone|puffed|gassed`);
 /** What follows a distance that is a race to come. */
 export const IS_DATED = startsWith(
-  `(?:race )?(?:(?:on|in|is|the|${DAY}) )*(?:${MONTH}|\\d\\d?\\w* (?:of )?${MONTH}|(?<=in )\\d+ (?:weeks|months))`,
+  `(?:race )?(?:(?:on|in|is|the|${DAY}) )*(?:${MONTH}|\\d\\d?\\w* (?:of )?${MONTH}|\\d+[/-]\\d+|(?<=in )\\d+ (?:weeks|months))`,
 );
 const IS_EACH_RUN = startsWith(
   'each|a time|at a time|per run|a run|(?:about )?\\d (?:x|times)|every (?:\\w*day|morning|week)',

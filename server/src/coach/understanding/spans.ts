@@ -27,7 +27,7 @@ export function readSpan(wording: Wording, today: LocalDate, isPassing: boolean)
   if (
     wording.has(
       anyOf(
-        '(?:this|all|(?<!across |over |through )the|easy|easier|light|lighter|recovery|deload|down) week',
+        '(?:this|all|(?<!across |over |through )the|easy|easier|light|lighter|recovery|deload|down|cutback|rest) week',
       ),
     )
   )

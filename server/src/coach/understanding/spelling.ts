@@ -28,19 +28,21 @@ const SPELLINGS = `
   today: tonight tonite 2day tdy 2nite 2night todays tonights
   tomorrow: tmrw tmr tomoz tomorrows 2moro
   dumbbell: dumbbells db dbs dumbell dumbells dumbel dumbels
-  kettlebell: kettlebells kb kbs bell kettle
+  kettlebell: kettlebells kb kbs bell
   barbell: barbells bb
   band: bands bandz theraband therabands
   machine: machines
   cable: cables
   equipment: equip equipt gear kit eqpt
   workout: wod wrkout sesh wkout
-  gym: gyms gymn gim
+  gym: gyms gymn gim jim
   plan: pln plna paln
   run: rnu
-  runs: rnus runz
+  runs: runz
   long: lnog lng
   the: teh
+  lifting: liftin
+  beginner: begginers beginers
   running: runing runnin jogging
   only: onyl olny ony
   sore: soar soreness
@@ -87,6 +89,8 @@ const SPELLINGS = `
   legs: lges legz
   monday wednesday friday: mwf
   tuesday thursday: tth tuth
+  x a week: xweek xwk
+  tuesday thursday saturday: tts
   2 x: twice
   3 x: thrice`;
 
@@ -111,18 +115,19 @@ const CORRECTABLE = `monday mondays tuesday tuesdays wednesday wednesdays thursd
 
 /** Real words that lie one slip from a correctable one. */
 const REAL_WORDS = new Set(
-  `weakened minuet barrel marathoner marathons beginners beginning advance advances workup programs programmed
-  routines scheduled runnings stranger strongest strongly strengthen strengths muscles ruining internal internals interval
-  morality motility stretched stretches cardiac hamstring glute bicep tricep lunge lunged lunches lungs lounges
-  squat squads squash squats burpee overheat overheard overheads exercised exhaust traveling vocation holidays
-  easter eastern earlier harden hardest harper hardly shorten shorts shortest shooter shouted replaced expect
-  excerpt exempt weight weighs weighted trailing trainings sundae sundry fridge beginnings advantage machine
-  existence residence resistant medical medicinal schedules sessional shoulda intermittent weekly trainer
-  trainers straining tracking thirsty harbor stringer jumper minus mobile hander header
-  deadline deadlines expertise gluten integral machinery overhand overload overheated overseas sections
-  noting moring loner writs tried tiers items horus mouths moths monts dring brands banks scratching stroller strangers variation shorted tramping trashing`.split(
-    /\s+/,
-  ),
+  `advance advances advantage avid banks bans barrel beginners beginning beginnings bets bicep brands burpee
+  cardiac caves deadlier deadliest deadline deadlines dring earlier easter eastern eery excerpt exempt exercised
+  exerciser exhaust existence expect expertise fridge glues glute gluten hamstring hamstrung hander harbor harden
+  hardest hardier hardly harper header holidays horus integral intermittent internal internals interval items
+  jumper lats loner lounges lunches lunge lunged lungs machine machinery machinist marathoner marathons medical
+  medicate medicinal minuet minus mobile monts morality moring moth moths motility mouths muscles noting overhand
+  overheads overhear overheard overheat overheated overheats overload overseas programmed programmer programs
+  replaced residence resistant routines routing ruining runnings scheduled schedules scratching screeching
+  sections seen sessional shooter shorted shorten shortest shorts shoulda shouldered shouldnt shouldve shouted
+  shudders sings sketching squads squash squat squats stitching straining stranger strangers strengthen strengths
+  stretched stretches stringer stroller strongest strongly sundae sundry swigs thee there thirsty thus tied tiers
+  ties tracking trailing trainer trainers trainings tramping trapping trashing traveling traversing tree tricep
+  tried variation vocation weakened weekly weighs weight weighted weighty kettle workup writs`.split(/\s+/),
 );
 
 const lettersOf = (word: string): string => [...word].sort().join('');
@@ -138,22 +143,29 @@ function correct(word: string): string {
   return near.find((known) => distance(word, known) === 1) ?? near.find(twoSlipsAway) ?? word;
 }
 
-/** Short words, which only a dropped, doubled or swapped letter can safely stand for. */
+/** Short or common words, which only a dropped, doubled or swapped letter can safely stand for. */
+const SLIPPABLE =
+  `three four five seven eight twenty thirty forty fifty sixty twice once half hour hours mins days week weeks
+  weekly month months times each every today tonight morning evening next last until april june july march tues thurs
+  runs miles race long longest lifts lifting tempo fartlek parkrun bands bench rack home hotel chest legs arms back knee
+  knees wrists ankles quads calves core upper lower body squat lunge plank press swings curls crunches never only free
+  more less want need have best goal avoid avoids remove change swap increase another instead between because please
+  something anything nothing around during actually tired missed longer quick heaviest cancelled`.split(
+    /\s+/,
+  );
+
+function slipsOf(word: string): string[] {
+  return [...word].slice(1, -1).flatMap((letter, before) => {
+    const [head, tail] = [word.slice(0, before + 1), word.slice(before + 2)];
+    const [doubled, swapped] = [`${letter}${letter}${tail}`, `${tail.charAt(0)}${letter}${tail.slice(1)}`];
+    return [doubled, swapped, ...(word.length > 4 ? [tail] : [])].map((rest) => head + rest);
+  });
+}
+
 const SLIPPED = new Map(
-  `another instead between because remove change please something anything nothing around during morning evening hotel
-  weekly month months hours times weeks bands bench chest knees wrists ankles tired missed longer quick squat lunge plank`
-    .split(/\s+/)
-    .flatMap((word) =>
-      [...word].slice(1, -1).flatMap((letter, before) => {
-        const [head, tail] = [word.slice(0, before + 1), word.slice(before + 2)];
-        const slips = [
-          `${head}${letter}${letter}${tail}`,
-          `${head}${tail.charAt(0)}${letter}${tail.slice(1)}`,
-        ];
-        if (word.length > 5) slips.push(`${head}${tail}`);
-        return slips.filter((slip) => !REAL_WORDS.has(slip)).map((slip) => [slip, word] as const);
-      }),
-    ),
+  SLIPPABLE.flatMap((word) => slipsOf(word).map((slip) => [slip, word] as const)).filter(
+    ([slip]) => !REAL_WORDS.has(slip) && !SLIPPABLE.includes(slip),
+  ),
 );
 
 /** The one spelling that the readers know a word by. */

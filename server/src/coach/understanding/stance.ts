@@ -7,9 +7,9 @@ export const NOT =
 const EXCEPTS = `(?:anything|everything) but|without|sans|except|excluding|apart from|other than|aside from|besides|minus|instead of|rather than|
   (?:sooner|rather) (?:\\w+ ){1,7}than|nothing|none|nowhere|neither|nor|unable|0`;
 const REMOVES = `(?:avoid|skip|drop|ditch|scrap|scratch|omit|ban|veto|nix|axe)(?:s|[a-z]?ing)?|(?:exclud|remov|eliminat|ignor)(?:es?|ing)|lose|bin|
-  forget|stop|quit|cut the|hold the|spare me|pass on|give up|gave up|(?:cut|take|leave|rule|miss|cross|count)s? out|(?:cutting|taking|leaving) out|
+  forget|stop|quit|(?:cut|kill|hold|chop|dump) the|spare me|pass on|give up|gave up|(?:cut|take|leave|rule|miss|cross|count)s? out|(?:cutting|taking|leaving) out|
   (?:lay|stay|keep|sworn|swore|cross|block|me)s? off|(?:steer|stay|keep)s? (?:clear|away)|rid of|free (?:of|from)|lost|sold`;
-const DISLIKES = `hate|hated|hating|dislike|despise|detest|loathe|dread|refuse|(?:sick|tired|bored|scared|afraid|terrified|wary|enough) of|
+const DISLIKES = `hates?|hated|hating|dislikes?|despise|detest|loathe|dread|refuse|(?:sick|tired|bored|scared|afraid|terrified|wary|enough) of|
   (?:fed up|done|bored|enough|struggle|trouble) with|allergic to|(?:nervous|worried|unsure) about|(?:screw|sod|fuck)(?= )`;
 
 /** "Only", and the "just" that means it rather than "a moment ago". */

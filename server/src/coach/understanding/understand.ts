@@ -76,7 +76,7 @@ export function understand(request: BrainRequest): Wishes {
   const span = readSpan(wording, today, isPassing) ?? readSpan(beforeCondition, today, false);
   const time = readTime(wording);
   const equipment = readEquipment(wording, request);
-  const counts = readCounts(wording);
+  const counts = readCounts(wording, race.distanceM !== undefined);
   const weekdays = readWeekdays(
     wording,
     sessionsIn(counts),
@@ -86,7 +86,7 @@ export function understand(request: BrainRequest): Wishes {
     !span && request.plan
       ? dayOfChange(request, weekdays, condition.effort === -1 || time.minutes !== undefined)
       : undefined;
-  const { facts, ...activities } = readProfile(wording);
+  const { facts, ...activities } = readProfile(wording, request.plan !== undefined);
 
   return {
     text,

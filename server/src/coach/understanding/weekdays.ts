@@ -1,6 +1,6 @@
 import { WEEKDAYS, type Weekday } from '@athlete/core/api/coachPlan';
 import { weekdayNamed } from './dates';
-import { readDayLists, stanceOf, type DayListing, type DayStance } from './dayStance';
+import { COMMITMENT, readDayLists, stanceOf, type DayListing, type DayStance } from './dayStance';
 import { DAY, normalise } from './normalise';
 import { readLongRunDay, readMove, type Move } from './placing';
 import { JUST_THESE, turnsDown } from './stance';
@@ -22,7 +22,7 @@ export interface WeekdayReading {
   move?: Move;
 }
 
-export const noWeekdays = (): WeekdayReading => ({
+const noWeekdays = (): WeekdayReading => ({
   on: [],
   exclusive: false,
   each: false,
@@ -88,6 +88,9 @@ function stanceAmong(
   // "I swim on Mondays, so two runs on other days".
   if (off.length === 0 && !followed && OTHER_DAYS.test(message) && !LIFTS_OR_RUNS.test(before)) return 'off';
   const days = daysIn(text).length;
+  // "My evening class starts next week, every Wednesday".
+  const standsAlone = days === 1 && /^(?:every|on|its)?$/.test(before) && after === '';
+  if (standsAlone && COMMITMENT.test(message) && !TRAINS.test(message)) return 'off';
   const stance = stanceOf(listing, days < sessions);
   // Nearly everyone works from Monday to Friday, and trains around it.
   const isWorkingWeek = days === 5 && WORK.test(`${before} ${after}`) && !turnsDown(`${before} ${after}`);
@@ -96,7 +99,7 @@ function stanceAmong(
   if (stance === 'freed' && days > 2 && after === 'now') return 'on';
   const isRecalled =
     stance === 'on' && RECALLS.test(before) && !/\b(?:only|thinking|hoping|can)\b/.test(before);
-  return isRecalled ? undefined : stance;
+  return isRecalled || /\b(?:didnt|wasnt)\b/.test(before) ? undefined : stance;
 }
 
 function addTrainingDays(

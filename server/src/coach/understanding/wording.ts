@@ -145,6 +145,7 @@ function ownWords({ index, text, before, after }: Mention, unread: string): [bef
   return [thought.slice(spoken.length).trim(), isElsewhere ? '' : rest];
 }
 
+const TRAILS_A_LIST = /^(?:please|in|again|plan|program|workout|session|day)\b/;
 const LEAD_IN = /\b(?:and|with|no(?! (?:good|go)\b)|not|never|without|except|just|instead of)\b.*$/;
 
 /** Makes a reader of lists such as "monday , wednesday or friday", which share what is said about them. */
@@ -168,13 +169,19 @@ export function listReader<Stance>(
       const before = (ownBefore.split(anItem).at(-1) ?? '').trim();
       const [untilNext = '', ...later] = ownAfter.split(anItem);
       const after = (later.length > 0 ? untilNext.replace(LEAD_IN, '') : untilNext).trim();
-      const next = later.length > 0 || anItem.test(whole.next) ? '' : whole.next;
+      // "Them" in the next clause is whatever that clause names, if it names anything.
+      const nextAt = wording.whole.indexOf(whole.next, whole.index + whole.text.length + whole.after.length);
+      const namesItsOwn =
+        anItem.test(whole.next) ||
+        /# .*\b(?:them|those|it)\b/.test(unread.slice(nextAt, nextAt + whole.next.length));
+      const next = later.length > 0 || namesItsOwn ? '' : whole.next;
       const led = cues.before(before);
       const followed = cues.after(after);
 
       // "no monday , friday is fine" is two statements that happen to meet at a comma.
       const comma = mention.text.lastIndexOf(' , ');
-      if (comma < 0 || led === undefined || followed === undefined || led === followed) {
+      const isOneList = comma < 0 || / n?or /.test(mention.text.slice(comma)) || TRAILS_A_LIST.test(after);
+      if (isOneList || led === undefined || followed === undefined || led === followed) {
         return [{ ...mention, before, after, next, led, followed }];
       }
       return [
