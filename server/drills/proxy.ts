@@ -42,10 +42,10 @@ export const tls: Drill = () =>
     for (const scheme of ['smtps', 'smtp'] as const) {
       const { url, mails, close } = await startTlsMailbox(scheme, certificate);
       for (const NODE_EXTRA_CA_CERTS of [undefined, certificate.file]) {
-        const { guest, stop } = await start({ SMTP_URL: url, NODE_EXTRA_CA_CERTS }, []);
-        const { status } = await guest.post('/auth/request', { email: 'ada@example.com' });
+        const server = await start({ SMTP_URL: url, NODE_EXTRA_CA_CERTS }, []);
+        const { status } = await server.guest.post('/auth/request', { email: 'ada@example.com' });
         assert.deepEqual([status, mails.length], NODE_EXTRA_CA_CERTS ? [204, 1] : [503, 0]);
-        await stop();
+        await server.stop();
       }
       await close();
       say(`${scheme}://: a code arrives, and nothing is sent to an unknown certificate`);
