@@ -93,7 +93,7 @@ function wantsSessions({ wishes, purpose, hasPlan }: Turn, intent: PlanIntent): 
   if (purpose.kind !== 'request') return false;
   const tellsOfChange = some(race.distanceM, condition.effort !== undefined && exercises.named.length === 0);
   return some(
-    /\b(?:plan|program|programme|schedule)\b/.test(text),
+    /\b(?:plan|program|programme|schedule|me a week|my (?:\w+ )?week)\b/.test(text),
     race.date ?? race.impossible,
     sessionsIn(counts),
     weekdays.off.length > 0 && !purpose.asked,
@@ -157,7 +157,10 @@ export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanI
   const noted = notedAnswer(turn, brief, note);
   if (noted) return { text: noted, memory };
   const editsPlan =
-    hasPlan && intent === 'adjust' && changesPlan(wishes) && !/\b(?:why|what|how)\b/.test(purpose.asked);
+    hasPlan &&
+    intent === 'adjust' &&
+    some(changesPlan(wishes), wishes.exercises.include) &&
+    !/\b(?:why|what|how)\b/.test(purpose.asked);
   if (intent && (editsPlan || isEnoughToPlan(wishes, purpose.asked)))
     return makePlan(request, wishes, intent);
   return { text: lastResort(turn, note), memory };

@@ -32,7 +32,12 @@ function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
       const isLogged = logged?.weightKg === weightKg && Math.max(...logged.reps) === reps;
       return isLogged ? logged : { name, weightKg, reps: [reps], stalledFor: 0 };
     });
-  const terms = /\bbench\b/.test(text) ? [...new Set([...exercises.named, 'bench press'])] : exercises.named;
+  // A logged lift goes by its last word too: "press", "raises".
+  const said = wordsOf(text);
+  const lastWords = [...lifts.values()]
+    .flatMap(({ name }) => wordsOf(name).slice(-1))
+    .filter((word) => said.includes(word) && word !== 'up');
+  const terms = exercises.named.length > 0 ? exercises.named : [...new Set(lastWords)];
   return terms.flatMap((term) => {
     const words = wordsOf(term);
     return (
@@ -46,7 +51,7 @@ function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
 const oneRepMaxAnswer: Answerer = (wishes, brief) => {
   if (
     !anyOf(
-      '1 rm|1 rep max\\w*|maximum|what max|max (?:from|for|if|be|is|at)|max(?= [,.]|$)|lift 1 (?:time|x)|(?:my|a|the|true) (?:\\w+ ){0,2}max|max out|e 1 rm|estimated max|for 1|single',
+      '1 rm|1 rep max\\w*|maximum|what max|top end|max (?:from|for|if|be|is|at)|max(?= [,.]|$)|(?:lift|press|do|squat|bench|pull|deadlift) (?:1 time|1 x|once)|(?:my|a|the|true) (?:\\w+ ){0,2}max|max out|e 1 rm|estimated max|for 1|single',
     ).test(wishes.text)
   )
     return undefined;
@@ -96,7 +101,7 @@ const NEXT =
   progress|progressing|progression|how (?:much|heavy)|what weight|what load|how many (?:kg|lb)|bump|put on the bar|(?:stay|same weight)|ready for more|stalled|stuck|plateau|plateaued|where (?:do i go|to) from here`);
 
 const ABOUT_LOAD = anyOf(
-  'weight|load|kg|lb|plates?|reps?|sets|heavy|light|easy|hard|up|down|more|same|stay|deload|fail\\w*|miss\\w*|grind\\w*|today|tomorrow|what (?:should|do|can) i \\w+|aim|go for|going|doing|restart|start|time|numbers?',
+  'weight|load|kg|lb|plates?|reps?|sets|heavy|light|easy|hard|up|down|more|same|stay|deload|fail\\w*|miss\\w*|grind\\w*|today|tomorrow|what (?:should|do|can) i \\w+|aim|go for|going|doing|restart|start|time|numbers?|target|next',
 );
 const ABOUT_SOMETHING_ELSE = anyOf(
   'form|technique|depth|grip|stance|cues?|muscles?|belt|shoes|breath\\w*|warm ?up|how often|times a week|difference|instead|alternatives?|vs|why (?:do|are|does)|how long|mean',
@@ -104,10 +109,15 @@ const ABOUT_SOMETHING_ELSE = anyOf(
 
 const liftAnswer: Answerer = (wishes, brief, isOpen) => {
   const { text } = wishes;
+  // With its sets in the logs, a lift needs little more than naming.
+  const isLoggedAlone =
+    liftsIn(wishes, brief).some(({ date }) => date) &&
+    !/\b(?:what (?:is|are|does)|whats an?|how (?:do|to)|good for|safe|bad)\b/.test(text) &&
+    otherWords(wishes.unread).length <= 3;
   const asksLoad =
     NEXT.test(text) ||
     /\bwhat should i (?:bench|squat|deadlift|press)\b/.test(text) ||
-    (isOpen && ABOUT_LOAD.test(text));
+    (isOpen && (ABOUT_LOAD.test(text) || isLoggedAlone));
   if (!asksLoad || ABOUT_SOMETHING_ELSE.test(text)) return undefined;
   const lifts = liftsIn(wishes, brief);
   return lifts.length > 0 ? paragraphs(...lifts.slice(0, 3).map((lift) => liftStep(lift, brief))) : undefined;
@@ -127,7 +137,7 @@ function longRunStep({ running, today, units, afterBreak, stated }: Brief): stri
 
 const HOW_FAR =
   anyOf(`how (?:far|long|much (?:longer|further)|many (?:km|mile))\\b.*\\b(?:run|i go)|(?:can|could|should) i (?:handle|manage|run|do|try|attempt) (?:a )?\\d+ (?:km|mile)|
-  how far(?! (?:into|down|apart|back|forward|is an?))|\\d (?:km|mile)\\b.*\\btoo (?:much|far|big)|long run\\b.*\\bnext|long run\\b.*\\bhow long|what should (?:my |the |\\w+day )*long run be|long(?:est)? run\\b.*\\b(?:should|what)|next long run|
+  what distance|how many (?:km|mile) (?:should|can|could) i|weekly (?:distance|mileage|volume|km)\\b.*\\b(?:next|aim|should|me)|how far(?! (?:into|down|apart|back|forward|is an?))|\\d (?:km|mile)\\b.*\\btoo (?:much|far|big)|long run\\b.*\\bnext|long run\\b.*\\bhow long|what should (?:my |the |\\w+day )*long run be|long(?:est)? run\\b.*\\b(?:should|what)|next long run|
   (?:add|adding|increase|increasing|up|upping|more|build|bump|raise|extend) (?:up |more |my |the |weekly )*(?:distance|mileage|km|mile|long run|running volume)|
   (?:can|should|am) i\\b.*\\b(?:run|go) (?:further|farther|longer)|(?:distance|length)\\b.*\\blong run|long run (?:distance|length)|
   (?:my|the) (?:long )?runs? longer|(?:pick|start|ease) (?:\\w+ ){0,2}running (?:back|again|up)`);
@@ -181,8 +191,8 @@ const paceAnswer: Answerer = ({ text }, { running, units, stated }) => {
 };
 
 const REVIEW =
-  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:steps?|goal|target|objective)|am i overdoing|my (?:recent )?training (?:say|look|show)\\w*|what now|now what|what should i (?:do next|work on|focus on|improve|change)|how am i|
-  hows my (?:training|progress|running|lifting|month)|(?:review|analy[sz]e|diagnose|assess|look at|check|summari[sz]e) my|whats missing|am i (?:improving|progressing|doing enough|on track|making progress)|
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:steps?|goal|target|objective)|do next|am i overdoing|my (?:recent )?training (?:say|look|show)\\w*|what now|now what|what should i (?:do next|work on|focus on|improve|change)|how am i|
+  hows my (?:training|progress|running|lifting|month)|room for improvement|(?:review|rate|grade|evaluate|analy[sz]e|diagnose|assess|look at|check|summari[sz]e) my|whats missing|am i (?:improving|progressing|doing enough|on track|making progress)|
   how (?:did i do|was my)|from here|my (?:logs?|last month|numbers|data)|(?:ive|i have|i) logged|am i ready|have i been|am i (?:\\w+ ){1,2}(?:enough|too much)|
   where (?:do|should) i (?:pick|go|stand)|how (?:is|has) my (?:training|running|lifting|progress|month)`);
 
@@ -213,18 +223,21 @@ const reviewAnswer: Answerer = ({ text, exercises }, brief) => {
 };
 
 const OWN_TRAINING = anyOf(
-  '(?:my|i|im|ive|me)\\b.*\\b(?:runs?|running|lifts?|lifting|training|progress\\w*|mileage|volume|km|mile|distance|weights?|month|days|doing|ready|improv\\w+|weak\\w*|more|enough|rest|deload|break)',
+  'runs?|running|speed|lifts?|lifting|trainings?|sessions?|workouts?|progress\\w*|mileage|volume|km|mile|distance|weights?|month|days|doing|ready|improv\\w+|weak\\w*|more|enough|rest|deload|break',
 );
 const HOW_MUCH = anyOf(
-  'my|me|am i|do i need a (?:rest|deload|break)|(?:should|can) i (?:add|do more|increase|be|deload)',
+  'my|me|am i|do i need a (?:rest|deload|break)|ive been|is it time|should i|can i (?:add|do more|increase)',
 );
 
 /** For a question on the athlete's own training, the logs summed up, after the `note` on it if there is one. */
 export function reviewIfRelevant({ text }: Wishes, brief: Brief, note?: string): string | undefined {
-  const isPlainlyOwn = /\b(?:i|my)\b/.test(text) && otherWords(text).length <= 1;
+  const isPlainlyOwn = /\b(?:i|my|me)\b/.test(text) && otherWords(text).length <= 1;
   const isRelevant =
     hasLogs(brief) &&
-    (note ? OWN_TRAINING.test(text) && HOW_MUCH.test(text) : OWN_TRAINING.test(text) || isPlainlyOwn);
+    (note
+      ? OWN_TRAINING.test(text) && HOW_MUCH.test(text)
+      : (OWN_TRAINING.test(text) && /\b(?:i|im|ive|me|my|next|should|been|now|move)\b/.test(text)) ||
+        isPlainlyOwn);
   return isRelevant ? paragraphs(note, review(brief)) : undefined;
 }
 

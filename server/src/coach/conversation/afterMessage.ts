@@ -34,16 +34,27 @@ export function minutesAfter({ time }: Wishes, days: number, nowMinutes?: number
   const { minutes, weeklyMinutes, step, scale } = time;
   const relative =
     nowMinutes && (step ? nowMinutes + step : scale && Math.round((nowMinutes * scale) / 5) * 5);
-  const wanted = minutes ?? (weeklyMinutes ? Math.floor(weeklyMinutes / days) : relative);
+  // With nothing to add to, "another hour" is an hour.
+  const fromNothing = !nowMinutes && step && step > 0 ? step : undefined;
+  const wanted = minutes ?? fromNothing ?? (weeklyMinutes ? Math.floor(weeklyMinutes / days) : relative);
   return wanted ? Math.max(SESSION_MINUTES.min, Math.min(SESSION_MINUTES.max, wanted)) : undefined;
 }
 
 export function activityAfter(
-  { activities: { wanted, unwanted, runKind }, exercises, equipment, facts, text }: Wishes,
+  { activities: { wanted, unwanted, runKind }, exercises, equipment, facts, text, race, counts }: Wishes,
   now?: CoachMemory['activity'],
 ): CoachMemory['activity'] {
   const runs = wanted.includes('run') || runKind !== undefined;
-  const namesWeights = Boolean(equipment.have?.length) && /\band (?:\w+ )?weights\b|\btreadmill\b/.test(text);
+  const hasHandKit =
+    equipment.have !== undefined &&
+    equipment.have.length > 0 &&
+    equipment.have.length < 4 &&
+    !race.distanceM &&
+    !counts.runs;
+  const namesWeights =
+    (hasHandKit && runs) ||
+    (Boolean(equipment.have?.length) &&
+      /\band (?:\w+ )?weights\b|\b(?:treadmill|half of them|mix|both|gym and|and (?:the )?gym)\b/.test(text));
   const lifts = wanted.includes('lift') || facts.split !== undefined || namesWeights;
   const cardio =
     wanted.includes('cardio') ||
@@ -53,6 +64,7 @@ export function activityAfter(
     now !== undefined && /\b(?:add|also|too|as well|some|more|throw in|mix in|include)\b/.test(text);
   const replaces =
     unwanted.length > 0 || /\b(?:instead|only|just|switch|swap|replace|change|make it)\b/.test(text);
+  if (lifts && /\b(?:strength|lifting|weights) only\b/.test(text) && !runs) return 'lift';
   if (lifts && (runs || cardio)) return 'both';
   if (lifts) return adds && now !== 'lift' ? 'both' : 'lift';
   if (runs || cardio) {
@@ -87,7 +99,12 @@ export function workoutKind({
     asked.some((exercise) => /Sprints|Rope|Burpee|Jacks/.test(exercise?.name ?? ''))
   )
     return 'circuit';
-  if (asked.some((exercise) => exercise?.pattern === 'cardio') && body.focus.length === 0) return 'cardio';
+  if (
+    asked.some((exercise) => exercise?.pattern === 'cardio') &&
+    body.focus.length === 0 &&
+    !/\b(?:a|an|min|easy) (?:run|jog)\b/.test(text)
+  )
+    return 'cardio';
   if (runM || (body.focus.length === 0 && !wanted.includes('lift') && (runKind || wanted.includes('run'))))
     return 'run';
   if (wanted.includes('cardio') || equipment.have?.join() === 'medicine_ball') return 'circuit';

@@ -8,13 +8,13 @@ import { describesTraining, reportsChange, setsLimits, shapesAWeek, some } from 
 export type PlanIntent = 'plan' | 'workout' | 'adjust';
 
 const SEVERAL_SESSIONS = anyOf(
-  'plan(?! (?:me )?(?:an?|my|1|todays?) (?:\\w+ ){0,3}(?:workout|session|run|day)\\b)|program|programme|programming|schedule|split(?! squat)|block|week|weeks|weekly|month|regimen|regime',
+  'plan(?! (?:me )?(?:an?|my|1|today|tomorrow) (?:\\w+ ){0,3}(?:workout|session|run|day)\\b)|program|programme|programming|schedule|split(?! squat)|block|week|weeks|weekly|month|regimen|regime',
 );
 const ONE_SESSION =
   anyOf(`workout(?! (?:plan|program|programme|schedule|routine|week))|session|circuit|hiit|tabata|emom|amrap|finisher|stretch|stretches|stretching|warm ?up|cool ?down|
   (?:leg|legs|arm|arms|chest|back|push|pull|shoulder|upper|lower|body|glute|core|ab|abs|biceps|triceps) day|something|today|tomorrow|right now|quick|quickie|exercises|flow|pump|blast|burner|ideas?`);
 const SURELY_ONE = anyOf(
-  '(?:me|want|need|just|^) ?(?:an?|1) (?:\\w+ ){0,4}(?:workout|session|(?:km|mile|min) run)(?! plan| program| routine| schedule)|for today',
+  '(?:me|want|need|just|^) ?(?:an?|1) (?:\\w+ ){0,4}(?:workout|session|run)(?! plan| a week| streak| program| routine| schedule)|for today|pump|burner|finisher',
 );
 const STARTS_OVER =
   anyOf(`(?:new|another|different|fresh) (?:\\w+ )?(?:plan|program|programme|week|block)|start (?:over|again)|
@@ -31,7 +31,7 @@ const EVERY_SESSION = anyOf(
 const NOT_THE_PLANS_WEEK =
   /\b(?:last|next|this|all|per|(?<!me )a|for \d+) weeks?\b|\b(?:km|mile) week(?:ly|s)?\b/g;
 const PLAN_WORD = anyOf(
-  'plan(?! (?:me )?(?:an?|my|1|todays?) )|program|programme|schedule|weekly|a week|each|sessions|workouts|runs',
+  'plan(?! (?:me )?(?:an?|my|1|today|tomorrow) )|program|programme|schedule|weekly|a week|each|sessions|workouts|runs',
 );
 
 /** One session is asked for in so many words, so that a day, a race or some weeks in the same message are only its setting. */
@@ -67,6 +67,7 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   const forOneDay =
     !forWeeks &&
     (ONE_SESSION.test(text) ||
+      asksForOne(wishes) ||
       runM !== undefined ||
       (asksForWork(text) && time.minutes !== undefined && !wishes.span));
 
@@ -101,6 +102,7 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
   if (some(body.sore, condition.tired) || /\badjust\b/.test(text)) return time.minutes ? 'workout' : 'adjust';
   if (
     condition.missed ||
+    wishes.target ||
     facts.goal ||
     facts.level ||
     (/\b(?:sessions|workouts|runs|each|per|min a \w+|a day|routine|mornings|evenings)\b/.test(text) &&

@@ -14,7 +14,7 @@ import type { Wishes } from '../understanding/understand';
 import { contradictionIn } from './contradictions';
 import type { PlanIntent } from './intent';
 import { makeWorkout } from './makeWorkout';
-import { raceOutlook, weightOutlook } from './outlook';
+import { raceOutlook, volumeOutlook, weightOutlook } from './outlook';
 import { paragraphs, raceName, sentences } from '../phrases';
 import { NOTHING_FITS, adjustment, assumptions, evidence, overview } from './planText';
 import { remember } from './remember';
@@ -145,7 +145,12 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
     wishes.body.sore.length + Number(wishes.condition.tired) > 0;
   const weeksAhead =
     isEdit && !request.plan?.race ? Math.ceil((daysBetween(today, ahead.at(-1)?.date ?? today) + 1) / 7) : 1;
-  const weeks = Math.min(MOST_WEEKS, wishes.counts.weeks ?? weeksAhead);
+  // A trip that begins later is planned to its end.
+  const tripWeeks =
+    isEdit && wishes.condition.travelling && wishes.span && wishes.span.from > today
+      ? Math.ceil((daysBetween(today, wishes.span.until) + 1) / 7)
+      : 0;
+  const weeks = Math.min(MOST_WEEKS, wishes.counts.weeks ?? Math.max(weeksAhead, tripWeeks));
   const bridgeEnd = memory.temporary?.at(-1)?.until;
   const lastDate = brief.memory.race
     ? shiftDate(brief.memory.race.date, -1)
@@ -164,6 +169,7 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
     () =>
       isEdit &&
       !wishes.counts.weeks &&
+      (request.plan?.race !== undefined || tripWeeks <= weeksAhead) &&
       revisedSessions(
         ahead,
         said,
@@ -189,7 +195,7 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
         why,
       ),
       (!isEdit || isNewRace || wishes.time.minutes !== undefined) && raceOutlook(plan, brief),
-      weightOutlook(wishes, brief),
+      weightOutlook(wishes, brief) ?? volumeOutlook(wishes, brief),
       (!isEdit || (recentResult ?? weeklyDistanceM ?? longestRunM) !== undefined) && evidence(plan, brief),
       sentences(
         ...remarks,

@@ -5,7 +5,7 @@ import { estimateOneRepMax } from '@athlete/core/progress/strength';
 import { pluralize } from '@athlete/core/text';
 import { describeClock, describePace, describeWeight, KILOGRAMS_PER } from '@athlete/core/units';
 import type { Brief } from '../planning/brief';
-import { raceDemands } from '../planning/outline';
+import { raceDemands, WEEKLY_GROWTH } from '../planning/outline';
 import { raceSeconds, vdotOf } from '../planning/vdot';
 import type { Wishes } from '../understanding/understand';
 import { anyOf } from '../understanding/wording';
@@ -64,17 +64,19 @@ export function raceOutlook(plan: Plan, { running, today, units, memory }: Brief
   );
 }
 
+/** A generous guess at any lift of someone who has not trained. */
+const BEGINNERS_BEST_KG = 80;
 /** The most that goes well in a week. */
 const WEEKLY_KG = { bodyLoss: 1, bodyGain: 0.4, lift: 2.5 };
 
 const TALL_ORDER = anyOf(
-  '(?:(?:double|triple) my \\w+|6 pack|(?:get|be) (?:shredded|ripped|jacked))(?: \\w+){0,2} (?:in|within) (?:(?:a|[1-6]) weeks?|(?:a|1) month|\\d\\d? days)',
+  '(?:(?:double|triple) my \\w+|6 pack|(?:get|be) (?:shredded|ripped|jacked))(?: \\w+){0,2} (?:in|within) (?:(?:a|\\d|1[0-2]) weeks?|(?:a|[12]) months?|\\d\\d? days)',
 );
 
 /** A warning where a weight to lose, gain or lift is out of reach in the time given. */
 export function weightOutlook(
   { target, exercises, text }: Wishes,
-  { lifts, weightUnit }: Brief,
+  { lifts, weightUnit, stated }: Brief,
 ): string | undefined {
   if (!target)
     return TALL_ORDER.test(text)
@@ -82,7 +84,8 @@ export function weightOutlook(
       : undefined;
   const [lift = exercises.lifts[0]?.name] = exercises.named;
   const last = lift === undefined ? undefined : lifts.get(exerciseKey(lift));
-  const nowKg = last && estimateOneRepMax(last.weightKg, Math.max(...last.reps));
+  const guessKg = stated.level === 'beginner' ? BEGINNERS_BEST_KG : undefined;
+  const nowKg = last ? estimateOneRepMax(last.weightKg, Math.max(...last.reps)) : guessKg;
   const changeKg = target.change === 'reach' ? target.weightKg - (nowKg ?? Infinity) : target.weightKg;
   const weeklyKg = target.change === 'lose' ? WEEKLY_KG.bodyLoss : lift ? WEEKLY_KG.lift : WEEKLY_KG.bodyGain;
   if (changeKg <= weeklyKg * Math.max(1, target.weeks)) return undefined;
@@ -91,4 +94,17 @@ export function weightOutlook(
     weightUnit,
   );
   return `That goal is unrealistic in the time. About ${rate} a week is the most to hope for, and slower is usual, so this plan aims at steady progress.`;
+}
+
+/** A warning where a weekly distance cannot be reached in the weeks given. */
+export function volumeOutlook(
+  { goalWeeklyM, counts, span }: Wishes,
+  { running, units }: Brief,
+): string | undefined {
+  const weeks = counts.weeks ?? (span && 1);
+  if (!goalWeeklyM || !weeks) return undefined;
+  const reachableM = running.weeklyM * WEEKLY_GROWTH ** weeks;
+  return goalWeeklyM > reachableM * 1.2
+    ? `${roughDistance(goalWeeklyM, units)} a week is unrealistic in ${pluralize(weeks, 'week')}. Adding a tenth each week gets to about ${roughDistance(reachableM, units)}.`
+    : undefined;
 }

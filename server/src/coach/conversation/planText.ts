@@ -186,7 +186,7 @@ export function adjustment(
     const entry = memory.temporary?.findLast(has);
     if (!entry) return 'for now';
     if (entry.from === entry.until) return onDay(entry.from, today);
-    return `${entry.from > today ? `from ${describeDay(entry.from, today)} ` : ''}until ${describeDate(entry.until, 'weekday')}`;
+    return `${entry.from > today ? `from ${onDay(entry.from, today).replace(/^on /, '')} ` : ''}until ${describeDate(entry.until, 'weekday')}`;
   };
   const hasTrip = condition.travelling && memory.temporary?.findLast(({ equipment }) => equipment)?.equipment;
   return sentences(

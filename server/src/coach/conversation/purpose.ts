@@ -12,17 +12,17 @@ export interface Purpose {
   asked: string;
 }
 
-const WORK = `workouts?|routines?|sessions?|plan|program|programme|schedule|circuit|exercises|stretches|moves|drills|regimen?|warm ?up|cool ?down|finisher|\\d+ (?:min|km|mile) (?:\\w+ )?(?:run|jog)|
+const WORK = `workouts?|routines?|sessions?|plan|program|programme|schedule|circuit|exercises|stretches|moves|drills|regimen?|warm ?up|cool ?down|finisher|intervals|repeats|\\d+ (?:min|km|mile) (?:\\w+ )?(?:run|jog)|
   (?:legs?|arms?|chest|back|push|pull|shoulders?|upper|lower|glutes?|core|body) day`;
 const MAKE =
   'plan|make|build|write|create|design|suggest|program|schedule|map out|put together|sort out|draw up|set up|prepare|provide|generate|come up with';
 const ASKS_FOR_WORK =
   anyOf(`give me(?! (?:\\w+ )?(?:reasons?|tips?|advice|motivation|a pep))|(?:hit|surprise|prescribe|train|coach|challenge|get|sort) me(?! (?:faster|fitter|stronger))|
   (?<=^|[,.] |\\b(?:please|kindly|you|just|so|now|and|you to|me) )(?:${MAKE}) (?:me|my|a|an|the|this|next|out|it|some|something|\\d)|
-  (?:want|(?<!do i |do you |really )need|like|after|fancy|looking for|get|have|recommend|(?:how|what) about|is there|be a good|chance of|mind \\w+ing) (?:me )?(?:an? |some |(?<=good ))(?:\\w+ ){0,4}(?:${WORK})|can i (?:get|have) an? (?:\\w+ ){0,3}run|(?:want|need|like|fancy) something|
+  (?:want|(?<!do i |do you |really )need|like|after|fancy|looking for|get|have|recommend|(?:how|what) about|is there|be a good|chance of|mind \\w+ing) (?:me )?(?:an? |some |(?<=good ))(?:\\w+ ){0,4}(?:${WORK})|can i (?:get|have) (?:an? (?:\\w+ ){0,3}run|(?:\\w+ ){0,4}\\d (?:days|runs|weeks))|(?:want|need|like|fancy) something|
   what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:be )?(?:do|doing|train|run|hit|work)(?! (?:about|if|when|before|the day before|between|during|on (?:an? |my )?rest|with my|instead of|differently))|what to (?:do|train)|
   (?:(?<=^|[,.] |(?:whats?|what is|what are|know|got)(?: an?| some| any)? )(?:good|decent)|best|some|any|quick|which|what) (?:(?!is |are |does |do |time |way |for |to |pre |post )\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves|circuit|(?:interval|tempo|hill) run)(?! (?:mean|is|are)\\b)|
-  what (?:would|might|should|could) (?:an?|my|the) (?:\\w+ ){0,3}(?:week|${WORK}) (?:\\w+ )?(?:look|be)|get back on track|
+  what (?:would|might|should|could) (?:(?:an?|my|the) (?:\\w+ ){0,3}(?:week|${WORK})|(?:today|tomorrow) (?:run|workout|session)) (?:\\w+ )?(?:look|be)|get back on track|
   (?:how (?:do|should|can|would) i|how to|help me) (?:train|prepare|get ready|build up|structure|split|plan|organi[sz]e) (?:for|to|this|next|my (?:week|training))|
   where (?:do|should) i (?:start|begin)|get started|what (?:do|would) you (?:recommend|suggest)(?: for me)?(?= [,.]|$)|be my (?:trainer|coach)|^make me|^something for`);
 export const asksForWork = (text: string): boolean => ASKS_FOR_WORK.test(text);
@@ -30,21 +30,22 @@ export const asksForWork = (text: string): boolean => ASKS_FOR_WORK.test(text);
 const LEAD_IN =
   '(?:(?:so|ok|hey|hi|and|or|also|coach|sir|um|quick question|just wondering|like|then|lol|please) )*';
 const OPENS_A_QUESTION =
-  startsWith(`${LEAD_IN}(?:whats?(?! (?:i|id|im|ive|we)\\b)|for what|wtf|why(?! not)|hows?|where|when (?:should|do|is|can|to|will)|(?:is|are|was)(?! (?:too|very|so|not|a bit)\\b)|isnt|am i|should(?! (?:mention|have|say|add|be)\\b)|shouldnt|does|doesnt|
+  startsWith(`${LEAD_IN}(?:whats?(?! (?:i(?! should| must| can| have to| need to do)|id|im|ive|we)\\b)|for what|wtf|why(?! not)|hows?|where|when (?:should|do|is|can|to|will)|(?:is|are|was)(?! (?:too|very|so|not|a bit)\\b)|isnt|am i|should(?! (?:mention|have|say|add|be)\\b)|shouldnt|does|doesnt|
   do (?:i|you|we|they|\\w+s (?:\\w+ )?(?:help|work|count|matter|build|make|need|burn))|did (?:i|you)|have i|will(?! (?:be|have|do|need|only)\\b)|would(?! like| love| prefer| rather| you| be)|
   can(?! (?:only|do|train|run|manage|make|go|get|spare|commit|give|fit|lift|also|now|we|barely|just|jog|hardly)\\b)|could i|
   explain|define|convert|tell me (?:about|what|why|how)|tips|advice|benefits|ok to|difference|thoughts on|meaning of)`);
 const HOLDS_A_QUESTION =
   anyOf(`how (?:many|much|often|long|do i|does|do you|can i|should i)|should i|is (?:it|that|this|there) (?:ok|okay|bad|normal|better|worth|true|safe|good|enough|too)|
-  do i (?:really )?(?:need|have to)|any (?:tips|advice|way|guidelines)|vs|versus|worth it|explained|explain|difference between|what does|whats the (?:point|deal)|which (?:1 )?(?:is|are) (?:better|best)|yes or no|will i|what is (?:an?|the)|dunno (?:if|what)|best way to|wondering (?:if|whether)(?! you)|
+  do i (?:really )?(?:need|have to)|any (?:tips|advice|way|guidelines)|vs|versus|worth it|explained|explain|difference between|what does|whats the (?:point|deal)|which (?:1 )?(?:is|are) (?:better|best)|yes or no|how heavy|or (?:nah|not|no)$|will i|what is (?:an?|the)|dunno (?:if|what)|best way to|(?:wondering|curious) (?:if|whether|about)(?! you)|
   (?:no idea|no clue|dont know|not sure) what (?:that|it|they|those|an?|\\w+ (?:is|are|means))|(?:dont|never) (?:get|understand|understood) (?:it|what|why|the)|what (?:is|are) (?:it|that|they|those)|meaning`);
 /** What makes a question of a few words and a question mark: "twice a week enough?" */
 const SHORT_QUESTION = anyOf(
-  '(?:enough|normal|useful|necessary|bad)$|before or after|(?:good|bad|ok|possible) for|worth',
+  '(?:enough|normal|useful|necessary|bad)$|^(?:it is|its|is) (?:bad|good|ok|better|normal|necessary|true|important|dangerous)|^i (?:must|need to|have to)|before or after|(?:good|bad|ok|possible) for|worth',
 );
 const ASKS_WHAT_IT_IS = anyOf(
-  'what (?:is|are) (?:it|that|they|those)(?= [,.]|$)|what does (?:\\w+ ){1,5}mean|tell me what (?:\\w+ ){1,6}(?:is|are|means)|dont understand',
+  'what (?:is|are) (?:it|that|they|those)(?= [,.]|$)|what does (?:\\w+ ){1,5}mean|tell me what (?:\\w+ ){1,6}(?:is|are|means)|dont understand|whats (?:that|this) (?:all )?about|(?<=\\. )(?:do|does|is|are) (?:it|they|he|she)(?= \\.)',
 );
+const INVERTED = anyOf('is there|is it|is that|does it|does that|do you|are they|do they');
 const THIS_OR_THAT = /^(?!.*\b(?:no|not|without|only|\w+day|\d+)\b)(?:\w+ ){1,3}or(?: \w+){1,5}$/;
 /** "Can you…" asks a favour, unless it is the "you" of anyone: "can you overdo stretching?" */
 const ASKS_A_FAVOUR = startsWith(
@@ -65,12 +66,12 @@ const NAMES_WORK = anyOf(
   `(?<!\\b(?:that|the|this|last|your|my|yesterdays|during|after|before|post|pre|first) (?:\\w+ )?)(?:${WORK})|quick|adjust|update|redo|replan|rework|tweak`,
 );
 const WANTS = anyOf(
-  'want|need|like to|love to|help|please|trying to|goal|time i|lets|looking to|hoping|signed up|training for|entered',
+  'want|need|feel like|like to|love to|help|please|trying to|goal|time i|lets|looking to|hoping|signed up|training for|entered',
 );
 
 /** Other things that people ask to have planned or written. */
 const ELSEWHERE = anyOf(
-  '(?:plan|book|organi[sz]e) (?:my|a|an|our|me a) (?:\\w+ )?(?:trip|holiday|vacation|party|wedding|table|flight|date|meals?|diet|budget|revision)|budget plan|(?:meal|diet|business|study|lesson|revision) (?:plan|schedule)|homework|essay|poem|recipe|itinerary|playlist|(?:write|tell)(?: me)? an? (?:\\w+ )?(?:story|song|joke|letter|email)',
+  '(?:plan|book|organi[sz]e) (?:my|a|an|our|me a) (?:\\w+ ){0,3}(?:trip|holiday|vacation|party|wedding|table|flight|date|meals?|diet|budget|revision)|budget plan|(?:meal|diet|business|study|lesson|revision) (?:plan|schedule)|homework|essay|poem|recipe|itinerary|playlist|translate|remind me|set (?:a timer|an alarm)|(?:write|tell)(?: me)? an? (?:\\w+ )?(?:story|song|joke|letter|email)',
 );
 const ON_TOPIC = anyOf(
   'workouts?|train|training|exercises?|gym|runs?|running|lift|lifting|fitness|sessions?|dumbbell|bodyweight',
@@ -93,7 +94,7 @@ function weightOf(wishes: Wishes): number {
     some(body.sore, condition.tired, condition.missed),
     some(body.spare, exercises.avoid),
     NAMES_WORK.test(text),
-    WANTS.test(text),
+    WANTS.test(text) || clausesOf(text).some((clause) => ASKS_A_FAVOUR.test(clause)),
   );
   const weak = howMany(
     race.distanceM,
@@ -116,10 +117,15 @@ const SURELY_A_REQUEST = 4;
 function isRequest(wishes: Wishes, hasPlan: boolean, endsInQuestion: boolean): boolean {
   if (hasPlan && (changesPlan(wishes) || wishes.facts.level)) return true;
   const weight = weightOf(wishes) + Number(hasPlan);
-  const others = otherWords(wishes.unread).length;
+  const others = otherWords(wishes.unread).filter((word) => !ABOUT_THE_PLAN.test(word)).length;
   const namesASession =
     some(wishes.time.minutes) &&
     some(wishes.activities.wanted, wishes.body.focus, NAMES_WORK.test(wishes.text));
+  // A count or a length with a clause to itself: "Stuck in a hotel. 20 minutes?"
+  const isStatedPlainly =
+    some(wishes.time.minutes, sessionsIn(wishes.counts)) &&
+    clausesOf(wishes.unread).some((clause) => /^#{5,}$/.test(clause));
+  if (isStatedPlainly) return true;
   // A term alone with a question mark asks what it is.
   if (endsInQuestion && weight === 1 && wishes.text.split(' ').length <= 4 && wishes.body.focus.length === 0)
     return false;
@@ -127,8 +133,6 @@ function isRequest(wishes: Wishes, hasPlan: boolean, endsInQuestion: boolean): b
   return (
     weight >= SURELY_A_REQUEST ||
     others <= weight * 1.5 ||
-    // A length that has a sentence to itself: "Stuck in a hotel. 20 minutes."
-    (some(wishes.time.minutes) && clausesOf(wishes.unread).some((clause) => /^#+$/.test(clause))) ||
     some(sessionsIn(wishes.counts), wishes.body.sore, wishes.condition.tired)
   );
 }
@@ -172,8 +176,14 @@ export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purp
     OPENS_A_QUESTION.test(clause) ||
     // Within a sentence these words only tell more: "a commute, which ate my mornings".
     (/^(?:which|who)\b/.test(clause) && `. ${text}`.includes(`. ${clause}`)) ||
-    (clause === text && !hasPlan && THIS_OR_THAT.test(text) && !NAMES_WORK.test(text)) ||
-    HOLDS_A_QUESTION.test(clause) ||
+    (!hasPlan &&
+      text.startsWith(clause) &&
+      THIS_OR_THAT.test(clause) &&
+      weightOf(wishes) < SURELY_A_REQUEST &&
+      !NAMES_WORK.test(text)) ||
+    (INVERTED.test(clause) && weightOf(wishes) <= 2 && !hasPlan) ||
+    // Amid many constraints, these words need their question mark: "that's how many days I have".
+    (HOLDS_A_QUESTION.test(clause) && (hasMark || weightOf(wishes) <= SURELY_A_REQUEST + 1)) ||
     (hasMark && !hasPlan && SHORT_QUESTION.test(clause));
   const asked = clausesOf(text)
     .filter((clause) => isQuestion(clause) && !ASKS_A_FAVOUR.test(clause))
@@ -184,7 +194,7 @@ export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purp
     return { kind: 'request', asked };
 
   const isOpen =
-    !/\b(?:why|better|worse)\b|^whats? (?:is )?\d/.test(asked) &&
+    !/\b(?:why|better|worse)\b|^(?:whats|what is|what are) (?:an? |\d)/.test(asked) &&
     subjectWords(asked).every((word) => ABOUT_THE_PLAN.test(word));
   if (isOpen && isRequest(wishes, hasPlan, hasMark)) return { kind: 'request', asked };
   return { kind: asked || hasMark ? 'question' : 'remark', asked };
@@ -193,9 +203,9 @@ export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purp
 /** Whether a question that no note answers holds enough to plan from: "is a half on 18 April too soon?" */
 export function isEnoughToPlan(wishes: Wishes, asked: string): boolean {
   const { race, counts, time, equipment, weekdays, target, facts } = wishes;
-  if (/^(?:why|will|does|which)\b/.test(asked)) return false;
+  if (/^(?:why|will|does|which)\b|^(?:is|are)\b.*\benough\b(?! time)/.test(asked)) return false;
   return (
-    some(race.distanceM && (race.date ?? race.impossible), target) ||
+    some(race.distanceM && (race.date ?? race.impossible), target, wishes.runM && wishes.span) ||
     howMany(
       sessionsIn(counts),
       time.minutes,

@@ -6,6 +6,7 @@ import type { Brief } from '../planning/brief';
 import { affectsRunning } from '../planning/limits';
 import type { Span } from '../understanding/spans';
 import type { Wishes } from '../understanding/understand';
+import { anyOf } from '../understanding/wording';
 import { activityAfter, equipmentAfter, minutesAfter, union, workoutKind } from './afterMessage';
 import { rememberDays, rememberRace, type Update } from './rememberSchedule';
 
@@ -118,6 +119,23 @@ function rememberPassing(
   else delete memory.temporary;
 }
 
+const GIVES_A_SHARE = anyOf(
+  'extra|more|bigger|stronger|emphasi\\w+|priorit\\w+|focus\\w*|especially|mostly|mainly|grow|build|tone|toned|lagging|weak|plus|with my|for (?:skiing|\\w+ing)',
+);
+
+/** A part gets a share of each session, or all of it where the plan is for that part: "core, three times a week". */
+function rememberFocus({ body: { focus }, facts, text }: Wishes, isEdit: boolean, memory: CoachMemory): void {
+  if (facts.split === 'body_part') delete memory.emphasis;
+  if (focus.includes('full')) memory.split = 'full_body';
+  if (focus.length === 0 || focus.includes('full') || (memory.split === 'body_part' && !memory.emphasis))
+    return;
+  memory.emphasis = focus;
+  const isAllOfIt =
+    !isEdit && !facts.split && !facts.goal && !GIVES_A_SHARE.test(text) && memory.activity !== 'both';
+  if (isAllOfIt && ((memory.daysPerWeek ?? 3) <= 4 || focus.join() === 'core')) memory.split = 'body_part';
+  else if (memory.split === 'body_part') delete memory.split;
+}
+
 const stepEffort = (effort = 0, step: number): number => Math.max(-2, Math.min(2, effort + step));
 
 /** Lays a message over the memory, keeping what is for good apart from what is for a day, a trip or one workout. */
@@ -179,8 +197,7 @@ export function remember(wishes: Wishes, before: CoachMemory, situation: Situati
   rememberRace({ ...wishes.race, date: date ?? planEnd }, today, now !== undefined, update);
   if (distanceM && (activity === 'lift' || activity === 'both')) memory.activity = 'both';
   rememberDays(wishes, now, update);
-  if (body.focus.includes('full')) memory.split = 'full_body';
-  else if (body.focus.length > 0) memory.emphasis = body.focus;
+  rememberFocus(wishes, now !== undefined, memory);
   if (condition.effort && !span && !condition.tired)
     memory.effort = stepEffort(now && memory.effort, condition.effort);
   else if (condition.effort === 1) memory.effort = stepEffort(memory.effort, 1);

@@ -86,6 +86,9 @@ function rememberFreeDays({ weekdays, text }: Wishes, asked: number | undefined,
   if (both.length > 0 && (both.length === on.length || (weekdays.each && on.length <= 4))) {
     update.question = `You asked both to train on ${dayList(both)} and to keep it free. Which should it be?`;
   }
+  if (weekdays.spellsOut && asked !== undefined && on.length > asked) {
+    update.question = `You asked for ${pluralize(asked, 'day')} a week and named ${on.length}: ${dayList(on)}. Shall I plan ${on.length} days, or which would you leave out?`;
+  }
   if (longRunDay && off.includes(longRunDay)) {
     update.question = `You asked for the long run on ${dayList([longRunDay])}, and also to keep that day free. Which should it be?`;
   }
@@ -121,6 +124,7 @@ function daysOf(
   { counts, activities }: Wishes,
   daysNow: number,
 ): number | undefined {
+  if (counts.scale) return Math.min(7, Math.ceil(daysNow * counts.scale));
   if (counts.step) return Math.max(1, Math.min(7, daysNow + counts.step));
   if (!runs || !lifts) return days ?? (runs || lifts);
   // Days beyond the runs and lifts are for whatever else was asked for.
@@ -136,6 +140,8 @@ function questionAbout(
 ): string | undefined {
   if (runs && lifts && stated !== undefined && runs + lifts > stated)
     return `${pluralize(runs, 'run')} and ${pluralize(lifts, 'lifting session')} need ${runs + lifts} days, as I plan one session a day, but you asked for ${stated}. Which should give?`;
+  if (stated !== undefined && Math.max(runs ?? 0, lifts ?? 0) > stated)
+    return `I plan one session a day, so ${runs ?? lifts} sessions don't fit in ${pluralize(stated, 'day')}. Shall I plan ${pluralize(stated, 'day')}?`;
   if (restDays && days + restDays > 7)
     return `${days} training days and ${pluralize(restDays, 'rest day')} don't fit in a week. Which should give?`;
   if (days > 7 || days < 1)

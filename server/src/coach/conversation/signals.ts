@@ -15,6 +15,7 @@ export function shapesAWeek({ counts, race, weekdays, facts, time }: Wishes): bo
     counts.runs,
     counts.lifts,
     counts.step,
+    counts.scale,
     counts.weeks,
     counts.everyDay,
     race.distanceM,
@@ -62,7 +63,15 @@ export function setsLimits({ time, equipment, exercises, body, activities, facts
 export const changesPlan = (wishes: Wishes): boolean =>
   setsLimits(wishes) || shapesAWeek(wishes) || reportsChange(wishes);
 
-export function describesTraining({ facts, exercises, activities, body, runM, weekdays }: Wishes): boolean {
+export function describesTraining({
+  facts,
+  exercises,
+  activities,
+  body,
+  runM,
+  weekdays,
+  target,
+}: Wishes): boolean {
   return some(
     Object.keys(facts),
     exercises.include,
@@ -72,5 +81,6 @@ export function describesTraining({ facts, exercises, activities, body, runM, we
     body.focus,
     runM,
     weekdays.on,
+    target,
   );
 }

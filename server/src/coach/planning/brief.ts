@@ -57,7 +57,9 @@ function assumedEquipment(memory: CoachMemory, lifts: Map<string, LastLift>): Eq
     used.has('barbell') ||
     used.has('machine') ||
     used.has('cable') ||
-    (memory.split !== undefined && memory.split !== 'full_body');
+    (memory.split !== undefined &&
+      memory.split !== 'full_body' &&
+      !(memory.split === 'body_part' && memory.emphasis));
   return EQUIPMENT.filter((item) => usesGym || used.has(item));
 }
 
@@ -72,7 +74,8 @@ export function briefFor(request: BrainRequest, stated: CoachMemory): Brief {
   const openDays = WEEKDAYS.filter((day) => !stated.freeDays?.includes(day));
   const loggedDays = Math.min(6, Math.round(trainedOn.length / weeksCovered(trainedOn)));
   const raceDays = (stated.race?.distanceM ?? 0) > 16_000 && stated.level !== 'beginner' ? 4 : 3;
-  const usualDays = stated.split === 'upper_lower' ? 4 : stated.split === 'body_part' ? 5 : raceDays;
+  const usualDays =
+    stated.split === 'upper_lower' ? 4 : stated.split === 'body_part' && !stated.emphasis ? 5 : raceDays;
   const days =
     stated.daysPerWeek ?? (loggedDays >= 2 ? Math.max(loggedDays, stated.race ? 3 : 2) : usualDays);
 

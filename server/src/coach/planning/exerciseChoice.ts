@@ -202,9 +202,10 @@ function choose(focus: Focus[], turn: number, isSingle: boolean, limits: DayLimi
     }
   };
 
-  // A second focus, or an emphasis, gets a smaller share.
+  // A second focus gets a smaller share, and a lone emphasis about half of a full-body session.
+  const share = focus[0] === 'full' && focus.length === 2 ? 3 : 2;
   const layouts = focus.map((each, index) =>
-    (LAYOUTS[each][turn % LAYOUTS[each].length] ?? []).slice(0, index === 0 ? undefined : 2),
+    (LAYOUTS[each][turn % LAYOUTS[each].length] ?? []).slice(0, index === 0 ? undefined : share),
   );
   const places = Array.from({ length: 9 }, (_, index) =>
     layouts.flatMap((layout) => layout[index] ?? []),

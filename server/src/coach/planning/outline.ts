@@ -35,7 +35,7 @@ export function raceDemands(distanceM: number): {
   return { longM: 9_000, leastLongM: distanceM * 0.62, weeklyM: 25_000, usualWeeks: 8 };
 }
 
-const WEEKLY_GROWTH = 1.1;
+export const WEEKLY_GROWTH = 1.1;
 const EASIER_WEEK = 0.75;
 /** Race week also goes without its long run, which brings it under half. */
 const TAPER = 0.57;

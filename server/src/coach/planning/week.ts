@@ -162,6 +162,8 @@ const ROTATIONS: Record<NonNullable<Brief['memory']['split']>, Focus[]> = {
 /** The focus of each lifting day in turn. */
 export function liftRotation({ memory }: Brief, shape: WeekShape): Focus[] {
   const days = [...shape].filter(([, role]) => role === 'lift').map(([day]) => day);
+  // A split by body part that names its parts trains only those.
+  if (memory.split === 'body_part' && memory.emphasis?.length) return memory.emphasis;
   if (memory.split) return ROTATIONS[memory.split];
   if (days.length >= 5 && memory.equipment.length > 0) {
     return days.length === 6 ? ROTATIONS.push_pull_legs : ['upper', 'legs', 'push', 'pull', 'legs'];

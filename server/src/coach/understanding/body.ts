@@ -22,10 +22,11 @@ export interface BodyReading {
 }
 
 const BACK = `(?<!\\b(?:get|getting|got|come|coming|came|go|going|im|am|cut|dial|ease|easing|bring|be|scale|it|them|pushed|are|is|step|bounce|way|just|now|build|jump|hold|day|back to|ease me|get me|back on|push|move|moved|put|add|pick it|weekend|\\w+day|running|welcome|drop|knock|put it) )
-  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down)\\b)|(?<=my |lower |upper |bad |dodgy |sore |stiff )backs?|lats|spine|traps`;
+  (?:lower |upper |low )?back(?! (?:to|into|in|from|off|at|up|after|home|on|down)\\b)|(?<=my |lower |upper |bad |dodgy |sore |stiff |(?:training|workout) of |train |for )backs?|lats|spine|traps`;
 const UPPER = 'upper body|(?:top|upper) half';
-const LEGS = 'legs?|lower body|(?:bottom|lower) half|quads?|hamstrings?|hammies|hams|thighs?|calf|calves';
-const GLUTES = 'glutes?|butt|bum|booty';
+const LEGS =
+  'legs?|wheels|(?<=my |^)pins|lower body|(?:bottom|lower) half|quads?|hamstrings?|hammies|hams|thighs?|calf|calves';
+const GLUTES = 'glutes?|butt|bum|booty|peach|backside|buttocks';
 
 const PARTS: Record<BodyPart, RegExp> = {
   legs: anyOf(`${LEGS}|${GLUTES}`),
@@ -34,9 +35,9 @@ const PARTS: Record<BodyPart, RegExp> = {
   ankles: anyOf('ankles?|(?<!\\d |on |on my )(?:feet|foot)|shins?|achilles'),
   back: anyOf(`${BACK}|${UPPER}`),
   core: anyOf(
-    'core|abs?|abdominals|(?<!empty |full )stomach|tummy|(?<!lose |lose my |reduce )belly(?! fat)|obliques|6 pack|midsection',
+    'core|abs?|abdominals?|abdomen|trunk|(?<!empty |full )stomach|tummy|(?<!lose |lose my |reduce )belly(?! fat)|obliques|6 pack|midsection',
   ),
-  chest: anyOf(`chest|pecs?|${UPPER}`),
+  chest: anyOf(`chest|pecs?|pectorals?|breast muscles|${UPPER}`),
   shoulders: anyOf(`shoulders?|delts?|neck|rotator cuffs?|${UPPER}`),
   arms: anyOf(`arms?|biceps?|triceps?|bis|tris|elbows?|forearms?|guns|${UPPER}`),
   wrists: anyOf('wrists?|(?<=my )hands?'),
@@ -46,7 +47,7 @@ const FOCUSES: Partial<Record<Focus, RegExp>> = {
   upper: anyOf(UPPER),
   legs: anyOf(`${LEGS}|knees?|ankles?`),
   glutes: anyOf(`${GLUTES}|hips?`),
-  chest: anyOf('chest|pecs?'),
+  chest: anyOf('chest|pecs?|pectorals?|breast muscles'),
   back: anyOf(BACK),
   shoulders: anyOf('shoulders?|delts?|neck'),
   arms: anyOf('arms?|guns|forearms?'),
@@ -85,7 +86,7 @@ const SORE_AFTER = startsWith(
   `${MEASURE}(?:${SORE}|dead|heavy|tired|done|gone|beat|exhausted|needs? (?:a (?:break|rest)|(?:\\w+ ){1,2}(?:days? )?off)|(?:day |session |workout )?(?:yesterday|last night)|(?:day )?(?:wrecked|killed|destroyed) me)`,
 );
 const SPARE_AFTER = startsWith(
-  `${MEASURE}(?:${FRAGILE}|friendly|safe|sparing|issues?|problems?|trouble|(?:not|arent|isnt) (?:great|the best)|(?:dont|doesnt) (?:like|love)|hates?|cant|alone|out of it|off limits|fresh for|
+  `${MEASURE}(?:${FRAGILE}|friendly|safe|sparing|issues?|problems?|trouble|(?:not|arent|isnt) (?:great|the best)|(?:dont|doesnt) (?:like|love)|hates?|cant|alone|out of it|out$|off limits|fresh for|
   plays? up|acts? up|acting up|playing up|a (?:rest|break|day off|breather)|complains?)`,
 );
 const NAMES_THE_WORK = startsWith('day|workout|session|only|focus|focused|instead|please|today');

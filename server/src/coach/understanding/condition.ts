@@ -19,13 +19,13 @@ export interface ConditionReading {
 const SPENT =
   'beat|dead|flat|wrecked|spent|cooked|fried|rough|meh|stressed|zonked|pooped|toast|destroyed|rubbish|crap|awful|stiff|heavy|weak|done in|broken|battered|whacked';
 const TIRED =
-  anyOf(`tired(?! of\\b)|tiredness|wiped|exhausted|exhaustion|knackered|crackered|shattered|drained|fatigued?|worn out|run down|burnt out|burned out|frazzled|lethargic|zombie|dead on my|
+  anyOf(`tired(?! of\\b)|tiredness|wiped|exhausted|exhaustion|knackered|crackered|shattered|drained|fatigued?|worn out|run down|burnt out|burned out|frazzled|depleted|weary|battery|lethargic|zombie|dead on my|
   hungover|hangover|jet ?lagged|sluggish|sleepy|(?:no|low|0|without|out of|low on|little|lack|lacking|dont have(?: the| any| much)?) energy|energy (?:is|levels are) (?:\\w+ )?(?:low|gone|0)|
   (?:barely|hardly|didnt|havent|not|nobody is|no 1 is) (?:been )?(?:slept|sleep|sleeping)|(?:slept|sleeping) (?:\\w+ ){0,2}(?:\\d+ min|badly|terribly|poorly|awful|like)|(?:bad|no|poor|little|terrible|awful|of|min) sleep|
   sleep deprived|(?:rough|bad|sleepless) night|up (?:all|half the) night|all nighter|(?:im|am|feel|feeling|so|totally) (?:\\w+ )?(?:${SPENT})|
   (?:killed|wrecked|destroyed) me|sore|doms|not feeling it|overtrained|running on (?:empty|fumes)|deload|(?:easy|easier|light|lighter|recovery|down|cutback|rest) week|week (?:an? )?(?:easy|light)`);
 const TRAVELLING =
-  anyOf(`travell?ing|travel|on the road|hotel|trip|vacation|holiday|out of town|(?:im|am|be|going) away|airbnb|
+  anyOf(`travell?ing|travel|(?:flying|flew|flown) (?:out|to)|(?:i|ive) packed|hand luggage|on the road|hotel|trip|vacation|(?<!day (?:is )?(?:a |my )?)holidays?|out of town|(?:im|am|be|going) away|airbnb|
   abroad|camping|conference|out of a suitcase|work trip|out of the country|overseas|on tour|staying (?:at|with)|in laws|(?:at|to) my (?:parents|mums|moms|dads|sisters|brothers)|visiting|cruise`);
 const BACK_TO_NORMAL =
   anyOf(`back (?:home|from|to normal|at the gym|in the gym)|(?:im|am) back|trip is over|recovered|
@@ -34,7 +34,7 @@ const RESTS = anyOf(`(?:cant|wont|not able to|unable to|no time to) (?:\\w+ ){0,
   (?:skip|cancel|rest|rest day|day off|busy|no time|no training|no workout|no run|not training|not running)(?: for)? (?:today|tomorrow)|
   (?:today|tomorrow) (?:off|is out|doesnt work|wont work|a rest day)|(?<=\\b(?:need|take|taking|want) (?:\\w+ ){0,3})(?<!# needs? (?:\\w+ ){0,3})(?:week|days) off(?= please| [,.]|$)`);
 const MISSED =
-  anyOf(`missed|skipped|didnt (?:do|run|train|make|get|manage|go)|(?:fell|fallen|falling) (?:off|behind)|(?:im|got) behind|only (?:ran|trained|managed|did|made it|got)(?= (?:once|1|2)\\b(?! (?:min|days? a week|\\w+ a week|dumbbell|kettlebell|days?\\b(?! in))))|(?:wasnt|havent been) able to (?:train|run|lift|go|do|make|get)|forgot to (?:train|run|go|lift)|lost the (?:training|session|workout)|no show|bailed|blew off|lost (?:a|\\d) weeks?|off the wagon|didnt happen|slacked|slacking|behind on|
+  anyOf(`missed|skipped|didnt (?:do|run|train|make|get|manage|go)|(?:fell|fallen|falling) (?:off|behind)|(?:im|got) behind|only (?:ran|trained|managed|did|made it|got)(?= (?:once|1|2)\\b(?! (?:min|days? a week|\\w+ a week|dumbbell|kettlebell|days?\\b(?! in))))|(?:(?:wasnt|havent been) able|(?:was|been) unable) to (?:train|run|lift|go|do|make|get|complete|finish)|ghosted|forgot to (?:train|run|go|lift)|lost the (?:training|session|workout)|no show|(?:did|done) (?:none of|nothing (?:all|last|this))|i (?:not|no) (?:went|trained|ran|did)|bailed|blew off|lost (?:a|\\d) weeks?|off the wagon|didnt happen|slacked|slacking|behind on|
   havent (?:trained|run|ran|lifted|done|worked out|been|exercised)|couldnt (?:train|run|make|do)|took (?:\\w+ ){1,3}off|been off|
   (?<!(?:my|on|your|rest) )(?:weeks?|months?|days|time|years?) off|(?:a|long) break|layoff|was (?:sick|ill|away)|been (?:sick|ill|away)|(?:had|with|after) (?:a cold|the flu|flu|covid|a bug)|getting back into`);
 
@@ -74,7 +74,7 @@ export function readCondition(wording: Wording): ConditionReading {
     tired: wording.find(TIRED).some(({ before }) => !DENIES.test(before)),
     effort: readEffort(wording),
     travelling:
-      !backToNormal && !missed && wording.take(TRAVELLING, ({ after }) => !NAMES_DAYS.test(after)).length > 0,
+      !backToNormal && !missed && wording.find(TRAVELLING).some(({ after }) => !NAMES_DAYS.test(after)),
     backToNormal,
     rests,
     missed,

@@ -6,6 +6,8 @@ import { anyOf, startsWith, type Wording } from './wording';
 export interface CountReading extends Figures {
   /** Days more, or fewer, than now. */
   step?: number;
+  /** "Double it", "halve that". */
+  scale?: number;
   /** The kind of session that a step down takes away. */
   drops?: Kind;
   everyDay: boolean;
@@ -18,27 +20,39 @@ export interface CountReading extends Figures {
 
 const ACTIVITY = 'runs?|running|lifting|lift|strength|gym|weights';
 const ONE_MORE =
-  anyOf(`(?:add|adding|throw in|chuck in|squeeze in|fit in|slot in|include|tack on|also want|also like|plus)(?: in| on)? (?:a|an|another|1)(?: more| extra)?(?: ${KIND})? (?:day|session|run|workout)|
-  (?:1 more|an extra|1 extra|another) (?:${KIND} )?(?:day|run|session a week)|(?<!\\d )more days|more often`);
+  anyOf(`(?:add|adding|throw|chuck|squeeze|fit|slot|stick|pop|slip|bung|put in|include|tack|also want|also like|plus)(?: in| on)? (?:a|an|another|1)(?: more| extra)?(?: ${KIND})? (?:day|session|run|workout)|
+  (?:1 more|an extra|1 extra|another) (?:${KIND} )?(?:day|run|session a week)|(?<!\\d )more days|more often|^1 more(?= [,.]|$| please)|(?:a|1) (?:run|gym day)(?= as well| too)`);
 const ORDINALS = ['second|2nd', 'third|3rd', 'fourth|4th', 'fifth|5th', 'sixth|6th'];
 const NTH_SESSION = anyOf(
-  `an? (${ORDINALS.join('|')})(?:(?: ${KIND})? (?:day|session|run|workout)|(?= [,.]|$| 1\\b))`,
+  `an? (${ORDINALS.join('|')})(?:(?: ${KIND})? (?:day|session|run|workout)|(?= [,.]|$| (?:1|and|please|too|if|on|in)\\b))`,
 );
 const ONE_FEWER =
   anyOf(`(?:drop|remove|cut|lose|take out|take away|take off|knock off|ditch|scrap) (?:a|1)(?: of the)?(?:(?: ${KIND})? (?:day|session|run|workout|lift)s?|(?<=1)(?= [,.]|$))|
   (?:1|a) (?:less|fewer) (?:day|session|run|workout)|(?:1|a) (?:day|session|run|workout) (?:less|fewer)|(?:fewer|less) (?:days|sessions|runs|often)|
-  (?:another|an extra|extra|1 more|add a) (?:rest day|day off)|more (?:rest days|days off)|too many (?:days|sessions|runs|workouts)|1 too many`);
+  (?:another|an extra|extra|1 more|add a) (?:rest day|day off)|more (?:rest days|days off)|too many (?:days|sessions|runs|workouts)|(?:take|knock|cut|chop|shave) (?:a|1)(?: of the)? (?:day|session|run|workout)s? (?:away|out|off)|1 too many|^1 (?:less|fewer)(?= [,.]|$| please)`);
 const TOO_MANY = anyOf(
   '[2-7](?: days| sessions| runs| x| times)?(?: a week)? (?:is|are|was) (?:\\w+ ){0,2}too (?:many|much)',
 );
-const REST_DAYS = anyOf('([1-6]) (?:(?:full )?rest days?|days? (?:off|rest|of rest) a week)');
+const REST_DAYS = anyOf('([1-6]) (?:(?:full )?rest(?: days?|(?= [,.]|$))|days? (?:off|rest|of rest) a week)');
 /** "Two of them runs", "only one is a run". */
 const SHARE = anyOf(
-  `(\\d) (?:of (?:them|those|which|these)|should be|being|is|are|to be|can be|as)(?: (?!too|enough)\\w+){0,3}? (${ACTIVITY})`,
+  `(\\d) (?:of (?:them|those|which|these)|be|should be|being|is|are|to be|can be|as)(?: (?!too|enough)\\w+){0,3}? (${ACTIVITY})`,
 );
 /** "Swap one of the gym days for a run". */
 const EXCHANGE = anyOf(
   `(?:swap|replace|change|turn|switch|trade|make) (\\d|an?)(?: [\\w#]+){1,4}? (?:for|with|into|to|an?)(?: \\w+){0,2}? (${ACTIVITY}|### (?:day|session))`,
+);
+const MORE_DAYS = anyOf(
+  '\\d (?:more|extra) (?:days?|sessions?|workouts?)|\\d days? (?:more|extra)|add \\d (?:days?|sessions?)',
+);
+const FEWER_DAYS = anyOf(
+  '([2-5]) (?:(?:fewer|less) (?:days|sessions|runs|workouts)|(?:days|sessions|runs|workouts) (?:fewer|less))|(?:take|knock|drop|cut|remove|lose) ([1-5])(?: (?:days|sessions|runs)(?! a week)| off(?= [,.]|$))',
+);
+const HALVES = anyOf(
+  'halve (?:it|that|the (?:number of )?(?:days|sessions|workouts|runs))|cut (?:it|that) in half',
+);
+const DOUBLES = anyOf(
+  'double (?:it|that|(?:the |my )(?:number of )?(?:days|sessions|workouts|runs))|2 x as (?:many|often)',
 );
 const EVERY_DAY = anyOf('every ?day|daily|each day|every single day|every morning|every evening|every night');
 const PLAN_LENGTH = anyOf(`(?:(?<=for |over |next |plan |me )|(?=\\d))${PERIOD}(?! ago| off| old)`);
@@ -48,7 +62,7 @@ function readWeeks(wording: Wording, isForARace: boolean): number | undefined {
     PLAN_LENGTH,
     ({ groups, before, after }) =>
       daysIn(groups) >= 14 &&
-      !/^(?:apart|old|of)\b/.test(after) &&
+      !/^(?:apart|old)\b/.test(after) &&
       groups[1] !== 'year' &&
       (startsWith('(?:\\w+ ){0,3}(?:plan|program|programme|block|cycle|routine|schedule)').test(after) ||
         !anyOf('been|havent|missed|off|last|past|lifted|ran|stopped|stuck|stalled|after|baby|is').test(
@@ -61,6 +75,7 @@ function readWeeks(wording: Wording, isForARace: boolean): number | undefined {
 
 /** How often to train, and for how many weeks. */
 export function readCounts(wording: Wording, isForARace: boolean): CountReading {
+  const [several] = wording.take(FEWER_DAYS);
   const [fewer] = wording.take(ONE_FEWER);
   const [nth] = wording.take(NTH_SESSION);
   const [more] = wording.take(ONE_MORE);
@@ -81,10 +96,12 @@ export function readCounts(wording: Wording, isForARace: boolean): CountReading 
     else Object.assign(reading, { [kind]: 1, extra: sessionsIn(reading) === undefined });
   }
   if (fewer ?? TOO_MANY.test(wording.whole)) reading.step = -1;
-  if (reading.days && /\d (?:more|extra) (?:days?|sessions?|workouts?)\b/.test(wording.whole))
-    [reading.step, reading.days] = [reading.days, undefined];
+  if (reading.days && MORE_DAYS.test(wording.whole)) [reading.step, reading.days] = [reading.days, undefined];
   else if (reading.days ?? reading.runs) delete reading.step;
 
+  if (several) reading.step = -Number(several.groups[0] ?? several.groups[1]);
+  if (!sessionsIn(reading))
+    reading.scale = wording.has(DOUBLES) ? 2 : HALVES.test(wording.whole) ? 0.5 : undefined;
   reading.drops = fewer && kindOf(fewer, true);
   reading.restDays = rest && Number(rest.groups[0]);
   if (reading.restDays && !sessionsIn(reading)) reading.days = 7 - reading.restDays;

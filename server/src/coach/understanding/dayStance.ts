@@ -20,14 +20,14 @@ const FREEDOM =
   (?:can|will) (?:watch|take|have|mind|look after) the|creche|(?:at|in) (?:nursery|daycare|preschool|their (?:dads|mums|moms))|opens?|quiet`);
 export const COMMITMENT =
   anyOf(`rest|resting|busy|away|unavailable|off on|off(?= ?$)|(?<!before |after |off |that |which |days )work(?! for| best| well)|working|shuts?|clos(?:ed|es|ing)|
-  shifts?|(?:on|do|doing) (?:nights|lates|earlies|doubles|call)|class|classes|church|mass|mosque|temple|sabbath|shabbat|family|kids|childcare|
+  shifts?(?! (?:it|them|to|the|my|everything)\\b)|(?:on|do|doing) (?:nights|lates|earlies|doubles|call)|class|classes|church|mass|mosque|temple|sabbath|shabbat|family|kids|childcare|
   football|soccer|tennis|basketball|netball|hockey|bjj|jiu jitsu|muay thai|crossfit|judo|karate|boxing|dance|pilates|padel|squash|golf|volleyball|cricket|rugby|climbing|yoga|choir|
   match|games?|ref|team|practice|play|coach|teach|school|uni|lectures|travel|date night|commute|meetings?|sleep|office|overtime|oncall|appointments?|
   lessons?|volunteer|block|blocked|late`);
 const OF_THE_DAY = `${LINKING}(?:(?:mornings?|evenings?|nights?|days?|non negotiable|full) ${LINKING})?`;
 const FOLLOWED_OFF =
-  startsWith(`and (?:mornings|evenings|nights) (?:are|is) (?:out|gone|off)|(?:now )?i (?:must|have to|need to) work|(?!(?:are|is) back)${OF_THE_DAY}(?:off|out|rest|busy|bad|not|never|dont|doesnt|wont|arent|isnt|taken|booked|blocked|full(?! body| gym)|hard|tough|tricky|difficult|sacred|
-  no longer|reserved|(?<=(?:stay|stays|kept|remain|must be|to be) )free|spoken for|back$|alone|clear|empty|belongs?|myself|clash\\w*|conflict\\w*|for (?:rest|resting|family|recovery|the kids|the family)|
+  startsWith(`and (?:mornings|evenings|nights) (?:are|is) (?:out|gone|off)|(?:now )?i (?:must|have to|need to) work|(?!(?:are|is) back)${OF_THE_DAY}(?:off|out|rest|holiday|busy|bad|not|never|dont|doesnt|wont|arent|isnt|taken|booked|blocked|full(?! body| gym)|hard|tough|tricky|difficult|sacred|
+  no longer|reserved|(?<=(?:stay|stays|kept|remain|must be|to be) )free|spoken for|back(?=$| for| to)|alone|clear|empty|untouched|blank|unscheduled|belongs?|myself|clash\\w*|conflict\\w*|for (?:rest|resting|family|recovery|the kids|the family)|
   no (?:training|running|workouts?|gym|time)|nothing$|(?<=\\b(?:is|are) )for (?!(?:the |my )?(?:run|lift|gym|train|\\d|an? |strength|weights|legs|cardio))\\w+)`);
 const FOLLOWED_FREED =
   startsWith(`${OF_THE_DAY}(?:(?:fine|ok|okay|good|possible|available|open|free|works?|doable)\\b.*\\b(?:now|again|too|after all|as well)|
@@ -47,16 +47,18 @@ const ALL_BUT = endsWith(
 const TRAINS_ON = endsWith(`(?:${TRAIN}|free|available)(?: on)?`);
 /** "The only day I can't do", whichever side of the day it stands. */
 const THE_BAD_DAYS = anyOf(`(?:only|1|the) days? (?:\\w+ ){0,2}(?:${NOT}|busy|out|unavailable|away)`);
+const IS_THE_REST_DAY = startsWith(`${LINKING}(?:only|1|sole) (?:rest days?|day off(?! work))`);
 const THE_GOOD_DAYS = anyOf(
   '(?:only|the) (?:\\w+ )?(?:days?|evenings?|mornings?|nights?|times?|slots?) (?:that|which|i|ive|im|when)',
 );
 
 function stanceBefore(words: string): DayStance | undefined {
-  if (THE_BAD_DAYS.test(words)) return 'off';
+  if (THE_BAD_DAYS.test(words) || /\bonly rest days?\b/.test(words)) return 'off';
   if ((THE_GOOD_DAYS.test(words) && !/\bi work\b/.test(words)) || (ONLY.test(words) && !NEGATED.test(words)))
     return 'on';
   if (endsWith('(?<!can |could )(?:free up|clear)(?: my| the)?').test(words)) return 'off';
   if (GIVES_BACK.test(words)) return 'freed';
+  if (/(?<!\b(?:that|which|this|it) )\b(?:leave|leaving)$/.test(words)) return 'off';
   const near = words.split(/\b(?:and|with) (?=\w+ )/).at(-1) ?? '';
   if (turnsDown(near.replace(/\bno (?:equipment|gym|weights)\b/, '')) || ALL_BUT.test(words)) return 'off';
   if (FREEDOM.test(near)) return 'on';
@@ -65,9 +67,14 @@ function stanceBefore(words: string): DayStance | undefined {
 }
 
 function stanceAfter(words: string): DayStance | undefined {
-  if (THE_BAD_DAYS.test(words)) return 'off';
+  if (THE_BAD_DAYS.test(words) || IS_THE_REST_DAY.test(words)) return 'off';
   if (FOLLOWED_ON.test(words) && !/\bi work/.test(words)) return 'on';
-  if (startsWith('off work|(?:are|is) my (?:days off$|days$|only)').test(words)) return 'on';
+  if (
+    startsWith('off work|(?:are|is) my (?:days? off (?:from )?work|days off(?:$| and)|days$|only)').test(
+      words,
+    )
+  )
+    return 'on';
   if (FOLLOWED_OFF.test(words) || isTurnedDown(words)) return 'off';
   if (FOLLOWED_FREED.test(words)) return 'freed';
   const opening = words.split(' ').slice(0, 7).join(' ');

@@ -3,14 +3,16 @@ import { METRES_PER } from '@athlete/core/units';
 import { MONTH } from './normalise';
 import { NUMBER } from './wording';
 
-const NOT_THE_RACE =
-  'the|of|my|as|a|that|term|way|day|ironman|rack|run|runs|running|lift|lifting|gym|weights|strength|cardio|and half|half|hearted|asleep|dead|decent|term|an|past|time|price|body|home|my';
+const NOT_THE_RACE = `the|of|my|as|an?|that|these|those|term|way|day|ironman|rack|run|runs|running|lift|lifting|gym|weights|strength|cardio|and half|half|
+  hearted|asleep|dead|decent|past|time(?! is| of)|price|body|home|crimp`;
+/** With no article before it, "half" is a race only by what comes next. */
+const OF_A_RACE = `on|in|is|at|by|next|this|plan|training|prep|pb|pr|race|goal|sub|with|to|from|tomorrow|instead|could|\\d+\\w*|${MONTH}`;
 const NAMED = `half marathons?|full marathon|marathons?|park ?run|13\\.1(?: mile)?|26\\.2(?: mile)?|
-  (?<=\\b(?:the|a|first) )full(?= [,.]|$| (?:not|instead|on|in)\\b)|
-  (?<!\\b(?:in|by|second|other|cut|(?:\\d|min|months?|weeks?|years?) and a|half and|half|top|upper|lower|bottom|back|latter|better|through|only|about|than|managed|nearly|almost) )half(?! (?:${NOT_THE_RACE})\\b)`;
+  (?<=\\b(?:the|a|first) )full(?= [,.]|$| (?:not|instead|on|in|same|now|after|please|distance|1)\\b)|
+  (?<!\\b(?:in|by|second|other|cut|(?:\\d|min|months?|weeks?|years?) and a|half and|half|top|upper|lower|bottom|back|latter|better|through|only|about|than|managed|nearly|almost) )(?:(?<=\\b(?:a|the|my|first|next|another) )half(?! (?:${NOT_THE_RACE})\\b)|half(?= [,.]|$| (?:${OF_A_RACE})\\b))`;
 
 /** A race or run's length: "10 km", "the half", "parkrun". */
-export const DISTANCE = `(?:${NAMED}|${NUMBER} (?:km|mile)|(?<=\\b(?:a|the|my) )mile|mile(?= (?:pb|pr|race|time)))`;
+export const DISTANCE = `(?:${NAMED}|${NUMBER} (?:km|mile)|(?<=\\b(?:run|race|ran|for|do) (?:a|the) |\\bmy )mile|mile(?= (?:pb|pr|race|time|in \\d|under)))`;
 export const CLOCK = '\\d{1,3}[:.]\\d\\d(?::\\d\\d)?(?: min)?(?! (?:[ap]m|km|mile)\\b)';
 const BARE = `(?<!\\b${MONTH} )\\d+(?![.:/-]?\\d|st|nd|rd|th| (?:km|mile|weeks?|months?|days?|x|times|runs|sessions|years?|kg|lb|a week|of|${MONTH}(?! \\d\\d?\\b))\\b)`;
 /** A finishing time: "24:30", "50 min", or the "50" of "sub 50". */

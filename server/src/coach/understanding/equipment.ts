@@ -38,16 +38,16 @@ const NAMES: Record<Equipment, string> = {
   cable: 'cable(?: machine| stack| station)?|pulley',
   band: '(?<!in a |in my |rock |wedding )(?:resistance |mini |loop |exercise )?band(?! practice| rehearsal)|elastics?|tubes',
   pullup_bar:
-    '(?:(?:pull|chin) ?ups?|door(?:way| frame)?|chin) bars?|bars? to hang (?:from|on)|monkey bars|(?:park with|playground with|outdoor) bars',
+    '(?:(?:pull|chin) ?ups?|door(?:way| frame)?|chin) bars?|bars? to hang (?:from|on)|monkey bars|bar (?:in|over|on) (?:the|my) door\\w*|(?:park with|playground with|outdoor) bars',
   medicine_ball: '(?:medicine|med|slam) ?balls?',
 };
 const PATTERNS = Object.fromEntries(EQUIPMENT.map((item) => [item, anyOf(NAMES[item])]));
 const GYM =
-  '(?:(?:home|garage|hotel|apartment|basement) )?gym|weight room|(?:fitness|leisure|rec|sports) cent(?:er|re)|(?:health|fitness|sports?) (?:club|studio)|ymca|the y|puregym|(?:planet|anytime|la|snap) fitness|david lloyd|nuffield|equinox|virgin active|crossfit box|(?:my|a) membership|(?:all the (?:usual )?|full |every kind of )equipment|fully equipped';
+  '(?:(?:home|garage|hotel|apartment|basement) )?gym|weights? room|(?:fitness|leisure|rec|sports) cent(?:er|re)|(?:health|fitness|sports?) (?:club|studio)|ymca|the y|puregym|(?:planet|anytime|la|snap) fitness|david lloyd|nuffield|equinox|virgin active|crossfit box|(?:my|a) membership|(?:all the (?:usual )?|full |every kind of )equipment|fully equipped';
 const ADJECTIVES = `(?:(?:#+|pair of|set of|adjustable|light|heavy|single|full) )*`;
 
 const NOTHING =
-  anyOf(`bodyweight|calisthenics|(?:no|nae|without|0|havent|dont have|dont own|havent got|not got|wont have)(?: access to)?(?: any| gym| special)? (?:equipment|weights|material)|
+  anyOf(`bodyweight|calisthenics|(?:no|nae|without|0|havent|dont have|dont own|havent got|not got|wont have)(?: access to)?(?: any| gym| special| \\w+ n?or)? (?:equipment|weights|material)|
   (?:dont|havent) (?:have|own|got) anything(?! (?:but|except|apart|other|besides))|equipment free|nothing to (?:lift|train with)|(?:doesnt|dont) (?:need|require|use) (?:any )?equipment|(?:have|got|own|with) nothing(?! but| except| other| apart| besides| on| planned| booked| against)|nothing that (?:needs|uses|requires) (?:any )?(?:weights|equipment)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
   (?:everything|all my \\w+)(?: i own)? (?:is|are) (?:in (?:a )?storage|packed|in boxes)|nothing (?:at home|but (?:my body|the floor|a mat))|equipment , none`);
 const AT_HOME = anyOf(
@@ -63,13 +63,13 @@ const ALL_THERE_IS = endsWith(
 const SEEMS_TO_LIMIT =
   /\b(?:cant|dont|doesnt|not|never|wont|without) (?:\w+ ){0,2}(?:use|using|have)\b|\b(?:gym|everything|anything) except|\b(?:nothing|anything|everything|exercises|done|up) (?:with|using)(?: an?| the)?$/;
 const LACKS = endsWith(
-  `(?:swap|replace|left(?! with)|forgot(?! to)|returned|broke|nicked|stole|hogging|cancell?ed|away from|lent(?! me)|gave away|used to (?:have|own|go)|wish i had|(?:about|of|on) (?:buying|getting|joining)|
+  `(?:swap|replace|left(?! with| is| are)|forgot(?! to)|returned|broke|snapped|busted|ripped|misplaced|donated|packed away|nicked|stole|hogging|cancell?ed|away from|lent(?! me)|gave away|used to (?:have|own|go)|wish i had|(?:about|of|on) (?:buying|getting|joining)|
   (?:might|will|may|to) (?:buy|join)|saving (?:up )?for|(?:wife|husband|partner|son|daughter|roommate|flatmate|brother|sister) (?:uses|took|has taken|borrowed))(?: \\w+){0,4}`,
 );
 const SEEMS_TO_LACK =
-  /\bnever (?:been|set foot|used|touched|lifted)|\bno time\b|\b(?:havent|not) been\b|(?<!\b(?:train|workout|be|lift|exercise|not|it|foot)) (?:in|at) the$/;
+  /\bnever (?:been|set foot|used|touched|lifted)|\bno time\b|\b(?:neither|none) of my$|\b(?:havent|not) been\b|(?<!\b(?:train|workout|be|lift|exercise|not|it|foot)) (?:in|at) the$/;
 const OUT_OF_USE = startsWith(`(?:membership |its |theyre )?${LINKING}
-  (?:closed?|closing|shut|broken|broke|taken|busy|packed|expired|lapsed|ran out|ended|frozen|cancell?ed|stolen|rusted|flooded|snapped|sold|missing|boxed|locked|lost|in storage|in boxes|on order|far|(?:[4-9]\\d|\\d{3}) min away|expensive|pricey|
+  (?:closed?|closing|shut|broken|broke|taken|busy|packed|expired|lapsed|ran out|ended|frozen|cancell?ed|stolen|rusted|flooded|snapped|sold|missing|boxed|locked|lost|in storage|in boxes|had a (?:flood|fire)|went back|at my (?:old|ex\\w*|parents|mums|moms)|on order|far|(?:[4-9]\\d|\\d{3}) min away|expensive|pricey|
   not|isnt|arent|havent (?:arrived|come))(?!(?: \\w+){0,2} (?:\\w+day|weekend|heavy)\\b)`);
 const SMALL_GYM_WITH = anyOf(
   '(?:tiny|small|little|basic|building|condo|work|office)(?: \\w+){0,3} gym (?:with|that)|gym (?:in|at) (?:my|the|our|work)(?: \\w+)? with',
@@ -87,7 +87,9 @@ const OWNS_NOTHING = anyOf(
   '(?:(?:have|got|own) (?:no equipment|0 equipment|nothing)|dont (?:have|own) any equipment)(?! (?:but|except|apart|other|besides|else))',
 );
 /** "I don't like the gym when it's busy" rules out a time, and "swap a gym day" a session. */
-const NOT_THE_PLACE = startsWith('when|on|at(?! the moment| all)|before|after|in the|day|session');
+const NOT_THE_PLACE = startsWith(
+  'when|then|those|that day|on|at(?! the moment| all)|before|after|in the|day|session',
+);
 const TELLS_OF_THE_GYM = /^(?!days?|sessions?|plan|with|and|has|access|member)[a-z]/;
 const PUTS_RIGHT = endsWith('(?:really|actually|now) (?:just|only)');
 const IS_ALL = anyOf('only|just|has|nothing but|all');
@@ -104,7 +106,11 @@ function stanceBefore(words: string): Stance | undefined {
 }
 
 function stanceAfter(words: string): Stance | undefined {
-  if (OUT_OF_USE.test(words) || (isTurnedDown(words) && !/\b(?:\w+day|weekend)\b/.test(words))) return 'lack';
+  if (
+    OUT_OF_USE.test(words) ||
+    ((isTurnedDown(words) || /\bis (?:shut|closed)\b/.test(words)) && !/\b(?:\w+day|weekend)\b/.test(words))
+  )
+    return 'lack';
   return AT_HAND.test(words) ? 'have' : undefined;
 }
 
@@ -126,6 +132,14 @@ const isInPassing = ({ led, followed, before, after }: Listing<Stance>): boolean
   !NAMES_THE_PLAN.test(after) &&
   (/^(?:included|too)$/.test(after) || otherWords(`${before} ${after}`).length > 1);
 
+const STILL_THERE = anyOf(
+  'still|keep|same|fine|good|great|love|like|ok|light|heavy|adjustable|arrived|back|found|plan|workouts?|sessions?|exercises?|and',
+);
+const isNews = (listing: Listing<Stance>): boolean =>
+  isInPassing(listing) &&
+  /\b(?:my|the)$/.test(listing.before) &&
+  !STILL_THERE.test(`${listing.before} ${listing.after}`);
+
 /** What the lists of a message come to. */
 interface Stock {
   have: Equipment[];
@@ -135,6 +149,7 @@ interface Stock {
   gym?: string;
   /** The gym is where they train, and not only something that they tell of. */
   goesToGym: boolean;
+  asksForGym: boolean;
   lacksGym: boolean;
   isAll: boolean;
   isNew: boolean;
@@ -167,7 +182,8 @@ function addAtHand(
 ): void {
   if (PUTS_RIGHT.test(before)) stock.have = [];
   stock.have.push(...items);
-  if (NAMES_THE_PLAN.test(after)) stock.asked.push(...items);
+  if (NAMES_THE_PLAN.test(after) || /\bonly$/.test(before)) stock.asked.push(...items);
+  stock.asksForGym ||= place !== undefined && /^(?:only|based|plan|program|routine|workout)\b/.test(after);
   stock.gym ??= place;
   stock.goesToGym ||= place !== undefined && (GOES_TO.test(before) || !TELLS_OF_THE_GYM.test(after));
   stock.isNew ||= items.length > 0 && NEWLY.test(`${before} # ${after} , ${next}`);
@@ -188,12 +204,17 @@ export function readEquipment(wording: Wording, request: BrainRequest): Equipmen
   const maxLoadKg = readMaxLoad(wording, request);
   const hasNothing = wording.take(NOTHING, ({ before }) => !endsWith('my|x|times').test(before)).length > 0;
   const isAtHome = wording.has(AT_HOME);
+  const known =
+    request.plan && request.memory.equipment?.length !== EQUIPMENT.length
+      ? (request.memory.equipment ?? [])
+      : [];
   const stock: Stock = {
     // "A couple of 5 kg weights" are dumbbells.
-    have: /\d (?:kg|lb) weights\b/.test(whole) ? ['dumbbell'] : [],
+    have: /\d (?:kg|lb) weights\b|\bweights of \d/.test(whole) ? ['dumbbell'] : [],
     lack: [],
     asked: [],
     goesToGym: false,
+    asksForGym: false,
     lacksGym: false,
     isAll: SMALL_GYM_WITH.test(whole),
     isNew: false,
@@ -201,19 +222,34 @@ export function readEquipment(wording: Wording, request: BrainRequest): Equipmen
   for (const listing of readLists(wording)) {
     const place = anyOf(GYM).exec(listing.text)?.[0];
     const items = allMatches(listing.text, PATTERNS) as Equipment[];
-    if (isLacking(listing)) addLacking(listing, items, place, stock);
+    // News of what is already known to be at hand is that it is gone: "the dumbbells are in my ex's garage".
+    const isGone =
+      maxLoadKg === undefined &&
+      items.length > 0 &&
+      items.every((item) => known.includes(item)) &&
+      isNews(listing);
+    if (isGone || isLacking(listing)) addLacking(listing, items, place, stock);
     else if (!hasNothing || !isInPassing(listing)) addAtHand(listing, items, place, stock);
   }
 
   const { have, lack, asked, isAll, isNew, lacksGym } = stock;
   const isFurniture = have.every((item) => item === 'bench' || item === 'rack');
   const rulesOutAll = OWNS_NOTHING.test(whole) || (hasNothing && /\bbut\b/.test(whole));
+  const wantsOnlyBoth =
+    isAll &&
+    /\bbodyweight only|\bonly bodyweight/.test(whole) &&
+    !/\b(?:plus|and|or|with|except|apart)\b/.test(whole);
   return {
     have: equipmentOf(stock, hasNothing),
     lack,
-    adds: have.length > 0 && !hasNothing && !isAll && (isNew || isFurniture),
+    adds: have.length > 0 && !hasNothing && (isFurniture || (isNew && !isAll)),
     awayFromGym: isAtHome || lacksGym,
     maxLoadKg,
-    wantedWithout: asked.filter((item) => rulesOutAll || lack.includes(item)),
+    wantedWithout:
+      stock.asksForGym && lacksGym && have.length === 0
+        ? [...EQUIPMENT]
+        : wantsOnlyBoth
+          ? have
+          : asked.filter((item) => rulesOutAll || lack.includes(item)),
   };
 }

@@ -12,9 +12,9 @@ const FAMILIES: Record<string, string> = {
   overhead: 'overhead(?: work| movements?| lifts?| lifting| stuff| exercises?)?|(?:over|above) my head',
   // Alone, "bench" is the lift unless it stands among other equipment or after "a".
   'bench press': `bench ?press(?:es|ing)?|benching|benched|(?<!\\b(?:an?|no|flat|weight|incline|adjustable|park|have|got|without|my own|the|${KIT})${JOINED} )bench(?!${JOINED} (?:${KIT})\\b)`,
-  jump: 'jump(?:s|ing)?(?! (?:rope|squats?|jacks?|in|into|to|from|back)\\b)|plyos?|plyometrics?|hopping|high impact(?: \\w+)?',
+  jump: '(?<!\\b(?:the|a|big|next) (?=jump\\b))jump(?:s|ing)?(?! (?:rope|squats?|jacks?|in|into|to|from|back)\\b)|plyos?|plyometrics?|hopping|high impact(?: \\w+)?',
   squat: 'squat(?:s|ting)?(?! (?:rack|stand|cage))',
-  lunge: 'lung(?:es?|ing)',
+  lunge: 'lung(?:es?|ing)|(?<=no )lungs',
   deadlift: 'dead ?lift(?:s|ing)?|deads|dead(?= \\d\\d| ##)',
   'push-up': '(?:push|press) ?ups?',
   'pull-up': 'pull ?ups?(?! bar)',

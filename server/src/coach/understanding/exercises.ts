@@ -1,4 +1,4 @@
-import type { MassUnit } from '@athlete/core/units';
+import type { BrainRequest } from '../request';
 import { IMPLEMENTS, termsFor, termsIn } from './exerciseTerms';
 import { readLifts, type StatedLifts } from './lifts';
 import { isTakenBack, isTurnedDown, LINKING, NEGATION, turnsDown, welcomes } from './stance';
@@ -35,11 +35,11 @@ const SWAPS = anyOf(
 const SWAPS_IN = /^(?:out |over )?(?:for|with|to)(?: an?| some| the)?$/;
 const ASKS =
   anyOf(`with|include|including|add|want|more|like|for|do|need|keep|must|(?:built|based|cent\\w+) (?:about|on)|focus|improve|get|first|practi[cs]e|work on|learn|build|
-  make sure|feature|contain|involve|gotta|have to|should|better|enjoy|obsessed|fan|lots|some|plenty|heavy|give|throw|put|increase|stronger|bigger|mainly|mostly|prefer|can|into|start|use|just|only`);
+  wheres?|make sure|feature|contain|involve|gotta|have to|should|better|enjoy|obsessed|fan|lots|some|plenty|heavy|give|throw|put|increase|stronger|bigger|mainly|mostly|prefer|can|into|start|use|just|only`);
 
 // Words after it.
 const REJECTED = startsWith(
-  `${LINKING}(?:not|arent|isnt|dont|doesnt|too hard|hard|boring|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|replacements?|free|ma[kd]es? me|feels? (?:\\w+ )?(?:weird|awkward|wrong|bad|off|uncomfortable))`,
+  `${LINKING}(?:not|arent|isnt|dont|doesnt|too hard|hard|boring|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|replacements?|free|either|ma[kd]es? me|feels? (?:\\w+ )?(?:weird|awkward|wrong|bad|off|uncomfortable))`,
 );
 const ACCEPTED = startsWith(
   `${LINKING}(?:fine|ok|okay|good|great|instead|again|back|yes|in|please|only|included|workout|session|day|plan|program|progression|focus|focused|practice|challenge|based)`,
@@ -52,6 +52,8 @@ const CUES: Cues<Stance> = {
   before: (words) => {
     if (RECALLS.test(words) && !NEGATION.test(words) && !/\baway from/.test(words)) return 'aside';
     if (welcomes(words) || BRINGS_BACK.test(words) || SWAPS_IN.test(words)) return 'include';
+    // "Or lunges" carries on from "no squats".
+    if (/^(?:oh )?(?:n?or|same (?:for|with|goes for))(?: the)?$/.test(words)) return 'avoid';
     const near = words.split(TURNS_TO_ANOTHER).at(-1) ?? '';
     if (turnsDown(near) || SWAPS.test(near) || /(?:thing|\ball) but$/.test(words)) return 'avoid';
     return ASKS.test(words) ? 'include' : undefined;
@@ -69,16 +71,22 @@ const ASKS_FOR_ANOTHER = anyOf(
 );
 const PURSUITS = /cycl|bik|swim|walk|rowing/;
 
-function stanceOf({ text, led, followed, before, after, next }: Listing<Stance>): Stance {
+function stanceOf({ text, led, followed, before, after, next }: Listing<Stance>, isPlanned: boolean): Stance {
   if (led === 'avoid' || followed === 'avoid' || isTakenBack(next) || ASKS_FOR_ANOTHER.test(next))
     return 'avoid';
   // "I walk all week" tells of a habit.
-  if (PURSUITS.test(text) && /\bi(?: already| also)?$/.test(before)) return 'aside';
+  if (
+    PURSUITS.test(text) &&
+    (/\b(?:i(?: already| also)?|at|to and from)$/.test(before) ||
+      /^(?:lessons?|class|practice|club)/.test(after))
+  )
+    return 'aside';
   const stance = led ?? followed;
   if (stance) return stance;
   // A remark on an exercise that is neither a wish nor praise is a complaint: "burpees are the devil".
   const clause = `${lastWords(before, 5)} ${after}`;
-  const isRemark = IS_A_SENTENCE.test(clause) && otherWords(clause).length > 0;
+  // Nor is there any call to ask for what the plan already holds: "yeet the squats".
+  const isRemark = (isPlanned || IS_A_SENTENCE.test(clause)) && otherWords(clause).length > 0;
   if (PURSUITS.test(text))
     return otherWords(clause).length > 0 && !/\b(?:min|days?|x|times)\b/.test(clause) ? 'aside' : 'include';
   const isOwn = /\bmy(?: \w+)?$/.test(before);
@@ -97,7 +105,9 @@ const NO_FLOOR = anyOf(
   'standing (?:\\w+ )?only|(?:only|all|just) standing|standing (?:workout|exercises|routine)',
 );
 
-export function readExercises(wording: Wording, weightUnit: MassUnit): ExerciseReading {
+export function readExercises(wording: Wording, { weightUnit, plan }: BrainRequest): ExerciseReading {
+  const planned = plan?.sessions.slice(0, 7).flatMap(({ exercises = [] }) => exercises) ?? [];
+  const isPlanned = (term: string): boolean => planned.some(({ name }) => name.toLowerCase().includes(term));
   const reading: ExerciseReading = {
     avoid: [],
     include: [],
@@ -110,7 +120,11 @@ export function readExercises(wording: Wording, weightUnit: MassUnit): ExerciseR
   const listings = patterns.length > 0 ? listReader(item, CUES)(wording) : [];
   for (const listing of listings) {
     const terms = termsIn(listing.text, listing.before, listing.after);
-    const stance = stanceOf(listing);
+    // "They all have burpees. Give me one without."
+    const isDropped =
+      listings.length === 1 &&
+      /\bwithout(?: (?:them|those|any))?(?: [,.]|$)/.test(wording.whole.slice(listing.index));
+    const stance = isDropped ? 'avoid' : stanceOf(listing, terms.some(isPlanned));
     reading.named.push(...terms);
     if (stance === 'avoid') reading.avoid.push(...terms);
     else if (stance === 'include')

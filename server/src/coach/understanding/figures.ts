@@ -18,23 +18,24 @@ export interface Figures extends Partial<Record<Kind, number>> {
 export const sessionsIn = ({ days, runs = 0, lifts = 0 }: Figures): number | undefined =>
   days ?? (runs + lifts || undefined);
 
-export const RUN_WORD = anyOf('runs?|running|jogs?|jogging');
+export const RUN_WORD = anyOf('runs?|runnings?|jogs?|jogging');
 const LIFT_WORD = anyOf(
-  'lifts?|lifting|strength|gym|weights?|resistance|full body|bodyweight|dumbbell|kettlebell|upper|lower|split(?! (?:evenly|between|over|across))',
+  'lifts?|lifting|strength|force|musculation|gym|weights?|resistance|full body|bodyweight|dumbbell|kettlebell|upper|lower|split(?! (?:evenly|between|over|across))',
 );
 export const KIND = `(?:easy|long|tempo|interval|free|spare|available|short|quick|hard|good|more|extra|training|workout|running|run|gym|lifting|lift|strength|weights?|
-  full body|cardio|home|total|light|solid|bodyweight|dumbbell|kettlebell|band|upper body|mobility|yoga|hiit|weekly|weekday|weekend|#+)`;
+  full body|cardio|home|total|light|solid|bodyweight|dumbbell|kettlebell|band|upper body|mobility|stretching|yoga|hiit|weekly|weekday|weekend|#+)`;
 const OTHER_UNITS = 'percent|km|mile|min|kg|lb|rest|off|recovery|weeks?|months?|years?|sets|reps|[ap]m';
 const ANY_ADJECTIVE = `(?!(?:${OTHER_UNITS}|and|or|of|on|the|my|for|with|no)\\b)[a-z]+`;
 const SESSIONS = `days?|times|sessions?|workouts?|runs?|jogs?|lifts?|mornings|evenings|afternoons|nights|lunchtimes|walks|visits|slots|outings|
-  trips|classes|seances|circuits|routines|goes|of (?:those|these|the) days|(?<=(?:any|pick) \\d )of|things|blocks|trainings?|x(?! \\d+(?! min|\\d))`;
+  trips|classes|seances|seshes|others|circuits|routines|goes|of (?:those|these|the) days|(?<=(?:any|pick) \\d )of|of (?:my|the) \\d \\w*days?|things|blocks|trainings?|x(?! \\d+(?! min|\\d))`;
 /** What can be counted only beside another count: "2 upper and 2 lower". */
 const IN_A_SUM = `(?<=\\d )(?:(?:of )?(?:strength|lifting|weights|running|cardio|yoga|mobility)|(?<=and \\d )at home|
-  gym|upper|lower|easy|hard|tempo|short|long|weekday)(?= [,./]| and| plus| a week| in| on|$)|
+  gym|upper|lower|easy|hard|tempo|short|long|weekday)(?= [,./]| and| plus| a week| in| on| \\d|$)|
+  (?<=\\d (?:\\w+ ){1,4}and \\d )(?:of|with|for|on)(?= (?:the |my )?#)|
   (?<=(?:and|plus) \\d )(?:morning|evening|night|time)`;
-const COUNT = anyOf(`(?<![.:/\\d])(?:(?:(?<!\\d )x |(?=\\d ###(?: [,.]| and| a week|$)))(\\d)(?! x)|
-  (\\d\\d?)(?:(?:-|/| to | or | , maybe | maybe |(?<=between \\d) and )(\\d))?(?: x)?(?:(?: ${KIND}){0,3}| ${ANY_ADJECTIVE}(?= days| sessions| workouts| runs))[ ]
-  (?:${SESSIONS}|(?!${OTHER_UNITS})[a-z]+(?= a week)|(?=a week\\b|weekly\\b)|${IN_A_SUM}))(?: ?(?:a week|weekly))?`);
+const COUNT = anyOf(`(?<![.:/\\d])(?:(?:(?<!\\d )x |(?=\\d ###(?: [,.]| and| a week| \\d|$)))(\\d)(?! x)|
+  (\\d\\d?)(?:(?:-|/| to | or | , maybe | maybe |(?<=between \\d) and )(\\d))?(?: x)?(?:(?: ${KIND}){0,3}|(?: ${ANY_ADJECTIVE}| #+){1,2}(?= days| sessions| workouts| runs))[ ]
+  (?:${SESSIONS}|(?:${ANY_ADJECTIVE} ){0,2}(?!${OTHER_UNITS})[a-z]+(?= a week)|(?=a week\\b|weekly\\b)|${IN_A_SUM}))(?: ?(?:a week|weekly))?`);
 /** A figure with no unit, where it ends a thought: "I can commit to four", "3 is plenty". */
 const LONE_FIGURE = anyOf(
   `(?<![.:/-])([1-7])(?= [,.]|$| (?:is|would|should|will|sounds|seems|feels|works|max|tops|please|instead|then|now|from now|after all|this week|
@@ -47,10 +48,10 @@ const NOT_A_FIGURE = endsWith(
 const LEADS_TO_ONE = endsWith('make (?:it|that)|(?:down|it|drop|cut) to|(?:only|just) (?:do|manage)');
 
 const NOT_A_COUNT_BEFORE = endsWith(
-  `in|missed|skipped|last|past|next|after|within|did|done|took|every|been|for the first|is the|give (?:it|them)|(?:alone|off|rest|away|sore|it|them) for|tried(?: \\w+)?`,
+  `(?<!(?:chuck|throw|squeeze|fit|slot|put|add|work|mix|get|pencil|factor) )in|missed|skipped|last|past|next|after|within|did|done|took|every|been|for the first|is the|give them|(?:alone|off|rest|away|sore|it|them) for|tried(?: \\w+)?`,
 );
 const NOT_A_COUNT_AFTER = startsWith(
-  'ago|off|on \\d|in a row|straight|away|before(?! work| school| breakfast)|after(?! work| school)|later|rest|of rest|a day|a month|the \\w+s|as|id|i would|i will|maybe',
+  'ago|off|on \\d|in a row|straight|away|before(?! work| school| breakfast)|after(?! work| school)|later|rest|of rest|a day|per day|each(?= a week|$)|a month|the \\w+s|as (?:much|many|fast|often|long)|id|i would|i will|maybe',
 );
 
 // What a count is doing in its sentence. Only where none is wished for does a habit stand in.
@@ -81,7 +82,7 @@ export function kindOf({ original: text, before, after }: Mention, kindsFollow: 
     const [runs, lifts] = [RUN_WORD.test(words), LIFT_WORD.test(words)];
     return runs === lifts ? undefined : runs ? 'runs' : 'lifts';
   };
-  const leading = lastWords(before.split(/\d (?:x|days?|times)|\bweek\b/).at(-1) ?? '', 4);
+  const leading = lastWords(before.split(/\d (?:x|days?|times|runs?)|\bweek\b/).at(-1) ?? '', 4);
   const trailing = /^(?:of |in the |at the |for |split )?\w+/.exec(after)?.[0] ?? '';
   if (kindsFollow || text.length === 1) return kindIn(text) ?? kindIn(trailing) ?? 'days';
   if (RUN_WORD.test(leading) && LIFT_WORD.test(leading)) return kindIn(text) ?? 'days';
@@ -90,12 +91,16 @@ export function kindOf({ original: text, before, after }: Mention, kindsFollow: 
 
 function isCount({ text, original, before, after }: Mention, isAlone: boolean): boolean {
   const isWeekly = /week(?:ly)?$/.test(text);
-  if (NOT_A_COUNT_AFTER.test(after) && !isWeekly) return false;
+  if (
+    (NOT_A_COUNT_AFTER.test(after) && !isWeekly) ||
+    (text.startsWith('1 ') && /\b(?:any|each|every)$/.test(before))
+  )
+    return false;
   if (NOT_A_COUNT_BEFORE.test(before) && !(isWeekly && /\b(?:in|did|done|been|it)$/.test(before)))
     return false;
   // "1 run" asks for a workout, unless it is listed with more.
   const isOneSession =
-    isAlone && /^1 (?:(?!.*gym).*(?:workout|session)|(?:long |tempo )?run|x$)/.test(original);
+    isAlone && /^1 (?:.*workout|(?!.*gym).*(?:session|training$)|(?:long |tempo )?run|x$)/.test(original);
   const figure = parseInt(text.replace('x ', ''));
   return isWeekly ? figure <= 14 : figure <= 7 && !isOneSession;
 }
@@ -130,7 +135,14 @@ function addUp(counts: Mention[], kinds: Kind[]): Figures {
   counts.forEach((count, place) => {
     const { text, before, after, groups } = count;
     const figure = Number(groups[0] ?? groups[1]);
-    const kind = kinds[place] ?? 'days';
+    // Beside runs, plain sessions are the other kind.
+    const isOtherWork =
+      previous === 'runs' &&
+      /\b(?:sessions?|workouts?|days?|of|with)\b/.test(text) &&
+      !QUALIFIED.test(text) &&
+      continuesList(count);
+    const named = kinds[place] ?? 'days';
+    const kind = named === 'days' && isOtherWork ? 'lifts' : named;
     figures.extra ||= /\b(?:more|extra)\b/.test(text) || COMES_ON_TOP.after.test(after);
     if (previous && kind === 'days' && ALL_THERE_IS.test(before) && INSISTS.test(counts[0]?.before ?? '')) {
       figures.mostDays = figure;

@@ -8,7 +8,7 @@ export type StatedLifts = NonNullable<CoachMemory['lifts']>;
 
 const LOAD = `(${NUMBER})(?: (kg|lb))?`;
 const SETS_THEN_LOAD = anyOf(`\\d+ (?:x|sets of) (\\d+)(?: reps)?(?: \\w+){0,3}? (?:at|with) ${LOAD}`);
-const REPS_THEN_LOAD = anyOf(`(\\d+) reps?(?: \\w+){0,3}? (?:at|with|of) ${LOAD}`);
+const REPS_THEN_LOAD = anyOf(`(\\d+)(?: reps?(?: \\w+){0,3}?|(?<=set of \\d+)) (?:at|with|of) ${LOAD}`);
 const LOAD_THEN_REPS = anyOf(
   `(?<![.\\d])(?=\\d\\d|\\d (?:kg|lb))${LOAD}(?: [a-z]+){0,2}? (?:x|for|times|by) (?:\\d (?:x|sets of) )?(\\d\\d?)(?! (?:min|weeks?|days?|months?))`,
 );

@@ -5,6 +5,9 @@ import { anyOf, endsWith, NUMBER, startsWith, type Wording } from './wording';
 
 const WEIGHT = anyOf(`(?:\\d+(?:-| to | and | , ))?(${NUMBER}) (kg|lb)`);
 const HAND_WEIGHT = anyOf('dumbbell|kettlebell|bells|weights|ball|plates|adjustables?');
+const OF_THOSE = anyOf(
+  '(?<=\\b(?:they (?:only )?(?:max out at|go (?:up )?to|stop at)|its an?|(?:got|have) (?:the|a pair of)) )(\\d+)(?: s)?(?= [,.]|$)',
+);
 const BODY_WEIGHT = {
   before: endsWith(
     '(?:lose|drop|gain|weigh|weight|shed|lost|im|am|cut|currently|get to|down to|\\d+ cm|male|female)(?: about| like| is| ,)*',
@@ -31,6 +34,14 @@ export function readMaxLoad(wording: Wording, { weightUnit, memory }: BrainReque
       ),
     )
     .map(({ groups: [upTo, pair] }) => Number(upTo ?? pair) * KILOGRAMS_PER[weightUnit]);
-  const loads = [...stated, ...bare];
+  // After a plan with hand weights: "they only go up to 15".
+  const hasHandWeights =
+    memory.equipment?.length !== undefined &&
+    memory.equipment.length < 5 &&
+    /dumbbell|kettlebell/.test(memory.equipment.join());
+  const recalled = hasHandWeights
+    ? wording.take(OF_THOSE).map(({ groups }) => Number(groups[0]) * KILOGRAMS_PER[weightUnit])
+    : [];
+  const loads = [...stated, ...bare, ...recalled];
   return loads.length > 0 ? Math.max(...loads) : undefined;
 }

@@ -17,7 +17,7 @@ export interface TimeReading {
 const MINUTES = anyOf('(?:\\d+(?:-| to | or | and | min to | min or ))?(\\d+)(?: ish| or so)? min');
 const OTHER_TIME_BEFORE =
   endsWith(`(?:slept|sleep|sleeping|sit|sitting|commute|drive|drove|flew|instead of|rather than|not|
-  from|cant (?:do|manage|spare)|rest|i (?:already |also )?(?:walk|cycle|stand)|live|(?<!before |after )work|working|took|not going to do|(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in)(?: for| only| about| like| just| maybe| under| barely| is| was)*`);
+  from|cant (?:do|manage|spare)|rest|i (?:already |also )?(?:walk|cycle|stand)|live|(?<!before |after )work|working|took|not going to do|finish\\w* (?:\\w+ ){0,3}with|(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in)(?: for| only| about| like| just| maybe| under| barely| is| was)*`);
 const OTHER_TIME_AFTER = startsWith(
   '(?:of )?(?:sleep|rest)|shifts?|flight|drive|commute|away|from (?:the|my|home|work)|rests?|warm ?up included|each way|chunks|to shower|later|relay|ago|days\\b|day at work|is too|are too|was too|is way|non ?stop|without stopping|straight',
 );
@@ -46,7 +46,12 @@ const SHORTER =
 const SCALES: [RegExp, number][] = [
   [anyOf('half (?:the (?:time|length)|as long|that|of that)|halve the (?:time|length)'), 0.5],
   [SHORTER, 0.7],
-  [anyOf('(?:it|them|sessions?|workouts?|bit) longer|longer (?:sessions|workouts)|too short|more time'), 1.3],
+  [
+    anyOf(
+      '(?:it|them|sessions?|workouts?|bit) longer|longer (?:sessions|workouts)|too short|more time(?!.*\\bdays)',
+    ),
+    1.3,
+  ],
 ];
 
 const isSessionTime = ({ before, after }: Mention): boolean =>
@@ -76,11 +81,37 @@ function roleOf(
   return isLeast && !isAlone ? 'leastMinutes' : 'minutes';
 }
 
-/** "A 45 minute workout, but I only have 20 minutes" insists on both. */
-const insistsOnBoth = (first: Mention, second: Mention): boolean =>
-  /^(?:\w+ )?(?:workout|session|run)\b/.test(first.after) &&
-  !/\b(?:usual\w*|normal\w*|was|my|the|that)\b/.test(first.before) &&
-  /\b(?:only (?:have|got)|that (?:\w+ ){0,4}(?:than|under|in))$/.test(second.before);
+const CAPS = endsWith(
+  'only (?:have|got)|that (?:\\w+ ){0,4}(?:than|under|in)|(?:done|finished|over) (?:in|within)',
+);
+const HOLDS = endsWith('(?:with|has|including|includes?|containing|lasts|lasting|takes)(?: an?)?');
+
+/** "A 45 minute workout, but I only have 20 minutes" insists on both, and so does one "with an hour's run in it". */
+function insistsOnBoth(first: Mention, second: Mention): boolean {
+  const namesTheSession =
+    /^(?:\w+ ){0,2}(?:workout|session|run)\b/.test(first.after) &&
+    !/\b(?:usual\w*|normal\w*|was|my|the|that)\b/.test(first.before);
+  return (
+    namesTheSession && (Number(second.groups[0]) < Number(first.groups[0]) ? CAPS : HOLDS).test(second.before)
+  );
+}
+
+/** "I have a call in 12 minutes". */
+const UNTIL_SOMETHING = anyOf(
+  '(?<=\\b(?:dinners?|meeting|train|bus|class|call|leaves?|starts?)(?: is)? in )([1-9]\\d|[5-9]) min',
+);
+const TIME_OF_DAY = anyOf(
+  '(\\d\\d?)[:.]([0-5]\\d)(?: [ap]m)?|(?<=(?:between|from) )(\\d\\d?)(?: [ap]m)?(?= (?:and|to|until) \\d\\d?:)',
+);
+
+/** The minutes between two times of day: "from 6:10 to 6:50". */
+function readWindow(wording: Wording): number | undefined {
+  const [start, end, ...others] = wording
+    .find(TIME_OF_DAY)
+    .map(({ groups: [hour, minute = 0, wholeHour] }) => Number(hour ?? wholeHour) * 60 + Number(minute));
+  const minutes = start !== undefined && end !== undefined && others.length === 0 ? end - start : 0;
+  return minutes >= 10 && minutes <= 120 ? minutes : undefined;
+}
 
 /** How long a session may last. Race times have been taken by now. */
 export function readTime(wording: Wording): TimeReading {
@@ -99,7 +130,10 @@ export function readTime(wording: Wording): TimeReading {
     else reading[role] = minutes;
   }
   const [first, second] = lengths;
-  if (first && second && insistsOnBoth(first, second)) reading.leastMinutes = Number(first.groups[0]);
+  if (first && second && insistsOnBoth(first, second)) {
+    const both = [Number(first.groups[0]), Number(second.groups[0])];
+    return { minutes: Math.min(...both), leastMinutes: Math.max(...both) };
+  }
   if (reading.weekendMinutes && reading.minutes) {
     // These day names only said when each length applies.
     wording.take(anyOf(`weekday|weekend|${DAY}`), ({ before, after }) =>
@@ -117,6 +151,10 @@ export function readTime(wording: Wording): TimeReading {
     )
     .at(-1);
   if (bare) reading.minutes = Number(bare.groups[0]);
-  else if (!first) reading.scale = SCALES.find(([pattern]) => wording.has(pattern))?.[1];
+  else if (!first) {
+    reading.minutes =
+      readWindow(wording) ?? (Number(wording.take(UNTIL_SOMETHING)[0]?.groups[0]) || undefined);
+    reading.scale = SCALES.find(([pattern]) => wording.has(pattern))?.[1];
+  }
   return reading;
 }

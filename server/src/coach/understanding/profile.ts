@@ -1,5 +1,6 @@
 import type { CoachMemory, RunKind } from '@athlete/core/api/coachPlan';
 import { isAside, isInPassing } from './asides';
+import { DAY } from './normalise';
 import { isTurnedDown, NEGATION, welcomes } from './stance';
 import { anyOf, endsWith, firstMatch, lastWords, NUMBER, Wording } from './wording';
 
@@ -10,9 +11,9 @@ const LEVELS: Named<'level'> = {
     'intermediate|(?:not|no) (?:a |an |exactly a )?(?:total |complete )?(?:beginner|newbie|novice|new to)|some experience|(?:fairly|reasonably|pretty) fit|decent shape',
   ),
   beginner:
-    anyOf(`beginners?|debutants?|newb|newbie|noob|novice|rookie|(?:new|brand new) (?:to|at|in (?:running|lifting|the gym|gym|sport))|im new|couch|(?:just|only) (?:starting|started|getting started|began)|
-    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|complete (?:amateur|potato)|day 1 for me|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
-    never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|done (?:any|this|sport)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
+    anyOf(`beginners?|debutants?|principiante?|never i \\w+ (?:gym|sport)|newb|newbie|noob|novice|rookie|(?:new|brand new) (?:to|at|in (?:running|lifting|the gym|gym|sport))|(?:im|am) (?:\\w+ )?new|couch|(?:just|only) (?:starting|started|getting started|began)|
+    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|first (?:time|workout|session|gym visit) ever|first ever (?:time|workout|session)|first time (?:\\w+ ){0,3}gym|complete (?:amateur|potato)|day 1 for me|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
+    never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|(?:done|did|made|played) (?:any|this|sports?|exercise|gym)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
     (?:havent|not|done nothing) (?:\\w+ ){0,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working)|
     (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|do 0 (?:running|exercise)|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
   advanced: anyOf('advanced|experienced|seasoned|competitive|elite|veteran|very fit'),
@@ -32,7 +33,7 @@ const GOALS: Named<'goal'> = {
     'general (?:fitness|health)|get (?:fit|fitter|in shape|healthy|active)|(?:stay|keep) (?:fit|active|healthy|in shape)|overall fitness|all round|back in(?:to)? shape',
   ),
   running: anyOf(
-    'endurance|stamina|run (?:faster|further|farther|longer)|aerobic base|base building|build (?:a |my )?base',
+    'endurance|stamina|run (?:faster|further|farther|longer)(?! than)|aerobic base|base building|build (?:a |my )?base',
   ),
 };
 
@@ -56,16 +57,18 @@ const RUN_KINDS: Partial<Record<RunKind, RegExp>> = {
 
 const ACTIVITIES = {
   run: anyOf(
-    '(?<!long |school |nursery |coffee |beer |dry )runs?(?! down| (?:an?|my own|the) (?:\\w+ )?(?:business|company|shop|bakery|cafe|pub|team|farm|charity|household|restaurant)| errands| out)|running(?! (?:on (?:empty|fumes)|late|out|low)\\b)|runner|jogs?|treadmill|mileage',
+    '(?<!long |school |nursery |coffee |beer |dry )runs?(?! down|(?<=the run) of |(?<=should run|must run|to run) (?:longer than|over) #| (?:an?|my own|the) (?:\\w+ )?(?:business|company|shop|bakery|cafe|pub|team|farm|charity|household|restaurant)| errands| out)|running(?! (?:on (?:empty|fumes)|late|out|low)\\b)|runner|jogs?|trot|plod|treadmill|mileage',
   ),
   lift: anyOf(
     'lift|lifts|lifting|lifter|strength|weights|weight training|weightlifting|resistance training|powerlifting|bodybuilding|(?<=(?:day|gym|#) )split(?! over| across| between| into)',
   ),
   cardio: anyOf('cardio|conditioning|cross train(?:ing)?|aerobic(?! base)'),
   mobility: anyOf(
-    '(?<!at a |home )stretch(?! to\\b| it to)|stretchy|stretches|stretching|mobility|yoga|flexibility|(?:more|get|be) flexible|cool ?down|(?<!(?:is|was|like|its|thats) (?:just )?a )warm ?up|loosen|foam roll\\w*|limber|active recovery',
+    '(?<!at a |home |is a |bit of a )stretch(?!(?: it)? to (?:an? |\\d|#))|stretchy|stretches|stretching|mobility|yoga|flexibility|(?:more|get|be) flexible|cool ?down|(?<!(?:is|was|like|its|thats) (?:just )?a )warm ?up|loosen|unwind|unkink|unstiffen|open up|bendy?|foam roll\\w*|limber|active recovery',
   ),
-  circuit: anyOf('hiit|circuits?|tabata|metcon|amrap|emom|bootcamp|crossfit|sweaty?|finisher'),
+  circuit: anyOf(
+    'hiit|circuits?|tabata|metcon|amrap|emom|bootcamp|crossfit|(?<!broke a |break a |breaking a )sweaty?|finisher',
+  ),
 };
 export type Activity = keyof typeof ACTIVITIES;
 
@@ -90,8 +93,9 @@ const YEARS_TRAINED = anyOf(
   `(?:lifting|running|training|lifted|trained)(?: \\w+){0,3}? (${NUMBER}|a) years?|(${NUMBER}) years? (?:of )?(?:lifting|running|training|experience)`,
 );
 
+const AT_WORK = anyOf('i work|job|warehouse|boxes|patients|all day|for a living');
 const TAKES_UP = anyOf(
-  'i|some|also|plus|more|into|new to|for|days?|week|weekly|x|times|min|been|beginner|me|again|back|get|do|try',
+  'i|some|also|plus|more|into|new to|for|days?|week|weekly|x|times|min|been|beginner|me|us|again|back|get|do|try',
 );
 
 /** The first name whose pattern is found outside a story. */
@@ -145,7 +149,7 @@ export function readProfile(wording: Wording, hasPlan: boolean): ProfileReading 
       if (
         activity !== 'run' &&
         activity !== 'lift' &&
-        /\b(?:i|we) (?:already |also )?(?:do|have|teach|take|go)\b/.test(before) &&
+        /\b(?:i|we) (?:already |also )?(?:do|have|teach|take|go to)(?: [\w ]+ and)?(?: \w+)?$/.test(before) &&
         !/\b(?:can|could|may)\b/.test(before)
       )
         continue;
@@ -155,7 +159,7 @@ export function readProfile(wording: Wording, hasPlan: boolean): ProfileReading 
         NEGATION.test(`${before} ${after}`);
       if (
         isAside(before) ||
-        (isInPassing(mention) && !isTakenUp && (hasPlan || activity === 'run' || activity === 'lift'))
+        (isInPassing(mention) && !isTakenUp && (hasPlan || AT_WORK.test(`${before} ${after}`)))
       )
         continue;
       const isRefused =
@@ -164,7 +168,7 @@ export function readProfile(wording: Wording, hasPlan: boolean): ProfileReading 
           `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of|interested in|keen on|bothered about|need|be|make me|much|of|for|have|a))*(?: \\w+(?: ,)? n?or)?`,
         ).test(before);
       const isOutright = isRefused
-        ? OUTRIGHT.test(after) && !endsWith('never|havent|lose').test(before)
+        ? OUTRIGHT.test(after) && !new RegExp(DAY).test(before) && !endsWith('never|havent|lose').test(before)
         : /^(?:is|isnt|bores|sucks)\b/.test(after) && isTurnedDown(after) && !/day|weekend/.test(after);
       if (isOutright) reading.unwanted.push(activity);
       else if (isRefused && !/\bnever\b/.test(before)) continue;

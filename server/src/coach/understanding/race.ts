@@ -1,6 +1,7 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
+import { EFFORT_DISTANCES_M } from '@athlete/core/api/runs';
 import type { BrainRequest } from '../request';
-import { isAside, isInPassing } from './asides';
+import { ABOUT_OTHERS, isAside, isInPassing } from './asides';
 import { daysIn, PERIOD } from './dates';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
 import { readDate, type DateReading } from './raceDates';
@@ -33,10 +34,12 @@ export interface RaceReading {
 
 const RACE_WORD = anyOf('race|event|racing|time trial|fun run');
 const NO_RACE =
-  anyOf(`no (?:\\w+ )?(?:races?|events?)|no (?:more )?marathons?|not (?:racing|(?:training|signed up) for (?:a|an|any)\\w*(?: race)?)|
+  anyOf(`no (?:\\w+ )?(?:races?|events?)|no (?:more )?marathons?|(?:decided|going) (?:not to|against) (?:race|racing|(?:do|run|doing|running) (?:it|the \\w+))|(?:wont|dont want to|not going to|no longer) (?:be )?(?:race|racing|(?:do|run|doing|running) (?:it|the race))|(?:pulled|pulling|dropped|dropping|backed) out(?= [,.]|$)|
+  not (?:racing|(?:entering|doing|running) any \\w+|(?:training|signed up) for (?:a|an|any)\\w*(?: race)?)|
   nothing (?:on the calendar|booked|planned|coming up)(?: race wise)?|(?:dont|havent) (?:have|got) (?:a|any) (?:races?|events?)|
   (?:didnt|couldnt) get (?:a place|in\\b)|(?:race|marathon|half|km|event)s? (?:is |was |got |has been |been )?(?:cancell?ed|off|called off)|
-  (?:forget|cancel|drop|dropping|scrap|skip|skipping|not doing|not running|pulled out of|pulling out of|dropped out of|withdrawn from|withdrew from|deferred|no longer doing|bailing on)(?: about)? (?:the|my) (?:race|${DISTANCE})`);
+  (?:cancell?ed|called off) it|deferr(?:ing|ed)|postponed to next year|sold my (?:bib|entry|place)|(?:cant|wont be able to) (?:make|do|run) the race|
+  (?:forget|remove|delete|take out|cancel|drop|dropping|scrap|skip|skipping|not doing|not running|pulled out of|pulling out of|dropped out of|withdrawn from|withdrew from|deferred|no longer doing|bailing on)(?: about)? (?:the|my) (?:race|${DISTANCE})`);
 const NO_GOAL = anyOf(
   '(?:forget|drop|scrap|no|without)(?: about)?(?: the| a| my)? (?:time )?(?:goal|target)|just (?:want to )?(?:finish|get round)',
 );
@@ -46,7 +49,9 @@ const RACE_SHIFT = anyOf(
 const CORRECTS_DATE = anyOf(
   'date|moved|its|actually|sorry|meant|postponed|make it|pushed|instead|signed up|entered|changed|now on|rescheduled',
 );
-const NEAR_RACE_DAY = endsWith(`(?:${DISTANCE}|race|event)(?: ,)?(?: which)?(?: is| was| coming up)?`);
+const NEAR_RACE_DAY = endsWith(
+  `(?:${DISTANCE}|race|event)(?: ,)?(?: which)?(?: is| was| coming up| took place| happened)?`,
+);
 
 const LEADS_ELSEWHERE =
   endsWith(`(?:no|not|instead of|rather than|(?<!out |away |weeks |days |months )from|after|ran|did|done|finished|since|raced|used to \\w+|not (?:\\w+ ){1,2}for|tune up)(?: an?| the| my)?(?: \\d| last| first)?|
@@ -73,20 +78,52 @@ const namesOneRun = ({ text, before, after }: Mention): boolean =>
   !LEADS_ELSEWHERE.test(before) &&
   (endsWith(RUN_KIND).test(before) || startsWith(`(?:${RUN_KIND})(?! pace)`).test(after));
 
+const DOES_IT = anyOf(
+  `(?:im|i am|i will be|to be) (?:doing|running) (?:it|the same|this)|ive (?:entered|signed up)`,
+);
 const isDated = ({ after, next }: Mention): number => Number(IS_DATED.test(after || next));
 const NAMES_A_TIME = anyOf(
-  `${MONTH}|\\d+[/-]\\d+|weeks|months?|easter|spring|summer|autumn|fall|(?:this|next) \\w+day`,
+  `${MONTH}|\\d+[/-]\\d+|weeks|months?|\\d\\d+ days|easter|spring|summer|autumn|fall|(?:this|next) \\w+day`,
 );
+
+/** `hasTime` says that the message names a date or a wait, which is seldom for nothing. */
+function mayBeTheRace(distance: Mention, hasTime: boolean): boolean {
+  const { before, after } = distance;
+  if (FOLLOWS_ELSEWHERE.test(after) || OTHER_SPORT.test(`${lastWords(before, 2)} ${after.split(' ')[0]}`))
+    return false;
+  // "Count back from my half on 12 December".
+  if (IS_DATED.test(after)) return !LEADS_ELSEWHERE.test(before) || /\bfrom (?:my|the)$/.test(before);
+  if (
+    LEADS_ELSEWHERE.test(before) ||
+    isAside(before) ||
+    /^(?:from (?:the|my|home|here|work|town)|each way|to work|to the)\b/.test(after)
+  )
+    return false;
+  return hasTime || !isInPassing(distance);
+}
+
+const SUB = anyOf(
+  '(?:sub|goal(?: time)?(?: is| of)?|target(?: is)?) (\\d\\d?)(?::(\\d\\d))?(?! (?:min|km|mile|kg|lb|days|runs|sessions|x|times|#))',
+);
+
+/** Runners name a race by its time alone: "sub 3 on 26 September" can only be a marathon. */
+function impliedDistance(wording: Wording): number | undefined {
+  const [, whole, part = 0] = (wording.has(anyOf(MONTH)) && SUB.exec(wording.unread)) || [];
+  const figure = Number(whole) + Number(part) / 60;
+  if (figure >= 2.4 && figure <= 5.5) return EFFORT_DISTANCES_M.marathon;
+  if (figure >= 1.2 && figure < 2.4) return EFFORT_DISTANCES_M.half;
+  return figure >= 16 && figure <= 30 ? 5_000 : figure >= 38 && figure <= 60 ? 10_000 : undefined;
+}
 
 const FROM_TO = anyOf(`(?:from|my) (?:about )?(${TIME}) (?:down )?to (?:about |under |sub )?(${TIME})`);
 const STANDING = anyOf(`(?:${ACHIEVEMENT})(?: (?:is|was|of|at|a|about|in|time|it|run|running|,))* (${TIME})`);
 const FIRM_GOAL =
-  'sub|under|below|break|breaking|beat|crack|goal|objective|ambition|target|targeting|aim|aiming|hoping|shooting|finish|down to|chasing|inside|in less than|(?:faster|quicker|better) than|time(?= (?:of |is |about )*\\d)|(?:trying|looking) for|dream|(?:happy|thrilled|pleased|delighted) with|(?:need|going for|go for)(?! \\d\\b(?![:.]\\d))|bq|qualify|dip under';
+  'sub|under|below|break|breaking|beat|crack|goal|objective|ambition|target|targeting|aim|aiming|hoping|shooting|finish|down to|chasing|inside|in less than|(?:faster|quicker|better) than|time(?= (?:of |is |about )*\\d)|(?:trying|looking) for|dream|(?:happy|thrilled|pleased|delighted|chuffed|stoked|content|satisfied|buzzing|ecstatic|over the moon) with|(?:need|going for|go for)(?! \\d\\b(?![:.]\\d))|qualify|dip under';
 const GOAL = anyOf(`(?:(${FIRM_GOAL})(?: (?:time|is|of|for|a|to|in|about|go|run|do|it|,))* )?(${TIME})`);
 const FOLLOWS_GOAL = startsWith(
   `${DISTANCE}|or bust|goal|finish|target|is the|is my|would (?:be|make|do)|flat|or (?:better|faster|quicker|under)`,
 );
-const LEADS_TO_GOAL = endsWith(`(?:${DISTANCE}|it) in(?: about)?`);
+const LEADS_TO_GOAL = endsWith(`(?:${DISTANCE}|it) in(?: about)?|(?:${MONTH}|\\d\\w*) in`);
 const LEADS_TO_LENGTH = endsWith(
   '(?:sessions?|runs|long run|workouts?|weekend|weekday|(?:keep|cap) \\w+(?: \\w+)?|each|have|got|spare|nothing|max|up to)(?: (?:of|can|be|up|to|over|about|under|max|at|for))*',
 );
@@ -100,7 +137,10 @@ function isNoSessionLength(time: string, distanceM: number): boolean {
 function readTimes(wording: Wording, distanceM: number): { goalSec?: number; resultSec?: number } {
   const seconds = (text = ''): number | undefined => secondsOf(text, distanceM);
   const isRaceTime = (text: string | undefined, { before, after }: Mention): boolean =>
-    seconds(text) !== undefined && !SESSION_LENGTH.test(after) && !LEADS_TO_LENGTH.test(before);
+    seconds(text) !== undefined &&
+    !(ABOUT_OTHERS.test(before) && isAside(before)) &&
+    !SESSION_LENGTH.test(after) &&
+    !LEADS_TO_LENGTH.test(before);
 
   const [change] = wording.take(
     FROM_TO,
@@ -136,7 +176,12 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
 /** The race and its goal. What describes the athlete's own running has been taken by now. */
 export function readRace(wording: Wording, request: BrainRequest, running: RunningReading): RaceReading {
   const known = request.memory.race;
-  const cancelled = wording.take(NO_RACE).length > 0;
+  const cancelled =
+    wording.take(
+      NO_RACE,
+      ({ before }) =>
+        !/\b(?:colleague|friend|mate|sister|brother|wife|husband|partner)s?(?: has)?$/.test(before),
+    ).length > 0;
   const distances = wording.take(anyOf(DISTANCE));
   const long = distances.find(({ after }) => after.startsWith('long run'));
   const isTooLong = long !== undefined && metresOf(long.text) > (running.maxRunM ?? Infinity);
@@ -145,15 +190,20 @@ export function readRace(wording: Wording, request: BrainRequest, running: Runni
   const oneRun = distances.find(
     (distance) => namesOneRun(distance) || (editsRun && /^\d/.test(distance.text)),
   );
-  if (oneRun && !wording.has(ASKS_FOR_WEEKS))
+  if (oneRun && !wording.has(ASKS_FOR_WEEKS) && !IS_DATED.test(oneRun.after))
     return { race: { cancelled, named: false }, runM: metresOf(oneRun.text) };
+  const isOnlyOne = distances.length === 1 && DOES_IT.test(wording.whole);
   // Of several distances, one with a date, or else the longest, is the one that is still ahead.
-  const [mention] = distances
-    .filter(({ before, after }) => !LEADS_ELSEWHERE.test(before) && !FOLLOWS_ELSEWHERE.test(after))
-    .filter(({ before, after }) => !OTHER_SPORT.test(`${lastWords(before, 2)} ${after.split(' ')[0]}`))
-    .filter(({ before, after }) => !isAside(before) || IS_DATED.test(after))
-    .filter((distance) => NAMES_A_TIME.test(wording.unread) || !isInPassing(distance))
-    .filter(() => !cancelled || known !== undefined)
+  const [mention] = (cancelled && !known ? [] : distances)
+    .filter(
+      (distance) =>
+        isOnlyOne ||
+        mayBeTheRace(
+          distance,
+          NAMES_A_TIME.test(wording.unread) ||
+            (known !== undefined && /\bto (?:the|a)$/.test(distance.before)),
+        ),
+    )
     .sort((one, other) => isDated(other) - isDated(one) || metresOf(other.text) - metresOf(one.text));
   // "Gym session, I race on Sunday" asks for the session.
   const asksForSession = !mention && !known && wording.has(ONE_SESSION_NOW);
@@ -162,10 +212,12 @@ export function readRace(wording: Wording, request: BrainRequest, running: Runni
   const race: RaceWish = { cancelled, named, isTooLong, distanceM: mention && metresOf(mention.text) };
 
   const isOneRun = mention && (ONE_RUN_NOW.test(wording.whole) || /^(?:run|jog)\b/.test(mention.after));
-  if (isOneRun && !IS_DATED.test(mention.after) && !BUILDS_UP.test(`${wording.unread} ${mention.text}`))
+  if (isOneRun && !NAMES_A_TIME.test(wording.unread) && !BUILDS_UP.test(`${wording.unread} ${mention.text}`))
     return { race: { cancelled, named }, runM: race.distanceM };
 
-  const distanceM = race.distanceM ?? known?.distanceM ?? running.recentResult?.distanceM;
+  const distanceM =
+    race.distanceM ?? known?.distanceM ?? running.recentResult?.distanceM ?? impliedDistance(wording);
+  if (!race.distanceM && !known && !running.recentResult) race.distanceM = distanceM;
   const { goalSec, resultSec } = distanceM ? readTimes(wording, distanceM) : {};
   race.dropsGoal = !goalSec && known !== undefined && wording.has(NO_GOAL);
   if (goalSec) Object.assign(race, { goalSec, distanceM });
@@ -176,7 +228,7 @@ export function readRace(wording: Wording, request: BrainRequest, running: Runni
 
   const correctsDate =
     known !== undefined &&
-    (wording.has(CORRECTS_DATE) || (otherWords(wording.unread).length <= 1 && wording.has(anyOf(MONTH))));
+    (wording.has(CORRECTS_DATE) || (otherWords(wording.unread).length <= 2 && wording.has(anyOf(MONTH))));
   const shiftsDate = known !== undefined && wording.has(RACE_SHIFT);
   if (!named && !race.distanceM && !correctsDate && !shiftsDate) return { race, result };
   const [shift] = wording.take(RACE_SHIFT);

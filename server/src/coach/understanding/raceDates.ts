@@ -16,7 +16,7 @@ const CALENDAR_DATE = anyOf(`(?:${DAY} (?:, )?)?(?:the )?(
   \\d{4}[-/]\\d\\d?[-/]\\d\\d?|\\d\\d?[./-]\\d\\d?[./-]\\d{2,4}|\\d\\d?/\\d\\d?(?![/\\d]| (?:days|x|times|runs|min|split))|
   (?:${MONTH} (?:the )?${DAY_OF_MONTH}|${DAY_OF_MONTH} (?:of )?${MONTH})(?:(?: ,)? 20\\d\\d)?)`);
 const VAGUE_MONTH = anyOf(
-  `(in|by|for|this|next|early|mid|late|end of|start of|beginning of|middle of) (${MONTH})(?: (20\\d\\d))?`,
+  `(in|by|for|this|next|early|mid|late|end of|last day of|start of|beginning of|middle of) (${MONTH})(?: (20\\d\\d))?`,
 );
 const PLACES = [['last'], ['first', '1st'], ['second', '2nd'], ['third', '3rd'], ['fourth', '4th']];
 const NTH_WEEKDAY = anyOf(`(${PLACES.flat().join('|')}) (${DAY}|weekend|week) (?:in|of) (${MONTH})`);
@@ -44,7 +44,9 @@ const COUNTDOWN = [
   ),
 ];
 const NEAR_DAY = anyOf(`(this|next|on|is|by) (?:coming )?(${DAY}|weekend|month|week)|(tomorrow)`);
-const JUST_PASSED = anyOf(`yesterday|last (?:week|weekend|month|${DAY})`);
+const JUST_PASSED = anyOf(
+  `yesterday|(?:a|\\d+) (?:days?|weeks?|months?) ago|last (?:week|weekend|month|${DAY})`,
+);
 const PAST = anyOf('never|havent|hasnt|not|missed|first time|did|ran|was');
 
 export interface DateReading {
@@ -111,7 +113,7 @@ function readCountdown(wording: Wording, today: LocalDate): DateReading | undefi
   const isAhead = ({ before, after, groups, text }: Mention): boolean =>
     !PAST.test(lastWords(before, 3)) &&
     !startsWith('off|of running|of training').test(after) &&
-    (groups[1] !== 'day' || /^in|away|out|until|till|to go|from/.test(text));
+    (groups[1] !== 'day' || /^in|away|out|until|till|to go|to my|to the|left|from/.test(text));
   for (const pattern of COUNTDOWN) {
     const [countdown] = wording.take(pattern, isAhead);
     if (countdown) return { date: shiftDate(today, daysIn(countdown.groups)) };
@@ -125,7 +127,7 @@ function readTimeOfYear(wording: Wording, { today, units }: BrainRequest): Local
   const [month] = wording.take(VAGUE_MONTH, isAhead);
   if (month) {
     const [part = '', name, year = ''] = month.groups;
-    const day = /early|start|beginning/.test(part) ? 1 : /late|end/.test(part) ? 22 : 12;
+    const day = /early|start|beginning/.test(part) ? 1 : /late|end|last/.test(part) ? 22 : 12;
     return calendarDate(`${name} ${day} ${year}`, today, units);
   }
   const year = Number(today.slice(0, 4));

@@ -1,5 +1,6 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import { METRES_PER, type DistanceUnit } from '@athlete/core/units';
+import { ABOUT_OTHERS, isAside } from './asides';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
 import { DAY, MONTH } from './normalise';
 import { anyOf, endsWith, lastWords, NUMBER, startsWith, type Mention, type Wording } from './wording';
@@ -19,6 +20,12 @@ const WEEKLY = [
   ),
 ];
 
+const LEADS_TO_VOLUME = endsWith(
+  '(?<!(?:\\d|used|keep it|stick) )to|reach|hit|to be (?:at|on|doing|running)',
+);
+const FROM_TO_WEEKLY = anyOf(
+  `from (${NUMBER})(?: (km|mile))?( a week)? (?:up )?to (${NUMBER})(?: (km|mile))?( a week)?`,
+);
 const WEEK_TOTAL = anyOf(
   `(?<=\\b(?:runs|times|days)(?: a week| weekly)?(?: [,.])? (?:(?:i|do|run|doing|about|currently|usually|totall?ing) )*)(?=(?:1[2-9]|[2-9]\\d)\\b)(?!21|42|13\\.|26\\.)${MEASURED}(?= \\.|$| total| in total| like| same| at the moment| currently| now| ,(?! (?:on |in )?(?:\\d|${MONTH})))`,
 );
@@ -58,6 +65,14 @@ export const IS_DATED = startsWith(
 const IS_EACH_RUN = startsWith(
   'each|a time|at a time|per run|a run|(?:about )?\\d (?:x|times)|every (?:\\w*day|morning|week)',
 );
+const RACING = anyOf(
+  `race|event|ultra|trail|signed|entered|train(?:ing)? for|ready for|prepare|finish|today|tomorrow|\\d+ (?:weeks|months)|${MONTH}|\\d+/\\d+`,
+);
+const RACE_LENGTH = /^(?:(?:21|42)\S* km|(?:10|13\.1|26\.2) mile)/;
+const LONGEST_EVERYDAY_M = 15_000;
+const HABITUALLY = endsWith(
+  '(?:(?:i|currently|usually|normally|typically) (?:run|do|cover|average|jog|log)|(?:been|im|am|currently) (?:doing|running|covering|averaging|on|at))(?: about| like| maybe| only| just)*',
+);
 const NEVER_FURTHER = endsWith(
   '(?:never|havent|not|cant|struggle|barely)(?: \\w+){0,2} (?:run|ran|gone|done|been|managed|manage|get|go|do)(?: \\w+){0,2} (?:than|over|beyond|past)|barely (?:run|do|manage)',
 );
@@ -81,7 +96,14 @@ function readResult(wording: Wording): CoachMemory['recentResult'] {
         FOLLOWS_RESULT.test(after);
       // In "5k on 27 Feb, currently 27:10" the date is that of the race to come.
       const datesAhead = anyOf(MONTH).test(text) && !/\b(?:did|ran|raced|finished|last|done)\b/.test(lead);
-      if (!isOwn || datesAhead || LEADS_TO_GOAL.test(lead) || SESSION_LENGTH.test(after)) return false;
+      if (
+        !isOwn ||
+        datesAhead ||
+        /\bfrom \S+ (?:min )?(?:down )?to$/.test(before) ||
+        LEADS_TO_GOAL.test(lead) ||
+        SESSION_LENGTH.test(after)
+      )
+        return false;
       const distanceM = metresOf(groups[distance] ?? '');
       const seconds = secondsOf(groups[time] ?? '', distanceM);
       if (seconds) result = { distanceM, seconds };
@@ -103,7 +125,7 @@ export function paceOf(
   return { secPerKm: ((Number(minutes) * 60 + Number(seconds)) * 1_000) / METRES_PER[unit], unit };
 }
 
-export type RunningReading = CoachMemory & { goalPaceSecPerKm?: number };
+export type RunningReading = CoachMemory & { goalPaceSecPerKm?: number; goalWeeklyM?: number };
 
 /** The running that the athlete does now: pace, weekly distance, a result, their longest run. */
 export function readRunning(wording: Wording, units: DistanceUnit): RunningReading {
@@ -117,11 +139,20 @@ export function readRunning(wording: Wording, units: DistanceUnit): RunningReadi
     if (pace) facts[isGoal ? 'goalPaceSecPerKm' : 'easyPaceSecPerKm'] = pace.secPerKm;
     return pace !== undefined;
   });
+  const [climb] = wording.take(FROM_TO_WEEKLY, ({ text }) => /(?:km|mile) a week/.test(text));
+  if (climb) {
+    const [from, fromUnit, , to, unit = fromUnit] = climb.groups;
+    Object.assign(facts, {
+      weeklyDistanceM: Number(from) * metresPer(unit),
+      goalWeeklyM: Number(to) * metresPer(unit),
+    });
+  }
   for (const { text, groups, before } of WEEKLY.flatMap((pattern) => wording.take(pattern))) {
-    if (/\b(?:to|reach|hit)$/.test(before)) continue;
     // "Three 5ks a week".
     const times = text.endsWith('month') ? 7 / 30 : Number(/\b([2-7])(?: x)?$/.exec(before)?.[1] ?? 1);
-    facts.weeklyDistanceM = Number(groups[0]) * metresPer(groups[1]) * times;
+    const distanceM = Number(groups[0]) * metresPer(groups[1]) * times;
+    const isGoal = LEADS_TO_VOLUME.test(before) || distanceM > 1.3 * (facts.weeklyDistanceM ?? Infinity);
+    facts[isGoal ? 'goalWeeklyM' : 'weeklyDistanceM'] = distanceM;
   }
   const recentResult = readResult(wording);
   if (recentResult) facts.recentResult = recentResult;
@@ -134,7 +165,8 @@ export function readRunning(wording: Wording, units: DistanceUnit): RunningReadi
       (Number(stint.groups[0]) * 60 * 1_000) / (facts.easyPaceSecPerKm ?? STEADY_PACE),
     );
 
-  wording.take(anyOf(MEASURED), ({ groups, before, after }) => {
+  const mayBeRacing = RACING.test(wording.whole) || !/\b(?:week|weekly|runs|days)\b/.test(wording.whole);
+  wording.take(anyOf(MEASURED), ({ text, groups, before, after }) => {
     const distanceM = Number(groups[0]) * metresPer(groups[1]);
     const lead = lastWords(before, 6);
     const isAbility =
@@ -144,7 +176,17 @@ export function readRunning(wording: Wording, units: DistanceUnit): RunningReadi
         !/\bnever\b/.test(lead)) ||
       /^(?:is |was )?(?:about )?(?:my |the )?(?:longest|furthest|most|limit|as far as)/.test(after);
     if (IS_DATED.test(after) && !/\b(?:did|ran|finished|completed)\b/.test(lead)) return false;
-    if (NEVER_FURTHER.test(before)) facts.longestRunM = distanceM;
+    if (ABOUT_OTHERS.test(before) && isAside(before)) return false;
+    // Nobody's everyday run is this long, so it is their week.
+    const isAWeek =
+      distanceM >= LONGEST_EVERYDAY_M &&
+      (HABITUALLY.test(before) ||
+        (!mayBeRacing && !isAbility && !RACE_LENGTH.test(text) && !CEILING.test(before))) &&
+      !IS_EACH_RUN.test(after) &&
+      !/\blong/.test(`${before} ${after}`);
+    if (isAWeek && !NEVER_FURTHER.test(before))
+      facts[facts.weeklyDistanceM === undefined ? 'weeklyDistanceM' : 'goalWeeklyM'] = distanceM;
+    else if (NEVER_FURTHER.test(before)) facts.longestRunM = distanceM;
     else if (CEILING.test(before) || /^(?:max|maximum|at most|tops)\b/.test(after)) facts.maxRunM = distanceM;
     else if (isAbility || IS_EACH_RUN.test(after)) facts.longestRunM = distanceM;
     else return false;

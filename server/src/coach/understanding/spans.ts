@@ -12,10 +12,18 @@ const FOR_PERIOD = anyOf(`(?:for|next|away|travell?ing) (?:the )?(?:next )?${PER
 const UNTIL_DAY = anyOf(`(?:until|till|til) (?:next |this )?(${DAY}|tomorrow)`);
 
 /** The days that a passing circumstance covers: "today", "all week", "for 10 days". */
-export function readSpan(wording: Wording, today: LocalDate, isPassing: boolean): Span | undefined {
+export function readSpan(
+  wording: Wording,
+  today: LocalDate,
+  isPassing: boolean,
+  isTrip = false,
+): Span | undefined {
   const lasting = (days: number, from = today): Span => ({ from, until: shiftDate(from, days - 1) });
   if (isPassing) {
-    const [period] = wording.take(FOR_PERIOD);
+    const [period] = wording.take(
+      FOR_PERIOD,
+      ({ before, groups }) => daysIn(groups) > 7 || !/\b(?:plan|schedule|program|routine)$/.test(before),
+    );
     if (period) return lasting(daysIn(period.groups));
   }
   const [end] = wording.take(
@@ -32,6 +40,8 @@ export function readSpan(wording: Wording, today: LocalDate, isPassing: boolean)
     )
   )
     return lasting(7);
+  // For a trip, these words say only when it begins.
+  if (isTrip) return wording.has(/\btomorrow\b/) ? lasting(7, shiftDate(today, 1)) : undefined;
   if (wording.has(/\btomorrow\b/))
     return wording.has(/\btoday\b/) ? lasting(2) : lasting(1, shiftDate(today, 1));
   return wording.has(anyOf('today|right now')) ? lasting(1) : undefined;

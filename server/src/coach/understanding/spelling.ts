@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 /** Each word that the readers look for, then the short forms and common slips that stand for it. */
 const SPELLINGS = `
-  min: mins minute minutes mn mns minuts minz minuets
+  min: mins minute minutes mn mni mns minuts minz minuets
   hour: hours hr hrs h hourse
   week: wk wek weeek weel wekk
   weekly: wkly
@@ -25,7 +25,7 @@ const SPELLINGS = `
   sunday: sun suns sundays
   weekend: weekends wknd wknds wkend wkends
   weekday: weekdays weeknights weeknight workdays wkdays
-  today: tonight tonite 2day tdy 2nite 2night todays tonights
+  today: tn tonight tonite 2day tdy 2nite 2night todays tonights
   tomorrow: tmrw tmr tomoz tomorrows 2moro
   dumbbell: dumbbells db dbs dumbell dumbells dumbel dumbels
   kettlebell: kettlebells kb kbs bell
@@ -54,9 +54,11 @@ const SPELLINGS = `
   want to: wanna
   give me: gimme
   going to: gonna
-  about: approx approximately abt roughly around
+  about: approx approximately abt roughly around bout
+  half: haf halv
   half marathon: hm halfmarathon
   marathon: mara
+  marathon goal: bq
   long run: lr lsr
   bodyweight: bw
   easy: ez
@@ -68,7 +70,9 @@ const SPELLINGS = `
   romanian deadlift: rdl rdls
   deadlift: dl dls
   back: bak bck
-  what: wat wot wht
+  what: wat wot wht wut
+  whats: wats wots whts wuts
+  i dont know: idk
   next: nxt
   maximum: maxium
   would: wd wud
@@ -91,7 +95,13 @@ const SPELLINGS = `
   tuesday thursday: tth tuth
   x a week: xweek xwk
   tuesday thursday saturday: tts
-  2 x: twice
+  squat: sq
+  train: trian
+  christmas: xmas crimbo
+  new years eve: nye
+  loosen: losen
+  enough: enuf enuff
+  2 x: twise twice
   3 x: thrice`;
 
 const STANDARD = new Map(
@@ -148,7 +158,7 @@ const SLIPPABLE =
   `three four five seven eight twenty thirty forty fifty sixty twice once half hour hours mins days week weeks
   weekly month months times each every today tonight morning evening next last until april june july march tues thurs
   runs miles race long longest lifts lifting tempo fartlek parkrun bands bench rack home hotel chest legs arms back knee
-  knees wrists ankles quads calves core upper lower body squat lunge plank press swings curls crunches never only free
+  knees wrists ankles quads calves core upper lower body squat lunge plank planks pushups deload many should press swings curls crunches never only free
   more less want need have best goal avoid avoids remove change swap increase another instead between because please
   something anything nothing around during actually tired missed longer quick heaviest cancelled`.split(
     /\s+/,

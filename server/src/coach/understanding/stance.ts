@@ -8,7 +8,7 @@ const EXCEPTS = `(?:anything|everything) but|without|sans|except|excluding|apart
   (?:sooner|rather) (?:\\w+ ){1,7}than|nothing|none|nowhere|neither|nor|unable|0`;
 const REMOVES = `(?:avoid|skip|drop|ditch|scrap|scratch|omit|ban|veto|nix|axe)(?:s|[a-z]?ing)?|(?:exclud|remov|eliminat|ignor)(?:es?|ing)|lose|bin|
   forget|stop|quit|(?:cut|kill|hold|chop|dump) the|spare me|pass on|give up|gave up|(?:cut|take|leave|rule|miss|cross|count)s? out|(?:cutting|taking|leaving) out|
-  (?:lay|stay|keep|sworn|swore|cross|block|me)s? off|(?:steer|stay|keep)s? (?:clear|away)|rid of|free (?:of|from)|lost|sold`;
+  (?:lay|stay|keep|sworn|swore|cross|block|me)s? off|(?:steer|stay|keep)s? (?:well )?(?:clear|away)|rid of|free (?:of|from)|lost|sold`;
 const DISLIKES = `hates?|hated|hating|dislikes?|despise|detest|loathe|dread|refuse|(?:sick|tired|bored|scared|afraid|terrified|wary|enough) of|
   (?:fed up|done|bored|enough|struggle|trouble) with|allergic to|(?:nervous|worried|unsure) about|(?:screw|sod|fuck)(?= )`;
 
@@ -40,10 +40,10 @@ export const LINKING = `(?:(?:is|are|r|was|were|i|im|its|it|now|also|both|all|al
   has|have|got|get|will|must|should|to|needs?|stays?|kept|become|becomes|completely|totally|absolutely|definitely|strictly|pretty|very|way|basically|
   still|too|so|sadly|unfortunately|often|simply|def|total|complete|big|hard(?= no| pass)|the) )*`;
 
-const VERDICTS = `(?:out|off)(?! (?:of (?:the|my|a) (?!question|picture|plan|program)|of storage|(?:of )?(?:marketplace|ebay|amazon|facebook|a friend|my \\w+|the (?!table|menu|cards|list|plan))))|banned|no go|no no|no good|no thanks|no thank you|no way|no chance|no can|no possible|no(?=$| from| for| please| sorry)|nope|nah|pass|
+const VERDICTS = `(?:out|off)(?! (?:of (?:the|my|a) (?!question|picture|plan|program)|of storage|(?:of )?(?:marketplace|ebay|amazon|facebook|a friend|my \\w+|the (?!table|menu|cards|list|plan))))|banned|no go|no no|no good|no thanks|no thank you|no way|no chance|no can|no (?:more )?possible|no(?=$| from| for| please| sorry)|nope|nah|pass|
   (?:not|never|isnt|arent|aint)(?=$| (?:for me|my thing|an option|happening|possible|good|great|ok|okay|going|again|really|on|allowed|welcome|available|doable|work\\w*|ideal|please|thanks|at all|ever|any ?more|in|that|so|the|free|you)\\b)|
   (?:dont|doesnt|wont|didnt|never|no longer) (?:really )?(?:work|suit|agree|feel|like|happen|do|sit|fit|get)|cant|impossible|unavailable|gone|useless|awful|horrible|terrible|worst|evil|
-  nightmare|sucks?|write off|non starter|forbidden|problem|struggle|(?:can|must|(?:have|has|needs?) to) (?:go|do 1|get (?:in|lost|stuffed)|die)`;
+  nightmare|sucks?|write off|non starter|forbidden|problem|struggle|(?:can|must|(?:have|has|had|needs?) to) (?:go|do 1|get (?:in|lost|stuffed)|die)`;
 const VERDICT = startsWith(`(?!(?:i|im) (?:\\w+ )?(?:free|not (?:very|that|a|so) ))${LINKING}(?:${VERDICTS})|
   (?:(?!and )\\w+ ){0,2}(?:scare|intimidate|terrif(?:y|ie)|frighten|bore|annoy|wreck|ruin|irritate|freak|bother|kill|destroy)s? m[ey]|
   and (?:me|i) (?:dont|arent|never|have) (?:\\w+ )?(?:get|mix|agree|friends|history|got|been|on)`);
@@ -62,7 +62,7 @@ const TAKES_BACK = [
     `(?:(?:thats(?: that days?| those)?|theyre|its|they|those(?: days)?|that(?: days?)?|these|which|it|both) ${LINKING})(?:${VERDICTS})`,
   ),
   exactly(
-    `${LINKING}(?:no|nope|nah|never|not|no (?:thanks|thank you|way|chance|good|go|can do)|never again|pass|out|gone|impossible|not happening|not for me|ugh|yuck)(?: please)?`,
+    `${LINKING}(?:no|nope|nah|never|not|no (?:thanks|thank you|way|chance|good|go|can do)|never again|pass|out|gone|impossible|not happening|not for me|ugh|yuck|dont|havent)(?: please)?`,
   ),
 ];
 

@@ -2,6 +2,7 @@ import { daysBetween } from '@athlete/core/calendar';
 import { KILOGRAMS_PER } from '@athlete/core/units';
 import type { BrainRequest } from '../request';
 import { daysIn, PERIOD } from './dates';
+import { MONTH } from './normalise';
 import { readDate } from './raceDates';
 import { anyOf, NUMBER, Wording } from './wording';
 
@@ -21,9 +22,13 @@ const REACH = anyOf(
   `(?<=\\b(?:${WANT}(?: to (?:bench|squat|deadlift|lift|press|hit|pull|reach|be at))?|get (?:\\w+ ){0,3}to)(?: an?| about| like)? )(?=\\d\\d)(${NUMBER})
   (?: (kg|lb)(?! dumbbell| kettlebell)|(?= (?:in|by|within|bench|squat|deadlift)\\b))`,
 );
+/** "200 now, 600 by next month". */
+const REACH_BY = anyOf(
+  `(?<![:.])(?=\\d\\d)(${NUMBER})(?: (kg|lb))?(?= (?:by (?:next|the end|${MONTH})|(?:in|within) (?:\\d+|a) (?:weeks?|months?)))`,
+);
 const FROM_TO = anyOf(`from (${NUMBER})(?: kg| lb)? (?:up |down )?to (${NUMBER}) (kg|lb|stone)`);
 const DEADLINE = anyOf(
-  `(?:in|within|over|by next|by the end of the|this) (?:just |only |the next |like |about )?(?:${PERIOD}|(month|week))`,
+  `(?:in|within|over|before|inside|by next|by the end of the|this|have|got|for) (?:just |only |the next |like |about )?(?:${PERIOD}|(month|week))`,
 );
 const NO_NEAR_DAY = /$^/;
 
@@ -39,7 +44,15 @@ export function readWeightTarget(wording: Wording, request: BrainRequest): Weigh
     figure * (unit === 'stone' ? STONE_KG : KILOGRAMS_PER[unit === 'lb' ? 'lb' : 'kg']);
   const [range] = wording.take(FROM_TO, () => !/dumbbell|kettlebell|adjustable/.test(wording.whole));
   const [change] = wording.take(CHANGE);
-  const [reach] = wording.take(REACH, ({ before }) => !/\bhave$/.test(before));
+  const [reach] = [
+    ...wording.take(REACH, ({ before }) => !/\bhave$/.test(before)),
+    ...wording.take(
+      REACH_BY,
+      ({ before }) =>
+        /\b(?:squat|bench|deadlift|press|lift|pull)/.test(wording.whole) &&
+        !/\b(?:im|turn|turning|be)$/.test(before),
+    ),
+  ];
   const weeks = (range ?? change ?? reach) && weeksToDeadline(wording.whole, request);
   if (!weeks) return undefined;
   if (range) {

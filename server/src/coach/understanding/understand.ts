@@ -27,6 +27,8 @@ export interface Wishes {
   facts: CoachMemory;
   race: RaceWish;
   runM?: number;
+  /** A weekly distance to build up to. */
+  goalWeeklyM?: number;
   target?: WeightTarget;
   counts: CountReading;
   time: TimeReading;
@@ -58,30 +60,32 @@ function dayOfChange(
 
 /** The order matters: each reader sees only what those before it left. */
 export function understand(request: BrainRequest): Wishes {
-  const { today, units, weightUnit, turns } = request;
+  const { today, units, turns } = request;
   const text = normalise(request.text);
   const wording = new Wording(text);
 
   const split = readSplit(wording);
-  const { goalPaceSecPerKm, ...running } = readRunning(wording, units);
+  const { goalPaceSecPerKm, goalWeeklyM, ...running } = readRunning(wording, units);
   const { race, result, runM } = readRace(wording, request, { ...running, goalPaceSecPerKm });
   const target = readWeightTarget(wording, request);
-  const exercises = readExercises(wording, weightUnit);
+  const exercises = readExercises(wording, request);
   const body = readBody(wording);
   const soreParts = body.sore.length + body.recovered.length;
   if (soreParts > 0) wording.take(SORENESS);
   const beforeCondition = new Wording(wording.unread);
   const condition = readCondition(wording);
   const isPassing = condition.travelling || condition.tired || condition.rests || soreParts > 0;
-  const span = readSpan(wording, today, isPassing) ?? readSpan(beforeCondition, today, false);
+  const isTrip = condition.travelling && request.plan !== undefined && !request.memory.workout;
+  const span = readSpan(wording, today, isPassing, isTrip) ?? readSpan(beforeCondition, today, false, isTrip);
   const time = readTime(wording);
   const equipment = readEquipment(wording, request);
   const counts = readCounts(wording, race.distanceM !== undefined);
-  const weekdays = readWeekdays(
-    wording,
-    sessionsIn(counts),
-    turns?.findLast(({ role }) => role === 'user')?.text,
-  );
+  const previous = turns?.findLast(({ role }) => role === 'user')?.text;
+  const weekdays = readWeekdays(wording, {
+    sessions: sessionsIn(counts),
+    previous,
+    longRunDay: request.memory.longRunDay,
+  });
   const oneDay =
     !span && request.plan
       ? dayOfChange(request, weekdays, condition.effort === -1 || time.minutes !== undefined)
@@ -94,6 +98,7 @@ export function understand(request: BrainRequest): Wishes {
     facts: { ...facts, ...(result && { recentResult: result }), ...running, ...(split && { split }) },
     race,
     runM,
+    goalWeeklyM,
     target,
     counts,
     time,

@@ -16,7 +16,7 @@ const SMALL_TALK = wordSet(`
 
 /** Words that any request for training may hold. */
 const TRAINING_TALK = wordSet(`
-  add afternoon afternoons availability available bodyweight build cardio change circuit day days dumbbell easy evening
+  travel travelling hotel add afternoon afternoons availability available bodyweight build cardio change circuit day days dumbbell easy evening
   evenings exercise exercises exercising fit fitness focus free full gym hard heavy home jog jogs kettlebell km lift
   lifting lifts light long lunch lunchtime lunchtimes mile min morning mornings move night nights per plan pm program
   programme quick routine run running runs schedule session sessions short split stick strength switch time times today

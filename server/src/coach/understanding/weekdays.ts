@@ -4,7 +4,7 @@ import { COMMITMENT, readDayLists, stanceOf, type DayListing, type DayStance } f
 import { DAY, normalise } from './normalise';
 import { readLongRunDay, readMove, type Move } from './placing';
 import { JUST_THESE, turnsDown } from './stance';
-import { anyOf, endsWith, startsWith, Wording } from './wording';
+import { anyOf, clausesOf, endsWith, startsWith, Wording } from './wording';
 
 export interface WeekdayReading {
   /** Days named for training. */
@@ -13,6 +13,8 @@ export interface WeekdayReading {
   exclusive: boolean;
   /** Each of `on` is meant to be used, rather than being available. */
   each: boolean;
+  /** `on` is given as the very days of the count before it: "twice a week, on Monday, Wednesday and Friday". */
+  spellsOut: boolean;
   off: Weekday[];
   /** Days given back: "Mondays are fine now". */
   freed: Weekday[];
@@ -26,6 +28,7 @@ const noWeekdays = (): WeekdayReading => ({
   on: [],
   exclusive: false,
   each: false,
+  spellsOut: false,
   off: [],
   freed: [],
   runDays: [],
@@ -60,7 +63,7 @@ const LIFTS_OR_RUNS = anyOf('run|runs|lift|gym|train|only|workout');
 const TRAINS = anyOf('run|runs|lift|gym|train|workout|sessions?|days?|plan|x|times');
 const WORK = anyOf('work|working|school|office|uni|job');
 const AROUND_WORK = anyOf('(?:before|after) (?:work|school)|mornings?|evenings?|lunch\\w*');
-const NO_OTHERS = anyOf(`${JUST_THESE}|except|all i`);
+const NO_OTHERS = anyOf(`${JUST_THESE}|except`);
 const RECALLS = anyOf(
   'did|ran|was|were|had|went|(?<!never )trained|raced|lifted|played|used to|benched|squatted',
 );
@@ -82,7 +85,25 @@ function stanceAmong(
   { off, freed }: WeekdayReading,
   message: string,
 ): DayStance | undefined {
-  const { text, before, after, followed } = listing;
+  const { text, index, before, after, followed } = listing;
+  // "… and I'm useless on those days".
+  const later = clausesOf(message.slice(index + text.length))
+    .slice(0, 3)
+    .find((clause) => /\b(?:those|these|that day)\b/.test(clause) && !new RegExp(DAY).test(clause));
+  if (
+    later &&
+    (turnsDown(later) || /\b(?:useless|dead|wrecked|zombie|busy|out)\b/.test(later)) &&
+    !/\b(?:only|other than|except|apart from)\b/.test(later)
+  )
+    return 'off';
+  // "Mondays are out, and so are Sundays".
+  if (
+    off.length > 0 &&
+    after === '' &&
+    !/weekend is$/.test(message.slice(0, index).trimEnd()) &&
+    /^(?:(?:as |nor |neither )?(?:is|are)|ditto|same (?:for|with|goes for))$/.test(before)
+  )
+    return 'off';
   // "Fridays are fine, it's Mondays".
   if (freed.length > 0 && /^its(?: actually)?$/.test(before)) return 'off';
   // "I swim on Mondays, so two runs on other days".
@@ -110,8 +131,12 @@ function addTrainingDays(
 ): void {
   const days = daysIn(text);
   reading.on.push(...days);
-  reading.exclusive ||= NO_OTHERS.test(`${before} ${after}`);
+  reading.exclusive ||= NO_OTHERS.test(`${before} ${after}`) || /\ball i/.test(after);
   reading.each ||= !/weekday| or /.test(text) || /\b(?:every|each)$/.test(before);
+  reading.spellsOut ||=
+    !/week| to | or /.test(text) &&
+    /(?:sessions|days|times|runs|workouts|x)(?: a week)?(?: ,)?(?: on)? $/.test(message.slice(0, index)) &&
+    after === '';
   const areFor = (kind: string): boolean =>
     kindsFollow
       ? startsWith(`(?:for |is |are |i )?(?:${kind})`).test(after)
@@ -120,10 +145,24 @@ function addTrainingDays(
   if (areFor('run|runs|running')) reading.runDays.push(...days);
 }
 
-/** `sessions` is how many a week the message asks for, and `previous` is the athlete's last one, as typed. */
-export function readWeekdays(wording: Wording, sessions = 2, previous?: string): WeekdayReading {
+interface Setting {
+  /** How many a week the message asks for. */
+  sessions?: number;
+  /** The athlete's last message, as typed. */
+  previous?: string;
+  longRunDay?: Weekday;
+}
+
+export function readWeekdays(
+  wording: Wording,
+  { sessions = 2, previous, longRunDay }: Setting = {},
+): WeekdayReading {
   const { whole } = wording;
-  const reading = { ...noWeekdays(), longRunDay: readLongRunDay(wording), move: readMove(wording) };
+  const reading = {
+    ...noWeekdays(),
+    longRunDay: readLongRunDay(wording, longRunDay),
+    move: readMove(wording),
+  };
   wording.take(NOT_A_PLAN_DAY);
   wording.take(anyOf('this weekend'), ({ before, after }) => isScenery(`${before} ${after}`));
 
@@ -131,6 +170,7 @@ export function readWeekdays(wording: Wording, sessions = 2, previous?: string):
   const areAllOff = continuesExclusion(whole, previous);
   // In "Monday gym, Tuesday run" the kind comes after its days, as the first of them shows.
   const kindsFollow = listings.length > 1 && /(?:^|[,.] )$/.test(whole.slice(0, listings[0]?.index));
+  const guessedOff: Weekday[] = [];
   for (const listing of listings) {
     const { text, before, after, led, followed } = listing;
     const days = daysIn(text);
@@ -143,7 +183,13 @@ export function readWeekdays(wording: Wording, sessions = 2, previous?: string):
       days.every((day) => reading.off.includes(day));
     if (stance === 'on' && !isEcho) addTrainingDays(listing, kindsFollow, whole, reading);
     else if (stance === 'off' || stance === 'freed') reading[stance].push(...days);
+    if (stance === 'off' && text === 'weekend' && !led && !followed && !/\bfree\b/.test(after))
+      guessedOff.push(...days);
   }
+  // Days asked for outright outweigh a guess that they are taken.
+  reading.off = reading.off.filter(
+    (day) => !(guessedOff.includes(day) && (reading.on.includes(day) || day === reading.longRunDay)),
+  );
   if (reading.longRunDay && reading.on.length > 0) reading.on.push(reading.longRunDay);
   return { ...reading, on: WEEKDAYS.filter((day) => reading.on.includes(day)) };
 }

@@ -56,7 +56,7 @@ export interface Mention {
 
 const CLAUSE_BREAK =
   compiled(`(?:(?:^| )(?:[,.]|(?<!(?:(?:any|every|all) ?days?|thing|\\ball|all week|anywhere|any ?time|whenever) )but|however|though|because|cos|coz|since|
-  otherwise|whereas|(?<!\\b(?:is|are|am|im|was|feel|feels|feeling|or|not|still|been|get|its) )so(?! (?:much|far|many|long))))+(?: |$)`);
+  otherwise|whereas|(?<!\\b(?:is|are|am|im|was|feel|feels|feeling|or|not|still|been|get|its) )so(?! (?:much|far|many|long|sore|stiff|tight|tired|heavy|hard|easy|bad|dead|achy)\\b)))+(?: |$)`);
 const CONTEXT_LENGTH = 120;
 const READ = '#';
 // Holding on to these keeps their compiled code alive.
@@ -137,8 +137,11 @@ const ABOUT_ANOTHER_THING = compiled(
 
 /** The words before and after a mention that are about it, and not about something that another reader took. */
 function ownWords({ index, text, before, after }: Mention, unread: string): [before: string, after: string] {
-  const thought = before.split(NEW_SUBJECT).at(-1) ?? '';
-  const spoken = ANOTHER_THING.exec(unread.slice(0, index).trimEnd().slice(-thought.length))?.[0] ?? '';
+  // "… and Thursdays I am away" begins with the mention.
+  const beginsThought = /\band$/.test(before) && /^(?:i|im|ive|we)\b/.test(after);
+  const thought = beginsThought ? '' : (before.split(NEW_SUBJECT).at(-1) ?? '');
+  const lead = unread.slice(0, index).trimEnd();
+  const spoken = ANOTHER_THING.exec(lead.slice(lead.length - thought.length))?.[0] ?? '';
   const [rest = ''] = after.split(NEW_SUBJECT);
   const start = index + text.length + 1;
   const isElsewhere = ABOUT_ANOTHER_THING.test(unread.slice(start, start + rest.length));
@@ -155,7 +158,7 @@ export function listReader<Stance>(
 ): (wording: Wording) => Listing<Stance>[] {
   const one = `\\b(?:${item})\\b`;
   const joint =
-    '(?: (?:[,/]|and|or|nor|plus|a|an|the|my|some|on|in|also|any|all|anything|everything|maybe|probably|sometimes|i mean))* ';
+    '(?: (?:[,/]|and|or|nor|plus|a|an|the|my|some|on|in|also|any|other|all|anything|everything|maybe|probably|sometimes|i mean))* ';
   const list = new RegExp(`${one}(?:${joint}${one})*`);
   const anItem = new RegExp(one);
 
