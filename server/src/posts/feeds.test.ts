@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { PAGE_SIZE } from '@athlete/core/api/limits';
 import type { Post } from '@athlete/core/api/posts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import type { TestAthlete } from '../../test/client';
 import { serverForTests, startServer } from '../../test/server';
 import { idsOf, publish, readAll, report, uploadPhoto } from '../../test/social';
+import { transaction } from '../db/transaction';
 import { uploadIdOf } from '../media/addresses';
+import { setPostStatus } from './publishing';
 
 const server = serverForTests();
 const DAY_MS = 86_400_000;
@@ -73,6 +77,68 @@ test('one athlete’s page is never sent to another', async () => {
   for (const viewer of [fan, server.guest, foe])
     likedBy.push((await viewer.get('/feed')).body.items.find((post: Post) => post.id === id)?.likedByMe);
   expect(likedBy).toEqual([true, false, undefined]);
+});
+
+test('pages neither skip nor repeat across spans when posts and authors go between them', async () => {
+  const { db } = server;
+  const departure = fc.constantFrom('unfollow', 'block', 'blockedBy', 'deletePost', 'hide', 'leave', 'purge');
+  const drafts = fc.array(
+    // Half days, give or take a millisecond, fall on both sides of a span's edge and tie.
+    fc.record({ author: fc.nat(5), halfDays: fc.nat(20), off: fc.integer({ min: -1, max: 1 }) }),
+    { minLength: 90, maxLength: 130 },
+  );
+  const departures = fc.array(departure, { minLength: 4, maxLength: 4 });
+  await fc.assert(
+    fc.asyncProperty(drafts, departures, async (timeline, ways) => {
+      await db.deleteFrom('posts').execute();
+      const viewer = await server.signIn();
+      const authors: (TestAthlete & { mediaId: string })[] = [];
+      for (let count = 0; count < 6; count++) {
+        const author = await server.signIn();
+        await viewer.put(`/users/${author.id}/follow`);
+        authors.push({ ...author, mediaId: uploadIdOf((await uploadPhoto(author)).mediaUrl)! });
+      }
+      const posts = timeline.map(({ author, halfDays, off }) => ({
+        id: randomUUID(),
+        authorId: authors[author]!.id,
+        mediaId: authors[author]!.mediaId,
+        caption: '',
+        status: 'published' as const,
+        createdAt: (20_000 + halfDays / 2) * DAY_MS + off,
+      }));
+      await db.insertInto('posts').values(posts).execute();
+      let left = await db
+        .selectFrom('posts')
+        .select(['id', 'authorId'])
+        .orderBy('createdAt', 'desc')
+        .orderBy('id', 'desc')
+        .execute();
+
+      for (let cursor = ''; ;) {
+        const { items, nextCursor } = (await viewer.get(`/feed?segment=following&cursor=${cursor}`)).body;
+        expect(idsOf(items)).toEqual(idsOf(left.splice(0, PAGE_SIZE)));
+        expect(nextCursor === null).toBe(left.length === 0);
+        if (nextCursor === null) return;
+        cursor = nextCursor;
+
+        // The post that the cursor names goes, alone or with all of its author's.
+        const { id, authorId } = items.at(-1);
+        const author = authors.find((one) => one.id === authorId)!;
+        const way = ways.pop() ?? 'deletePost';
+        if (way === 'deletePost' || way === 'hide') {
+          await transaction(db, (trx) => setPostStatus(trx, id, way === 'hide' ? 'hidden' : 'deleted'));
+          continue;
+        }
+        if (way === 'unfollow') await viewer.delete(`/users/${authorId}/follow`);
+        else if (way === 'block') await viewer.put(`/users/${authorId}/block`);
+        else if (way === 'blockedBy') await author.put(`/users/${viewer.id}/block`);
+        else await author.delete('/me');
+        if (way === 'purge') await server.services.purgeAccount(authorId);
+        left = left.filter((post) => post.authorId !== authorId);
+      }
+    }),
+    { seed: 8, numRuns: Number(process.env.FUZZ_RUNS ?? 6) },
+  );
 });
 
 test('Following is the visible posts of those followed and oneself, in order, across days and when times tie', async () => {

@@ -1,13 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { PROGRESS_RANGES } from '@athlete/core/api/progress';
 import type { RunEntry, WorkoutEntry } from '@athlete/core/api/training';
 import { shiftDate } from '@athlete/core/calendar';
 import { summarizeProgress } from '@athlete/core/progress/summary';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { runOn, workoutOn } from '../../../core/test/entries';
 import { longHistory } from '../../../core/test/longHistory';
-import type { Client } from '../../test/client';
+import { createClient, type Client, type Json } from '../../test/client';
+import { uploadOf } from '../../test/historyFiles';
 import { serverForTests, startServer } from '../../test/server';
+import { readAll } from '../../test/social';
 import { purgeTraining } from './removal';
 
 const server = serverForTests();
@@ -57,44 +60,70 @@ test('follows saves, edits and deletions made through another process, and only 
   await other.close();
 });
 
-test('gives what the phone works out after any edits, moves across the range and deletions', async () => {
-  const edit = fc.record({
-    slot: fc.integer({ min: 0, max: 5 }),
-    /** Null deletes. */
-    daysAgo: fc.option(fc.integer({ min: -10, max: 200 }), { freq: 4 }),
-    isRead: fc.boolean(),
+async function storedHistory(athlete: Client) {
+  return { workouts: await readAll(athlete, '/workouts'), runs: await readAll(athlete, '/runs') };
+}
+
+/** One exercise in two spellings, on days that lie in several periods. */
+function importOf(daysAgo: number) {
+  const rows = [0, 1, 30, 90].map(
+    (days) => `${shiftDate(TODAY, -daysAgo - days)},${days ? 'Back Squat' : 'back squat'},${100 + days},5`,
+  );
+  return uploadOf(['Date,Exercise,Weight (kgs),Reps', ...rows].join('\n'));
+}
+
+test('gives what the phone works out after any saves, moves, deletions, imports and undos, in two processes', async () => {
+  const other = await startServer({ beside: server });
+  onTestFinished(() => other.close());
+  const step = fc.record({
+    action: fc.constantFrom('add', 'add', 'move', 'move', 'delete', 'restore', 'import', 'undo'),
+    pick: fc.nat(),
+    daysAgo: fc.integer({ min: -10, max: 200 }),
+    /** `during` also reads while the change is being made. */
+    read: fc.constantFrom('never', 'after', 'during'),
   });
   await fc.assert(
-    fc.asyncProperty(fc.array(edit, { minLength: 10, maxLength: 20 }), async (edits) => {
-      const athlete = await server.signIn();
-      const history = longHistory(3, TODAY);
-      const slots = [...history.workouts, ...history.runs].map((entry) => ({
-        entry,
-        rev: undefined,
-        isLive: false,
-      }));
-      for (const { slot, daysAgo, isRead } of edits) {
-        const held = slots[slot]!;
-        if (daysAgo !== null) {
-          held.entry = { ...held.entry, date: shiftDate(TODAY, -daysAgo) };
-          held.rev = (await save(athlete, held.entry, held.rev)).rev;
-        } else if (held.isLive) {
-          held.rev = (await athlete.delete(`/${slot < 3 ? 'workouts' : 'runs'}/${held.entry.id}`)).body.rev;
+    fc.asyncProperty(fc.array(step, { minLength: 15, maxLength: 25 }), async (steps) => {
+      const writer = await server.signIn();
+      const reader = createClient(other.url, writer.token);
+      const deleted: Json[] = [];
+      const progress = (range: string) => reader.get(`/progress?weeks=${range}&today=${TODAY}`);
+
+      async function act({ action, pick, daysAgo }: (typeof steps)[number]) {
+        const oneOf = (list: Json[]) => list[pick % list.length];
+        const date = shiftDate(TODAY, -daysAgo);
+        const entry = oneOf(Object.values(await storedHistory(writer)).flat());
+        if (action === 'import') return writer.post('/imports', importOf(daysAgo));
+        if (action === 'undo') {
+          const imported = oneOf((await writer.get('/imports')).body.items);
+          return imported && writer.delete(`/imports/${imported.id}`);
         }
-        held.isLive = daysAgo !== null;
-        if (!isRead) continue;
-        const live = slots.filter(({ isLive }) => isLive).map(({ entry }) => entry);
-        const now = {
-          workouts: live.filter((entry) => 'exercises' in entry),
-          runs: live.filter((entry) => 'movingSec' in entry),
-        };
-        for (const range of ['12', 'all'] as const) {
-          const { body } = await athlete.get(`/progress?weeks=${range}&today=${TODAY}`);
-          expect(body).toEqual(summarizeProgress(now, range, TODAY));
+        if (action === 'move' && entry) return save(writer, { ...entry, date }, entry.rev);
+        if (action === 'delete' && entry) {
+          const { body } = await writer.delete(`/${entry.exercises ? 'workouts' : 'runs'}/${entry.id}`);
+          return deleted.push({ ...entry, rev: body.rev });
         }
+        const undone = action === 'restore' && deleted.pop();
+        if (undone) return save(writer, undone, undone.rev);
+        return save(writer, {
+          ...oneOf(Object.values(longHistory(3, TODAY)).flat()),
+          id: randomUUID(),
+          date,
+        });
+      }
+
+      for (const next of steps) {
+        let isActing = true;
+        const acting = act(next).finally(() => (isActing = false));
+        for (let count = 0; next.read === 'during' && isActing && count < 10; count++) await progress('all');
+        await acting;
+        if (next.read === 'never') continue;
+        const history = await storedHistory(writer);
+        for (const range of ['12', 'all'] as const)
+          expect((await progress(range)).body).toEqual(summarizeProgress(history, range, TODAY));
       }
     }),
-    { seed: 5, numRuns: 8 },
+    { seed: 5, numRuns: Number(process.env.FUZZ_RUNS ?? 6) },
   );
 });
 
