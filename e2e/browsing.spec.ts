@@ -4,6 +4,7 @@ import { button, createAthlete, shown, signIn, tab } from './support/athletes';
 import { expect, test } from './support/fixtures';
 import { enterFlightMode } from './support/network';
 import { choose, postCard, publish, scrollTo, videoFile } from './support/posts';
+import { storedText } from './support/storage';
 
 test('the feed takes one request a page, and Back returns to the same place', async ({ page }) => {
   const author = await createAthlete(page.request, 'author');
@@ -57,6 +58,52 @@ test('a return to a stale feed keeps a deep place with no request, and its top r
   await page.mouse.wheel(0, -100_000);
   await expect(postCard(page, 'Fresh')).toBeVisible();
   expect(cursors).toEqual([null]);
+});
+
+test('a profile shows all its posts on a second visit too, and drops a deleted one on a return', async ({
+  page,
+}) => {
+  const author = await createAthlete(page.request, 'author');
+  for (let number = 21; number >= 2; number--) await publish(page, author, `Post ${number}`);
+  const newest = await publish(page, author, 'Post 1');
+  const tile = (caption: string) => page.getByRole('link', { name: `Open post: ${caption}`, exact: true });
+  const makeStale = () =>
+    page.evaluate(() => {
+      const now = Date.now;
+      Date.now = () => now() + 3_600_000;
+    });
+  await page.setViewportSize({ width: 390, height: 1_400 });
+  await page.goto('/app/u/author');
+  await expect(tile('Post 21')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await makeStale();
+  const reread = page.waitForResponse(/\/posts$/);
+  await postCard(page, 'Post 1').getByText('Test author').click();
+  await reread;
+  await expect(tile('Post 21')).toBeVisible();
+
+  await author.call('DELETE', `/posts/${newest.id}`);
+  await makeStale();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+  await expect(tile('Post 1')).toBeHidden();
+});
+
+test('a feed whose end is reached while it is being read again goes on to the next page', async ({
+  page,
+}) => {
+  const author = await createAthlete(page.request, 'author');
+  for (let number = 21; number >= 1; number--) await publish(page, author, `Post ${number}`);
+  await page.goto('/');
+  await button(page, 'Continue as guest').click();
+  await expect.poll(() => storedText(page)).toContain('Post 20');
+
+  const held = new Promise<Route>((resolve) => void page.route(/\/feed\?/, resolve, { times: 1 }));
+  await page.reload();
+  await expect(postCard(page, 'Post 1')).toBeVisible();
+  await scrollTo(page, 'Post 20');
+  await (await held).continue();
+  await expect(postCard(page, 'Post 21')).toBeAttached();
 });
 
 test('offline, the last page shows under the banner, after a cold start too', async ({ page }) => {

@@ -64,7 +64,9 @@ export async function scrollTo(page: Page, caption: string): Promise<Locator> {
   await expect(async () => {
     if ((await card.count()) === 0) await page.mouse.wheel(0, 700);
     expect(await card.count()).toBe(1);
+    // The list recycles its rows, so this one may hold another post by the time that it is in view.
+    await card.evaluate((element) => element.scrollIntoView({ block: 'center' }), null, { timeout: 2_000 });
+    await expect(card).toBeInViewport({ timeout: 2_000 });
   }).toPass({ intervals: [100] });
-  await card.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   return card;
 }

@@ -62,7 +62,13 @@ export function usePages<Item extends { id: string }>(
     refetchOnReconnect: refetchesUnasked,
     ...options,
   });
-  const fetchMore = (): void => void query.fetchNextPage({ cancelRefetch: false });
+  const fetchNext = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
+  const fetchMore = (): void => {
+    const { fetchStatus, fetchMeta } = queryClient.getQueryState(queryKey) ?? {};
+    // During a refetch the first call only waits for it, and a list whose items come back unchanged asks no second time.
+    const isRefetching = fetchStatus === 'fetching' && !fetchMeta?.fetchMore;
+    void (isRefetching ? fetchNext().then(fetchNext) : fetchNext());
+  };
   const refresh = (): Promise<unknown> => {
     queryClient.setQueryData<CachedPages<Item>>(queryKey, (cached) => cached && firstPages(cached, 1));
     return query.refetch();

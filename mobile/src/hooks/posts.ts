@@ -12,9 +12,7 @@ export function useFeedPages(segment: FeedSegment): Pages<Post> {
 }
 
 export function usePostsBy(authorId: string): Pages<Post> {
-  return usePages(postCacheKeys.byAuthor(authorId), (cursor) => postsApi.byAuthor(authorId, cursor), {
-    endless: true,
-  });
+  return usePages(postCacheKeys.byAuthor(authorId), (cursor) => postsApi.byAuthor(authorId, cursor));
 }
 
 /** Opens at once with the copy from the list that it was tapped in. */

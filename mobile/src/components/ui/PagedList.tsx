@@ -24,7 +24,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton = <Skeleton />,
   ...list
 }: PagedListProps<Item>): ReactElement {
-  const { items, error, loadingMore, loadMore, retry, refresh, reachTop } = pages;
+  const { items, error, loadingMore, loadMore, retry, refresh } = pages;
   const [refreshing, setRefreshing] = useState(false);
   const online = useIsOnline();
   const pull = (): void => {
@@ -43,7 +43,6 @@ export function PagedList<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         // The default would hold the old first row in place and hide what a refresh brings.
         maintainVisibleContentPosition={{ disabled: true }}
-        onStartReached={reachTop}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
         refreshControl={
