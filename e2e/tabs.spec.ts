@@ -74,6 +74,35 @@ test('a second tab leaves a run alone, reads posts, and takes over once the firs
   }).toPass();
 });
 
+test('a half-typed run and an unsent comment outlast Use here', async ({ page, newTab }) => {
+  const post = await publish(page, await createAthlete(page.request, 'author'), 'Shared around');
+  const athlete = await signIn(page);
+  await page.goto('/app/run/edit');
+  await page.getByRole('radio', { name: 'Treadmill' }).click();
+  await field(page, 'Distance (km)').fill('7.5');
+
+  const second = await newTab(`/app/p/${post.id}`);
+  await field(second, 'Add a comment').fill('Half a thought');
+  await button(second, 'Back').click();
+  await tab(second, 'Train').click();
+  await button(second, 'Use here').click();
+  await expect(shown(second, 'Log your first session')).toBeVisible();
+  await tab(second, 'Feed').click();
+  await button(second, '0 comments').click();
+  await expect(field(second, 'Add a comment')).toHaveValue('Half a thought');
+
+  await button(page, 'Use here').click();
+  await expect(field(page, 'Distance (km)')).toHaveValue('7.5');
+  await expect(field(second, 'Add a comment')).toHaveValue('Half a thought');
+  await field(page, 'Time').fill('40:00');
+  await button(page, 'Save run').click();
+  await expect
+    .poll(() => athlete.call('GET', '/runs'))
+    .toMatchObject({ items: [{ title: 'Treadmill run', distanceM: 7_500, movingSec: 2_400 }] });
+  await page.goto('/app/run/edit');
+  await expect(field(page, 'Distance (km)')).toHaveValue('');
+});
+
 test('a tab that slept through a takeover cannot write over the new holder', async ({ page, newTab }) => {
   // It never hears that its lock is gone.
   await page.addInitScript(() => {

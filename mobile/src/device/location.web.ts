@@ -18,6 +18,7 @@ let stopWatching: (() => void) | undefined;
 export const location: DeviceLocation = {
   // The browser shows its prompt when the preview starts, and never locates a page that is out of sight.
   async readAccess() {
+    if (!isSecureContext) return 'plainHttp';
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     return state === 'denied' ? 'denied' : 'foregroundOnly';
   },

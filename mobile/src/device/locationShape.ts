@@ -1,6 +1,6 @@
 import type { Fix } from '@athlete/core/api/runs';
 
-export type LocationAccess = 'full' | 'foregroundOnly' | 'approximate' | 'off' | 'denied';
+export type LocationAccess = 'full' | 'foregroundOnly' | 'approximate' | 'off' | 'denied' | 'plainHttp';
 
 export interface DeviceLocation {
   /** What the app may know of the device's position. With `ask`, the system's prompt shows if it still can. */

@@ -1,4 +1,6 @@
-export async function shareLink(url: string): Promise<'offered' | 'copied'> {
+export async function shareLink(url: string): Promise<'offered' | 'copied' | 'unable'> {
+  // Plain HTTP has neither a share sheet nor a clipboard.
+  if (!isSecureContext) return 'unable';
   if (typeof navigator.share === 'function') {
     // Closing the share sheet rejects.
     await navigator.share({ url }).catch(() => undefined);

@@ -6,6 +6,7 @@ export const tabs: DeviceTabs = {
   holdsStore: () => true,
   isStoreFree: () => Promise.resolve(false),
   takeOverStore: () => undefined,
+  ownStorage: { getItem: () => null, setItem: () => undefined, removeItem: () => undefined },
   announceSession: () => undefined,
   watchSession: () => () => undefined,
 };

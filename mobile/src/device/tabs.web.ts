@@ -2,17 +2,34 @@ import { shutOutOtherTabs } from './browserRecords';
 import type { DeviceTabs } from './tabsShape';
 
 const STORE_LOCK = 'athlete-store';
-/** Carries "Use here" across the reload. */
-const TAKING_OVER_KEY = 'takingOver';
+/** Carries across a reload whether this tab is to take the store or to leave it. */
+const NEXT_START_KEY = 'nextStart';
 
 const sessionChannel = new BroadcastChannel('athlete-session');
 let holdsStore = false;
 
-function lockStore(): Promise<boolean> {
-  // Browsers offer locks only over HTTPS and on loopback. Elsewhere the newest tab holds the store.
-  if (!isSecureContext) return Promise.resolve(true);
-  const steal = sessionStorage.getItem(TAKING_OVER_KEY) !== null;
-  sessionStorage.removeItem(TAKING_OVER_KEY);
+function restart(next: 'take' | 'leave'): void {
+  sessionStorage.setItem(NEXT_START_KEY, next);
+  window.location.reload();
+}
+
+/** Browsers offer locks only over HTTPS and on loopback. Elsewhere the newest tab tells the last one to leave. */
+function displaceHolder(): void {
+  const channel = new BroadcastChannel(STORE_LOCK);
+  channel.postMessage(null);
+  channel.addEventListener('message', () => restart('leave'));
+}
+
+async function takeStore(): Promise<boolean> {
+  const next = sessionStorage.getItem(NEXT_START_KEY);
+  sessionStorage.removeItem(NEXT_START_KEY);
+  if (next === 'leave') return false;
+  if (isSecureContext) return lockStore(next === 'take');
+  displaceHolder();
+  return true;
+}
+
+function lockStore(steal: boolean): Promise<boolean> {
   return new Promise((resolve, reject) => {
     const holdForGood = (lock: Lock | null): Promise<never> | undefined => {
       resolve(lock !== null);
@@ -20,7 +37,7 @@ function lockStore(): Promise<boolean> {
     };
     navigator.locks.request(STORE_LOCK, { steal, ifAvailable: !steal }, holdForGood).catch((error: Error) => {
       const wasStolen = error.name === 'AbortError';
-      if (wasStolen) window.location.reload();
+      if (wasStolen) restart('leave');
       else reject(error);
     });
   });
@@ -28,7 +45,7 @@ function lockStore(): Promise<boolean> {
 
 export const tabs: DeviceTabs = {
   async claimStore() {
-    holdsStore ||= await lockStore();
+    holdsStore ||= await takeStore();
     // With a full disk the log must still open.
     if (holdsStore) await shutOutOtherTabs().catch(() => undefined);
   },
@@ -36,14 +53,14 @@ export const tabs: DeviceTabs = {
   holdsStore: () => holdsStore,
 
   async isStoreFree() {
+    if (!isSecureContext) return false;
     const { held = [] } = await navigator.locks.query();
     return held.every(({ name }) => name !== STORE_LOCK);
   },
 
-  takeOverStore() {
-    sessionStorage.setItem(TAKING_OVER_KEY, 'yes');
-    window.location.reload();
-  },
+  takeOverStore: () => restart('take'),
+
+  ownStorage: sessionStorage,
 
   announceSession: () => sessionChannel.postMessage(null),
 

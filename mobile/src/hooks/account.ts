@@ -6,6 +6,7 @@ import { accountsApi } from '@/api/accounts';
 import { deviceTimeZone } from '@/device/locale';
 import { beginSession, endSession, keepAccount, restoreSession, useAccountStore } from '@/stores/account';
 import { openSignIn, useGateStore } from '@/stores/gate';
+import { forgetTyped } from '@/stores/typed';
 import { queryClient } from './queryClient';
 
 /** Null for a guest. */
@@ -87,5 +88,6 @@ export async function signOut(): Promise<void> {
   const { token } = useAccountStore.getState();
   // Signing out must work offline too; the device forgets the token either way.
   if (token) accountsApi.signOut(token).catch(() => undefined);
+  forgetTyped();
   await leaveAccount();
 }

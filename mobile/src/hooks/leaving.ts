@@ -7,6 +7,7 @@ import { liveRun } from '@/stores/liveRun/store';
 import { discardPostDraft } from '@/stores/postDraft';
 import { showFailure, showToast } from '@/stores/toast';
 import { training, useTrainingStore } from '@/stores/training/store';
+import { forgetTyped } from '@/stores/typed';
 import { leaveAccount, signOut } from './account';
 
 export async function confirmAndSignOut(): Promise<void> {
@@ -17,6 +18,7 @@ export async function confirmAndSignOut(): Promise<void> {
 }
 
 async function forgetAccount(accountId: string): Promise<void> {
+  forgetTyped();
   await liveRun.forget(accountId);
   await training.forget(accountId);
   await discardPostDraft(accountId);

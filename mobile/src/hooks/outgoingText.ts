@@ -1,22 +1,13 @@
-import { create } from 'zustand';
 import { newId } from '@/device/ids';
 import { showFailure } from '@/stores/toast';
+import { keepUnsentText, useTypedStore, type UnsentText } from '@/stores/typed';
 import { useAccount } from './account';
-
-interface Unsent {
-  typed: string;
-  /** The last send, if it failed. */
-  failed?: { id: string; text: string };
-}
 
 interface OutgoingText {
   value: string;
   onChangeText: (text: string) => void;
   onSend: (text: string) => void;
 }
-
-// Outside the screen, so that text outlasts going back, and a send that fails after that.
-const useUnsentStore = create<Partial<Record<string, Unsent>>>(() => ({}));
 
 /**
  * The state of the Composer under one post or conversation. It empties on Send, and the text comes back if
@@ -27,14 +18,15 @@ export function useOutgoingText(
   send: (id: string, text: string) => Promise<void>,
 ): OutgoingText {
   const key = `${useAccount()?.id}/${threadId}`;
-  const { typed = '', failed } = useUnsentStore((unsent) => unsent[key]) ?? {};
-  const keep = (unsent: Unsent | undefined): void => void useUnsentStore.setState({ [key]: unsent });
+  // Outside the screen, so that text outlasts going back, and a send that fails after that.
+  const { typed = '', failed } = useTypedStore(({ texts }) => texts[key]) ?? {};
+  const keep = (unsent: UnsentText | undefined): void => keepUnsentText(key, unsent);
 
   const onSend = (text: string): void => {
     const id = failed?.text === text ? failed.id : newId();
     keep(undefined);
     send(id, text).catch((error: unknown) => {
-      const typedSince = useUnsentStore.getState()[key]?.typed;
+      const typedSince = useTypedStore.getState().texts[key]?.typed;
       keep({ typed: typedSince ? `${text}\n${typedSince}` : text, failed: { id, text } });
       showFailure(error);
     });

@@ -15,6 +15,11 @@ const WORDS: Record<Exclude<LocationAccess, 'full'>, { title: string; message: s
       widenAccess ? 'Settings' : 'this site’s settings, beside the address bar'
     }.`,
   },
+  plainHttp: {
+    title: 'No GPS at this address',
+    message:
+      'A browser gives its location only to sites on HTTPS. The phone app can record with this server.',
+  },
   off: {
     title: 'Location is switched off',
     message: 'No app on this phone can use GPS. Switch on Location Services in Settings.',
@@ -53,7 +58,9 @@ export function AccessBlocked(props: AccessProps): ReactElement {
   return (
     <EmptyNotice icon="location-outline" tone="warning" {...WORDS[props.access]}>
       {widenAccess && <Button label="Open settings" icon="settings-outline" onPress={() => widen(props)} />}
-      <Button label="Check again" icon="refresh" look="tinted" onPress={props.recheck} />
+      {props.access !== 'plainHttp' && (
+        <Button label="Check again" icon="refresh" look="tinted" onPress={props.recheck} />
+      )}
     </EmptyNotice>
   );
 }

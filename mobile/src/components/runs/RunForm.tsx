@@ -4,7 +4,7 @@ import { typedFrom, typedRunSchema } from '@athlete/core/typedRun';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { shallow } from 'zustand/shallow';
 import { explainFailure } from '@/api/client';
 import { Button } from '@/components/ui/Button';
@@ -14,13 +14,14 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { newId } from '@/device/ids';
-import { useUnits } from '@/hooks/account';
+import { useAccount, useUnits } from '@/hooks/account';
 import { useToday } from '@/hooks/clock';
 import { askIfShort } from '@/hooks/runSummary';
 import { confirmReplacing } from '@/hooks/savingQuestions';
 import { confirmDanger } from '@/stores/dialog';
 import { showToast } from '@/stores/toast';
 import { training } from '@/stores/training/store';
+import { keepUnsavedRun, useTypedStore } from '@/stores/typed';
 
 /** Each place's value is the title that a run there gets by default. */
 const PLACES = [
@@ -33,17 +34,31 @@ export function RunForm({ run, onDone }: { run?: RunEntry; onDone: () => void })
   const navigation = useNavigation();
   const { units } = useUnits();
   const today = useToday();
-  const [id] = useState(() => run?.id ?? newId());
-  const [usualTitle, setUsualTitle] = useState('');
+  const keptKey = `${useAccount()?.id}/${run?.id ?? 'new'}/${units}`;
+  const [kept] = useState(() => useTypedStore.getState().runs[keptKey]);
+  const [id] = useState(() => run?.id ?? kept?.id ?? newId());
+  const [usualTitle, setUsualTitle] = useState(kept?.usualTitle ?? '');
   const [isDone, setIsDone] = useState(false);
   const stored = run && typedFrom(run, units);
-  const [opened] = useState(stored);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const [opened] = useState(kept?.opened ?? stored);
+  const { control, getValues, reset, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(typedRunSchema(units, Date.now, run)),
     defaultValues: opened ?? { date: today, title: '', notes: '', distance: '', time: '' },
   });
 
-  usePreventRemove(formState.isDirty && !isDone, ({ data }) => {
+  const isUnsaved = formState.isDirty && !isDone;
+  const typed = useWatch({ control });
+  useEffect(() => {
+    if (kept) reset(kept.values, { keepDefaultValues: true });
+  }, [kept, reset]);
+  // A reload runs no clean-up, so only then does it stay.
+  useEffect(() => {
+    if (!isUnsaved) return;
+    keepUnsavedRun(keptKey, { id, opened, usualTitle, values: getValues() });
+    return () => keepUnsavedRun(keptKey, undefined);
+  }, [typed, isUnsaved, keptKey, id, opened, usualTitle, getValues]);
+
+  usePreventRemove(isUnsaved, ({ data }) => {
     void confirmDanger('Leave without saving?', 'What you typed will be lost.', 'Leave').then(
       (isSure) => isSure && navigation.dispatch(data.action),
     );

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyNotice } from '@/components/ui/EmptyNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -9,12 +10,15 @@ async function takeOverIfFree(): Promise<void> {
   if (await tabs.isStoreFree()) tabs.takeOverStore();
 }
 
+function takeOverWhenFree(): () => void {
+  void takeOverIfFree();
+  return focusManager.subscribe((isBack) => isBack && void takeOverIfFree());
+}
+
 /** Stands in for a screen that needs the device's store, while another browser tab holds it. */
 export function InAnotherTab({ title, isTab }: { title: string; isTab: boolean }): ReactElement {
-  useEffect(() => {
-    void takeOverIfFree();
-    return focusManager.subscribe((isBack) => isBack && void takeOverIfFree());
-  }, []);
+  // Not while it lies under another screen, which the reload would interrupt.
+  useFocusEffect(takeOverWhenFree);
 
   return (
     <Screen title={title} isTab={isTab}>
