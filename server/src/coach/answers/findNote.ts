@@ -55,7 +55,8 @@ export interface Found {
 /** `isNamed` says that the message asks what something in it is, so that the rest of it is beside the point. */
 function searchIn(text: string, isNamed = false): Found | undefined {
   const words = stems(text).slice(-MOST_WORDS);
-  const subject = otherWords(text).flatMap(stems);
+  // "Pull ups" is one word in a topic.
+  const subject = otherWords(text.replace(/\b(pull|push|chin|sit|press) up/g, '$1up')).flatMap(stems);
   const hits = index.search([...new Set(words)].join(' '), {
     fuzzy: (word) => (word.length >= 8 ? 1 : false),
   });

@@ -32,10 +32,12 @@ function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
       const isLogged = logged?.weightKg === weightKg && Math.max(...logged.reps) === reps;
       return isLogged ? logged : { name, weightKg, reps: [reps], stalledFor: 0 };
     });
-  // A logged lift goes by its last word too: "press", "raises".
+  // A logged lift goes by its last word too, such as "raises", and the bench press by its bench.
   const said = wordsOf(text);
   const lastWords = [...lifts.values()]
-    .flatMap(({ name }) => wordsOf(name).slice(-1))
+    .flatMap(({ name }) =>
+      wordsOf(name).filter((word, place, all) => place === all.length - 1 || word === 'bench'),
+    )
     .filter((word) => said.includes(word) && word !== 'up');
   const terms = exercises.named.length > 0 ? exercises.named : [...new Set(lastWords)];
   return terms.flatMap((term) => {
@@ -51,7 +53,7 @@ function liftsIn({ exercises, text }: Wishes, { lifts }: Brief): LastLift[] {
 const oneRepMaxAnswer: Answerer = (wishes, brief) => {
   if (
     !anyOf(
-      '1 rm|1 rep max\\w*|maximum|what max|top end|max (?:from|for|if|be|is|at)|max(?= [,.]|$)|(?:lift|press|do|squat|bench|pull|deadlift) (?:1 time|1 x|once)|(?:my|a|the|true) (?:\\w+ ){0,2}max|max out|e 1 rm|estimated max|for 1|single',
+      '1 rm|1 rep max\\w*|(?:the|my) 1 rep|maximum|what max|top end|max (?:from|for|if|be|is|at)|max(?= [,.]|$)|(?:lift|press|do|squat|bench|pull|deadlift) (?:1 time|1 x|once)|(?:my|a|the|true) (?:\\w+ ){0,2}max|max out|e 1 rm|estimated max|for 1|single',
     ).test(wishes.text)
   )
     return undefined;
@@ -98,7 +100,7 @@ function liftStep(lift: LastLift, { weightUnit, afterBreak }: Brief): string {
 
 const NEXT =
   anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:step|steps|time|session|workout|weight|for|(?:\\w+ ){0,2}(?:target|numbers?|session))|where am i|hows my|my \\w+ target|next(?= [,.]|$)|reckon|what now|now what|go up|move up|add (?:more )?weight|increase|heavier|
-  progress|progressing|progression|how (?:much|heavy)|what weight|what load|how many (?:kg|lb)|bump|put on the bar|(?:stay|same weight)|ready for more|stalled|stuck|plateau|plateaued|where (?:do i go|to) from here`);
+  progress|progressing|progression|how (?:much|heavy)|(?:a|starting|working) (?:\\w+ )?(?:weight|load)(?= [,.]|$| for| to)|what weight|what load|how many (?:kg|lb)|bump|put on the bar|(?:stay|same weight)|ready for more|stalled|stuck|plateau|plateaued|where (?:do i go|to) from here`);
 
 const ABOUT_LOAD = anyOf(
   'weight|load|kg|lb|plates?|reps?|sets|heavy|light|easy|hard|up|down|more|same|stay|deload|fail\\w*|miss\\w*|grind\\w*|today|tomorrow|what (?:should|do|can) i \\w+|aim|go for|going|doing|restart|start|time|numbers?|target|next',
@@ -137,10 +139,10 @@ function longRunStep({ running, today, units, afterBreak, stated }: Brief): stri
 
 const HOW_FAR =
   anyOf(`how (?:far|long|much (?:longer|further)|many (?:km|mile))\\b.*\\b(?:run|i go)|(?:can|could|should) i (?:handle|manage|run|do|try|attempt) (?:a )?\\d+ (?:km|mile)|
-  what distance|how many (?:km|mile) (?:should|can|could) i|weekly (?:distance|mileage|volume|km)\\b.*\\b(?:next|aim|should|me)|how far(?! (?:into|down|apart|back|forward|is an?))|\\d (?:km|mile)\\b.*\\btoo (?:much|far|big)|long run\\b.*\\bnext|long run\\b.*\\bhow long|what should (?:my |the |\\w+day )*long run be|long(?:est)? run\\b.*\\b(?:should|what)|next long run|
+  what distance|how many (?:km|mile) (?:should|can|could) i|weekly (?:distance|mileage|volume|km)\\b.*\\b(?:next|aim|should|me)|how far(?! (?:into|down|apart|back|forward|is an?))|\\d (?:km|mile)\\b.*\\btoo (?:much|far|big)|long run\\b.*\\bnext|long run\\b.*\\bhow long|what should (?:my |the |\\w+day )*long run be|long(?:est)? run\\b.*\\b(?:should|what)|next long run|next weeks? (?:mileage|distance|volume|km|mile)|
   (?:add|adding|increase|increasing|up|upping|more|build|bump|raise|extend) (?:up |more |my |the |weekly )*(?:distance|mileage|km|mile|long run|running volume)|
   (?:can|should|am) i\\b.*\\b(?:run|go) (?:further|farther|longer)|(?:distance|length)\\b.*\\blong run|long run (?:distance|length)|
-  (?:my|the) (?:long )?runs? longer|(?:pick|start|ease) (?:\\w+ ){0,2}running (?:back|again|up)`);
+  (?:my|the) (?:long )?runs? longer|ready (?:for a long run|to (?:go|run) (?:longer|further))|(?:pick|start|ease) (?:\\w+ ){0,2}running (?:back|again|up)`);
 
 const longRunAnswer: Answerer = ({ text, race }, brief) => {
   if (race.named || race.goalSec) return undefined;
@@ -191,8 +193,8 @@ const paceAnswer: Answerer = ({ text }, { running, units, stated }) => {
 };
 
 const REVIEW =
-  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:steps?|goal|target|objective)|do next|am i overdoing|my (?:recent )?training (?:say|look|show)\\w*|what now|now what|what should i (?:do next|work on|focus on|improve|change)|how am i|
-  hows my (?:training|progress|running|lifting|month)|room for improvement|(?:review|rate|grade|evaluate|analy[sz]e|diagnose|assess|look at|check|summari[sz]e) my|whats missing|am i (?:improving|progressing|doing enough|on track|making progress)|
+  anyOf(`whats? (?:is |comes |should be )?(?:the |my )?next|next (?:steps?|goal|target|objective)|do next|am i overdoing|my (?:recent )?(?:training|runs|lifts|workouts) (?:say|look|show|suggest)\\w*|what now|now what|what should i (?:do next|work on|focus on|improve|change)|how am i|
+  hows my (?:training|progress|running|lifting|month)|room for improvement|(?:review|rate|grade|evaluate|analy[sz]e|diagnose|assess|look at|check|summari[sz]e) my|whats missing|what would you (?:change|improve)|am i (?:improving|progressing|doing enough|on track|making progress)|
   how (?:did i do|was my)|from here|my (?:logs?|last month|numbers|data)|(?:ive|i have|i) logged|am i ready|have i been|am i (?:\\w+ ){1,2}(?:enough|too much)|
   where (?:do|should) i (?:pick|go|stand)|how (?:is|has) my (?:training|running|lifting|progress|month)`);
 

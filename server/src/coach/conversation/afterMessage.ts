@@ -19,7 +19,7 @@ export function equipmentAfter(
     EQUIPMENT.filter((item) => term.startsWith(`${item.replace('_', ' ')} `) && item !== 'bench'),
   );
   let items: Equipment[] | undefined;
-  if (have) items = adds && !condition.travelling ? union(known, have) : have;
+  if (have) items = adds && !condition.travelling && !(awayFromGym && hasGym) ? union(known, have) : have;
   else if (condition.travelling || (awayFromGym && (hasGym || !known))) items = [];
   else if (lack.length > 0)
     items = known ?? (lack.some((item) => /barbell|rack|machine|cable/.test(item)) ? [...EQUIPMENT] : []);
@@ -39,6 +39,12 @@ export function minutesAfter({ time }: Wishes, days: number, nowMinutes?: number
   const wanted = minutes ?? fromNothing ?? (weeklyMinutes ? Math.floor(weeklyMinutes / days) : relative);
   return wanted ? Math.max(SESSION_MINUTES.min, Math.min(SESSION_MINUTES.max, wanted)) : undefined;
 }
+
+// As a sentence of its own, this outweighs whatever else is mentioned.
+export const LIFTING_ALONE =
+  /(?:^|\. )(?:(?:strength|lifting|weights) only|(?:just|only) (?:strength|lifting|weights))(?: ,)?(?: please| thanks)?(?: \.|$)/;
+const RUNNING_ALONE =
+  /(?:^|\. )(?:(?:running|runs) only|(?:just|only) (?:running|runs))(?: ,)?(?: please| thanks)?(?: \.|$)/;
 
 export function activityAfter(
   { activities: { wanted, unwanted, runKind }, exercises, equipment, facts, text, race, counts }: Wishes,
@@ -64,7 +70,9 @@ export function activityAfter(
     now !== undefined && /\b(?:add|also|too|as well|some|more|throw in|mix in|include)\b/.test(text);
   const replaces =
     unwanted.length > 0 || /\b(?:instead|only|just|switch|swap|replace|change|make it)\b/.test(text);
-  if (lifts && /\b(?:strength|lifting|weights) only\b/.test(text) && !runs) return 'lift';
+  if (lifts && (LIFTING_ALONE.test(text) || (!runs && /\b(?:strength|lifting|weights) only\b/.test(text))))
+    return 'lift';
+  if (runs && RUNNING_ALONE.test(text)) return 'run';
   if (lifts && (runs || cardio)) return 'both';
   if (lifts) return adds && now !== 'lift' ? 'both' : 'lift';
   if (runs || cardio) {

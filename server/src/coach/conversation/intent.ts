@@ -12,9 +12,9 @@ const SEVERAL_SESSIONS = anyOf(
 );
 const ONE_SESSION =
   anyOf(`workout(?! (?:plan|program|programme|schedule|routine|week))|session|circuit|hiit|tabata|emom|amrap|finisher|stretch|stretches|stretching|warm ?up|cool ?down|
-  (?:leg|legs|arm|arms|chest|back|push|pull|shoulder|upper|lower|body|glute|core|ab|abs|biceps|triceps) day|something|today|tomorrow|right now|quick|quickie|exercises|flow|pump|blast|burner|ideas?`);
+  (?:leg|legs|arm|arms|chest|back|push|pull|shoulder|upper|lower|body|glute|core|ab|abs|biceps|triceps) day|something|today|tomorrow|right now|min to (?:kill|burn|fill)|day pass|^(?:an? |got an? )?(?:free|spare) (?:evening|morning|afternoon)|quick|quickie|exercises|flow|pump|blast|burner|ideas?`);
 const SURELY_ONE = anyOf(
-  '(?:me|want|need|just|^) ?(?:an?|1) (?:\\w+ ){0,4}(?:workout|session|run)(?! plan| a week| streak| program| routine| schedule)|for today|pump|burner|finisher',
+  '(?:me|want|need|just|plan|write|suggest|^) ?(?:an?|1) (?:\\w+ ){0,4}(?:workout|session|run)(?! plan| a week| streak| program| routine| schedule)|for today|pump|burner|finisher',
 );
 const STARTS_OVER =
   anyOf(`(?:new|another|different|fresh) (?:\\w+ )?(?:plan|program|programme|week|block)|start (?:over|again)|

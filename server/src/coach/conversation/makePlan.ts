@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { WEEKDAYS, type CoachMemory, type Plan, type PlanSession } from '@athlete/core/api/coachPlan';
 import { daysBetween, shiftDate, type LocalDate } from '@athlete/core/calendar';
+import { raceName } from '../phrases';
 import { assemble } from '../planning/assemble';
 import { briefFor, type Brief } from '../planning/brief';
 import { changesBetween } from '../planning/changes';
@@ -14,11 +15,10 @@ import type { Wishes } from '../understanding/understand';
 import { contradictionIn } from './contradictions';
 import type { PlanIntent } from './intent';
 import { makeWorkout } from './makeWorkout';
-import { raceOutlook, volumeOutlook, weightOutlook } from './outlook';
-import { paragraphs, raceName, sentences } from '../phrases';
-import { NOTHING_FITS, adjustment, assumptions, evidence, overview } from './planText';
+import { planReply } from './planReply';
+import { NOTHING_FITS } from './planText';
 import { remember } from './remember';
-import { shapesAWeek } from './signals';
+import { shapesAWeek, some } from './signals';
 
 const MOST_WEEKS = 26;
 /** This many missed sessions in a fortnight count as time off. */
@@ -101,6 +101,23 @@ function withMissedSessions(wishes: Wishes, { missedDates = [], today }: BrainRe
   return { ...wishes, condition: { ...wishes.condition, missed: true, daysOff } };
 }
 
+/** The weeks to plan, and whether they run past the end of the plan that is being edited. */
+function lengthOf(
+  { today, plan }: BrainRequest,
+  { counts, condition, span }: Wishes,
+  ahead: PlanSession[],
+): { weeks: number; growsLonger: boolean } {
+  const weeksUntil = (date = today): number => Math.ceil((daysBetween(today, date) + 1) / 7);
+  const weeksAhead = plan?.race ? 1 : weeksUntil(ahead.at(-1)?.date);
+  // A trip that begins later is planned to its end.
+  const tripWeeks =
+    ahead.length > 0 && condition.travelling && span && span.from > today ? weeksUntil(span.until) : 0;
+  return {
+    weeks: Math.min(MOST_WEEKS, counts.weeks ?? Math.max(weeksAhead, tripWeeks)),
+    growsLonger: !plan?.race && tripWeeks > weeksAhead,
+  };
+}
+
 function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahead: PlanSession[]): Draft {
   const { today, units, doneDates = [] } = request;
   const wishes = withMissedSessions(said, request);
@@ -142,21 +159,11 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
     !isEdit &&
     !hasRace &&
     !shapesAWeek(wishes) &&
-    wishes.body.sore.length + Number(wishes.condition.tired) > 0;
-  const weeksAhead =
-    isEdit && !request.plan?.race ? Math.ceil((daysBetween(today, ahead.at(-1)?.date ?? today) + 1) / 7) : 1;
-  // A trip that begins later is planned to its end.
-  const tripWeeks =
-    isEdit && wishes.condition.travelling && wishes.span && wishes.span.from > today
-      ? Math.ceil((daysBetween(today, wishes.span.until) + 1) / 7)
-      : 0;
-  const weeks = Math.min(MOST_WEEKS, wishes.counts.weeks ?? Math.max(weeksAhead, tripWeeks));
-  const bridgeEnd = memory.temporary?.at(-1)?.until;
+    some(wishes.body.sore, wishes.condition.tired);
+  const { weeks, growsLonger } = lengthOf(request, wishes, ahead);
   const lastDate = brief.memory.race
     ? shiftDate(brief.memory.race.date, -1)
-    : isBridge && bridgeEnd
-      ? bridgeEnd
-      : shiftDate(today, weeks * 7 - 1);
+    : ((isBridge ? memory.temporary?.at(-1)?.until : undefined) ?? shiftDate(today, weeks * 7 - 1));
   const usedBefore = WEEKDAYS.filter((day) => ahead.slice(0, 7).some(({ date }) => weekdayOn(date) === day));
 
   const attempts = [
@@ -169,7 +176,7 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
     () =>
       isEdit &&
       !wishes.counts.weeks &&
-      (request.plan?.race !== undefined || tripWeeks <= weeksAhead) &&
+      !growsLonger &&
       revisedSessions(
         ahead,
         said,
@@ -185,23 +192,14 @@ function makeWeeks(request: BrainRequest, said: Wishes, intent: PlanIntent, ahea
     if (planFaults(plan, brief).length > 0) continue;
 
     const changes = isEdit ? changesBetween(ahead, sessions, units) : undefined;
-    const why = adjustment(wishes, changes, brief);
-    const { recentResult, weeklyDistanceM, longestRunM } = wishes.facts;
-    const isNewRace = !isDeepStrictEqual(plan.race, request.plan?.race) || recentResult !== undefined;
-    const summary = !isBridge && (!why || !isEdit || shapesAWeek(wishes)) && overview(plan, brief, false);
-    const text = paragraphs(
-      sentences(
-        isEdit && summary ? summary.replace(/^Here (?:is|are) your/, "I've updated your") : summary,
-        why,
-      ),
-      (!isEdit || isNewRace || wishes.time.minutes !== undefined) && raceOutlook(plan, brief),
-      weightOutlook(wishes, brief) ?? volumeOutlook(wishes, brief),
-      (!isEdit || (recentResult ?? weeklyDistanceM ?? longestRunM) !== undefined) && evidence(plan, brief),
-      sentences(
-        ...remarks,
-        (!isEdit || memory.activity !== before.memory.activity) && assumptions(plan, brief, isBridge),
-      ),
-    );
+    const text = planReply(plan, brief, {
+      request,
+      wishes,
+      changes,
+      remarks,
+      isBridge,
+      changesActivity: memory.activity !== before.memory.activity,
+    });
     return {
       text,
       plan: isBridge ? { ...plan, title: 'Recovery days' } : plan,

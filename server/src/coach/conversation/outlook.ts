@@ -87,7 +87,9 @@ export function weightOutlook(
   const guessKg = stated.level === 'beginner' ? BEGINNERS_BEST_KG : undefined;
   const nowKg = last ? estimateOneRepMax(last.weightKg, Math.max(...last.reps)) : guessKg;
   const changeKg = target.change === 'reach' ? target.weightKg - (nowKg ?? Infinity) : target.weightKg;
-  const weeklyKg = target.change === 'lose' ? WEEKLY_KG.bodyLoss : lift ? WEEKLY_KG.lift : WEEKLY_KG.bodyGain;
+  const isLift = lift !== undefined || /\b(?:bench|squat|deadlift|press)\b/.test(text);
+  const weeklyKg =
+    target.change === 'lose' ? WEEKLY_KG.bodyLoss : isLift ? WEEKLY_KG.lift : WEEKLY_KG.bodyGain;
   if (changeKg <= weeklyKg * Math.max(1, target.weeks)) return undefined;
   const rate = describeWeight(
     weightUnit === 'kg' ? weeklyKg : Math.round(weeklyKg * 2) * KILOGRAMS_PER.lb,

@@ -19,9 +19,9 @@ const MAKE =
 const ASKS_FOR_WORK =
   anyOf(`give me(?! (?:\\w+ )?(?:reasons?|tips?|advice|motivation|a pep))|(?:hit|surprise|prescribe|train|coach|challenge|get|sort) me(?! (?:faster|fitter|stronger))|
   (?<=^|[,.] |\\b(?:please|kindly|you|just|so|now|and|you to|me) )(?:${MAKE}) (?:me|my|a|an|the|this|next|out|it|some|something|\\d)|
-  (?:want|(?<!do i |do you |really )need|like|after|fancy|looking for|get|have|recommend|(?:how|what) about|is there|be a good|chance of|mind \\w+ing) (?:me )?(?:an? |some |(?<=good ))(?:\\w+ ){0,4}(?:${WORK})|can i (?:get|have) (?:an? (?:\\w+ ){0,3}run|(?:\\w+ ){0,4}\\d (?:days|runs|weeks))|(?:want|need|like|fancy) something|
+  (?:want|(?<!do i |do you |really )need|like|(?<=im |am |just |^)after|fancy|looking for|get|have|recommend|(?:how|what) about|is there|be a good|chance of|mind \\w+ing) (?:me )?(?:an? |1 |some |(?<=good ))(?:\\w+ ){0,4}(?:${WORK})|can i (?:get|have) (?:an? (?:\\w+ ){0,3}run|(?:\\w+ ){0,4}\\d (?:days|runs|weeks))|(?:want|need|like|fancy) something|
   what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:be )?(?:do|doing|train|run|hit|work)(?! (?:about|if|when|before|the day before|between|during|on (?:an? |my )?rest|with my|instead of|differently))|what to (?:do|train)|
-  (?:(?<=^|[,.] |(?:whats?|what is|what are|know|got)(?: an?| some| any)? )(?:good|decent)|best|some|any|quick|which|what) (?:(?!is |are |does |do |time |way |for |to |pre |post )\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves|circuit|(?:interval|tempo|hill) run)(?! (?:mean|is|are)\\b)|
+  (?:(?<=^|[,.] |(?:whats?|what is|what are|know|got)(?: an?| some| any)? )(?:good|decent)|best|some|any|quick|which|what) (?:(?!is |are |does |do |should |order |time |way |for |to |pre |post )\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves|circuit|(?:interval|tempo|hill) run)(?! (?:mean|is|are)\\b)|
   what (?:would|might|should|could) (?:(?:an?|my|the) (?:\\w+ ){0,3}(?:week|${WORK})|(?:today|tomorrow) (?:run|workout|session)) (?:\\w+ )?(?:look|be)|get back on track|
   (?:how (?:do|should|can|would) i|how to|help me) (?:train|prepare|get ready|build up|structure|split|plan|organi[sz]e) (?:for|to|this|next|my (?:week|training))|
   where (?:do|should) i (?:start|begin)|get started|what (?:do|would) you (?:recommend|suggest)(?: for me)?(?= [,.]|$)|be my (?:trainer|coach)|^make me|^something for`);
@@ -31,9 +31,9 @@ const LEAD_IN =
   '(?:(?:so|ok|hey|hi|and|or|also|coach|sir|um|quick question|just wondering|like|then|lol|please) )*';
 const OPENS_A_QUESTION =
   startsWith(`${LEAD_IN}(?:whats?(?! (?:i(?! should| must| can| have to| need to do)|id|im|ive|we)\\b)|for what|wtf|why(?! not)|hows?|where|when (?:should|do|is|can|to|will)|(?:is|are|was)(?! (?:too|very|so|not|a bit)\\b)|isnt|am i|should(?! (?:mention|have|say|add|be)\\b)|shouldnt|does|doesnt|
-  do (?:i|you|we|they|\\w+s (?:\\w+ )?(?:help|work|count|matter|build|make|need|burn))|did (?:i|you)|have i|will(?! (?:be|have|do|need|only)\\b)|would(?! like| love| prefer| rather| you| be)|
-  can(?! (?:only|do|train|run|manage|make|go|get|spare|commit|give|fit|lift|also|now|we|barely|just|jog|hardly)\\b)|could i|
-  explain|define|convert|tell me (?:about|what|why|how)|tips|advice|benefits|ok to|difference|thoughts on|meaning of)`);
+  do (?:i|you|we|they|my \\w+ (?:say|show|suggest|look|mean)|\\w+s (?:\\w+ )?(?:help|work|count|matter|build|make|need|burn))|did (?:i|you)|have i|will(?! (?:be|have|do|need|only)\\b)|would(?! like| love| prefer| rather| you| be)|
+  can(?! (?:only|do|train|run|manage|make|go|get|spare|commit|give|fit|lift|also|now|we|barely|just|jog|hardly|stretch|push|squeeze|afford|swing|actually|probably|handle|find|use|add|still|finally)\\b)|could i|
+  explain|define|describe (?:an?|the|what)|convert|tell me (?:about|what|why|how)|tips|advice|benefits|ok to|difference|thoughts on|meaning of)`);
 const HOLDS_A_QUESTION =
   anyOf(`how (?:many|much|often|long|do i|does|do you|can i|should i)|should i|is (?:it|that|this|there) (?:ok|okay|bad|normal|better|worth|true|safe|good|enough|too)|
   do i (?:really )?(?:need|have to)|any (?:tips|advice|way|guidelines)|vs|versus|worth it|explained|explain|difference between|what does|whats the (?:point|deal)|which (?:1 )?(?:is|are) (?:better|best)|yes or no|how heavy|or (?:nah|not|no)$|will i|what is (?:an?|the)|dunno (?:if|what)|best way to|(?:wondering|curious) (?:if|whether|about)(?! you)|
@@ -194,7 +194,7 @@ export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purp
     return { kind: 'request', asked };
 
   const isOpen =
-    !/\b(?:why|better|worse)\b|^(?:whats|what is|what are) (?:an? |\d)/.test(asked) &&
+    !/\b(?:why|better|worse)\b|^(?:whats|what (?:\w+ ){0,2}(?:is|are)) (?:an? |\d)/.test(asked) &&
     subjectWords(asked).every((word) => ABOUT_THE_PLAN.test(word));
   if (isOpen && isRequest(wishes, hasPlan, hasMark)) return { kind: 'request', asked };
   return { kind: asked || hasMark ? 'question' : 'remark', asked };
@@ -203,7 +203,12 @@ export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purp
 /** Whether a question that no note answers holds enough to plan from: "is a half on 18 April too soon?" */
 export function isEnoughToPlan(wishes: Wishes, asked: string): boolean {
   const { race, counts, time, equipment, weekdays, target, facts } = wishes;
-  if (/^(?:why|will|does|which)\b|^(?:is|are)\b.*\benough\b(?! time)/.test(asked)) return false;
+  if (
+    /^(?:why|will|does|which|should i \w+ (?:each|every)|can you (?:get|build|lose|gain)(?! me))\b|^(?:is|are)\b.*\benough\b(?! time)/.test(
+      asked,
+    )
+  )
+    return false;
   return (
     some(race.distanceM && (race.date ?? race.impossible), target, wishes.runM && wishes.span) ||
     howMany(

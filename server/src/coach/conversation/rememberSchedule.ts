@@ -8,6 +8,7 @@ import type { Wishes } from '../understanding/understand';
 import type { RaceWish } from '../understanding/race';
 import { anyOf } from '../understanding/wording';
 import { dayList } from '../phrases';
+import { LIFTING_ALONE } from './afterMessage';
 import { askedMix, type Mix } from './weekMix';
 
 /** A memory being brought up to date with one message. */
@@ -168,7 +169,7 @@ function rememberOneKind(
   if (!runs) {
     // "Two strength sessions to support my running" leaves the running to the athlete.
     const alsoRuns = (wanted.includes('run') || race.distanceM !== undefined) && !SUPPORTS_RUNNING.test(text);
-    memory.activity = alsoRuns || wanted.includes('cardio') ? 'both' : 'lift';
+    memory.activity = (alsoRuns || wanted.includes('cardio')) && !LIFTING_ALONE.test(text) ? 'both' : 'lift';
     return;
   }
   // "Three runs and some strength" is still three runs.

@@ -38,9 +38,11 @@ function editedMix(wishes: Wishes, now: Now): Mix {
   const replacesAll =
     race.distanceM !== undefined ||
     activities.unwanted.length > 0 ||
-    /\b(?:(?:only|just)(?! (?:\w+ ){0,2}\d)|instead)\b/.test(text);
+    /\b(?:(?:only|just)(?! (?:\w+ ){0,2}\d)|instead|(?:scrap|forget|scratch|bin) (?:that|it|this))\b/.test(
+      text,
+    );
   if (runs !== undefined)
-    return !replacesAll && (counts.extra || isMixed)
+    return !replacesAll && (counts.extra || isMixed || (runs === 1 && was.runs === 0))
       ? { runs: runs + (counts.extra ? was.runs : 0), lifts: was.lifts }
       : { runs };
   if (lifts !== undefined)
@@ -55,7 +57,7 @@ function editedMix(wishes: Wishes, now: Now): Mix {
   // Dropping one half of a mixed week leaves the days of the other.
   if (activities.unwanted.includes('lift') || /\b(?:just|only) (?:the |do )?run/.test(text))
     return { runs: was.runs };
-  return activities.unwanted.includes('run') && /\b(?:keep|just|only)\b/.test(text)
+  return activities.unwanted.includes('run') && /\b(?:keep|just|only|the runs)\b/.test(text)
     ? { lifts: was.lifts }
     : {};
 }

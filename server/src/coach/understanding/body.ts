@@ -75,7 +75,7 @@ const SPARE_BEFORE =
   (?:spare|sparing|spares|protect|protecting|rest|resting|save|saving|mind|watch|baby|off|around|about|look after|(?:take )?care of|minimal|low)(?: my| the| of)*(?: left| right)?`);
 const WANTS_WORK =
   anyOf(`focus\\w*|bigger|stronger|strong|grow|growing|build|building|train|hit|hits|work|working|more|extra|target\\w*|do|give me|for|want|tone|
-  strengthen|improve|develop|emphasi\\w+|prioriti\\w+|priority|blast|smash|destroy|torch|burn|pump|sculpt|stretch\\w*|loosen|mobility|open\\w*|
+  strengthen|improve|develop|emphasi\\w+|prioriti\\w+|priority|blast|smash|destroy|torch|punish|murder|annihilate|obliterate|demolish|nuke|fry|roast|attack|^(?:please )?(?:make|wreck|crush|kill|hammer|ruin|cook)|burn|pump|sculpt|stretch\\w*|loosen|mobility|open\\w*|
   weak(?! spot)|small|skinny|lagging|tiny|flabby|goal|favou?rite|main|mainly|mostly|killer|brutal|heavy|finisher|burner|circuit|routine|exercises|nice|big|definition`);
 
 // Words after it.
@@ -129,6 +129,11 @@ const DESCRIBED = startsWith(
 );
 
 function stanceOf({ text, led, followed, before, after, next }: Listing<Stance>): Stance {
+  if (
+    /^fresh\b/.test(after) &&
+    /\b(?:keep|keeps|keeping|leave|leaves|leaving|want|need)(?: my| the)?$/.test(before)
+  )
+    return 'spare';
   const told = (['recovered', 'sore', 'spare'] as const).find((each) => each === led || each === followed);
   if (told) return told;
   const isOwn = /\b(?:my|the)(?: left| right)?$/.test(before);

@@ -1,6 +1,6 @@
+import { DAY } from './calendarWords';
 import { daysIn, PERIOD } from './dates';
 import { DENIES, readEffort } from './effort';
-import { DAY } from './normalise';
 import { anyOf, startsWith, type Wording } from './wording';
 
 /** How the athlete is doing, and what has happened to their training. */
@@ -26,7 +26,7 @@ const TIRED =
   (?:killed|wrecked|destroyed) me|sore|doms|not feeling it|overtrained|running on (?:empty|fumes)|deload|(?:easy|easier|light|lighter|recovery|down|cutback|rest) week|week (?:an? )?(?:easy|light)`);
 const TRAVELLING =
   anyOf(`travell?ing|travel|(?:flying|flew|flown) (?:out|to)|(?:i|ive) packed|hand luggage|on the road|hotel|trip|vacation|(?<!day (?:is )?(?:a |my )?)holidays?|out of town|(?:im|am|be|going) away|airbnb|
-  abroad|camping|conference|out of a suitcase|work trip|out of the country|overseas|on tour|staying (?:at|with)|in laws|(?:at|to) my (?:parents|mums|moms|dads|sisters|brothers)|visiting|cruise`);
+  abroad|camping|conference|out of a suitcase|work trip|out of the country|overseas|on tour|staying (?:at|with)|(?:at|to) (?:my|the) (?:in laws|parents|mums|moms|dads|sisters|brothers)|visiting|cruise`);
 const BACK_TO_NORMAL =
   anyOf(`back (?:home|from|to normal|at the gym|in the gym)|(?:im|am) back|trip is over|recovered|
   (?:feel|feeling) (?:much |a lot )?(?:better|fresh|great|good)|(?:not|no longer) (?:sore|tired)|home again`);

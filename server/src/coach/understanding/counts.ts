@@ -1,4 +1,5 @@
 import { isInPassing } from './asides';
+import { DAY } from './calendarWords';
 import { daysIn, PERIOD } from './dates';
 import { KIND, kindOf, readFigures, RUN_WORD, sessionsIn, type Figures, type Kind } from './figures';
 import { anyOf, startsWith, type Wording } from './wording';
@@ -20,18 +21,18 @@ export interface CountReading extends Figures {
 
 const ACTIVITY = 'runs?|running|lifting|lift|strength|gym|weights';
 const ONE_MORE =
-  anyOf(`(?:add|adding|throw|chuck|squeeze|fit|slot|stick|pop|slip|bung|put in|include|tack|also want|also like|plus)(?: in| on)? (?:a|an|another|1)(?: more| extra)?(?: ${KIND})? (?:day|session|run|workout)|
-  (?:1 more|an extra|1 extra|another) (?:${KIND} )?(?:day|run|session a week)|(?<!\\d )more days|more often|^1 more(?= [,.]|$| please)|(?:a|1) (?:run|gym day)(?= as well| too)`);
+  anyOf(`(?:add|adding|throw|chuck|squeeze|fit|slot|stick|pop|slip|bung|sprinkle|sneak|toss|work|mix|put in|include|tack|also want|also like|plus)(?: in| on)? (?:a|an|another|1)(?: more| extra)?(?: ${KIND})? (?:day|session|run|workout)(?! (?:in|into|within|inside) (?:my |an? |the )?#)|
+  (?:1 more|an extra|1 extra|another) (?:${KIND} )?(?:day|run|session a week)|(?<!\\d )more days|more often|(?:freed up|gained|found) (?:a|1) (?:day|evening|morning)|(?:^|(?<=room for |time for |manage |fit in ))1 more(?= [,.]|$| please)|(?:a|1) (?:run|gym day)(?= as well| too)`);
 const ORDINALS = ['second|2nd', 'third|3rd', 'fourth|4th', 'fifth|5th', 'sixth|6th'];
 const NTH_SESSION = anyOf(
-  `an? (${ORDINALS.join('|')})(?:(?: ${KIND})? (?:day|session|run|workout)|(?= [,.]|$| (?:1|and|please|too|if|on|in)\\b))`,
+  `(?:an? |^(?=\\w+ \\w+(?: please)?$)|(?<=add ))(${ORDINALS.join('|')})(?:(?: ${KIND})? (?:day|session|run|workout)|(?= [,.]|$| (?:1|and|please|too|if|on|in)\\b))`,
 );
 const ONE_FEWER =
-  anyOf(`(?:drop|remove|cut|lose|take out|take away|take off|knock off|ditch|scrap) (?:a|1)(?: of the)?(?:(?: ${KIND})? (?:day|session|run|workout|lift)s?|(?<=1)(?= [,.]|$))|
+  anyOf(`(?:drop|remove|cut|lose|lost|minus|subtract|less|delete|bin|take out|take away|take off|knock off|ditch|scrap) (?:a|1)(?: of the)?(?:(?: ${KIND})? (?:day|session|run|workout|lift)s?|(?<=1)(?= [,.]|$))|
   (?:1|a) (?:less|fewer) (?:day|session|run|workout)|(?:1|a) (?:day|session|run|workout) (?:less|fewer)|(?:fewer|less) (?:days|sessions|runs|often)|
   (?:another|an extra|extra|1 more|add a) (?:rest day|day off)|more (?:rest days|days off)|too many (?:days|sessions|runs|workouts)|(?:take|knock|cut|chop|shave) (?:a|1)(?: of the)? (?:day|session|run|workout)s? (?:away|out|off)|1 too many|^1 (?:less|fewer)(?= [,.]|$| please)`);
 const TOO_MANY = anyOf(
-  '[2-7](?: days| sessions| runs| x| times)?(?: a week)? (?:is|are|was) (?:\\w+ ){0,2}too (?:many|much)',
+  '[2-7](?: days| sessions| runs| x| times)?(?: a week)? (?:is|are|was) (?:\\w+ ){0,2}(?:too (?:many|much)|a lot)',
 );
 const REST_DAYS = anyOf('([1-6]) (?:(?:full )?rest(?: days?|(?= [,.]|$))|days? (?:off|rest|of rest) a week)');
 /** "Two of them runs", "only one is a run". */
@@ -54,6 +55,7 @@ const HALVES = anyOf(
 const DOUBLES = anyOf(
   'double (?:it|that|(?:the |my )(?:number of )?(?:days|sessions|workouts|runs))|2 x as (?:many|often)',
 );
+const ALTERNATE_DAYS = anyOf('every (?:other|second|2nd) day|alternate days');
 const EVERY_DAY = anyOf('every ?day|daily|each day|every single day|every morning|every evening|every night');
 const PLAN_LENGTH = anyOf(`(?:(?<=for |over |next |plan |me )|(?=\\d))${PERIOD}(?! ago| off| old)`);
 
@@ -105,7 +107,7 @@ export function readCounts(wording: Wording, isForARace: boolean): CountReading 
   reading.drops = fewer && kindOf(fewer, true);
   reading.restDays = rest && Number(rest.groups[0]);
   if (reading.restDays && !sessionsIn(reading)) reading.days = 7 - reading.restDays;
-  if (wording.take(anyOf('every (?:other|second|2nd) day|alternate days')).length > 0) reading.days ??= 3;
+  if (wording.take(ALTERNATE_DAYS).length > 0 && !wording.has(anyOf(`${DAY}.*${DAY}`))) reading.days ??= 3;
   reading.everyDay =
     wording.take(EVERY_DAY, ({ before }) => !anyOf('not|cant|dont|sit|work|walk|commute').test(before))
       .length > 0;

@@ -1,8 +1,8 @@
 import { ABOUT_OTHERS, isAside } from './asides';
-import { DAY } from './normalise';
+import { DAY } from './calendarWords';
 import { isTakenBack, isTurnedDown, JUST_THESE, LINKING, NEGATION, NOT, turnsDown } from './stance';
 import { otherWords } from './vocabulary';
-import { anyOf, endsWith, lastWords, listReader, startsWith, type Listing } from './wording';
+import { anyOf, endsWith, exactly, lastWords, listReader, startsWith, type Listing } from './wording';
 
 // Whether the days that a message names are for training, are taken, or are given back.
 
@@ -11,7 +11,7 @@ export type DayListing = Listing<DayStance>;
 
 const TRAIN = 'train|run|jog|lift|gym|workout|exercise';
 const TRAINING =
-  anyOf(`(?<!(?:team|club|school|football|rugby) )(?:${TRAIN}|training|runs|running|lifts|lifting|workouts|sessions?|strength|weights|cardio)|
+  anyOf(`(?<!(?:team|club|school|football|rugby) )(?:${TRAIN}|training|runs|running|lifts|lifting|workouts|sessions?|strength|weights|cardio|stretch|mobility|circuit)|
   available|availability|plan|x|times|min|only|prefer|schedule|program|can|could|best|ideally|stick|switch|instead`);
 /** What leaves a day open. */
 const FREEDOM =
@@ -22,11 +22,11 @@ export const COMMITMENT =
   anyOf(`rest|resting|busy|away|unavailable|off on|off(?= ?$)|(?<!before |after |off |that |which |days )work(?! for| best| well)|working|shuts?|clos(?:ed|es|ing)|
   shifts?(?! (?:it|them|to|the|my|everything)\\b)|(?:on|do|doing) (?:nights|lates|earlies|doubles|call)|class|classes|church|mass|mosque|temple|sabbath|shabbat|family|kids|childcare|
   football|soccer|tennis|basketball|netball|hockey|bjj|jiu jitsu|muay thai|crossfit|judo|karate|boxing|dance|pilates|padel|squash|golf|volleyball|cricket|rugby|climbing|yoga|choir|
-  match|games?|ref|team|practice|play|coach|teach|school|uni|lectures|travel|date night|commute|meetings?|sleep|office|overtime|oncall|appointments?|
+  match|games?|ref|team|practice|play|coach|teach|school|uni|lectures|travel|date night|commute|meetings?|sleep|sleeping|office|overtime|oncall|appointments?|
   lessons?|volunteer|block|blocked|late`);
 const OF_THE_DAY = `${LINKING}(?:(?:mornings?|evenings?|nights?|days?|non negotiable|full) ${LINKING})?`;
 const FOLLOWED_OFF =
-  startsWith(`and (?:mornings|evenings|nights) (?:are|is) (?:out|gone|off)|(?:now )?i (?:must|have to|need to) work|(?!(?:are|is) back)${OF_THE_DAY}(?:off|out|rest|holiday|busy|bad|not|never|dont|doesnt|wont|arent|isnt|taken|booked|blocked|full(?! body| gym)|hard|tough|tricky|difficult|sacred|
+  startsWith(`and (?:mornings|evenings|nights) (?:are|is) (?:out|gone|off)|(?:now )?i (?:must|have to|need to) work|(?!(?:are|is) back)${OF_THE_DAY}(?:off|out|rest|holiday|busy|bad|not|never|dont|doesnt|wont|arent|isnt|taken|booked|blocked|full(?! body| gym)|hard|(?:sounds? )?boring|tough|tricky|difficult|sacred|
   no longer|reserved|(?<=(?:stay|stays|kept|remain|must be|to be) )free|spoken for|back(?=$| for| to)|alone|clear|empty|untouched|blank|unscheduled|belongs?|myself|clash\\w*|conflict\\w*|for (?:rest|resting|family|recovery|the kids|the family)|
   no (?:training|running|workouts?|gym|time)|nothing$|(?<=\\b(?:is|are) )for (?!(?:the |my )?(?:run|lift|gym|train|\\d|an? |strength|weights|legs|cardio))\\w+)`);
 const FOLLOWED_FREED =
@@ -96,13 +96,14 @@ const CLAIMED_FOR_TRAINING =
 const OTHER_PURSUIT = endsWith(
   '(?:i|ive|we) (?:already |also |usually )?(?:do|have|got|have got|go|go to|take|attend) (?!(?:every|time|it|them|only|just|on|the gym|gym|free|access|my|an?|to|more|about)\\b)[a-z]+(?: [a-z]+)??(?: on| every)?',
 );
+const LEFT_EMPTY = exactly(`${LINKING}(?:empty|clear|blank|alone|untouched|off|rest days?)(?: please)?`);
 const TELLS_OF_LIFE = anyOf(
   'have|got|is|are|im|ive|we|i(?! (?:think|guess|suppose|reckon|want|need|like|would|hope))',
 );
 
 /** `areTooFew` says that these days alone could not hold the sessions that are asked for. */
 export function stanceOf({ led, followed, before, after, next }: DayListing, areTooFew: boolean): DayStance {
-  if (isTakenBack(next)) return 'off';
+  if (isTakenBack(next) || (after === '' && LEFT_EMPTY.test(next))) return 'off';
   const afterthought = `${after} , ${next}`;
   if (CLAIMED_FOR_TRAINING.test(afterthought) && !turnsDown(afterthought)) return 'on';
   // "can't train except on Mondays"

@@ -1,6 +1,6 @@
 import { EFFORT_DISTANCES_M } from '@athlete/core/api/runs';
 import { METRES_PER } from '@athlete/core/units';
-import { MONTH } from './normalise';
+import { MONTH } from './calendarWords';
 import { NUMBER } from './wording';
 
 const NOT_THE_RACE = `the|of|my|as|an?|that|these|those|term|way|day|ironman|rack|run|runs|running|lift|lifting|gym|weights|strength|cardio|and half|half|
@@ -14,7 +14,7 @@ const NAMED = `half marathons?|full marathon|marathons?|park ?run|13\\.1(?: mile
 /** A race or run's length: "10 km", "the half", "parkrun". */
 export const DISTANCE = `(?:${NAMED}|${NUMBER} (?:km|mile)|(?<=\\b(?:run|race|ran|for|do) (?:a|the) |\\bmy )mile|mile(?= (?:pb|pr|race|time|in \\d|under)))`;
 export const CLOCK = '\\d{1,3}[:.]\\d\\d(?::\\d\\d)?(?: min)?(?! (?:[ap]m|km|mile)\\b)';
-const BARE = `(?<!\\b${MONTH} )\\d+(?![.:/-]?\\d|st|nd|rd|th| (?:km|mile|weeks?|months?|days?|x|times|runs|sessions|years?|kg|lb|a week|of|${MONTH}(?! \\d\\d?\\b))\\b)`;
+const BARE = `(?<!\\b${MONTH} |\\d[/-]\\d\\d?[/-]|\\d/)\\d+(?![.:/-]?\\d|st|nd|rd|th| (?:km|mile|weeks?|months?|days?|x|times|runs|sessions|years?|kg|lb|a week|of|${MONTH}(?! \\d\\d?\\b))\\b)`;
 /** A finishing time: "24:30", "50 min", or the "50" of "sub 50". */
 export const TIME = `(?:${CLOCK}|\\d+ min|${BARE})`;
 

@@ -42,13 +42,13 @@ const NAMES: Record<Equipment, string> = {
   medicine_ball: '(?:medicine|med|slam) ?balls?',
 };
 const PATTERNS = Object.fromEntries(EQUIPMENT.map((item) => [item, anyOf(NAMES[item])]));
-const GYM =
-  '(?:(?:home|garage|hotel|apartment|basement) )?gym|weights? room|(?:fitness|leisure|rec|sports) cent(?:er|re)|(?:health|fitness|sports?) (?:club|studio)|ymca|the y|puregym|(?:planet|anytime|la|snap) fitness|david lloyd|nuffield|equinox|virgin active|crossfit box|(?:my|a) membership|(?:all the (?:usual )?|full |every kind of )equipment|fully equipped';
+const SMALL = 'home|garage|basement|shed|garden|backyard|cellar|attic|loft|barn|spare room|hotel|apartment';
+const GYM = `(?:(?:${SMALL}) )?gym|weights? room|(?:fitness|leisure|rec|sports) cent(?:er|re)|(?:health|fitness|sports?) (?:club|studio)|ymca|the y|puregym|(?:planet|anytime|la|snap) fitness|david lloyd|nuffield|equinox|virgin active|crossfit box|(?:my|a) membership|(?:all the (?:usual )?|full |every kind of )equipment|fully equipped`;
 const ADJECTIVES = `(?:(?:#+|pair of|set of|adjustable|light|heavy|single|full) )*`;
 
 const NOTHING =
   anyOf(`bodyweight|calisthenics|(?:no|nae|without|0|havent|dont have|dont own|havent got|not got|wont have)(?: access to)?(?: any| gym| special| \\w+ n?or)? (?:equipment|weights|material)|
-  (?:dont|havent) (?:have|own|got) anything(?! (?:but|except|apart|other|besides))|equipment free|nothing to (?:lift|train with)|(?:doesnt|dont) (?:need|require|use) (?:any )?equipment|(?:have|got|own|with) nothing(?! but| except| other| apart| besides| on| planned| booked| against)|nothing that (?:needs|uses|requires) (?:any )?(?:weights|equipment)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
+  (?:dont|havent) (?:have|own|got) anything(?! (?:but|except|apart|other|besides))|equipment free|nothing to (?:lift|train with)|(?:doesnt|dont) (?:need|require|use) (?:any )?equipment|(?:have|got|own|with) nothing(?! but| except| other| apart| besides| left| on| planned| booked| against)|nothing that (?:needs|uses|requires) (?:any )?(?:weights|equipment)|(?:just|only) (?:my body|myself|the floor|a (?:yoga )?mat|floor space)|
   (?:everything|all my \\w+)(?: i own)? (?:is|are) (?:in (?:a )?storage|packed|in boxes)|nothing (?:at home|but (?:my body|the floor|a mat))|equipment , none`);
 const AT_HOME = anyOf(
   'at home|from home|home (?:workouts?|plan|routine|only|sessions?|training|based)|living room|bedroom|hotel room|dorm|in the park|outdoors|home$|(?<=[,.] )home(?= [,.])|apartment|office|snowed in|stuck (?:indoors|inside)',
@@ -69,7 +69,7 @@ const LACKS = endsWith(
 const SEEMS_TO_LACK =
   /\bnever (?:been|set foot|used|touched|lifted)|\bno time\b|\b(?:neither|none) of my$|\b(?:havent|not) been\b|(?<!\b(?:train|workout|be|lift|exercise|not|it|foot)) (?:in|at) the$/;
 const OUT_OF_USE = startsWith(`(?:membership |its |theyre )?${LINKING}
-  (?:closed?|closing|shut|broken|broke|taken|busy|packed|expired|lapsed|ran out|ended|frozen|cancell?ed|stolen|rusted|flooded|snapped|sold|missing|boxed|locked|lost|in storage|in boxes|had a (?:flood|fire)|went back|at my (?:old|ex\\w*|parents|mums|moms)|on order|far|(?:[4-9]\\d|\\d{3}) min away|expensive|pricey|
+  (?:closed?|closing|shut|broken|broke|taken|busy|packed|expired|lapsed|ran out|ended|frozen|cancell?ed|stolen|rusted|flooded|snapped|sold|missing|boxed|locked|lost|in storage|in boxes|had a (?:flood|fire)|went back|at my (?:old|ex\\w*|parents|mums|moms)|on order|on loan to|lent out|far|(?:[4-9]\\d|\\d{3}) min away|expensive|pricey|
   not|isnt|arent|havent (?:arrived|come))(?!(?: \\w+){0,2} (?:\\w+day|weekend|heavy)\\b)`);
 const SMALL_GYM_WITH = anyOf(
   '(?:tiny|small|little|basic|building|condo|work|office)(?: \\w+){0,3} gym (?:with|that)|gym (?:in|at) (?:my|the|our|work)(?: \\w+)? with',
@@ -191,12 +191,22 @@ function addAtHand(
 }
 
 function equipmentOf({ have, gym, goesToGym, isAll }: Stock, hasNothing: boolean): Equipment[] | undefined {
-  const isSmallGym = gym !== undefined && /home|garage|basement|hotel|apartment/.test(gym);
+  const isSmallGym = gym !== undefined && anyOf(SMALL).test(gym);
   if (have.length > 0 && (!goesToGym || isSmallGym || isAll)) return have;
   if (hasNothing) return [];
   if (!gym) return undefined;
   if (!isSmallGym) return [...EQUIPMENT];
   return /hotel|apartment/.test(gym) ? ['dumbbell'] : ['barbell', 'rack', 'bench', 'dumbbell'];
+}
+
+/** "Bodyweight only, and it must use my dumbbells", where no word makes an exception of them. */
+function wantsBoth(message: string, { have, isAll }: Stock): boolean {
+  if (/\bno equipment(?: ,)? (?:and )?using\b/.test(message))
+    return have.includes('machine') || have.includes('barbell');
+  if (/\b(?:plus|or|with|except|apart|other than|besides)\b/.test(message)) return false;
+  if (/\bbodyweight only|\bonly bodyweight/.test(message))
+    return /\b(?:uses|must|make sure)\b/.test(message) || (isAll && !/\band\b/.test(message));
+  return /\bno weights\b/.test(message) && have.includes('barbell');
 }
 
 export function readEquipment(wording: Wording, request: BrainRequest): EquipmentReading {
@@ -235,10 +245,6 @@ export function readEquipment(wording: Wording, request: BrainRequest): Equipmen
   const { have, lack, asked, isAll, isNew, lacksGym } = stock;
   const isFurniture = have.every((item) => item === 'bench' || item === 'rack');
   const rulesOutAll = OWNS_NOTHING.test(whole) || (hasNothing && /\bbut\b/.test(whole));
-  const wantsOnlyBoth =
-    isAll &&
-    /\bbodyweight only|\bonly bodyweight/.test(whole) &&
-    !/\b(?:plus|and|or|with|except|apart)\b/.test(whole);
   return {
     have: equipmentOf(stock, hasNothing),
     lack,
@@ -248,8 +254,8 @@ export function readEquipment(wording: Wording, request: BrainRequest): Equipmen
     wantedWithout:
       stock.asksForGym && lacksGym && have.length === 0
         ? [...EQUIPMENT]
-        : wantsOnlyBoth
+        : wantsBoth(whole, stock)
           ? have
-          : asked.filter((item) => rulesOutAll || lack.includes(item)),
+          : asked.filter((item) => rulesOutAll || lack.includes(item) || (lacksGym && item === 'machine')),
   };
 }

@@ -39,7 +39,7 @@ const ASKS =
 
 // Words after it.
 const REJECTED = startsWith(
-  `${LINKING}(?:not|arent|isnt|dont|doesnt|too hard|hard|boring|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|replacements?|free|either|ma[kd]es? me|feels? (?:\\w+ )?(?:weird|awkward|wrong|bad|off|uncomfortable))`,
+  `${LINKING}(?:not|arent|isnt|dont|doesnt|too hard|hard|boring|bother|bothers|hurt|hurts|aggravate|kill|alternatives?|substitutes?|replacements?|free|either|and (?:me|i) are (?:over|done|through|finished)|ma[kd]es? me|feels? (?:\\w+ )?(?:weird|awkward|wrong|bad|off|uncomfortable))`,
 );
 const ACCEPTED = startsWith(
   `${LINKING}(?:fine|ok|okay|good|great|instead|again|back|yes|in|please|only|included|workout|session|day|plan|program|progression|focus|focused|practice|challenge|based)`,
@@ -50,12 +50,19 @@ const PRAISE =
 
 const CUES: Cues<Stance> = {
   before: (words) => {
+    if (/^(?:who (?:put|added|asked for|invited)|why (?:so many|all the))/.test(words)) return 'avoid';
     if (RECALLS.test(words) && !NEGATION.test(words) && !/\baway from/.test(words)) return 'aside';
     if (welcomes(words) || BRINGS_BACK.test(words) || SWAPS_IN.test(words)) return 'include';
     // "Or lunges" carries on from "no squats".
     if (/^(?:oh )?(?:n?or|same (?:for|with|goes for))(?: the)?$/.test(words)) return 'avoid';
     const near = words.split(TURNS_TO_ANOTHER).at(-1) ?? '';
-    if (turnsDown(near) || SWAPS.test(near) || /(?:thing|\ball) but$/.test(words)) return 'avoid';
+    if (
+      turnsDown(near) ||
+      SWAPS.test(near) ||
+      /\b(?:if i (?:see|have to do)|(?:see|do) (?:1 more|another)$)/.test(words) ||
+      /(?:thing|\ball) but$/.test(words)
+    )
+      return 'avoid';
     return ASKS.test(words) ? 'include' : undefined;
   },
   after: (words) => {

@@ -12,7 +12,9 @@ const REPS_THEN_LOAD = anyOf(`(\\d+)(?: reps?(?: \\w+){0,3}?|(?<=set of \\d+)) (
 const LOAD_THEN_REPS = anyOf(
   `(?<![.\\d])(?=\\d\\d|\\d (?:kg|lb))${LOAD}(?: [a-z]+){0,2}? (?:x|for|times|by) (?:\\d (?:x|sets of) )?(\\d\\d?)(?! (?:min|weeks?|days?|months?))`,
 );
-const LOAD_THEN_TIMES = anyOf(`(?=\\d\\d)${LOAD} (\\d\\d?) (?:times|reps)(?! a week| weekly)`);
+const LOAD_THEN_TIMES = anyOf(
+  `(?=\\d\\d)${LOAD}(?: lifted| done)? (\\d\\d?) (?:times|reps)(?! a week| weekly)`,
+);
 const LOAD_ALONE = anyOf(
   `(?=\\d\\d)${LOAD}(?! ?(?:\\d|kg|lb|dumbbell|kettlebell|weights|plates|bells|med|min|reps|x|km|mile|days|weeks))`,
 );

@@ -1,5 +1,5 @@
 import { inEarnest, isAside } from './asides';
-import { DAY } from './normalise';
+import { DAY } from './calendarWords';
 import { anyOf, endsWith, startsWith, type Mention, type Wording } from './wording';
 
 export interface TimeReading {
@@ -23,14 +23,14 @@ const OTHER_TIME_AFTER = startsWith(
 );
 /** A round number left with no unit: "done in under 40". */
 const BARE_MINUTES = anyOf(
-  '(?<![.:/-])([1-9][05]|120)(?= [,.]|$| (?:instead|max|tops|please|each|a session|or so|ish|now|today|at most|is|per session|with|to (?:exercise|train|spare|workout))\\b)',
+  '(?<![.:/-])([1-9][05]|120)(?= [,.]|$| (?:off(?= [,.]|$)|instead|max|tops|please|each|a session|or so|ish|now|today|at most|is|per session|with|to (?:exercise|train|spare|workout))\\b)',
 );
 const NOT_MINUTES = endsWith(
-  '(?:im|am|age|aged|turned|turning|weigh|over|woman|man|male|female|[mf]|x|(?<!(?:sessions|workouts|runs) )of|rpe|from|not|at|nearly|almost|pushing)(?: about)?|up to',
+  '(?:im|am|age|aged|turned|turning|weigh|over|woman|man|male|female|[mf]|x|(?<!(?:sessions|workouts|runs) )of|rpe|from|not|at|nearly|almost|pushing|benching|squatting|deadlifting|pressing|lifting|benched|squatted|pulled|bench|squat)(?: about)?|up to',
 );
 /** "I get an hour, so call it 40". */
 const SETTLES_ON = endsWith(
-  '(?:done|finished|out|home) (?:in|by|within)|call it|make (?:it|that)|i mean|more like|realistically|leaves(?: me)?|(?:only|just) (?:have|got)',
+  '(?:done|finished|out|home) (?:in|by|within)|call it|make (?:it|that)|i mean|more like|realistically|leaves(?: me)?|no (?:more|longer) than|(?:only|just) (?:have|got)',
 );
 /** Less than this is a rest, a round or a hold. */
 const SHORTEST_SESSION = 4;
@@ -41,7 +41,7 @@ const ON_WEEKEND = {
   after: startsWith(`(?:\\w+ ){0,3}?(?:${WEEKEND})`),
 };
 const SHORTER =
-  anyOf(`shorter|shorten|too long|less time|quicker|(?:short|tight|pushed) (?:on|for) time|(?:takes?|took) (?:forever|ages)|
+  anyOf(`(?<!\\d )shorter|shorten|too long|less time|quicker|(?:short|tight|pushed) (?:on|for) time|(?:takes?|took) (?:forever|ages)|
   (?:dont|havent) (?:have|got) (?:that much|the|enough) time`);
 const SCALES: [RegExp, number][] = [
   [anyOf('half (?:the (?:time|length)|as long|that|of that)|halve the (?:time|length)'), 0.5],
@@ -77,22 +77,36 @@ function roleOf(
   if (startsWith('longer|more|extra').test(after) || endsWith('add|extra|another').test(before))
     return 'longer';
   if (isForWeekend(length) && (!isAlone || /\blong run/.test(`${before} ${after}`))) return 'weekendMinutes';
-  const isLeast = endsWith('at least|minimum(?: of)?|no less than|(?:has|containing) an?').test(before);
+  const isLeast =
+    endsWith('at least|minimum(?: of)?|no (?:less|shorter) than|(?:has|containing) an?').test(before) ||
+    /^(?:minimum|at least|or (?:more|longer))\b/.test(after);
   return isLeast && !isAlone ? 'leastMinutes' : 'minutes';
 }
 
 const CAPS = endsWith(
-  'only (?:have|got)|that (?:\\w+ ){0,4}(?:than|under|in)|(?:done|finished|over) (?:in|within)',
+  'only (?:have|got)|(?:cant|mustnt) (?:go over|exceed)|that (?:\\w+ ){0,4}(?:than|under|in)|(?:done|finished|over) (?:in|within)',
 );
+const AT_MOST = endsWith('under|less than|no (?:more|longer) than|at most|max|maximum(?: of)?|nothing over');
+const FOR_ALL = anyOf('(?:each|every|all)(?!.*\\b(?:week|other)\\b)|must');
 const HOLDS = endsWith('(?:with|has|including|includes?|containing|lasts|lasting|takes)(?: an?)?');
 
 /** "A 45 minute workout, but I only have 20 minutes" insists on both, and so does one "with an hour's run in it". */
 function insistsOnBoth(first: Mention, second: Mention): boolean {
+  const lengthens = Number(second.groups[0]) > Number(first.groups[0]);
+  if (
+    lengthens &&
+    AT_MOST.test(first.before) &&
+    FOR_ALL.test(`${second.before} ${second.after}`) &&
+    !/\b(?:weekend|\w+day|long run)/.test(`${second.before} ${second.after}`)
+  )
+    return true;
   const namesTheSession =
-    /^(?:\w+ ){0,2}(?:workout|session|run)\b/.test(first.after) &&
+    /^(?:\w+ ){0,2}(?:workout|session|run)\b|^long (?:sessions|workouts)$/.test(first.after) &&
     !/\b(?:usual\w*|normal\w*|was|my|the|that)\b/.test(first.before);
   return (
-    namesTheSession && (Number(second.groups[0]) < Number(first.groups[0]) ? CAPS : HOLDS).test(second.before)
+    namesTheSession &&
+    ((lengthens ? HOLDS : CAPS).test(second.before) ||
+      (lengthens && /^of (?:it|which|that)\b/.test(second.after)))
   );
 }
 
@@ -150,7 +164,9 @@ export function readTime(wording: Wording): TimeReading {
         isSessionTime(figure),
     )
     .at(-1);
-  if (bare) reading.minutes = Number(bare.groups[0]);
+  if (bare && first && /at least$/.test(first.before)) reading.leastMinutes = reading.minutes;
+  if (bare?.after === 'off') reading.step = -Number(bare.groups[0]);
+  else if (bare) reading.minutes = Number(bare.groups[0]);
   else if (!first) {
     reading.minutes =
       readWindow(wording) ?? (Number(wording.take(UNTIL_SOMETHING)[0]?.groups[0]) || undefined);

@@ -1,7 +1,7 @@
 import type { Weekday } from '@athlete/core/api/coachPlan';
 import { isAside } from './asides';
+import { DAY } from './calendarWords';
 import { weekdayNamed } from './dates';
-import { DAY } from './normalise';
 import { isTurnedDown, NOT } from './stance';
 import { anyOf, endsWith, startsWith, type Mention, type Wording } from './wording';
 
@@ -59,8 +59,14 @@ const LONG_RUN = [
   anyOf(
     `(${DAY})(?: (?!${DAY})[\\w,]+){0,12} (?:long runs?|the long(?:est)?)(?: (?:can|should|goes|go|be|for))* (?:there|then|(?:on )?that day)`,
   ),
+  anyOf(`(?<=\\bthe )longest(?! days?| shifts?| hours)(?: 1)?${BETWEEN}{0,4} (${DAY})`),
+  anyOf(`(${DAY})(?: is| being| as)? (?:the|my) long(?:est)?(?: 1)?(?= [,.]|$)`),
   anyOf(`(?<=^|[,.] |\\b(?:the|my|go) )long(?:est)?(?: on| in)? (${DAY})`),
 ];
+/** "Sunday is no good for the long run. Saturday?" */
+const INSTEAD_OF_A_DAY = anyOf(
+  `${DAY}((?: \\w+){1,4}) for (?:the |my |a )?${LONG}(?: (?!${DAY}|${NOT})[\\w,.]+){1,6} (${DAY})`,
+);
 const AT_THE_WEEKEND = anyOf(`other weekend day(?=.*${LONG})|(?<=${LONG} (?:to|on) the )other weekend day`);
 const NOT_FOR_THE_LONG_RUN = anyOf(`(?:than|instead of|from) ${DAY}|(?<=long runs? )not on ${DAY}`);
 const NOT_TO_BE_PLACED = endsWith('no|missed(?: \\w+)?|skipped(?: \\w+)?|after|from');
@@ -77,6 +83,11 @@ function placesLongRun({ before, after, next, text }: Mention): boolean {
 
 export function readLongRunDay(wording: Wording, known?: Weekday): Weekday | undefined {
   if (wording.has(/\blong runs?\b/)) wording.take(NOT_FOR_THE_LONG_RUN);
+  const [better] = wording.take(
+    INSTEAD_OF_A_DAY,
+    ({ groups: [verdict = ''] }) => isTurnedDown(verdict.trim()) || /\bbad\b/.test(verdict),
+  );
+  if (better) return weekdayNamed(better.groups[1] ?? '');
   const [longRun] = LONG_RUN.flatMap((pattern) => wording.take(pattern, placesLongRun));
   if (longRun) return weekdayNamed(longRun.groups[0] ?? '');
   if (wording.take(AT_THE_WEEKEND).length === 0) return undefined;

@@ -1,6 +1,6 @@
 import type { CoachMemory, RunKind } from '@athlete/core/api/coachPlan';
 import { isAside, isInPassing } from './asides';
-import { DAY } from './normalise';
+import { DAY } from './calendarWords';
 import { isTurnedDown, NEGATION, welcomes } from './stance';
 import { anyOf, endsWith, firstMatch, lastWords, NUMBER, Wording } from './wording';
 
@@ -8,15 +8,15 @@ type Named<Field extends keyof CoachMemory> = Partial<Record<Extract<CoachMemory
 
 const LEVELS: Named<'level'> = {
   intermediate: anyOf(
-    'intermediate|(?:not|no) (?:a |an |exactly a )?(?:total |complete )?(?:beginner|newbie|novice|new to)|some experience|(?:fairly|reasonably|pretty) fit|decent shape',
+    'intermediate|(?:past|beyond|out of|(?:no longer|more than|above)) (?:the |a |being a )?(?:beginner|newbie|novice)|(?:not|no) (?:a |an |exactly a )?(?:total |complete )?(?:beginner|newbie|novice|new to)|some experience|middling|average (?:level|fitness)|moderately (?:fit|trained|experienced)|(?:fairly|reasonably|pretty) fit|decent shape',
   ),
   beginner:
-    anyOf(`beginners?|debutants?|principiante?|never i \\w+ (?:gym|sport)|newb|newbie|noob|novice|rookie|(?:new|brand new) (?:to|at|in (?:running|lifting|the gym|gym|sport))|(?:im|am) (?:\\w+ )?new|couch|(?:just|only) (?:starting|started|getting started|began)|
-    starting (?:out|from (?:0|scratch|nothing))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|first (?:time|workout|session|gym visit) ever|first ever (?:time|workout|session)|first time (?:\\w+ ){0,3}gym|complete (?:amateur|potato)|day 1 for me|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
-    never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|(?:done|did|made|played) (?:any|this|sports?|exercise|gym)|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
-    (?:havent|not|done nothing) (?:\\w+ ){0,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working)|
+    anyOf(`beginners?|debutants?|principiante?|never i \\w+ (?:gym|sport)|starter|(?:years|decades) since (?:school|pe|i (?:last )?(?:exercised|trained|did any))|(?:is|its|all) new (?:for|to) me|never (?:\\w+ ){1,3}(?:weights?|dumbbell|barbell|exercise|routine|program|training plan)(?= in my| before| routine| [,.]|$)|(?:gym|sport|running) first time|newb|newbie|noob|virgin(?! active| gym)|first timer|(?:weights?|gym|lifting|lift|running|exercise|exercising|training|working out) for the (?:very )?first time(?! in| since| after)|novice|rookie|(?:new|brand new) (?:to|at|in (?:running|lifting|the gym|gym|sport))|(?:im|am) (?:\\w+ )?new|couch|(?:just|only) (?:starting|started|getting started|began)|
+    starting (?:out|from (?:0|scratch|nothing|square 1))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|first (?:time|workout|session|gym visit) ever|first ever (?:time|workout|session)|first time (?:\\w+ ){0,3}gym|complete (?:amateur|potato)|day 1 (?:for me|of ever)|first ever (?:day|week)|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
+    never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|(?:done|did|made|played) (?:any|this|(?:the )?(?:sports?|exercise|gym))|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
+    (?:havent|not|done nothing) (?:\\w+ ){0,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working|runner|lifter|exerciser)|first (?:day|week|visit) (?:at|in|to) (?:the|a) gym|(?:not|havent) (?:\\w+ ){1,3}(?:training|exercise|sport|running|lifting|trained|exercised|lifted|run) before(?= [,.]|$)|
     (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|do 0 (?:running|exercise)|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
-  advanced: anyOf('advanced|experienced|seasoned|competitive|elite|veteran|very fit'),
+  advanced: anyOf('advanced|experienced|seasoned|competitive|i compete|elite|veteran|very fit'),
 };
 
 const GOALS: Named<'goal'> = {
@@ -90,7 +90,7 @@ const NEVER_RUN = anyOf(
   'never (?:really |ever )?(?:ran|run|jogged)|couch|first (?:ever )?5 km|(?:0|no) running (?:background|experience|history)|non runner|not a runner|dont run|cant run|from (?:0|scratch)',
 );
 const YEARS_TRAINED = anyOf(
-  `(?:lifting|running|training|lifted|trained)(?: \\w+){0,3}? (${NUMBER}|a) years?|(${NUMBER}) years? (?:of )?(?:lifting|running|training|experience)`,
+  `(?:lifting|running|training|lifted|trained)(?: \\w+){0,3}? (${NUMBER}|a) years?|(${NUMBER}) years? (?:of )?(?:lifting|running|training|experience|under the bar|in the gym)`,
 );
 
 const AT_WORK = anyOf('i work|job|warehouse|boxes|patients|all day|for a living');
@@ -149,7 +149,9 @@ export function readProfile(wording: Wording, hasPlan: boolean): ProfileReading 
       if (
         activity !== 'run' &&
         activity !== 'lift' &&
-        /\b(?:i|we) (?:already |also )?(?:do|have|teach|take|go to)(?: [\w ]+ and)?(?: \w+)?$/.test(before) &&
+        /\b(?:i|we) (?:already |also )?(?:do|have|get|teach|take|go to)(?: [\w ]+ and)?(?: \w+)?$/.test(
+          before,
+        ) &&
         !/\b(?:can|could|may)\b/.test(before)
       )
         continue;
@@ -168,12 +170,16 @@ export function readProfile(wording: Wording, hasPlan: boolean): ProfileReading 
           `${NEGATION.source}(?: (?:do|doing|like|want|to|any|more|the|all|enjoy|stand|into|really|a fan of|interested in|keen on|bothered about|need|be|make me|much|of|for|have|a))*(?: \\w+(?: ,)? n?or)?`,
         ).test(before);
       const isOutright = isRefused
-        ? OUTRIGHT.test(after) && !new RegExp(DAY).test(before) && !endsWith('never|havent|lose').test(before)
+        ? OUTRIGHT.test(after) &&
+          !new RegExp(DAY).test(text === 'runs' && after === '' ? wording.whole : before) &&
+          !endsWith('never|havent|lose').test(before)
         : /^(?:is|isnt|bores|sucks)\b/.test(after) && isTurnedDown(after) && !/day|weekend/.test(after);
       if (isOutright) reading.unwanted.push(activity);
       else if (isRefused && !/\bnever\b/.test(before)) continue;
       else if (
-        !endsWith('(?:after|before|post|pre|from|missed|skipped)(?: \\w+){0,2}').test(before) ||
+        !endsWith(
+          '(?:after|before|post|pre|from|missed|skipped)(?! work| school| breakfast| dinner| lunch)(?: \\w+){0,2}',
+        ).test(before) ||
         activity !== 'run'
       )
         reading.wanted.push(activity);

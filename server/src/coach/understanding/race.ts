@@ -2,11 +2,11 @@ import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import { EFFORT_DISTANCES_M } from '@athlete/core/api/runs';
 import type { BrainRequest } from '../request';
 import { ABOUT_OTHERS, isAside, isInPassing } from './asides';
+import { MONTH } from './calendarWords';
 import { daysIn, PERIOD } from './dates';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
 import { readDate, type DateReading } from './raceDates';
 import { ACHIEVEMENT, IS_DATED, SESSION_LENGTH, type RunningReading } from './running';
-import { MONTH } from './normalise';
 import { otherWords } from './vocabulary';
 import { anyOf, endsWith, lastWords, startsWith, type Mention, type Wording } from './wording';
 
@@ -79,7 +79,7 @@ const namesOneRun = ({ text, before, after }: Mention): boolean =>
   (endsWith(RUN_KIND).test(before) || startsWith(`(?:${RUN_KIND})(?! pace)`).test(after));
 
 const DOES_IT = anyOf(
-  `(?:im|i am|i will be|to be) (?:doing|running) (?:it|the same|this)|ive (?:entered|signed up)`,
+  `(?:im|i am|i will be|to be) (?:doing|running) (?:it|the same|this)|ive (?:entered|signed up)|(?:entered|signed up|registered)(?: again)? for (?:the )?(?:\\d|${MONTH})\\w*`,
 );
 const isDated = ({ after, next }: Mention): number => Number(IS_DATED.test(after || next));
 const NAMES_A_TIME = anyOf(
@@ -134,7 +134,22 @@ function isNoSessionLength(time: string, distanceM: number): boolean {
   return time.endsWith('min') && (minutes % 5 !== 0 || (distanceM > 20_000 && minutes > 90));
 }
 
-function readTimes(wording: Wording, distanceM: number): { goalSec?: number; resultSec?: number } {
+/** After a goal of 50 minutes, a bare "54" is the new one. A round figure may as well be a session's length. */
+function revisesGoal(time: string, seconds = 0, knownSec = 0, message: string): boolean {
+  const isNear = seconds !== knownSec && Math.abs(seconds - knownSec) < knownSec / 4;
+  return (
+    isNear &&
+    (parseInt(time) % 5 !== 0 ||
+      anyOf('think|reckon|go for|faster|slower').test(message) ||
+      message.split(' ').includes(String(knownSec / 60)))
+  );
+}
+
+function readTimes(
+  wording: Wording,
+  distanceM: number,
+  knownSec?: number,
+): { goalSec?: number; resultSec?: number } {
   const seconds = (text = ''): number | undefined => secondsOf(text, distanceM);
   const isRaceTime = (text: string | undefined, { before, after }: Mention): boolean =>
     seconds(text) !== undefined &&
@@ -154,15 +169,16 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
     const isClear = new RegExp(CLOCK).test(time) || /\b(?:pb|pr|best|at|on|in|ran)\b/.test(mention.text);
     return isClear && isRaceTime(time, mention);
   });
-  const [goal] = wording.take(GOAL, (mention) => {
+  const goals = wording.take(GOAL, (mention) => {
     const [cue, time = ''] = mention.groups;
     const isWished =
       /\b(?:want|like|get|to)(?: an?)?$/.test(mention.before) &&
       time.length > 1 &&
-      (!/ min$/.test(time) || /^(?:by\b|$)/.test(mention.after));
+      (!/ min$/.test(time) || /^(?:by\b|(?:with)?in (?:\d|a )|$)/.test(mention.after));
     const isClear =
       cue ??
       (isWished ||
+        revisesGoal(time, seconds(time), knownSec, wording.whole) ||
         isNoSessionLength(time, distanceM) ||
         /^(?:at|in|for|on) (?:my|the) race/.test(mention.after) ||
         /[:.]\d\d/.test(time) ||
@@ -170,6 +186,8 @@ function readTimes(wording: Wording, distanceM: number): { goalSec?: number; res
         LEADS_TO_GOAL.test(mention.before));
     return Boolean(isClear) && isRaceTime(time, mention);
   });
+  // The old goal may be named on the way to the new one.
+  const goal = goals.find(({ groups }) => seconds(groups[1]) !== knownSec) ?? goals[0];
   return { resultSec: seconds(standing?.groups[0]), goalSec: seconds(goal?.groups[1]) };
 }
 
@@ -218,7 +236,7 @@ export function readRace(wording: Wording, request: BrainRequest, running: Runni
   const distanceM =
     race.distanceM ?? known?.distanceM ?? running.recentResult?.distanceM ?? impliedDistance(wording);
   if (!race.distanceM && !known && !running.recentResult) race.distanceM = distanceM;
-  const { goalSec, resultSec } = distanceM ? readTimes(wording, distanceM) : {};
+  const { goalSec, resultSec } = distanceM ? readTimes(wording, distanceM, known?.goalSec) : {};
   race.dropsGoal = !goalSec && known !== undefined && wording.has(NO_GOAL);
   if (goalSec) Object.assign(race, { goalSec, distanceM });
   else if (running.goalPaceSecPerKm && distanceM && (mention ?? known))

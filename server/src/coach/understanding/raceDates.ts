@@ -6,8 +6,8 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { subYears } from 'date-fns/subYears';
 import type { BrainRequest } from '../request';
+import { DAY, MONTH } from './calendarWords';
 import { comingDate, daysIn, nearDate, PERIOD, weekdayNamed } from './dates';
-import { DAY, MONTH } from './normalise';
 import { anyOf, endsWith, lastWords, startsWith, type Mention, type Wording } from './wording';
 
 const DAY_OF_MONTH =
@@ -34,7 +34,9 @@ const SEASONS: Record<string, string> = {
 const SEASON = anyOf(`(?:this|next|in|the|a|an) (${Object.keys(SEASONS).join('|')})`);
 const EASTER = anyOf('(?:by|on|at|about|for) easter(?: sunday| weekend)?');
 const END_OF_MONTH = anyOf('end of (the|this|next) month');
-const ORDINAL_ALONE = anyOf('the (\\d\\d?)(?:st|nd|rd|th)(?! (?:day|run|session|week|time))');
+const ORDINAL_ALONE = anyOf(
+  '(?:the |(?<=date (?:, |is )))(\\d\\d?)(?:st|nd|rd|th)(?! (?:day|run|session|week|time))',
+);
 const COUNTDOWN = [
   anyOf(
     `(?:in|within|(?<=have |got |ive )) ?(?:about |just |only |like |exactly |under |over )?${PERIOD}(?! a week| ago)`,

@@ -1,8 +1,8 @@
 import type { CoachMemory } from '@athlete/core/api/coachPlan';
 import { METRES_PER, type DistanceUnit } from '@athlete/core/units';
 import { ABOUT_OTHERS, isAside } from './asides';
+import { DAY, MONTH } from './calendarWords';
 import { CLOCK, DISTANCE, metresOf, secondsOf, TIME } from './distances';
-import { DAY, MONTH } from './normalise';
 import { anyOf, endsWith, lastWords, NUMBER, startsWith, type Mention, type Wording } from './wording';
 
 const MEASURED = `(?:\\d+(?:-| to | or ))?(${NUMBER}) (km|mile)`;
@@ -16,7 +16,7 @@ const WEEKLY = [
     `${MEASURED}(?: or so| total| ish| in total)? (?:a week|weekly|weeks?|most weeks|(?:across|over|through) (?:a|the) week|a month|(?=(?:spread |split )?(?:across|over|between) \\d (?:runs|days|sessions)))`,
   ),
   anyOf(
-    `(?:weekly(?: (?:km|mile|distance|total|mileage|volume|i \\w+))?|(?:^|(?<=[,.] ))a week i \\w+|mileage|volume|averaging|average)(?: is| of| at| about| currently| ,)* (${NUMBER})(?: (km|mile))?(?![:.]?\\d| (?:min|runs?|days?|times|x|sessions?|workouts?)\\b)`,
+    `(?:weekly(?: (?:km|mile|distance|total|mileage|volume|i \\w+))?|(?:^|(?<=[,.] ))a week i \\w+|mileage|volume|averaging|average)(?: is| of| at| about| currently| ,)* (${NUMBER})(?: (km|mile))?(?![:.]?\\d| (?:(?:long|easy|short|hard|gym|strength|tempo) )?(?:min|runs?|days?|times|x|sessions?|workouts?)\\b)`,
   ),
 ];
 
@@ -187,7 +187,11 @@ export function readRunning(wording: Wording, units: DistanceUnit): RunningReadi
     if (isAWeek && !NEVER_FURTHER.test(before))
       facts[facts.weeklyDistanceM === undefined ? 'weeklyDistanceM' : 'goalWeeklyM'] = distanceM;
     else if (NEVER_FURTHER.test(before)) facts.longestRunM = distanceM;
-    else if (CEILING.test(before) || /^(?:max|maximum|at most|tops)\b/.test(after)) facts.maxRunM = distanceM;
+    else if (
+      CEILING.test(before) ||
+      /^(?:max|maximum|at most|tops|(?:or|and) (?:less|under|shorter|fewer|below))\b/.test(after)
+    )
+      facts.maxRunM = distanceM;
     else if (isAbility || IS_EACH_RUN.test(after)) facts.longestRunM = distanceM;
     else return false;
     return true;

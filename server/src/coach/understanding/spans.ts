@@ -1,6 +1,6 @@
 import { mondayOf, shiftDate, type LocalDate } from '@athlete/core/calendar';
+import { DAY } from './calendarWords';
 import { daysIn, nearDate, PERIOD } from './dates';
-import { DAY } from './normalise';
 import { anyOf, endsWith, type Wording } from './wording';
 
 export interface Span {
@@ -9,6 +9,9 @@ export interface Span {
 }
 
 const FOR_PERIOD = anyOf(`(?:for|next|away|travell?ing) (?:the )?(?:next )?${PERIOD}(?! a week)`);
+const FROM_THEN_ON = anyOf(
+  '(?<!(?:sore|tired|wrecked|recover|recovering) )(?:from|as of|starting|beginning) today|today onwards?',
+);
 const UNTIL_DAY = anyOf(`(?:until|till|til) (?:next |this )?(${DAY}|tomorrow)`);
 
 /** The days that a passing circumstance covers: "today", "all week", "for 10 days". */
@@ -42,6 +45,7 @@ export function readSpan(
     return lasting(7);
   // For a trip, these words say only when it begins.
   if (isTrip) return wording.has(/\btomorrow\b/) ? lasting(7, shiftDate(today, 1)) : undefined;
+  if (wording.has(FROM_THEN_ON)) return undefined;
   if (wording.has(/\btomorrow\b/))
     return wording.has(/\btoday\b/) ? lasting(2) : lasting(1, shiftDate(today, 1));
   return wording.has(anyOf('today|right now')) ? lasting(1) : undefined;

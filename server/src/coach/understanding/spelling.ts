@@ -59,7 +59,7 @@ const SPELLINGS = `
   half marathon: hm halfmarathon
   marathon: mara
   marathon goal: bq
-  long run: lr lsr
+  long run: lr lsr lsd
   bodyweight: bw
   easy: ez
   leg day: legday
@@ -77,7 +77,9 @@ const SPELLINGS = `
   maximum: maxium
   would: wd wud
   could: cud
-  should: shud shld
+  should: shud shld shd
+  between: btwn btween
+  explain: expln
   really: rly
   with: wiv wth
   without: wout
@@ -91,6 +93,7 @@ const SPELLINGS = `
   session: sess
   leg: lge
   legs: lges legz
+  chest: chesticles
   monday wednesday friday: mwf
   tuesday thursday: tth tuth
   x a week: xweek xwk

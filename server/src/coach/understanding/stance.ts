@@ -62,7 +62,7 @@ const TAKES_BACK = [
     `(?:(?:thats(?: that days?| those)?|theyre|its|they|those(?: days)?|that(?: days?)?|these|which|it|both) ${LINKING})(?:${VERDICTS})`,
   ),
   exactly(
-    `${LINKING}(?:no|nope|nah|never|not|no (?:thanks|thank you|way|chance|good|go|can do)|never again|pass|out|gone|impossible|not happening|not for me|ugh|yuck|dont|havent)(?: please)?`,
+    `${LINKING}(?:no|nope|nah|never|not|no (?:thanks|thank you|way|chance|good|go|can do)|never again|pass|out|gone|impossible|not happening|not for me|ugh|yuck|dont|havent|avoid|skip|exclude|veto)(?: please)?`,
   ),
 ];
 

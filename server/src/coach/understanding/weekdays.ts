@@ -1,7 +1,8 @@
 import { WEEKDAYS, type Weekday } from '@athlete/core/api/coachPlan';
+import { DAY } from './calendarWords';
 import { weekdayNamed } from './dates';
 import { COMMITMENT, readDayLists, stanceOf, type DayListing, type DayStance } from './dayStance';
-import { DAY, normalise } from './normalise';
+import { normalise } from './normalise';
 import { readLongRunDay, readMove, type Move } from './placing';
 import { JUST_THESE, turnsDown } from './stance';
 import { anyOf, clausesOf, endsWith, startsWith, Wording } from './wording';
@@ -57,13 +58,14 @@ const ADDS_A_DAY = new RegExp(
   `^(?:(?:oh|and|or|nor|also|same|for|with|goes|plus|on|,) )*(?:${DAY}|weekend)(?: (?:too|either|as well|also|neither|\\.))*$`,
 );
 const OTHER_DAYS = anyOf(
-  '(?:on|the|\\d) (?:other|remaining) days(?! (?:are )?(?:off|rest))|around (?:that|those|them|it)|not (?:those|these|then)|(?:nothing|no \\w+|cant \\w+)(?: on)? (?:that day|those days)',
+  '(?:on|the|\\d) (?:other|remaining) (?:\\d )?days(?! (?:are )?(?:off|rest))|around (?:that|those|them|it)|not (?:those|these|then)|(?:nothing|no \\w+|cant \\w+)(?: on)? (?:that day|those days)',
 );
 const LIFTS_OR_RUNS = anyOf('run|runs|lift|gym|train|only|workout');
 const TRAINS = anyOf('run|runs|lift|gym|train|workout|sessions?|days?|plan|x|times');
 const WORK = anyOf('work|working|school|office|uni|job');
 const AROUND_WORK = anyOf('(?:before|after) (?:work|school)|mornings?|evenings?|lunch\\w*');
 const NO_OTHERS = anyOf(`${JUST_THESE}|except`);
+const THATS_ALL = anyOf('(?:thats|that is) (?:all|it|the lot)(?= ,|$)|nothing else|no other days?');
 const RECALLS = anyOf(
   'did|ran|was|were|had|went|(?<!never )trained|raced|lifted|played|used to|benched|squatted',
 );
@@ -89,7 +91,11 @@ function stanceAmong(
   // "… and I'm useless on those days".
   const later = clausesOf(message.slice(index + text.length))
     .slice(0, 3)
-    .find((clause) => /\b(?:those|these|that day)\b/.test(clause) && !new RegExp(DAY).test(clause));
+    .find(
+      (clause) =>
+        /\b(?:those|these|that day)\b|\b(?:train|run|lift|workout|exercise|anything) then$/.test(clause) &&
+        !anyOf(`${DAY}|weekend`).test(clause),
+    );
   if (
     later &&
     (turnsDown(later) || /\b(?:useless|dead|wrecked|zombie|busy|out)\b/.test(later)) &&
@@ -120,22 +126,27 @@ function stanceAmong(
   if (stance === 'freed' && days > 2 && after === 'now') return 'on';
   const isRecalled =
     stance === 'on' && RECALLS.test(before) && !/\b(?:only|thinking|hoping|can)\b/.test(before);
-  return isRecalled || /\b(?:didnt|wasnt)\b/.test(before) ? undefined : stance;
+  return isRecalled || (stance === 'on' && /^why(?: on)?$/.test(before)) || /\b(?:didnt|wasnt)\b/.test(before)
+    ? undefined
+    : stance;
 }
 
 function addTrainingDays(
-  { text, index, before, after }: DayListing,
+  { text, index, before, after, next }: DayListing,
   kindsFollow: boolean,
   message: string,
   reading: WeekdayReading,
 ): void {
   const days = daysIn(text);
   reading.on.push(...days);
-  reading.exclusive ||= NO_OTHERS.test(`${before} ${after}`) || /\ball i/.test(after);
+  reading.exclusive ||=
+    NO_OTHERS.test(`${before} ${after}`) || /\ball i/.test(after) || THATS_ALL.test(`${after} , ${next}`);
   reading.each ||= !/weekday| or /.test(text) || /\b(?:every|each)$/.test(before);
   reading.spellsOut ||=
     !/week| to | or /.test(text) &&
-    /(?:sessions|days|times|runs|workouts|x)(?: a week)?(?: ,)?(?: on)? $/.test(message.slice(0, index)) &&
+    /(?:sessions|days|times|runs|workouts|x)(?: a week)?(?: ,)?(?: 1 each| 1)?(?: on)? $/.test(
+      message.slice(0, index),
+    ) &&
     after === '';
   const areFor = (kind: string): boolean =>
     kindsFollow

@@ -21,6 +21,8 @@ export const endsWith = (alternatives: string): RegExp => compiled(`\\b(?:${alte
 /** As `anyOf`, with nothing else in the text. */
 export const exactly = (alternatives: string): RegExp => compiled(`^(?:${alternatives})$`);
 
+export type Rewrite = [RegExp, string | ((match: string, ...groups: string[]) => string)];
+
 /** The first name whose pattern is found. */
 export function firstMatch<Name extends string>(
   text: string,
@@ -184,7 +186,11 @@ export function listReader<Stance>(
       // "no monday , friday is fine" is two statements that happen to meet at a comma.
       const comma = mention.text.lastIndexOf(' , ');
       const isOneList = comma < 0 || / n?or /.test(mention.text.slice(comma)) || TRAILS_A_LIST.test(after);
-      if (isOneList || led === undefined || followed === undefined || led === followed) {
+      // So is "monday to saturday , sunday i rest", where the list was whole before the comma.
+      const wasWhole =
+        / (?:to|and|\/) [^,]*$/.test(mention.text.slice(0, comma)) && /^(?:i|im|is)\b/.test(after);
+      const areAtOdds = led !== undefined && followed !== undefined && led !== followed;
+      if (isOneList || !(areAtOdds || wasWhole)) {
         return [{ ...mention, before, after, next, led, followed }];
       }
       return [
