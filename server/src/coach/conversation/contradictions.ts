@@ -50,7 +50,10 @@ const inFrequency: Check = ({ text, counts, weekdays }) => {
     const days = pluralize(counts.mostDays ?? 0, 'day');
     return `I plan one session a day, so ${sessions} sessions don't fit in ${days}. Shall I plan ${days}?`;
   }
-  if ((counts.everyDay || sessions > 4) && NEVER_IN_A_ROW.test(text))
+  if (
+    (counts.everyDay || Math.max(counts.days ?? 0, counts.runs ?? 0, counts.lifts ?? 0) > 4) &&
+    NEVER_IN_A_ROW.test(text)
+  )
     return 'With a rest after every session, at most four fit in a week. Shall I plan fewer days, or may some follow each other?';
   if (counts.everyDay && (counts.days ?? 7) < 7 && INSISTS_ON_DAILY.test(text))
     return whichOf(`You asked both for ${pluralize(sessions, 'day')} a week and for every day`);

@@ -35,7 +35,7 @@ const PARTS: Record<BodyPart, RegExp> = {
   ankles: anyOf('ankles?|(?<!\\d |on |on my )(?:feet|foot)|shins?|achilles'),
   back: anyOf(`${BACK}|${UPPER}`),
   core: anyOf(
-    'core|abs?|abdominals?|abdomen|trunk|(?<!empty |full )stomach|tummy|(?<!lose |lose my |reduce )belly(?! fat)|obliques|6 pack|midsection',
+    'core|abs?|abdominals?|abdomen|trunk|(?<!empty |full |cant |to )stomach|tummy|(?<!lose |lose my |reduce )belly(?! fat)|obliques|6 pack|midsection',
   ),
   chest: anyOf(`chest|pecs?|pectorals?|breast muscles|${UPPER}`),
   shoulders: anyOf(`shoulders?|delts?|neck|rotator cuffs?|${UPPER}`),

@@ -190,8 +190,21 @@ function addUp(counts: Mention[], kinds: Kind[]): Figures {
   return figures;
 }
 
+const PART_DAYS = anyOf('(?:legs?|arms?|chest|back|glutes?|shoulders?|core|abs?) days?');
+
 /** "Fish and chips twice this week": bare days or times in passing count no sessions, nor do any beside a firmer count. */
 function isLoose(count: Mention, counts: Mention[]): boolean {
+  // The "two leg days" of a longer week are among its days.
+  if (
+    PART_DAYS.test(count.original) &&
+    counts.some(
+      (other) =>
+        !PART_DAYS.test(other.original) &&
+        parseInt(other.text) > parseInt(count.text) &&
+        !RUN_WORD.test(other.text),
+    )
+  )
+    return true;
   if (!isInPassing(count) || kindOf(count, false) !== 'days') return false;
   return (
     /^\d (?:x|times)$/.test(count.text) ||

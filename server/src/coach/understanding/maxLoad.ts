@@ -12,7 +12,7 @@ const IS_A_STEP =
   /\b(?:add|adding|by|another|extra|put on|up) #|# (?:more|less|heavier|lighter|off|of)\b|\b(?:for|x) \d/;
 const BODY_WEIGHT = {
   before: endsWith(
-    '(?:lose|drop|gain|weigh|weight|shed|lost|im|am|cut|currently|get to|down to|\\d+ cm|male|female)(?: about| like| is| ,)*',
+    '(?:lose|drop|gain|weigh|weight|shed|lost|im|am|cut|currently|been (?:over|under|above)|get to|down to|\\d+ cm|male|female)(?: about| like| is| ,)*',
   ),
   after: startsWith('male|female|man|woman|guy|bloke|overweight|trying|and want'),
 };

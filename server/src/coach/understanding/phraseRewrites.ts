@@ -62,6 +62,8 @@ export const PHRASES: Rewrite[] = [
   [/\ba pair of(?= (?:\w+ )?(?:sessions|runs|workouts|days))/g, '2'],
   [/\bhump days?\b/g, 'wednesday'],
   [/\bthe lords day\b/g, 'sunday'],
+  // Not the kind with a rope.
+  [/\bskipping(?= (?:legs?|my|the|it|them|workouts|sessions|runs|cardio|breakfast|\w+day)\b)/g, 'skip'],
   [/\bshake (?:the|my) legs out\b|\bshake out (?:the|my) legs\b/g, 'shakeout'],
   // "A long run, a tempo run and an easy run each week".
   [

@@ -182,7 +182,7 @@ function readTimes(
         isNoSessionLength(time, distanceM) ||
         /^(?:at|in|for|on) (?:my|the) race/.test(mention.after) ||
         /[:.]\d\d/.test(time) ||
-        FOLLOWS_GOAL.test(mention.after) ||
+        (FOLLOWS_GOAL.test(mention.after) && !/^(?:half )?marathons/.test(mention.after)) ||
         LEADS_TO_GOAL.test(mention.before));
     return Boolean(isClear) && isRaceTime(time, mention);
   });
@@ -211,6 +211,7 @@ export function readRace(wording: Wording, request: BrainRequest, running: Runni
   if (oneRun && !wording.has(ASKS_FOR_WEEKS) && !IS_DATED.test(oneRun.after))
     return { race: { cancelled, named: false }, runM: metresOf(oneRun.text) };
   const isOnlyOne = distances.length === 1 && DOES_IT.test(wording.whole);
+  const namesATime = wording.has(NAMES_A_TIME);
   // Of several distances, one with a date, or else the longest, is the one that is still ahead.
   const [mention] = (cancelled && !known ? [] : distances)
     .filter(
@@ -218,8 +219,7 @@ export function readRace(wording: Wording, request: BrainRequest, running: Runni
         isOnlyOne ||
         mayBeTheRace(
           distance,
-          NAMES_A_TIME.test(wording.unread) ||
-            (known !== undefined && /\bto (?:the|a)$/.test(distance.before)),
+          namesATime || (known !== undefined && /\bto (?:the|a)$/.test(distance.before)),
         ),
     )
     .sort((one, other) => isDated(other) - isDated(one) || metresOf(other.text) - metresOf(one.text));
@@ -230,7 +230,7 @@ export function readRace(wording: Wording, request: BrainRequest, running: Runni
   const race: RaceWish = { cancelled, named, isTooLong, distanceM: mention && metresOf(mention.text) };
 
   const isOneRun = mention && (ONE_RUN_NOW.test(wording.whole) || /^(?:run|jog)\b/.test(mention.after));
-  if (isOneRun && !NAMES_A_TIME.test(wording.unread) && !BUILDS_UP.test(`${wording.unread} ${mention.text}`))
+  if (isOneRun && !namesATime && !BUILDS_UP.test(`${wording.unread} ${mention.text}`))
     return { race: { cancelled, named }, runM: race.distanceM };
 
   const distanceM =

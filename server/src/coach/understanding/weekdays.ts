@@ -194,7 +194,14 @@ export function readWeekdays(
       days.every((day) => reading.off.includes(day));
     if (stance === 'on' && !isEcho) addTrainingDays(listing, kindsFollow, whole, reading);
     else if (stance === 'off' || stance === 'freed') reading[stance].push(...days);
-    if (stance === 'off' && text === 'weekend' && !led && !followed && !/\bfree\b/.test(after))
+    if (
+      stance === 'off' &&
+      text.startsWith('week') &&
+      !text.includes(' ') &&
+      !led &&
+      !followed &&
+      !/\bfree\b/.test(after)
+    )
       guessedOff.push(...days);
   }
   // Days asked for outright outweigh a guess that they are taken.
