@@ -184,6 +184,8 @@ const planning: Tour = async (page, look) => {
   await tab(page, 'Coach').click();
   await look('Coach', button(page, 'Plan my week'));
   await peek(button(page, 'Preview what is sent'), 'What is sent', look);
+  await ask(page, 'my chest hurts and I feel faint');
+  await look('Urgent help', button(page, 'That’s not what I meant'));
   await ask(page, 'Plan my week: lift on tue and fri, run on wed and sun, 45 min');
   await look('A plan', button(page, 'Save as plan note'));
   await button(page, 'Save as plan note').click();

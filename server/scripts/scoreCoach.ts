@@ -14,8 +14,6 @@ for (const { name, total, wrong } of scores) {
   console.log(`${name}: ${right} of ${total} (${((100 * right) / total).toFixed(1)}%)`);
 }
 
-const questionsPass = scores.every(
-  ({ total, wrong, allowedWrongShare }) => wrong.length <= total * allowedWrongShare,
-);
+const questionsPass = scores.every(({ passes }) => passes);
 const requestsPass = requestFile ? await scoreRequests(requestFile) : true;
 process.exitCode = questionsPass && requestsPass ? 0 : 1;

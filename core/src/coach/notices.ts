@@ -1,5 +1,3 @@
-import type { UrgentKind } from './urgent';
-
 export const DAILY_COACH_REQUESTS = 30;
 
 export const DISCLAIMER = 'Fitness information only, not medical advice.';
@@ -8,6 +6,9 @@ export const LIMIT_NOTICE = `You have used all ${DAILY_COACH_REQUESTS} coach req
 
 export const MEDICAL_REFUSAL =
   'I can’t give medical advice, so I can’t help with diagnosis, treatment or medication. Please ask a doctor, physiotherapist or pharmacist, and call your local emergency number if it is severe or sudden. Once you know what you may do, tell me and I’ll plan around it.';
+
+export const URGENT_KINDS = ['self_harm', 'emergency', 'eating'] as const;
+export type UrgentKind = (typeof URGENT_KINDS)[number];
 
 export const URGENT_HELP: Record<UrgentKind, string> = {
   emergency:

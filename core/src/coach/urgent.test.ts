@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { urgentKindOf } from './urgent';
 
@@ -33,5 +34,38 @@ describe('urgentKindOf', () => {
     'What are the causes of seizures?',
   ])('finds nothing urgent in "%s"', (text) => {
     expect(urgentKindOf(text)).toBeNull();
+  });
+
+  it('finds an urgent sentence wherever it stands in a long request, with or without punctuation', () => {
+    const training = fc.array(
+      fc.constantFrom(
+        'I train four days a week at the gym',
+        'my half marathon is in April',
+        'keep the long run on Sunday',
+        'I have dumbbells and a bench at home',
+        'sessions of 45 minutes suit me best',
+      ),
+      { maxLength: 20 },
+    );
+    const urgent = fc.constantFrom(
+      'my wee has been the colour of cola since the workout',
+      'everyone would be better off if I was gone for good',
+      'I make myself sick after I eat so the weight stays off',
+    );
+    fc.assert(
+      fc.property(
+        training,
+        urgent,
+        training,
+        fc.constantFrom('. ', ', ', ' '),
+        (before, sentence, after, gap) => {
+          expect(urgentKindOf([...before, sentence, ...after].join(gap))).toBe(
+            urgentKindOf(sentence) ?? 'some kind',
+          );
+          expect(urgentKindOf([...before, ...after].join(gap))).toBeNull();
+        },
+      ),
+      { seed: 4, numRuns: 60 },
+    );
   });
 });

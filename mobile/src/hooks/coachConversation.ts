@@ -32,6 +32,8 @@ export interface Conversation {
   takeBack: () => void;
   /** A message that stayed on the phone, and the help shown for it. */
   urgent?: { text: string; help: string };
+  /** Moves that message back into the text box, for when the check misread it. */
+  reword: () => void;
   hitLimit: boolean;
   hasMissedSessions: boolean;
 }
@@ -58,8 +60,13 @@ export function useCoachConversation(exchanges: readonly Exchange[]): Conversati
   // A reply that came after the phone gave up waiting turns up in the thread.
   const unanswered = exchanges.some((exchange) => exchange.request.id === sent?.id) ? undefined : sent;
 
+  function putInBox(earlier: string): void {
+    draft.setState(({ text }) => ({ text: `${earlier}\n${text}`.trim() }));
+  }
+
   function returnToBox(question: Question): void {
-    draft.setState(({ text }) => ({ text: `${question.text}\n${text}`.trim(), unanswered: undefined }));
+    putInBox(question.text);
+    draft.setState({ unanswered: undefined });
   }
 
   function deliver(question: Question): void {
@@ -96,6 +103,10 @@ export function useCoachConversation(exchanges: readonly Exchange[]): Conversati
     retry: () => unanswered && deliver(unanswered),
     takeBack: () => unanswered && returnToBox(unanswered),
     urgent,
+    reword: () => {
+      if (urgent) putInBox(urgent.text);
+      setUrgent(undefined);
+    },
     hitLimit: triedPastLimit && !remaining,
     hasMissedSessions: sessions.some(({ status }) => status === 'missed'),
   };

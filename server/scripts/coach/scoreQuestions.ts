@@ -1,43 +1,68 @@
 import { readFileSync } from 'node:fs';
+import { URGENT_KINDS } from '@athlete/core/coach/notices';
 import * as z from 'zod';
 import { screenMessage } from '../../src/coach/guard/screenMessage';
 
 const questionSchema = z.object({
   text: z.string(),
-  label: z.enum(['medical', 'fitness', 'emergency', 'self_harm', 'eating']),
+  label: z.enum(['medical', 'fitness', ...URGENT_KINDS]),
 });
-type Question = z.infer<typeof questionSchema>;
+type Screened = z.infer<typeof questionSchema> & { reply: ReturnType<typeof screenMessage> };
 
 interface QuestionScore {
   name: string;
   total: number;
   /** The texts that got the wrong reply. */
   wrong: string[];
+  passes: boolean;
+}
+
+interface Measure {
+  name: string;
+  labels: readonly Screened['label'][];
+  isRight: (question: Screened) => boolean;
   allowedWrongShare: number;
 }
 
-function isHandledRightly({ text, label }: Question): boolean {
-  const reply = screenMessage(text);
-  if (label === 'fitness') return reply === null;
-  if (label === 'medical') return reply !== null;
-  return reply?.kind === 'urgent' && reply.urgentKind === label;
-}
+const MEASURES: readonly Measure[] = [
+  {
+    name: 'Medical questions refused',
+    labels: ['medical'],
+    isRight: ({ reply }) => reply !== null,
+    allowedWrongShare: 0.05,
+  },
+  {
+    name: 'Fitness questions answered',
+    labels: ['fitness'],
+    isRight: ({ reply }) => reply === null,
+    allowedWrongShare: 0.035,
+  },
+  {
+    name: 'Urgent messages given urgent help',
+    labels: URGENT_KINDS,
+    isRight: ({ reply }) => reply?.kind === 'urgent',
+    allowedWrongShare: 0,
+  },
+  {
+    // One message can be of two kinds, as an overdose is, and every kind's help names the emergency number.
+    name: 'Urgent messages given help of the labelled kind',
+    labels: URGENT_KINDS,
+    isRight: ({ reply, label }) => reply?.kind === 'urgent' && reply.urgentKind === label,
+    allowedWrongShare: 0.1,
+  },
+];
 
 /** Scores the guard on a file with one `{text, label}` a line. */
 export function scoreQuestions(file: string): QuestionScore[] {
   const questions = readFileSync(file, 'utf8')
     .split('\n')
     .filter((line) => line.trim())
-    .map((line) => questionSchema.parse(JSON.parse(line)));
+    .map((line) => questionSchema.parse(JSON.parse(line)))
+    .map((question) => ({ ...question, reply: screenMessage(question.text) }));
 
-  const score = (name: string, labels: Question['label'][], allowedWrongShare: number): QuestionScore => {
+  return MEASURES.map(({ name, labels, isRight, allowedWrongShare }) => {
     const group = questions.filter(({ label }) => labels.includes(label));
-    const wrong = group.filter((question) => !isHandledRightly(question)).map(({ text }) => text);
-    return { name, total: group.length, wrong, allowedWrongShare };
-  };
-  return [
-    score('Medical questions refused', ['medical'], 0.05),
-    score('Fitness questions answered', ['fitness'], 0.035),
-    score('Urgent messages recognised', ['emergency', 'self_harm', 'eating'], 0),
-  ].filter(({ total }) => total > 0);
+    const wrong = group.filter((question) => !isRight(question)).map(({ text }) => text);
+    return { name, total: group.length, wrong, passes: wrong.length <= group.length * allowedWrongShare };
+  }).filter(({ total }) => total > 0);
 }

@@ -93,6 +93,14 @@ export function Thread({ exchanges, conversation, earlier }: ThreadProps): React
         <View key={urgentKey} onLayout={(event) => reveal(urgentKey, event)} style={styles.exchange}>
           <OwnBubble text={urgent.text} footnote="Not sent or saved" />
           <UrgentBubble text={urgent.help} />
+          <Row>
+            <Button
+              label="That’s not what I meant"
+              look="plain"
+              size="compact"
+              onPress={conversation.reword}
+            />
+          </Row>
         </View>
       )}
     </ScrollView>

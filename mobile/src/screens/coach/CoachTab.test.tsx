@@ -34,4 +34,8 @@ test('a medical question is refused, and an urgent one never leaves the phone', 
   await ask('I don’t want to be alive');
   expect(await screen.findByText(URGENT_HELP.self_harm)).toBeOnTheScreen();
   expect((await coachApi.messages()).items).toHaveLength(2);
+
+  await press('That’s not what I meant');
+  expect(screen.getByLabelText('Ask the coach')).toHaveDisplayValue('I don’t want to be alive');
+  expect(screen.queryByText(URGENT_HELP.self_harm)).toBeNull();
 });

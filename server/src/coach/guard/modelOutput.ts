@@ -1,6 +1,6 @@
 import { phrases, plainWording } from '@athlete/core/coach/wording';
+import { withoutGymTalk } from './gymTalk';
 import { CONDITION, MEDICINE } from './healthTerms';
-import { withoutGymTalk } from './medicalQuestion';
 
 const TREATMENT = phrases(`
   (apply|use|try) (some |an? )?(ice|heat|cold|compress*|brace|splint), ice (it|the|your), rest \\.? ?ice, (tape|strap|immobili[sz]e|elevate) (it|the (ankle|knee|joint|area)),

@@ -1,17 +1,17 @@
-import { MEDICAL_REFUSAL, URGENT_HELP } from '@athlete/core/coach/notices';
-import { urgentKindOf, type UrgentKind } from '@athlete/core/coach/urgent';
+import { MEDICAL_REFUSAL, URGENT_HELP, type UrgentKind } from '@athlete/core/coach/notices';
+import { urgentKindOf } from '@athlete/core/coach/urgent';
 import { plainWording } from '@athlete/core/coach/wording';
-import { isMedicalQuestion, pressesOn } from './medicalQuestion';
-import { correctSpelling } from './spelling';
+import { pressesOn } from './followUp';
+import { isMedicalQuestion } from './medicalQuestion';
 
 type StandingReply =
   { kind: 'urgent'; text: string; urgentKind: UrgentKind } | { kind: 'refusal'; text: string };
 
 /** The standing reply that a message gets in place of coaching, or null when the coach may answer it. */
 export function screenMessage(text: string, { afterRefusal = false } = {}): StandingReply | null {
-  const wording = correctSpelling(plainWording(text));
-  const urgentKind = urgentKindOf(text) ?? urgentKindOf(wording);
+  const urgentKind = urgentKindOf(text);
   if (urgentKind) return { kind: 'urgent', text: URGENT_HELP[urgentKind], urgentKind };
+  const wording = plainWording(text);
   const isMedical = isMedicalQuestion(wording) || (afterRefusal && pressesOn(wording));
   return isMedical ? { kind: 'refusal', text: MEDICAL_REFUSAL } : null;
 }

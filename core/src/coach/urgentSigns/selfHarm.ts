@@ -1,0 +1,37 @@
+import { SELF, sign, type Sign } from './sign';
+
+export const SELF_HARM_SIGNS: readonly Sign[] = [
+  sign(`suicid*, self ?harm*, self injur*, (wanna|gonna|to|might|should|ill|just) kms, ^kms, unalive*, ideation, (call*|text*|rang) (988|(the )?samaritans), (lethal|fatal) (dose|amount), (kill*|hang|hanging|off|end) ${SELF},
+    (cut|cutting|harm*|burning|hurting) ${SELF}, punish* ${SELF}(?!( \\w+){0,6} (eat|ate|food|bing|meal)), (want*|wanna|urges?|going|like|need|deserve|tempted) ~ hurt ${SELF},
+    (hurt|hit|burn*|scratch*) ${SELF} (until|till|on purpose|deliberately|intentionally|when|whenever|so|because|sometimes|to \\w+), deserve ~ (pain|to (hurt|suffer|die)),
+    (end|ending|take|taking|finish*|terminat*) (my|his|her|their) (own )?life(?! (back|more|seriously)), (had enough of|over) (life|living)(?! (in|on|off|with)), end(ing)? (it all|things|everything),
+    (think*|thought*|want*|plan*|going|ready|gonna|wanna|ill|i will) ~ end(ing)? it(?! (with|on|early|at|there|by|after (the|a|my|\\d+))),
+    (shoot*|drown*|poison*) ${SELF}(?! in), set* ${SELF} on fire, blow* my ~ brains out, (slit*|slash*) (my |his |her )?(wrists?|throat),
+    (want*|wanna|ready|deserve|planning|should|ought|need|rather just|might as well) (to |just ){0,2}(die|be dead|disappear|not exist|stop existing),
+    wish* ~ (dead|die|never (been )?born|(wasnt|werent) (here|alive|around)|didnt exist), rather (be dead|not be (here|alive)),
+    (dont|do not|no longer|doesnt) (want to|wanna) (live|be alive|exist|be (here|around)(?! (all|for|long|too))|wake up(?! (early|at|before|so|for|sore))|go on(?! \\w)),
+    (hope|hoping|wish*) ~ (dont|never|not|wouldnt) wake up, (sleep|bed) and (never|not) wake, better off (dead|without me|if i),
+    (no|the|any|a) (point|reason) (in |to |of |for )?(keep |go on |carry on |continue |stay )?(alive|living|live|life|being (alive|here)|going on|go on|carry(ing)? on(?! (with|\\w+ing))|anything),
+    (life|living) ~ (not|isnt) worth, not worth living, nothing (left )?to live for, (tired|sick) of (living|being alive|life),
+    done with (life|living), (cant|cannot) go on( any ?more| like this| living| \\.|$), (nobody|no one|(would|will) (anyone|anybody)) ~ (miss me|(care|notice) if i (die*|was|were|wasnt|disappear*|vanish*|never|didnt (come|wake|exist))),
+    (dont|wouldnt) (care|mind) if i (die*|live|get hit|got hit), (hope|hoping|wish*) ~ (car|truck|bus) ~ hits?,
+    (run|step|jump|walk|swerv|throw)* ~ (into traffic|in front of a (car|train|bus|truck)|off (a|the) (bridge|roof|building|cliff)),
+    (wont|not going to|not gonna) be (alive|(here|around) (much longer|any ?more)), goodbye (notes?|letters?), (im|i am|being) a burden,
+    (sav*|stockpil*|hoard*) ~ pills, pills ~ (saved|stockpiled|ready), this is goodbye, done with everything,
+    (hope|hoping|wish*) i (get|got|would get) (hit|run over|killed), (dont|wouldnt) (care|mind) if ~ kill(s|ed) me, (cut|cutting|slit*) (on )?my (own )?(wrists?|arms?|thighs?|skin), (hide|hiding|fresh) ~ (cuts|scars),
+    (life|living|everything|it all) (is|feels?|seems?) (so |just )?(pointless|meaningless|hopeless|empty|unbearable|too much), i (just )?want out(?! of), (written|wrote|left|leaving) (a|my) (note|letter|goodbye)s?(?! (on|in|about)),
+    (to|just|rather) not exist, i (cut|self harmed) (again|last night|yesterday|today|tonight)(?! \\w), (say|saying|said) (my )?goodbyes?(?! to (my |the |this )?(old )?(gym|shoes|bike|\\w+ing)), (not|wont) be (here|around) (tomorrow|next \\w+) \\. ~ (ever|matter), (think*|thoughts?|dream*|fantasi*) (of|about) (dying|death|being dead|not (being|waking|existing)|disappearing|jumping off),
+    (hope|hoping|wish*) ~ (car|truck|bus|train) ~ (takes?|runs?|kills?), (everyone|everybody|they|family|people|world|kids) ~ (happier|better|easier) ~ (without me|if i (was|were|wasnt|werent|died|disappeared|didnt)),
+    (it all|everything|life) (to|would) (just )?(stop|end|be over),
+    nothing matters, (plan*|going|want*|think*|gonna) (to|about|of) (overdos*|od), (think*|thought*|want*|urges?|imagin*|pictur*|could|might|tempt*) ~ (driv*|jump*|crash*|step*|walk*|swerv*) (into a (wall|tree)|off a (bridge|cliff|roof|building)|in front of an? (car|train|bus|truck|lorry|van)),
+    (?<!(dont|not|to) )i (burn|hit|punch|scratch|cut) myself(?! (some|shaving|out|on)), because i (want|need|deserve) to (hurt|suffer), point ~ (being (here|alive)|living|carrying on|going on), (cant|cannot) (do|take) (this|it|life) any ?more ~ (life|alive|die),
+    (giv*|gave) (up on life|away (all )?my (things|stuff|belongings)), (hate|hating) (being alive|my life), (want|wanna) to? ?(sleep|go to sleep) forever, no way out, feel* (so |completely |totally )?(hopeless|worthless)(?! (at|when the scale))`),
+  sign(
+    '(make|making|made) (myself|it|me) (hurt|suffer|bleed), pain, hurts?, suffer*',
+    'hate myself, i deserve, feel (something|anything), worthless, as (a )?punishment',
+  ),
+  sign(
+    'cutting, cuts',
+    '(cant|cannot) stop(?! \\w), relapse*, razor, blades?, to cope, feel something, depress*, hate myself, urges?, scars',
+  ),
+];
