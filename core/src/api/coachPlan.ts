@@ -192,6 +192,8 @@ export const coachMemorySchema = z
         minutes: sessionMinutes,
         equipment: equipmentList,
         include: exerciseNames,
+        /** Exercises and kinds of run that gave way to "a different one", the oldest first. */
+        passedOver: exerciseNames,
         effort: z.int().min(-2).max(2),
       })
       .partial(),

@@ -9,6 +9,7 @@ import { makePlan, sessionsAhead } from './conversation/makePlan';
 import { onDay } from './conversation/planText';
 import { isEnoughToPlan, purposeOf, type Purpose } from './conversation/purpose';
 import { stillTrue } from './conversation/remember';
+import { asksForAnother, insteadOfUndo } from './conversation/secondThoughts';
 import { changesPlan, describesTraining, some } from './conversation/signals';
 import { readingsOfAnswer } from './conversation/unanswered';
 import { paragraphs, sentences } from './phrases';
@@ -59,7 +60,8 @@ function smallTalk(text: string, memory: CoachMemory): Draft | undefined {
   if (GREETING.test(text)) return { text: `Hello. ${OFFER}`, memory };
   if (THANKS.test(text))
     return { text: 'Any time. Tell me how it goes, and I will adjust from there.', memory };
-  return undefined;
+  const advice = insteadOfUndo(text, memory);
+  return advice ? { text: advice, memory } : undefined;
 }
 
 function nextSession(request: BrainRequest, text: string): Draft | undefined {
@@ -143,6 +145,7 @@ export function replyTo(asked: BrainRequest, wishes: Wishes, knownIntent?: PlanI
   if (ready) return ready;
 
   const hasPlan = sessionsAhead(request).length > 0;
+  if (hasPlan && memory.workout && asksForAnother(wishes)) return makePlan(request, wishes, 'adjust');
   const purpose = purposeOf(wishes, request.text, hasPlan);
   const turn = { wishes, purpose, hasPlan };
   const intent = intentOf(wishes, !hasPlan ? 'none' : memory.workout ? 'workout' : 'plan');

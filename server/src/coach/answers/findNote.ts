@@ -20,6 +20,16 @@ const stems = (text: string): string[] =>
       : word,
   );
 
+/** Words that frame a question on any subject: "how much … eat" fits protein as well as it does calories. */
+const FRAME = new Set(
+  stems('how what much many long often take until time times day days week eat run train lift workout'),
+);
+/** Words that do not count towards the distance between those of a topic. */
+const GLUE = new Set(stems('a an the i my it do does should to for of if and'));
+
+/** Words that ask about a subject and add none: "does alcohol affect my gains?" */
+const ASKING = new Set(stems('work affect gains take often replace improve avoid'));
+
 const topics = NOTES.flatMap(([phrases, answer]) => {
   const known = new Set(stems(normalise(`${phrases} ${answer}`)));
   return phrases
@@ -56,7 +66,9 @@ export interface Found {
 function searchIn(text: string, isNamed = false): Found | undefined {
   const words = stems(text).slice(-MOST_WORDS);
   // "Pull ups" is one word in a topic.
-  const subject = otherWords(text.replace(/\b(pull|push|chin|sit|press) up/g, '$1up')).flatMap(stems);
+  const subject = otherWords(text.replace(/\b(pull|push|chin|sit|press) up/g, '$1up'))
+    .flatMap(stems)
+    .filter((word) => !ASKING.has(word));
   const hits = index.search([...new Set(words)].join(' '), {
     fuzzy: (word) => (word.length >= 8 ? 1 : false),
   });
@@ -64,17 +76,21 @@ function searchIn(text: string, isNamed = false): Found | undefined {
     .flatMap(({ id, terms, queryTerms, score }) => {
       const topic = topics[id as number];
       if (!topic?.words.every((word) => terms.includes(word))) return [];
-      const isTogether = words.some((_, start) => {
-        const near = words.slice(start, start + WINDOW);
+      const spaced = words.filter((word) => !GLUE.has(word) || queryTerms.includes(word));
+      const isTogether = spaced.some((_, start) => {
+        const near = spaced.slice(start, start + WINDOW);
         return queryTerms.every((word) => near.includes(word));
       });
       if (!isTogether) return [];
       const met = subject.filter((word) => topic.known.has(word) || queryTerms.includes(word)).length;
-      return [{ answer: topic.answer, met, rank: score * (1 + met) }];
+      const namesSubject = topic.words.some((word) => !FRAME.has(word));
+      return [{ answer: topic.answer, met, namesSubject, rank: score * (1 + met) }];
     })
-    .sort((one, other) => other.rank - one.rank);
+    .sort((one, other) => Number(other.namesSubject) - Number(one.namesSubject) || other.rank - one.rank);
   if (!best) return undefined;
   const unmet = isNamed ? 0 : subject.length - best.met;
+  // A frame alone does not make a note on a subject that it never mentions.
+  if (!best.namesSubject && unmet > best.met) return undefined;
   // One word in common with a long message is chance.
   return unmet > 3 * best.met + 2 ? undefined : { answer: best.answer, fits: unmet <= Math.max(1, best.met) };
 }

@@ -40,6 +40,13 @@ export function minutesAfter({ time }: Wishes, days: number, nowMinutes?: number
   return wanted ? Math.max(SESSION_MINUTES.min, Math.min(SESSION_MINUTES.max, wanted)) : undefined;
 }
 
+const QUICK_MINUTES = 20;
+
+/** The length of a "quick" session, unless a distance sets it or the `usual` one is shorter still. */
+export function quickMinutes({ time, runM, race }: Wishes, usual = Infinity): number | undefined {
+  return time.isQuick && !runM && !race.distanceM ? Math.min(QUICK_MINUTES, usual) : undefined;
+}
+
 // As a sentence of its own, this outweighs whatever else is mentioned.
 export const LIFTING_ALONE =
   /(?:^|\. )(?:(?:strength|lifting|weights) only|(?:just|only) (?:strength|lifting|weights))(?: ,)?(?: please| thanks)?(?: \.|$)/;

@@ -82,6 +82,7 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
         ? forOneDay || (time.minutes !== undefined && !EVERY_SESSION.test(text))
         : /\b(?:give me|want|need|a) (?:\w+ ){0,4}(?:workout|session)\b/.test(text)) &&
       !(current === 'plan' && some(body.sore, condition.tired));
+    if (current === 'workout' && !forWeeks && !namesWork && time.isQuick) return 'adjust';
     if (isFreshWorkout) return 'workout';
     if (current === 'workout' && forWeeks) return 'plan';
     if (
@@ -98,7 +99,8 @@ export function intentOf(wishes: Wishes, current: 'none' | 'workout' | 'plan'): 
     /\b(?:get started|where (?:do|should|to) (?:i )?(?:start|begin))\b/.test(text)
   )
     return 'plan';
-  if (forOneDay && (hasContent || /\bworkout\b/.test(text) || WHAT_TO_DO.test(text))) return 'workout';
+  if (forOneDay && (hasContent || time.isQuick || /\bworkout\b/.test(text) || WHAT_TO_DO.test(text)))
+    return 'workout';
   if (some(body.sore, condition.tired) || /\badjust\b/.test(text)) return time.minutes ? 'workout' : 'adjust';
   if (
     condition.missed ||

@@ -18,6 +18,7 @@ import { makeWorkout } from './makeWorkout';
 import { planReply } from './planReply';
 import { NOTHING_FITS } from './planText';
 import { remember } from './remember';
+import { asksForAnother } from './secondThoughts';
 import { shapesAWeek, some } from './signals';
 
 const MOST_WEEKS = 26;
@@ -224,6 +225,6 @@ export function makePlan(request: BrainRequest, wishes: Wishes, intent: PlanInte
   const ahead = intent === 'adjust' ? sessionsAhead(request) : [];
   if (intent === 'workout') return makeWorkout(request, wishes);
   return request.memory.workout && ahead.length === 1
-    ? makeWorkout(request, wishes, ahead[0])
+    ? makeWorkout(request, wishes, ahead[0], asksForAnother(wishes))
     : makeWeeks(request, wishes, intent, ahead);
 }

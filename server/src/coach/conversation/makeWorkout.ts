@@ -1,15 +1,18 @@
-import type { CoachMemory, Plan, PlanSession } from '@athlete/core/api/coachPlan';
+import type { CoachMemory, Plan, PlanSession, RunKind } from '@athlete/core/api/coachPlan';
 import { shiftDate, type LocalDate } from '@athlete/core/calendar';
+import { describeMinutes } from '@athlete/core/units';
 import { assemble } from '../planning/assemble';
 import { briefFor, type Brief } from '../planning/brief';
 import { changesBetween } from '../planning/changes';
 import { planFaults } from '../planning/checker';
 import { limitsOn } from '../planning/limits';
 import type { Slot } from '../planning/outline';
+import { contentsOf, freshest } from '../planning/variety';
 import type { BrainRequest, Draft } from '../request';
 import { comingDate } from '../understanding/dates';
 import type { Wishes } from '../understanding/understand';
 import { paragraphs, sentences } from '../phrases';
+import { quickMinutes, union } from './afterMessage';
 import { NOTHING_FITS, adjustment, assumptions, evidence, overview } from './planText';
 import { remember } from './remember';
 
@@ -42,7 +45,28 @@ function forOneWorkout({
   };
 }
 
-function workoutSlot(date: LocalDate, { memory, running, logs }: Brief): Slot {
+const NOTHING_ELSE =
+  'I have nothing else within those limits. Name other equipment, another part of the body or another kind of session, and I will make a new one.';
+
+/** The kind of run for someone who names none. Only those who already run, and want no less, are offered hard ones. */
+function usualRunKind(brief: Brief): RunKind {
+  const { level, workout: { effort = 0 } = {} } = brief.memory;
+  const kinds: RunKind[] =
+    effort > 0
+      ? ['tempo', 'intervals']
+      : effort < 0 || level === 'beginner' || brief.running.walks
+        ? ['easy']
+        : ['easy', 'tempo', 'intervals'];
+  return (
+    freshest(
+      kinds.map((name) => ({ name })),
+      brief,
+    )[0]?.name ?? 'easy'
+  );
+}
+
+function workoutSlot(date: LocalDate, brief: Brief): Slot {
+  const { memory, running, logs } = brief;
   const { kind, focus, runKind, distanceM, minutes, equipment, effort = 0 } = memory.workout ?? {};
   const runs = memory.activity === 'run' && !equipment;
   const usualM =
@@ -56,13 +80,39 @@ function workoutSlot(date: LocalDate, { memory, running, logs }: Brief): Slot {
     turn: logs.workouts.length,
     stage: 0,
     focus,
-    runKind: runKind ?? (effort > 0 ? 'tempo' : 'easy'),
+    runKind: runKind ?? usualRunKind(brief),
     distanceM: wantedM * (distanceM ? 1 : 1 + 0.15 * effort),
   };
 }
 
-/** One session, or an edit of the one that is `ahead`. */
-export function makeWorkout(request: BrainRequest, wishes: Wishes, ahead?: PlanSession): Draft {
+/** What a request for another workout, or for a quick one, came to. */
+function remarkOn(
+  session: PlanSession,
+  wishes: Wishes,
+  { workout }: CoachMemory,
+  replaced?: PlanSession,
+): string {
+  const minutes = workout?.minutes;
+  const isQuick = minutes !== undefined && minutes === quickMinutes(wishes) && !wishes.time.step;
+  const repeats = contentsOf(session).filter((name) => replaced && contentsOf(replaced).includes(name));
+  return sentences(
+    isQuick && `I took quick to mean up to ${describeMinutes(minutes)}. Give me a number for more or less.`,
+    replaced &&
+      (repeats.length === contentsOf(session).length
+        ? NOTHING_ELSE
+        : repeats.length > 0
+          ? 'It has other exercises wherever the same limits allow.'
+          : 'It is a different one, within the same limits.'),
+  );
+}
+
+/** One session, or an edit of the one that is `ahead`, or one that `differs` from it. */
+export function makeWorkout(
+  request: BrainRequest,
+  wishes: Wishes,
+  ahead?: PlanSession,
+  differs = false,
+): Draft {
   const { today, units } = request;
   const now = ahead && briefFor(request, forOneWorkout(request.memory)).memory;
   const { memory } = remember(wishes, request.memory, {
@@ -71,6 +121,12 @@ export function makeWorkout(request: BrainRequest, wishes: Wishes, ahead?: PlanS
     now,
     nowMinutes: ahead?.durationMin,
   });
+  const replaced = differs ? ahead : undefined;
+  if (replaced) {
+    const latest = contentsOf(replaced);
+    const older = union(memory.workout?.passedOver, [], latest);
+    memory.workout = { ...memory.workout, passedOver: union(older, latest) };
+  }
   const asked = forOneWorkout(memory);
   // Someone who names a distance to run is taken at their word, unless their logs say otherwise.
   const brief = briefFor(request, {
@@ -100,9 +156,10 @@ export function makeWorkout(request: BrainRequest, wishes: Wishes, ahead?: PlanS
       overview(plan, brief, true),
       adjustment(
         session.type === 'mobility' ? { ...wishes, body: { ...wishes.body, sore: [] } } : wishes,
-        changes,
+        replaced && changes?.length === 0 ? undefined : changes,
         brief,
       ),
+      remarkOn(session, wishes, memory, replaced),
       lostFocus && 'Too little of what you asked for fits those limits, so this trains what does.',
       wasCut &&
         'That is shorter than you asked for, to fit your time and to stay within 10% of your longest recent run.',

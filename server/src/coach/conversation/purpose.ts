@@ -21,7 +21,7 @@ const ASKS_FOR_WORK =
   (?<=^|[,.] |\\b(?:please|kindly|you|just|so|now|and|you to|me) )(?:${MAKE}) (?:me|my|a|an|the|this|next|out|it|some|something|\\d)|
   (?:want|(?<!do i |do you |really )need|like|(?<=im |am |just |^)after|fancy|looking for|get|have|recommend|(?:how|what) about|is there|be a good|chance of|mind \\w+ing) (?:me )?(?:an? |1 |some |(?<=good ))(?:\\w+ ){0,4}(?:${WORK})|can i (?:get|have) (?:an? (?:\\w+ ){0,3}run|(?:\\w+ ){0,4}\\d (?:days|runs|weeks))|(?:want|need|like|fancy) something|
   what (?:\\w+ ){0,3}(?:should|can|could|shall|do) i (?:be )?(?:do|doing|train|run|hit|work)(?! (?:about|if|when|before|the day before|between|during|on (?:an? |my )?rest|with my|instead of|differently))|what to (?:do|train)|
-  (?:(?<=^|[,.] |(?:whats?|what is|what are|know|got)(?: an?| some| any)? )(?:good|decent)|best|some|any|quick|which|what) (?:(?!is |are |does |do |should |order |time |way |for |to |pre |post )\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves|circuit|(?:interval|tempo|hill) run)(?! (?:mean|is|are)\\b)|
+  (?:(?<=^|[,.] |(?:whats?|what is|what are|know|got)(?: an?| some| any)? )(?:good|decent)|best|some|any|quick|which|what) (?:(?!is |are |does |do |should |order |time |way |for |to |pre |post )\\w+ ){0,3}(?:workouts?|exercises|routine|session|plan|program|programme|stretches|moves|circuit|(?:interval|tempo|hill) run)(?! (?:mean|is|are|split)\\b)|
   what (?:would|might|should|could) (?:(?:an?|my|the) (?:\\w+ ){0,3}(?:week|${WORK})|(?:today|tomorrow) (?:run|workout|session)) (?:\\w+ )?(?:look|be)|get back on track|
   (?:how (?:do|should|can|would) i|how to|help me) (?:train|prepare|get ready|build up|structure|split|plan|organi[sz]e) (?:for|to|this|next|my (?:week|training))|
   where (?:do|should) i (?:start|begin)|get started|what (?:do|would) you (?:recommend|suggest)(?: for me)?(?= [,.]|$)|be my (?:trainer|coach)|^make me|^something for`);
@@ -194,8 +194,9 @@ export function purposeOf(wishes: Wishes, typed: string, hasPlan: boolean): Purp
     return { kind: 'request', asked };
 
   const isOpen =
-    !/\b(?:why|better|worse)\b|^(?:whats|what (?:\w+ ){0,2}(?:is|are)) (?:an? |\d)/.test(asked) &&
-    subjectWords(asked).every((word) => ABOUT_THE_PLAN.test(word));
+    !/\b(?:why|better|worse|best (?:\w+ )?split)\b|^(?:whats|what (?:\w+ ){0,2}(?:is|are)) (?:an? |\d)/.test(
+      asked,
+    ) && subjectWords(asked).every((word) => ABOUT_THE_PLAN.test(word));
   if (isOpen && isRequest(wishes, hasPlan, hasMark)) return { kind: 'request', asked };
   return { kind: asked || hasMark ? 'question' : 'remark', asked };
 }

@@ -7,7 +7,14 @@ import { affectsRunning } from '../planning/limits';
 import type { Span } from '../understanding/spans';
 import type { Wishes } from '../understanding/understand';
 import { anyOf } from '../understanding/wording';
-import { activityAfter, equipmentAfter, minutesAfter, union, workoutKind } from './afterMessage';
+import {
+  activityAfter,
+  equipmentAfter,
+  minutesAfter,
+  quickMinutes,
+  union,
+  workoutKind,
+} from './afterMessage';
 import { rememberDays, rememberRace, type Update } from './rememberSchedule';
 
 export interface Situation {
@@ -25,6 +32,8 @@ export interface Situation {
 const SORE_DAYS = 3;
 const TIRED_DAYS = 2;
 const NO_GYM = /\b(?:home|house|garage|garden|flat|room|own|afford|nothing)\b/;
+/** "Two short sessions and a long one" sets no length for them all. */
+const ALL_QUICK = /^(?!.*\blong).*\b(?:quick|short|brief) (?:\w+ ){0,2}(?:workouts|sessions)\b/;
 const LIFTING = /\b(?:lift|lifts|lifting|powerlifting|bodybuilding)\b/;
 
 /** The memory without what has run out. */
@@ -162,7 +171,11 @@ export function remember(wishes: Wishes, before: CoachMemory, situation: Situati
       equipment,
       runKind: activities.runKind,
       distanceM: wishes.runM && Math.max(500, Math.min(100_000, wishes.runM)),
-      minutes: minutesAfter(wishes, 1, nowMinutes),
+      minutes:
+        minutesAfter(wishes, 1, nowMinutes) ??
+        (kind === 'mobility'
+          ? undefined
+          : quickMinutes(wishes, earlier?.minutes ?? memory.minutesPerSession)),
       include: union(earlier?.include, exercises.include, exercises.avoid),
       effort:
         condition.effort && !condition.tired ? stepEffort(earlier?.effort, condition.effort) : undefined,
@@ -211,11 +224,9 @@ export function remember(wishes: Wishes, before: CoachMemory, situation: Situati
     LIFTING.test(wishes.text) &&
     !NO_GYM.test(wishes.text);
   const equipment = equipmentAfter(wishes, known) ?? (impliesGym ? [...EQUIPMENT] : undefined);
-  const minutes = minutesAfter(
-    wishes,
-    memory.daysPerWeek ?? now?.daysPerWeek ?? 3,
-    now?.minutesPerSession ?? nowMinutes,
-  );
+  const minutes =
+    minutesAfter(wishes, memory.daysPerWeek ?? now?.daysPerWeek ?? 3, now?.minutesPerSession ?? nowMinutes) ??
+    (!now && ALL_QUICK.test(wishes.text) ? quickMinutes(wishes, memory.minutesPerSession) : undefined);
   const limits = { ...(equipment && { equipment }), ...(minutes && { minutesPerSession: minutes }) };
   const isPassing = condition.travelling || (now !== undefined && span !== undefined);
   if (!isPassing) Object.assign(memory, limits);

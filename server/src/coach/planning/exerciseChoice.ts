@@ -4,6 +4,7 @@ import type { CatalogueExercise, Equipment, Muscle } from '@athlete/core/exercis
 import { wordsOf } from '@athlete/core/exercises/words';
 import type { Brief } from './brief';
 import { isCalled, permittedExercises, type DayLimits } from './limits';
+import { freshest } from './variety';
 
 type Test = (exercise: CatalogueExercise) => boolean;
 
@@ -183,13 +184,16 @@ function choose(focus: Focus[], turn: number, isSingle: boolean, limits: DayLimi
       );
     };
     for (const test of PLACES[place]) {
-      const options = permitted
+      const suitable = permitted
         .filter(
           (exercise) =>
             test(exercise) && !chosen.includes(exercise) && (exercise.level <= skill || cost(exercise) < 0),
         )
         .filter(({ name }) => !name.includes('Push-Up') || pushUps < (focus.includes('full') ? 2 : 3))
         .sort((one, other) => cost(one) - cost(other));
+      const options = suitable.some((exercise) => asked.includes(exercise))
+        ? suitable
+        : freshest(suitable, brief);
       const [first] = options;
       if (!first) continue;
       const varies = place === 'core' && cost(first) >= 0;

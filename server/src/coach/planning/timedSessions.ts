@@ -5,6 +5,7 @@ import { exerciseCalled, isSteadyCardio, skillOf } from './exerciseChoice';
 import { permittedExercises, type DayLimits } from './limits';
 import type { Slot } from './outline';
 import { isOneSided, repeated, secondsFor, warmUpMinutes } from './timing';
+import { freshest, staleness } from './variety';
 
 /** The permitted ones among `names`, in that order. */
 const pick = (names: string[], permitted: CatalogueExercise[]): CatalogueExercise[] =>
@@ -27,7 +28,7 @@ const ON_REQUEST = ['Cycling', 'Swimming', 'Stair Climber', 'Treadmill Run'];
 export function cardioSession(slot: Slot, limits: DayLimits, brief: Brief): PlanSession | undefined {
   const permitted = permittedExercises(limits);
   const asked = askedFor(brief, permitted).filter(({ name }) => [...STEADY, ...ON_REQUEST].includes(name));
-  const options = asked.length > 0 ? asked : pick(STEADY, permitted).slice(0, 3);
+  const options = asked.length > 0 ? asked : freshest(pick(STEADY, permitted), brief).slice(0, 3);
   const exercise = options[slot.turn % options.length];
   if (!exercise) return undefined;
   const minutes = minutesFor(
@@ -68,7 +69,7 @@ export function circuitSession(slot: Slot, limits: DayLimits, brief: Brief): Pla
   const stations = [
     ...new Set([
       ...askedFor(brief, permitted).filter(({ name }) => !isSteadyCardio(name)),
-      ...STATIONS.flatMap((names) => pick(names, skilled).slice(0, 1)),
+      ...STATIONS.flatMap((names) => freshest(pick(names, skilled), brief).slice(0, 1)),
     ]),
   ];
 
@@ -121,7 +122,8 @@ export function mobilitySession(slot: Slot, limits: DayLimits, brief: Brief): Pl
     main && wanted.includes(main) ? 1 : 0;
   const warmsUp = brief.memory.workout?.warmUp === true;
   const stretches = pick(warmsUp ? WARM_UP_ORDER : STRETCH_ORDER, permittedExercises(limits)).sort(
-    (one, other) => isWanted(other) - isWanted(one),
+    (one, other) =>
+      isWanted(other) - isWanted(one) || staleness(one.name, brief) - staleness(other.name, brief),
   );
   const minutes = minutesFor(limits, slot, 15, brief.memory.activity === 'mobility' ? 45 : 20, brief);
   const holds = minutes > stretches.length * 3 ? 4 : 2;

@@ -12,6 +12,8 @@ export interface TimeReading {
   step?: number;
   /** "Shorter" or "longer", with no figure. */
   scale?: number;
+  /** "A quick workout", with no figure. */
+  isQuick?: boolean;
 }
 
 const MINUTES = anyOf('(?:\\d+(?:-| to | or | and | min to | min or ))?(\\d+)(?: ish| or so)? min');
@@ -43,6 +45,9 @@ const ON_WEEKEND = {
 const SHORTER =
   anyOf(`(?<!\\d )shorter|shorten|too long|less time|quicker|(?:short|tight|pushed) (?:on|for) time|(?:takes?|took) (?:forever|ages)|
   (?:dont|havent) (?:have|got) (?:that much|the|enough) time`);
+const QUICK =
+  anyOf(`(?<!\\b(?:too|not|no|nothing|than|after|did|had)(?: an?)? )(?:quick|short|brief|speedy|express)(?: (?!(?:question|rests?|on|of|break|warm|term|then|before|after|is|was)\\b)\\w+){0,4} (?:workouts?|sessions?|circuit|routine|run|jog|hiit|cardio|pump|blast|day|1|body|legs|arms|abs|core|chest|back|shoulders?|glutes)|quickie|
+  (?:something|(?:make|keep) (?:it|them))(?: really| very| nice and)? (?:quick|short|brief)|(?:short|tight|pushed) (?:on|for) time|in a (?:hurry|rush)|(?:not|dont have|havent got) much time`);
 const SCALES: [RegExp, number][] = [
   [anyOf('half (?:the (?:time|length)|as long|that|of that)|halve the (?:time|length)'), 0.5],
   [SHORTER, 0.7],
@@ -171,6 +176,7 @@ export function readTime(wording: Wording): TimeReading {
     reading.minutes =
       readWindow(wording) ?? (Number(wording.take(UNTIL_SOMETHING)[0]?.groups[0]) || undefined);
     reading.scale = SCALES.find(([pattern]) => wording.has(pattern))?.[1];
+    if (!reading.minutes && QUICK.test(wording.whole)) reading.isQuick = true;
   }
   return reading;
 }
