@@ -72,7 +72,8 @@ const SORE_BEFORE = endsWith(
 );
 const SPARE_BEFORE =
   endsWith(`(?:${FRAGILE})(?: left| right)?|(?:eas(?:y|ier)|gentle|gently|gentler|kind|nice|light|careful|soft|mindful|cautious|history|issues?|trouble|problems?) (?:on|to|with|for|of)(?: my| the)?(?: \\w+)?|
-  (?:spare|sparing|spares|protect|protecting|rest|resting|save|saving|mind|watch|baby|off|around|about|look after|(?:take )?care of|minimal|low)(?: my| the| of)*(?: left| right)?`);
+  (?:spare|sparing|spares|protect|protecting|rest|resting|save|saving|mind|watch|baby|off|around|about|look after|(?:take )?care of|minimal|low)(?: my| the| of)*(?: left| right)?|
+  (?:less|lower|reduced?|reducing|limit|minimi[sz]e|minimal|low|ease|too much)(?: of)?(?: the)? (?:pounding|impact|stress|strain|pressure|load|loading|jarring|wear(?: and tear)?) (?:on|to|for|through)(?: my| the)?(?: left| right)?`);
 const WANTS_WORK =
   anyOf(`focus\\w*|bigger|stronger|strong|grow|growing|build|building|train|hit|hits|work|working|more|extra|target\\w*|do|give me|for|want|tone|
   strengthen|improve|develop|emphasi\\w+|prioriti\\w+|priority|blast|smash|destroy|torch|punish|murder|annihilate|obliterate|demolish|nuke|fry|roast|attack|^(?:please )?(?:make|wreck|crush|kill|hammer|ruin|cook)|burn|pump|sculpt|stretch\\w*|loosen|mobility|open\\w*|

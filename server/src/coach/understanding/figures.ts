@@ -39,7 +39,7 @@ const COUNT =
   (?:${SESSIONS}|(?:${ANY_ADJECTIVE} ){0,2}(?!${OTHER_UNITS})[a-z]+(?= a week)|(?=a week\\b|weekly\\b)|${IN_A_SUM}))(?: ?(?:a week|weekly))?`);
 /** A figure with no unit, where it ends a thought: "I can commit to four", "3 is plenty". */
 const LONE_FIGURE = anyOf(
-  `(?<![.:/-])([1-7])(?= [,.]|$| (?:is|would|should|will|sounds|seems|feels|works|max|tops|please|instead|then|now|from now|after all|this week|
+  `(?<![.:/-])([1-7])(?= [,.]|$|(?<=(?:do|have|want|need|like|manage|me|just|only|try|fit in) \\d) of (?:them|those|these)(?: a week)?(?= [,.]|$| (?:please|instead|then|now))| (?:is|would|should|will|sounds|seems|feels|works|max|tops|please|instead|then|now|from now|after all|this week|
   at (?:best|most|a push)|other(?= [,.]|$)|but|if|and see|for now|though|again|really|tbh|and (?=i|im|no|keep|make)\\w+|(?<=(?:to|it) \\d )and(?! \\d| a half)|actually|sorry|not|rather|thanks|i (?:think|mean|reckon|guess))\\b)`,
 );
 const REPS_OF_SETS = anyOf('\\d\\d? , \\d\\d? (?:,|and|, then) \\d\\d?(?= [,.]|$)');

@@ -48,8 +48,15 @@ const SHORTER =
 const QUICK =
   anyOf(`(?<!\\b(?:too|not|no|nothing|than|after|did|had)(?: an?)? )(?:quick|short|brief|speedy|express)(?: (?!(?:question|rests?|on|of|break|warm|term|then|before|after|is|was)\\b)\\w+){0,4} (?:workouts?|sessions?|circuit|routine|run|jog|hiit|cardio|pump|blast|day|1|body|legs|arms|abs|core|chest|back|shoulders?|glutes)|quickie|
   (?:something|(?:make|keep) (?:it|them))(?: really| very| nice and)? (?:quick|short|brief)|(?:short|tight|pushed) (?:on|for) time|in a (?:hurry|rush)|(?:not|dont have|havent got) much time`);
+const LENGTH =
+  '(?:the|my|their|its|each) (?:(?:session|workout|training|run)s? )?(?:time|length|duration|min)s?';
 const SCALES: [RegExp, number][] = [
-  [anyOf('half (?:the (?:time|length)|as long|that|of that)|halve the (?:time|length)'), 0.5],
+  [
+    anyOf(
+      `half (?:as long|that|of that)|(?:half|halve|halving) ${LENGTH}|(?:cut|reduce|shorten) ${LENGTH}(?: of (?:\\w+ ){1,2}?\\w+)? (?:in|by) half`,
+    ),
+    0.5,
+  ],
   [SHORTER, 0.7],
   [
     anyOf(

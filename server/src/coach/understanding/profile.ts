@@ -6,6 +6,8 @@ import { anyOf, endsWith, firstMatch, lastWords, NUMBER, Wording } from './wordi
 
 type Named<Field extends keyof CoachMemory> = Partial<Record<Extract<CoachMemory[Field], string>, RegExp>>;
 
+const NO_RUNNER = '(?:not|never)(?: really| ever)?(?: been| was)?(?: much of)? a (?:runner|jogger)';
+
 const LEVELS: Named<'level'> = {
   intermediate: anyOf(
     'intermediate|(?:past|beyond|out of|(?:no longer|more than|above)) (?:the |a |being a )?(?:beginner|newbie|novice)|(?:not|no) (?:a |an |exactly a )?(?:total |complete )?(?:beginner|newbie|novice|new to)|some experience|middling|average (?:level|fitness)|moderately (?:fit|trained|experienced)|(?:fairly|reasonably|pretty) fit|decent shape',
@@ -15,7 +17,7 @@ const LEVELS: Named<'level'> = {
     starting (?:out|from (?:0|scratch|nothing|square 1))|from scratch|out of shape|unfit|sedentary|no experience|(?:no|not a) (?:idea|clue) (?:what|where|how)|dont know what im doing|first (?:ever )?(?:workout|gym|training|exercise) (?:plan|program|routine)|(?:my|its) first time|first (?:time|workout|session|gym visit) ever|first ever (?:time|workout|session)|first time (?:\\w+ ){0,3}gym|complete (?:amateur|potato)|day 1 (?:for me|of ever)|first ever (?:day|week)|clueless|first (?:ever )?5 km|(?:0|no) \\w+ (?:background|experience|history)|induction|(?:dont|do not) know where to (?:start|begin)|never exercise|deconditioned|0 experience|not (?:very |that )?fit|
     never (?:really |ever )?(?:ran|run|jogged|lifted|trained|exercised|worked out|(?:done|did|made|played) (?:any|this|(?:the )?(?:sports?|exercise|gym))|been (?:to|in) (?:a|the) gym|set foot|touched)(?! (?:on|more|over|further|a (?:half|marathon|race|\\d)|\\w+day|weekend))|
     (?:havent|not|done nothing) (?:\\w+ ){0,3}(?:(?:in|for) (?:\\w+ ){0,2}(?:years|ages|decades?|a year|forever)|since (?:my|high|school|college|uni\\w*|i was|covid|20\\d\\d))|first time (?:in|at|lifting|running|working|runner|lifter|exerciser)|first (?:day|week|visit) (?:at|in|to) (?:the|a) gym|(?:not|havent) (?:\\w+ ){1,3}(?:training|exercise|sport|running|lifting|trained|exercised|lifted|run) before(?= [,.]|$)|
-    (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|not a runner|do 0 (?:running|exercise)|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
+    (?:want|like|need) to start (?:running|lifting|exercising|working out)|non runner|${NO_RUNNER}|never (?:really |ever )?been (?:much of )?an? (?:lifter|athlete|exerciser|gym (?:person|goer))|do 0 (?:running|exercise)|dont (?:run|exercise) at all|cant run (?:for )?(?:a|1|more than)`),
   advanced: anyOf('advanced|experienced|seasoned|competitive|i compete|elite|veteran|very fit'),
 };
 
@@ -87,7 +89,7 @@ const IS_PART_OF_IT = endsWith(
   '(?:incl?|including|includes?|counting|with|plus|warm ?up and)(?: an?| the| my| some)?(?: short| quick| proper)?',
 );
 const NEVER_RUN = anyOf(
-  'never (?:really |ever )?(?:ran|run|jogged)|couch|first (?:ever )?5 km|(?:0|no) running (?:background|experience|history)|non runner|not a runner|dont run|cant run|from (?:0|scratch)',
+  `never (?:really |ever )?(?:ran|run|jogged)|couch|first (?:ever )?5 km|(?:0|no) running (?:background|experience|history)|non runner|${NO_RUNNER}|dont run|cant run|from (?:0|scratch)`,
 );
 const YEARS_TRAINED = anyOf(
   `(?:lifting|running|training|lifted|trained)(?: \\w+){0,3}? (${NUMBER}|a) years?|(${NUMBER}) years? (?:of )?(?:lifting|running|training|experience|under the bar|in the gym)`,

@@ -82,7 +82,7 @@ const STINT = anyOf(
 );
 const STEADY_PACE = 420;
 const CEILING =
-  endsWith(`(?:no|nothing|not|never|dont)\\b.*\\b(?:over|than|above|beyond|past|exceed)|max|maximum|
+  endsWith(`(?:no|none|neither|nothing|not|never|dont)\\b.*\\b(?:over|than|above|beyond|past|exceed(?:s|ing)?)|max|maximum|
   at most|(?:keep|cap|limit)\\b.*\\b(?:under|below|at|to)|runs under`);
 
 function readResult(wording: Wording): CoachMemory['recentResult'] {

@@ -18,11 +18,23 @@ const DAY_LETTERS: Record<string, string> = {
 };
 const DAY_LETTER = `(?:${Object.keys(DAY_LETTERS).join('|')}|sat|sun)`;
 
+/** Dotted dates put the day first everywhere, unless the second figure can be no month. */
+function isoDate(_: string, first = '', second = '', year = ''): string {
+  const [day, month] = Number(second) > 12 ? [second, first] : [first, second];
+  return `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+}
+
 /** Punctuation, emoji and shorthand, in lower case as typed. */
 export const SYMBOLS: Rewrite[] = [
   [/[’‘`´′]/g, "'"],
   [/[–—]/g, '-'],
   [/×/g, 'x'],
+  // Left dotted, a date's start would pass for a finishing time. With a short year it may be one: "sub 3.10.30".
+  [/\b([0-3]?\d)\.([0-3]?\d)\.(20\d\d)\b/g, isoDate],
+  [
+    /\b(?<!\b(?:sub|under|in|target|goal|time|pb|pr)(?: is| of)?[ :-]{1,2})([0-3]?\d)\.(0?[1-9]|1[0-2])\.([23]\d)\b/g,
+    isoDate,
+  ],
   [/→|->|=>/g, ' to '],
   [/[🚫⛔](?= ?[a-z])/gu, ' , no '],
   [/[❌🚫⛔✗✘👎]/gu, ' nope , '],
