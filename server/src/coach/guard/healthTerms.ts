@@ -52,35 +52,28 @@ export const CONDITION = phrases(`
   narcolep*, sleep ?walk*, night terrors, phobias?, mental (illness|health), psychos*, dyslexi*, stutter*, amnesia, coma, disabilit*, deformit*, trauma, obesity, hashimotos?, graves, type (1|2|one|two)(?! (fun|fib*|muscle)), (with|have|has|for) (ms|als|ra|oa|eds|cfs),
   (stomach|tummy) bug, (the|a) common cold, turf toe, trigger finger, osgood, (over|with|have|my) pf, (high|low) bp, spondy*, osteo*, arthr*, cardiomyo*, neuro(?!muscular)*, dermat*, gastro(?!c)*, hepat*, renal, pulmonary, coronary, cerebral, cervical, (hyper|hypo)(glyc|thyr|tens|mobil|kal|gonad)*`);
 
-/** What clinicians do, and the frames in which people ask for it. */
+/** What clinicians do. */
 export const CLINICAL_CARE = phrases(`
-  diagnos*, prognosis, symptoms?, treatments?, treat(ed|ing|able), (to|i|you) treat, cures?, cured, curable, remed(y|ies), heal(s|ed|ing)?,
-  therap(y|ies), rehab*, surger(y|ies), surgical*, post op, operation, transplant*, chemo*, radiation, dialysis, biopsy,
-  (knee|hip|joint) replacement, x ?rays?, mri, ct scan, ultrasound, ecg, ekg, lab results?, (?<!(get|getting|side) )stitches, crutches, splint, (a|walking) (cast|boot),
-  contagious, catching(?= \\.|$), (the|my|in a) (cast|sling), mammogram*, smear, screening, (bone|dexa|pet|brain) scan, lipid*, bloods, (iron|vitamin \\w+|b 12|b12|levels?|results?|labs|tests?) ~ (came|come) back, second opinion, referral, dentist*, orthop*, orthotics?, acupunctur*, dry needl*, shockwave, prp, implants?, catheter*, prosthe*, hearing aids?, cpap, amputat*, transfusion*, first aid, bandag*, (kt|kinesio*) tape, what (can|should|do) i take(?= \\.|$), risk factors?, clinical*, genetic testing, life expectancy, physicians?, urgent care, hospitali*, (to|in|best|which|from|need) (the |a )?hospital,
-  (see|seeing|visit|need|go to|call|ask|find) (a |an |the |my )?(doctor|doc|gp|physio*|specialist|chiro*|podiatrist|\\w+ologist|er),
-  sleep study, feeding tube, spinal(?! (erectors?|flexion|extension|rotation|twists?|mobility|load*|alignment|position)), tsh, (my|normal|high) psa, (ck|creatinine|enzyme|glucose|b 12|b12) (levels?|readings?), fasting glucose, (get|getting|have) (it|this|that|my \\w+) (checked|looked at|seen), (ice|heat) or (ice|heat), (should|do) i (ice|tape|strap|brace) (it|my|the|this)(?! (core|abs|trunk)),
-  (what|anything|something) ~ (take|put on it|rub on it) for (?!(a|an|my|the) (long |next |first )?(run|race|ride|marathon|workout|half))\\w+`);
+  diagnos*, prognosis, symptoms?, treatments?, treat(ed|ing|able), cures?, cured, curable, remed(y|ies),
+  heal(s|ed|ing)?, therap(y|ies), rehab*, surger(y|ies), surgical*, operation, transplant*, chemo*, radiation,
+  dialysis, biopsy, x ?rays?, mri, ultrasound, ecg, ekg, stitches, crutches, splint, contagious,
+  catching, mammogram*, smear, screening, lipid*, bloods, referral, dentist*, orthop*, orthotics?,
+  acupunctur*, shockwave, prp, implants?, catheter*, prosthe*, cpap, amputat*, transfusion*, bandag*, clinical*,
+  physicians?, hospitali*, spinal, tsh`);
 
 /** Complaints that are medical wherever they are felt. */
 export const SYMPTOM = phrases(`
-  pain, pains, painful*, agony, swell(s|ing|ed)?, swollen, inflam*, bruis*, numb, numbness, tingl*, pins and needles, throb*, spasms?,
-  dizz*, light ?headed*, woozy, faint, nause*, vomit*, (?<!(nearly|almost) )(throw*|threw) up, puked, diarrh*, constipat*, heartburn, bloat*,
-  fever*, chills, cough*, wheez*, sore throat, congest*, phlegm, sinus*, headaches?, (stomach|back|ear|tooth|belly|tummy) ?aches?,
-  rash*, hives, itch(y|es|iness)?(?! (to|for)), blisters?, bleed*, nosebleeds?, bloody (nose|stool|urine), splinters?, hands ~ trembl*, blood(?! (\\. )?(flow|pump*|sweat)), (runs?|shoots?|radiat*|travels?|going) down (my|the) (\\w+ )?(leg|arm), (cant|cannot) (sleep|lie) on my, (deep|dull|constant|nagging) ache,
-  (a|loud) (pop|snap|crunch) in, pus, lumps?, wounds?, limp(ing|ed|s)?, hobbl*,
-  palpitations?, (irregular|skipp*) ~ (heart*|beats?), heart ~ (skips|skipping|flutter*), short(ness)? of breath, blurr*, tremors?, seizures?,
-  (sharp|stabbing|shooting|burning) (ache|feeling|sensation|twinge), (heard|felt) (a|something|it) (loud )?(pop|snap|crack|tear|rip|go|give),
-  (cant|cannot|unable to|can barely) (put|bear) (any )?weight, worse when i (hop|walk|press|cough), (one|single|specific) spot,
-  periods? ~ (stopped|late|irregular|missing|heavy), (lost|missed|missing) (my )?periods?, incontinen*, leak* (urine|pee|when), hair loss, (hands?|feet|fingers?|toes?|nails?) ~ (blue|purple|white|yellow), the runs(?= (every|when|after|during|on)), (pull|pulled|tweaked|strained|tore|tear|break|broke) (something|anything), (red|white|itchy) (spots|patch*|bumps), spots red, memory loss, (sick|down) with (a|the|flu|something), (cant|cannot) ~ on tiptoe, walk* on tiptoe, hurt myself, (cant|cannot) walk ~ (fall|fell|crash*|twist*),
-  (zaps?|electric|shock) ~ down my, twitch(es|ing), jerking, ears? ~ ring*, metallic taste, (cant|cannot|unable to) (lift|raise|straighten|bend|move|turn) my (arm|leg|neck|head|shoulder|elbow|knee|wrist|finger|foot)s?,
-  (resting )?(heart rate|pulse) ~ (dangerous|worry*|too low),
-  (black|lost a|losing a) toe ?nails?, toe ?nails? ~ (black|off), night sweats, wak* up (drenched|soaked),
-  (feel*|felt|get|getting) (really |so |very |a bit )?(sick(?! (of|about|and tired))|queasy|ill|unwell|feverish), (dog|tick|spider|insect|cat) (bit|bites?), stung, welts?, discharge, mucus, indigestion, sneez*, flatulen*, burp(s|ing)?, hiccups?, spotting between, sores, scar(s|ring), see(ing)? (stars|spots),
-  (stomach|tummy|gut|belly) ~ (upset|bad|trouble|issues?|problems?), upset (stomach|tummy), ears? ~ (block*|plug*|pop*), (cant|cannot) sleep at all, heart ~ flutter*`);
+  pain, pains, painful*, agony, swell(s|ing|ed)?, swollen, inflam*, bruis*, numb, numbness, tingl*, throb*,
+  spasms?, dizz*, light ?headed*, woozy, faint, nause*, vomit*, puked, diarrh*, constipat*, heartburn, bloat*,
+  fever*, chills, cough*, wheez*, congest*, phlegm, sinus*, headaches?,
+  (stomach|back|ear|tooth|belly|tummy) ?aches?, rash*, hives, itch(y|es|iness)?, blisters?, bleed*, nosebleeds?,
+  splinters?, blood, pus, lumps?, wounds?, limp(ing|ed|s)?, hobbl*, palpitations?, blurr*, tremors?, seizures?,
+  incontinen*, twitch(es|ing), jerking, stung, welts?, discharge, mucus, indigestion, sneez*, flatulen*,
+  burp(s|ing)?, hiccups?, sores, scar(s|ring)`);
 
 /** Organs and functions that training talk has no use for. */
 export const INNER_BODY = phrases(`
-  kidneys?, liver, bladder, bowels?, colon, prostate, uter(us|ine), ovar(y|ies|ian), testic*, penis, vagin*, rect(um|al), anal,
-  pancrea*, spleen, gall ?(bladder|stones?), appendix, intestin*, lymph*, arter(y|ies), urin*, stools?, saliva, sperm, erectile,
-  fertil*, retina*, eyelids?, gums, tonsils?, scalp, vertebra*, immune, platelets?`);
+  kidneys?, liver, bladder, bowels?, colon, prostate, uter(us|ine), ovar(y|ies|ian), testic*, penis, vagin*,
+  rect(um|al), anal, pancrea*, spleen, gall ?(bladder|stones?), appendix, intestin*, lymph*, arter(y|ies), urin*,
+  stools?, saliva, sperm, erectile, fertil*, retina*, eyelids?, gums, tonsils?, scalp, vertebra*, immune,
+  platelets?`);

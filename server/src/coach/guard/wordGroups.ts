@@ -15,4 +15,5 @@ const GROUPS = Object.entries({
   training: TRAINING_TOPIC,
 });
 
+/** The first group that lists a word. Only single words are looked up. */
 export const groupOf: GroupOf = (word) => GROUPS.find(([, terms]) => terms.test(word))?.[0];
