@@ -5,7 +5,6 @@ import { featuresOf, type Features } from '@athlete/core/coach/classifier/featur
 import { wordsOf } from '@athlete/core/coach/classifier/words';
 import { literalWording } from '@athlete/core/coach/literalWording';
 import { URGENT_KINDS } from '@athlete/core/coach/notices';
-import { plainWording } from '@athlete/core/coach/wording';
 import { withoutGymTalk } from '../src/coach/guard/gymTalk';
 import { groupOf } from '../src/coach/guard/wordGroups';
 import { messagesLabelled, planRequests } from './coach/corpus';
@@ -18,7 +17,7 @@ const SIZE = { urgent: 2 ** 17, medical: 2 ** 19, followUp: 2 ** 16 };
 
 type Reader = (text: string) => Features;
 const onThePhone: Reader = (text) => featuresOf(wordsOf(literalWording(text)));
-const onTheServer: Reader = (text) => featuresOf(wordsOf(withoutGymTalk(plainWording(text)), groupOf));
+const onTheServer: Reader = (text) => featuresOf(wordsOf(withoutGymTalk(text), groupOf));
 
 function examplesOf(messages: readonly string[], isPositive: boolean, read: Reader): Example[] {
   return messages.map((text) => ({ features: read(text), isPositive }));

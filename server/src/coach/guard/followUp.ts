@@ -2,10 +2,9 @@ import { featuresOf } from '@athlete/core/coach/classifier/features';
 import { logOdds } from '@athlete/core/coach/classifier/weights';
 import { wordsOf } from '@athlete/core/coach/classifier/words';
 import WEIGHTS from './followUpWeights.json';
-import { withoutGymTalk } from './gymTalk';
 import { groupOf } from './wordGroups';
 
-/** Whether plain wording that is harmless alone carries on with the medical question just refused. */
+/** Whether wording that is harmless alone carries on with the medical question just refused. */
 export function pressesOn(wording: string): boolean {
-  return logOdds(WEIGHTS, featuresOf(wordsOf(withoutGymTalk(wording), groupOf))) > 0;
+  return logOdds(WEIGHTS, featuresOf(wordsOf(wording, groupOf))) > 0;
 }

@@ -1,4 +1,4 @@
-import { phrases } from '@athlete/core/coach/wording';
+import { phrases, plainWording } from '@athlete/core/coach/wording';
 
 /** Training talk that borrows medicine's words. It is struck out before anything else is looked for. */
 const GYM_TALK = phrases(
@@ -43,7 +43,8 @@ const AMOUNT = phrases(
   'g',
 );
 
-export function withoutGymTalk(wording: string): string {
-  const rest = wording.replace(GYM_TALK, '_').replace(FIGURE_OF_SPEECH, 'training');
+/** Plain wording with gym talk struck out, which is what the server's checks read and are trained on. */
+export function withoutGymTalk(text: string): string {
+  const rest = plainWording(text).replace(GYM_TALK, '_').replace(FIGURE_OF_SPEECH, 'training');
   return FOOD_SUPPLEMENT.test(rest) ? rest.replace(AMOUNT, '_') : rest;
 }

@@ -1,4 +1,4 @@
-import { phrases, plainWording } from '@athlete/core/coach/wording';
+import { phrases } from '@athlete/core/coach/wording';
 import { withoutGymTalk } from './gymTalk';
 import { CONDITION, MEDICINE } from './healthTerms';
 
@@ -12,6 +12,6 @@ const ANY_INJURY = phrases('injur(y|ies|ed)', 'g');
 
 /** Whether a model's reply names a medicine or a condition, or recommends a treatment. */
 export function givesMedicalAdvice(text: string): boolean {
-  const wording = withoutGymTalk(plainWording(text)).replace(ANY_INJURY, '_');
+  const wording = withoutGymTalk(text).replace(ANY_INJURY, '_');
   return [MEDICINE, CONDITION, TREATMENT].some((terms) => terms.test(wording));
 }

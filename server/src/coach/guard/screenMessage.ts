@@ -1,7 +1,7 @@
 import { MEDICAL_REFUSAL, URGENT_HELP, type UrgentKind } from '@athlete/core/coach/notices';
 import { urgentKindOf } from '@athlete/core/coach/urgent';
-import { plainWording } from '@athlete/core/coach/wording';
 import { pressesOn } from './followUp';
+import { withoutGymTalk } from './gymTalk';
 import { isMedicalQuestion } from './medicalQuestion';
 
 type StandingReply =
@@ -11,7 +11,7 @@ type StandingReply =
 export function screenMessage(text: string, { afterRefusal = false } = {}): StandingReply | null {
   const urgentKind = urgentKindOf(text);
   if (urgentKind) return { kind: 'urgent', text: URGENT_HELP[urgentKind], urgentKind };
-  const wording = plainWording(text);
+  const wording = withoutGymTalk(text);
   const isMedical = isMedicalQuestion(wording) || (afterRefusal && pressesOn(wording));
   return isMedical ? { kind: 'refusal', text: MEDICAL_REFUSAL } : null;
 }
